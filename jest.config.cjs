@@ -1,0 +1,29 @@
+const shared = {
+  // Tests run on the starter dictionary, whatever build/content.db holds.
+  moduleNameMapper: { '/build/content\\.json$': '<rootDir>/build/test/content.json' },
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+};
+
+module.exports = {
+  globalSetup: '<rootDir>/testing/buildStarter.cjs',
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/core,src/data,scripts}/**/*.test.js'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/src/**/*.test.js'],
+      testPathIgnorePatterns: ['/src/core/', '/src/data/'],
+      transform: { '\\.m?js$': 'babel-jest' },
+      transformIgnorePatterns: [
+        'node_modules/(?!(@react-native|@react-navigation|@reduxjs|(lucide-)?react-native|react-redux|react-error-boundary|immer|standard-navigation))',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,5 @@
+/** Written beside the database by `npm run content`. */
+declare module '*/build/content.json' {
+  const manifest: { version: string; kind: 'full' | 'starter'; bytes: number };
+  export default manifest;
+}
