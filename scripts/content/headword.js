@@ -1,0 +1,34 @@
+/** @import { Reading, Spelling } from '../../src/core/entry.js' */
+/** @import { JmdictEntry } from './sources/readJmdict.js' */
+
+/** Search-only, rare, outdated and irregular forms. */
+const UNUSUAL_FORM_TAGS = ['sK', 'rK', 'oK', 'iK', 'io', 'sk', 'rk', 'ok', 'ik'];
+
+/** @param {Spelling | Reading} form */
+export const isUsualForm = ({ tags }) => !tags.some((tag) => UNUSUAL_FORM_TAGS.includes(tag));
+
+/** @param {Reading} reading @param {string} spelling */
+export const reads = ({ onlyFor }, spelling) => onlyFor?.includes(spelling) ?? true;
+
+/**
+ * The form that a learner should meet first: する and not 為る, 明るい and not 明い.
+ * @param {Pick<JmdictEntry, 'spellings' | 'readings' | 'senses'>} entry
+ * @param {string[]} listedReadings How a JLPT list reads the word, if one has it.
+ * @returns {{ headword: string, reading: string }}
+ */
+export function chooseHeadword({ spellings, readings, senses }, listedReadings = []) {
+  const usual = readings.filter(isUsualForm);
+  const listed = usual.filter(({ text }) => listedReadings.includes(text));
+  const candidates = [listed, usual, readings].find((group) => group.length) ?? readings;
+  const inKana = { headword: candidates[0].text, reading: candidates[0].text };
+
+  for (const { text: spelling } of spellings.filter(isUsualForm)) {
+    const reading = candidates.find((candidate) => reads(candidate, spelling))?.text;
+    if (!reading) continue;
+    const firstSense = senses.find(
+      ({ onlyFor }) => !onlyFor.length || onlyFor.includes(spelling) || onlyFor.includes(reading),
+    );
+    return firstSense?.tags.includes('uk') ? inKana : { headword: spelling, reading };
+  }
+  return inKana;
+}
