@@ -18,6 +18,7 @@ module.exports = {
       ...shared,
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: ['<rootDir>/testing/native/setup.js'],
       testMatch: ['<rootDir>/src/**/*.test.js'],
       testPathIgnorePatterns: ['/src/core/', '/src/data/'],
       transform: { '\\.m?js$': 'babel-jest' },

@@ -1,7 +1,8 @@
-/** @import { Database, SqlValue } from '../src/data/database.js' */
+import { connect } from './nodeConnection.js';
 
-// Jest cannot import node:sqlite by name.
-export const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
+/** @import { Database } from '../src/data/database.js' */
+
+export { DatabaseSync } from './nodeConnection.js';
 
 /**
  * A SQLite file behind the app's database interface, for scripts and tests.
@@ -10,26 +11,16 @@ export const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
  * @returns {Database}
  */
 export function openNodeDatabase(path, { readOnly = false } = {}) {
-  const db = new DatabaseSync(path, { readOnly });
-  /** @type {Map<string, ReturnType<typeof db.prepare>>} */
-  const prepared = new Map();
-
-  /** @param {string} sql @param {SqlValue[]} params */
-  function run(sql, params = []) {
-    let statement = prepared.get(sql);
-    if (!statement) prepared.set(sql, (statement = db.prepare(sql)));
-    return statement.all(...params);
-  }
-
+  const { db, run } = connect(path, { readOnly });
   return {
     query: async (sql, params) => run(sql, params),
     async batch(statements) {
-      db.exec('BEGIN');
+      run('BEGIN');
       try {
         for (const [sql, params] of statements) run(sql, params);
-        db.exec('COMMIT');
+        run('COMMIT');
       } catch (error) {
-        if (db.isTransaction) db.exec('ROLLBACK');
+        if (db.isTransaction) run('ROLLBACK');
         throw error;
       }
     },

@@ -1,0 +1,77 @@
+import { Platform } from 'react-native';
+import Tts from 'react-native-tts';
+
+const LANGUAGE = 'ja-JP';
+const IOS_NORMAL_RATE = 0.5;
+
+/**
+ * @typedef {object} Utterance
+ * @property {() => void} end
+ * @property {string | number} [id] Known once the engine has taken the text.
+ * @property {Set<string | number>} [endedIds] An engine can report the end before it gives the id.
+ */
+
+/** @type {Utterance | null} */
+let current = null;
+
+for (const event of ['tts-finish', 'tts-cancel', 'tts-error']) {
+  Tts.addListener(event, (/** @type {any} */ { utteranceId }) => {
+    current?.endedIds?.add(utteranceId);
+    if (current?.id === utteranceId) current?.end();
+  });
+}
+
+/** Whether the phone can speak Japanese with no network. */
+export async function hasJapaneseVoice() {
+  try {
+    await Tts.getInitStatus();
+    const japanese = (await Tts.voices()).filter(({ language }) => /^ja($|[-_])/.test(language));
+    if (japanese.length > 0) {
+      return japanese.some((voice) => !voice.notInstalled && !voice.networkConnectionRequired);
+    }
+    // Some Android engines speak a language without listing their voices.
+    await Tts.setDefaultLanguage(LANGUAGE);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Stops what is playing and speaks. Resolves when the speech ends, however it ends.
+ * @param {string} text
+ * @param {number} rate A multiple of normal speed.
+ * @returns {Promise<void>}
+ */
+export function speak(text, rate) {
+  stopSpeaking();
+  return new Promise((end) => {
+    current = { end };
+    start(current, text, rate).catch(() => end());
+  });
+}
+
+export function stopSpeaking() {
+  current?.end();
+  current = null;
+  // Android refuses the call while it has no engine, and then nothing is playing.
+  Tts.stop(false).catch(() => {});
+}
+
+/**
+ * @param {Utterance} utterance
+ * @param {string} text
+ * @param {number} rate
+ */
+async function start(utterance, text, rate) {
+  await Tts.getInitStatus();
+  await Promise.all([
+    Tts.setDefaultLanguage(LANGUAGE),
+    Tts.setDefaultRate(Platform.OS === 'ios' ? rate * IOS_NORMAL_RATE : rate, true),
+    Tts.setIgnoreSilentSwitch('ignore'),
+  ]);
+  if (utterance !== current) return;
+  utterance.endedIds = new Set();
+  utterance.id = await Tts.speak(text);
+  if (utterance.endedIds.has(utterance.id)) utterance.end();
+}
