@@ -1,0 +1,34 @@
+/** @import { DatabaseSync } from 'node:sqlite' */
+/** @import { BuildEntry } from '../mergeEntries.js' */
+/** @import { WordCounts } from '../sources/readWordCounts.js' */
+import { searchTextOf } from '../../../src/core/search/terms.js';
+import { packEntry } from '../../../src/data/packedEntry.js';
+import { sortByUsefulness } from './frequency.js';
+
+/**
+ * Creates and fills the entry table and the search index.
+ * @param {DatabaseSync} db
+ * @param {BuildEntry[]} entries
+ * @param {WordCounts} wordCounts
+ * @returns {Map<number, number>} The freqRank of each entry, by id.
+ */
+export function writeDictionary(db, entries, wordCounts) {
+  db.exec(`CREATE TABLE entry (
+    freq_rank INTEGER PRIMARY KEY,
+    id INTEGER NOT NULL,
+    common INTEGER NOT NULL,
+    classes TEXT NOT NULL,
+    terms TEXT NOT NULL,
+    packed TEXT NOT NULL
+  )`);
+  const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?, ?, ?, ?)');
+  const searchables = sortByUsefulness(entries, wordCounts).map((entry, index) => {
+    const { id, common } = entry;
+    const { classes, terms } = searchTextOf(entry);
+    const freqRank = index + 1;
+    insert.run(freqRank, id, Number(common), classes, terms, packEntry(entry, terms));
+    return { id, freqRank, common, classes, terms };
+  });
+  db.exec('CREATE UNIQUE INDEX entry_by_id ON entry (id)');
+  return new Map(searchables.map(({ id, freqRank }) => [id, freqRank]));
+}

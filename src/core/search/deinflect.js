@@ -1,0 +1,75 @@
+/** @import { Rule } from './conjugations.js' */
+import { conjugationRules, MASU_STEM, NAI_STEM, WORD_CLASSES } from './conjugations.js';
+
+/**
+ * A word that the text may be a form of. Only the dictionary can tell whether there is one.
+ * @typedef {{ word: string, wordClass: string, form: string }} Guess
+ */
+
+/** The form of 食べ and 飲み, which is as often a word half typed. */
+export const BARE_STEM = 'stem';
+
+/** Far more than any real form needs, and a bound on させさせさせ… */
+const MAX_STEPS = 200;
+
+/** @type {Map<string, Rule[]> | undefined} */
+let rulesByEnd;
+
+/**
+ * The rules that give a form of this class with this last character, or with no ending at all.
+ * @param {string} wordClass Empty for any.
+ * @param {string} last
+ */
+function rulesFor(wordClass, last) {
+  if (!rulesByEnd) {
+    rulesByEnd = new Map();
+    for (const rule of conjugationRules()) {
+      const changesNothing = !rule.name && rule.from === rule.to;
+      const mayBeTyped = rule.becomes !== NAI_STEM && !changesNothing;
+      for (const becomes of mayBeTyped ? [rule.becomes, ''] : [rule.becomes]) {
+        const key = `${becomes}:${rule.to.slice(-1)}`;
+        rulesByEnd.set(key, [...(rulesByEnd.get(key) ?? []), rule]);
+      }
+    }
+  }
+  return [`${wordClass}:${last}`, `${wordClass}:`].flatMap((key) => rulesByEnd?.get(key) ?? []);
+}
+
+/** @param {Rule[]} chain From the dictionary form outwards. */
+function nameOf(chain) {
+  // 食べている is "progressive", not "te form progressive", and 食べたら is no past.
+  const isBuiltOn = (/** @type {Rule} */ rule, /** @type {Rule=} */ next) =>
+    next && (rule.becomes.endsWith('te') || /^(conditional|listing)$/.test(next.name));
+  const names = chain
+    .flatMap((rule, step) =>
+      isBuiltOn(rule, chain[step + 1]) ? rule.name.replace(/ ?(te form|past)$/, '') : rule.name,
+    )
+    .filter(Boolean);
+  if (names.length) return names.join(' ');
+  if (chain[chain.length - 1].becomes === MASU_STEM) return BARE_STEM;
+  return chain[0].base === 'vs' ? 'with する' : 'plain';
+}
+
+/**
+ * Takes endings off in every way that the rules allow, the shortest chain first.
+ * @param {string} text Folded.
+ * @returns {Guess[]}
+ */
+export function deinflect(text) {
+  const found = [{ word: text, wordClass: '', chain: /** @type {Rule[]} */ ([]) }];
+  const seen = new Set();
+  for (let step = 0; step < found.length && step < MAX_STEPS; step++) {
+    const { word, wordClass, chain } = found[step];
+    for (const rule of rulesFor(wordClass, word.slice(-1))) {
+      if (!word.endsWith(rule.to)) continue;
+      const stem = word.slice(0, word.length - rule.to.length);
+      const key = `${rule.base}:${stem}${rule.from}`;
+      if (!(stem || rule.from.length > 1 || rule.base === 'cop') || seen.has(key)) continue;
+      seen.add(key);
+      found.push({ word: stem + rule.from, wordClass: rule.base, chain: [rule, ...chain] });
+    }
+  }
+  return found
+    .filter(({ word, wordClass }) => word !== text && WORD_CLASSES.includes(wordClass))
+    .map(({ word, wordClass, chain }) => ({ word, wordClass, form: nameOf(chain) }));
+}

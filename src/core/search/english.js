@@ -1,0 +1,63 @@
+/** Plurals that no ending explains, each with its singular. */
+const IRREGULAR_PLURALS = /** @type {const} */ ([
+  [/men$/, 'man'],
+  [/children$/, 'child'],
+  [/people$/, 'person'],
+  [/feet$/, 'foot'],
+  [/teeth$/, 'tooth'],
+  [/geese$/, 'goose'],
+  [/\b([ml])ice$/, '$1ouse'],
+  [/\boxen$/, 'ox'],
+  [/(phenomen|criteri)a$/, '$1on'],
+  [/(bacteri|medi|dat|curricul)a$/, '$1um'],
+  [/(cact|fung|stimul|nucle|radi)i$/, '$1us'],
+  [/(ind|append)ices$/, '$1ex'],
+]);
+
+const PLURALS = /** @type {const} */ ([
+  [/(\w[^\Wsui])s$/, '$1'],
+  [/(\w{2}[ui])s$/, '$1'], // menus, taxis
+  [/(s|x|z|ch|sh|\wo)es$/, '$1'],
+  [/zzes$/, 'z'],
+  [/(\w)ies$/, '$1y'],
+  [/ves$/, 'f'],
+  [/ives$/, 'ife'],
+  [/(\w{2})ses$/, '$1sis'], // crises
+]);
+
+const VERB_ENDINGS = /** @type {const} */ ([
+  [/^(\w{3,}|go|do)(?:ing|ed)\b/, '$1'],
+  [/^(\w+[^\Waiueo])(?:ing|ed)\b/, '$1e'],
+  [/^(\w{2,}(\w))\2(?:ing|ed)\b/, '$1'],
+  [/^(\w{2,})ied\b/, '$1y'],
+]);
+
+/** British spellings, each with the American one, which every gloss has. */
+const BRITISH_SPELLINGS = /** @type {const} */ ([
+  [/(\w{3})our/g, '$1or'],
+  [/(\w{2}[tb])re\b/g, '$1er'],
+  [/(\w{3}[iy])s(e|ation)\b/g, '$1z$2'],
+  [/(def|off|lic)ence\b/g, '$1ense'],
+  [/(\w{3})ogue\b/g, '$1og'],
+  [/(\w{3}e)ll(er|ing|ed)\b/g, '$1l$2'],
+  [/\bgrey\b/g, 'gray'],
+  [/\bpractise\b/g, 'practice'],
+  [/\bprogramme\b/g, 'program'],
+  [/\baeroplane\b/g, 'airplane'],
+  [/\btyre\b/g, 'tire'],
+]);
+
+/** @param {string} term @param {readonly (readonly [RegExp, string])[]} rewrites */
+const rewrite = (term, rewrites) =>
+  rewrites.map(([from, to]) => term.replace(from, to)).filter((other) => other !== term);
+
+/** What the term may be the plural of. Wrong guesses match no gloss. @param {string} term */
+export const singularsOf = (term) => [
+  ...new Set([...rewrite(term, IRREGULAR_PLURALS), ...rewrite(term, PLURALS)]),
+];
+
+/** "run" for "running", "study" for "studied". @param {string} term */
+export const verbsOf = (term) => rewrite(term, VERB_ENDINGS);
+
+/** @param {string} term */
+export const americanSpellingsOf = (term) => rewrite(term, BRITISH_SPELLINGS);

@@ -1,0 +1,130 @@
+import { VERB_CLASSES } from './conjugations.js';
+import { BARE_STEM, deinflect } from './deinflect.js';
+import { americanSpellingsOf, singularsOf, verbsOf } from './english.js';
+import { englishTerms, fold, hasJapanese } from './fold.js';
+import { readRomaji } from './romaji.js';
+import { EDGE } from './terms.js';
+import { shortenVowels, withAnyLength } from './vowelLength.js';
+
+/** How closely a term matches, the closest first. Those before `prefix` match a whole term. */
+export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4, substring: 5 };
+
+/**
+ * One thing to look for in an entry's terms.
+ * @typedef {object} Probe
+ * @property {number} band
+ * @property {string} text Found with `indexOf`, unless there is a `pattern`.
+ * @property {RegExp | null} pattern Finds the terms that `text` is the short-vowel form of.
+ * @property {boolean} lesser Reads the query in a less likely way.
+ * @property {string[] | null} classes The entry must have one of them.
+ * @property {string | null} form The conjugation that it undoes.
+ */
+
+/** Of the readings of romaji, how many are also tried as a conjugation, or as part of a word. */
+const READINGS_TRIED_FURTHER = 4;
+const UNFINISHED_READINGS_TRIED = 3;
+const MAX_GUESSES = 40;
+
+/** @param {number} band @param {string} text @param {Partial<Probe>} [details] @returns {Probe} */
+const probe = (band, text, details) => ({
+  band,
+  text,
+  pattern: null,
+  lesser: false,
+  classes: null,
+  form: null,
+  ...details,
+});
+
+/** @param {number} band @param {string} term @param {Partial<Probe>} [details] */
+const wholeTerm = (band, term, details) => probe(band, EDGE + term + EDGE, details);
+
+/** @param {string} text @param {Partial<Probe>} [details] */
+const partsOfTerms = (text, details) => [
+  probe(BAND.prefix, EDGE + text, details),
+  probe(BAND.substring, text, details),
+];
+
+/** Marks the index key of a word without its long vowels. Folding leaves no capital in a term. */
+export const shortVowelText = (/** @type {string} */ kana) => `S${shortenVowels(kana)}`;
+
+/** "tokyo" for とうきょう. @param {string} kana @param {Partial<Probe>} details */
+function unmarkedLength(kana, details) {
+  if (!/^[ぁ-ゖー]+$/.test(kana)) return [];
+  const pattern = new RegExp(EDGE + withAnyLength(kana) + EDGE);
+  return [probe(BAND.near, shortVowelText(kana), { ...details, pattern })];
+}
+
+/** @param {string} text @param {{ lesser?: boolean, fromRomaji?: boolean }} [source] */
+function conjugationProbes(text, { lesser = false, fromRomaji = false } = {}) {
+  return deinflect(text)
+    .slice(0, MAX_GUESSES)
+    .flatMap(({ word, wordClass, form }) => {
+      const details = { lesser, classes: [wordClass], form };
+      return [
+        wholeTerm(form === BARE_STEM ? BAND.near : BAND.conjugated, word, details),
+        // The noun before する is where long vowels are: "benkyo shimasu".
+        ...(fromRomaji && wordClass === 'vs' ? unmarkedLength(word, details) : []),
+      ];
+    });
+}
+
+/** @param {string} folded */
+function romajiProbes(folded) {
+  const { whole, unfinished } = readRomaji(folded);
+  const probes = whole.flatMap(({ kana, departures }, index) => {
+    const lesser = departures > 0;
+    const exact = wholeTerm(BAND.exact, kana, { lesser });
+    if (index >= READINGS_TRIED_FURTHER) return [exact];
+    return [
+      exact,
+      ...conjugationProbes(kana, { lesser, fromRomaji: true }),
+      ...unmarkedLength(kana, { lesser }),
+      ...partsOfTerms(kana, { lesser }),
+    ];
+  });
+  for (const { kana, departures, next } of unfinished.slice(0, UNFINISHED_READINGS_TRIED)) {
+    const details = { lesser: departures > 0 };
+    probes.push(...next.map((more) => probe(BAND.prefix, EDGE + kana + more, details)));
+  }
+  return probes;
+}
+
+/** @param {string} folded */
+function englishProbes(folded) {
+  const { short, full } = englishTerms(folded);
+  const verbs = { classes: VERB_CLASSES };
+  const singulars = singularsOf(full);
+  const sameWords = [...singulars, ...[full, ...singulars].flatMap(americanSpellingsOf)];
+  return [
+    // "to fly" asks for 飛ぶ before 蝿.
+    wholeTerm(BAND.exact, full, verbs),
+    wholeTerm(BAND.exact, full, { lesser: folded.startsWith('to ') }),
+    wholeTerm(BAND.exact, short, { lesser: true }),
+    ...sameWords.map((term) => wholeTerm(BAND.conjugated, term)),
+    ...verbsOf(full).map((term) => wholeTerm(BAND.near, term, verbs)),
+    // Japanese often has a verb where English has an adjective: 疲れる is "to get tired".
+    ...['be', 'get', 'become'].map((verb) => wholeTerm(BAND.conjugated, `${verb} ${full}`)),
+    probe(BAND.wordStart, ` ${full}`),
+    ...partsOfTerms(full),
+  ];
+}
+
+/** @param {string} folded */
+const japaneseProbes = (folded) => [
+  wholeTerm(BAND.exact, folded),
+  ...conjugationProbes(folded),
+  ...partsOfTerms(folded),
+];
+
+/**
+ * All that a query may mean, in order of band.
+ * @param {string} query Neither blank nor too long.
+ */
+export function probesFor(query) {
+  const folded = fold(query);
+  return [
+    ...(hasJapanese(folded) ? japaneseProbes(folded) : englishProbes(folded)),
+    ...(/[a-zà-ū]/.test(folded) ? romajiProbes(folded) : []),
+  ].sort((a, b) => a.band - b.band);
+}
