@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Kotoba</string>
+    <string name="app_name">Kotoba Note</string>
 </resources>
