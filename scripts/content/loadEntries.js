@@ -1,24 +1,60 @@
-import { join } from 'node:path';
-import { countUses } from './countUses.js';
+/** @import { Tokenize } from './furigana/tokenizer.js' */
+/** @import { CourseLesson } from './readCourse.js' */
+/** @import { BuildEntry } from './mergeEntries.js' */
+/** @import { ListedWord } from './sources/readJlptLists.js' */
+/** @import { WordCounts } from './sources/readWordCounts.js' */
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { mergeEntries } from './mergeEntries.js';
 import { COURSE_DIR, readCourse } from './readCourse.js';
-import { readJlptLists } from './sources/readJlptLists.js';
-import { readJmdict } from './sources/readJmdict.js';
-import { readWordCounts } from './sources/readWordCounts.js';
+import { SOURCES } from './sources/catalogue.js';
+import { readSources } from './sources/readSources.js';
+import { findUses } from './findUses.js';
 
-/** @param {string | null} sourcesDir Null for the starter dictionary. */
-export async function loadEntries(sourcesDir) {
-  const course = readCourse(COURSE_DIR);
-  const words = course.flatMap((lesson) => lesson.words);
-  if (!sourcesDir)
-    return { course, entries: mergeEntries(words, new Map(), []), wordCounts: new Map() };
-  const jmdict = await readJmdict(join(sourcesDir, 'JMdict_e_examp.gz'));
-  const listed = readJlptLists(sourcesDir);
-  const wordCounts = await readWordCounts(join(sourcesDir, 'tubelex-ja-base-pos.tsv.xz'));
-  const entries = mergeEntries(words, listed, jmdict.entries);
-  const tokenize = await loadTokenizer();
-  const texts = new Set(entries.flatMap((entry) => entry.sentences.map(({ text }) => text)));
-  countUses(entries, texts.values().map(tokenize));
-  return { course, entries, wordCounts, listed };
+/**
+ * @typedef {object} LoadedContent
+ * @property {'full' | 'starter'} kind
+ * @property {CourseLesson[]} course
+ * @property {BuildEntry[]} entries
+ * @property {WordCounts} wordCounts
+ * @property {Map<number, ListedWord>} listed
+ * @property {Map<string, string>} tagDescriptions
+ * @property {string | null} dictionaryDate
+ * @property {ReturnType<typeof findUses>} uses
+ * @property {Tokenize} tokenize
+ */
+
+const NOTHING_PUBLISHED = {
+  jmdict: { entries: [], tagDescriptions: new Map(), date: null },
+  listed: new Map(),
+  wordCounts: new Map(),
+};
+
+/**
+ * Reads the course and the sources, and joins them into entries.
+ * @param {string | null} sourcesDir Null for the starter dictionary.
+ * @returns {Promise<LoadedContent>}
+ */
+export async function loadEntries(sourcesDir, { courseDir = COURSE_DIR, sources = SOURCES } = {}) {
+  const course = readCourse(courseDir);
+  const { jmdict, listed, wordCounts } = sourcesDir
+    ? await readSources(sourcesDir, sources)
+    : NOTHING_PUBLISHED;
+  const tokenize = sourcesDir ? await loadTokenizer() : () => [];
+
+  const courseWords = course.flatMap((lesson) => lesson.words);
+  const entries = mergeEntries(courseWords, listed, jmdict.entries);
+  const uses = findUses(entries, tokenize);
+  for (const entry of entries) entry.tatoebaCount = uses.get(entry.id)?.length ?? 0;
+
+  return {
+    kind: sourcesDir ? 'full' : 'starter',
+    course,
+    entries,
+    wordCounts,
+    listed,
+    tagDescriptions: jmdict.tagDescriptions,
+    dictionaryDate: jmdict.date,
+    uses,
+    tokenize,
+  };
 }

@@ -1,11 +1,33 @@
 import { promisify } from 'node:util';
 import kuromoji from 'kuromoji';
+import _ from 'lodash';
+import { toHiragana } from './kana.js';
 
-/** @typedef {kuromoji.IpadicFeatures} Token */
+/**
+ * @typedef {object} Token
+ * @property {string} text
+ * @property {string} base Its dictionary form.
+ * @property {string | null} reading In hiragana; null for a word that the tokenizer does not know.
+ * @property {string} pos IPADIC's class and subclasses, such as 名詞,接尾,助数詞.
+ * @property {boolean} [settled] Whether JMdict has had the last word on its reading.
+ *
+ * @typedef {(text: string) => Token[]} Tokenize
+ */
 
-/** @returns {Promise<(text: string) => Token[]>} */
-export async function loadTokenizer() {
+/** @param {kuromoji.IpadicFeatures} features @returns {Token} */
+const toToken = ({ surface_form, basic_form, reading, pos, pos_detail_1, pos_detail_2 }) => ({
+  text: surface_form,
+  base: basic_form === '*' ? surface_form : basic_form,
+  reading: reading ? toHiragana(reading) : null,
+  pos: [pos, pos_detail_1, pos_detail_2].join(),
+});
+
+/** @param {Token[]} tokens */
+export const textOf = (tokens) => tokens.map(({ text }) => text).join('');
+
+/** @type {() => Promise<Tokenize>} */
+export const loadTokenizer = _.once(async () => {
   const builder = kuromoji.builder({ dicPath: 'node_modules/kuromoji/dict' });
   const tokenizer = await promisify(builder.build.bind(builder))();
-  return (text) => tokenizer.tokenize(text);
-}
+  return (/** @type {string} */ text) => tokenizer.tokenize(text).map(toToken);
+});

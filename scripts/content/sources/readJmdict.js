@@ -58,10 +58,11 @@ function toSentences(element, sense) {
   return childrenOf(element, 'example').flatMap((example) => {
     /** @param {string} language */
     const sentenceIn = (language) =>
-      childrenOf(example, 'ex_sent').find(
-        ({ attributes }) => (attributes['xml:lang'] ?? 'eng') === language,
-      )?.text;
-    const [text, translation] = [sentenceIn('jpn'), sentenceIn('eng')];
+      childrenOf(example, 'ex_sent')
+        .find(({ attributes }) => (attributes['xml:lang'] ?? 'eng') === language)
+        ?.text.replace(/[\t\r\n]+/g, ' ')
+        .trim();
+    const [text, translation] = ['jpn', 'eng'].map(sentenceIn);
     const tatoebaId = Number(textsOf(example, 'ex_srce')[0]);
     const [form = ''] = textsOf(example, 'ex_text');
     // Without its number a sentence could not be credited.

@@ -1,0 +1,49 @@
+/** @import { BuildEntry } from './mergeEntries.js' */
+import _ from 'lodash';
+import { mainMeaning } from '../../src/core/entry.js';
+import { toHiragana } from './furigana/kana.js';
+import { reads } from './headword.js';
+
+const MOST_LOOKALIKES = 2;
+
+/**
+ * The spellings that can be read in more than one way, within an entry or across entries.
+ * A voice that is handed 辛い picks からい or つらい for itself.
+ * @param {Pick<BuildEntry, 'spellings' | 'readings'>[]} entries
+ */
+export function findAmbiguousSpellings(entries) {
+  /** @type {Map<string, string>} */
+  const firstReadings = new Map();
+  /** @type {Set<string>} */
+  const ambiguous = new Set();
+  for (const { spellings, readings } of entries) {
+    for (const { text } of spellings) {
+      for (const reading of readings) {
+        if (reading.tags.includes('sk') || !reads(reading, text)) continue;
+        const sound = toHiragana(reading.text);
+        if (!firstReadings.has(text)) firstReadings.set(text, sound);
+        else if (firstReadings.get(text) !== sound) ambiguous.add(text);
+      }
+    }
+  }
+  return ambiguous;
+}
+
+/**
+ * For each entry, the listed or common words that share its headword, most useful first.
+ * @param {BuildEntry[]} entries
+ * @param {Map<number, number>} freqRanks
+ * @returns {(entry: BuildEntry) => { reading: string, meaning: string }[]}
+ */
+export function lookalikeFinder(entries, freqRanks) {
+  const familiar = entries.filter(({ level, common }) => level || common);
+  const byHeadword = Map.groupBy(
+    _.sortBy(familiar, ({ id }) => freqRanks.get(id)),
+    ({ headword }) => headword,
+  );
+  return ({ id, headword }) =>
+    (byHeadword.get(headword) ?? [])
+      .filter((other) => other.id !== id)
+      .slice(0, MOST_LOOKALIKES)
+      .map((other) => ({ reading: other.reading, meaning: mainMeaning(other) }));
+}

@@ -1,0 +1,62 @@
+/** @import { Lesson } from '../../../src/data/lessons.js' */
+/** @import { LoadedContent } from '../loadEntries.js' */
+/** @import { BuildEntry } from '../mergeEntries.js' */
+import _ from 'lodash';
+import { LEVELS } from '../../../src/core/levels.js';
+import { lessonTitler } from './lessonTitler.js';
+import { usefulnessMeasure } from './usefulness.js';
+
+const WORDS_A_LESSON = 15;
+const WORDS_IN_A_PREVIEW = 4;
+
+/**
+ * Splits into runs of nearly equal length, so that the last lesson is no short remainder.
+ * @template T
+ * @param {T[]} words
+ */
+export function splitEvenly(words) {
+  const count = Math.min(words.length, Math.max(1, Math.round(words.length / WORDS_A_LESSON)));
+  /** @param {number} index */
+  const startOf = (index) => Math.floor((index * words.length) / count);
+  return _.times(count, (index) => words.slice(startOf(index), startOf(index + 1)));
+}
+
+/**
+ * Every level's lessons: N5 is the course, and the others are cut from the lists.
+ * @param {Pick<LoadedContent, 'course' | 'entries' | 'listed' | 'wordCounts' | 'tokenize'>} content
+ * @returns {Lesson[]}
+ */
+export function cutLessons({ course, entries, listed, wordCounts, tokenize }) {
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  /** @param {{ id: number }[]} words */
+  const entriesOf = (words) =>
+    words.map(({ id }) => /** @type {BuildEntry} */ (entriesById.get(id)));
+  /** @param {{ id: number }[]} words */
+  const contents = (words) => ({
+    preview: _.map(entriesOf(words.slice(0, WORDS_IN_A_PREVIEW)), 'headword').join('、'),
+    entryIds: words.map(({ id }) => id),
+  });
+
+  const taught = new Set(course.flatMap(({ words }) => words.map(({ id }) => id)));
+  const listedWords = [...listed.values()];
+  const usefulness = usefulnessMeasure(listedWords, wordCounts, tokenize);
+
+  return LEVELS.flatMap((level) => {
+    if (level === 'N5') {
+      return course.map(({ id, title, words }, index) => {
+        return /** @type {Lesson} */ ({ id, level, number: index + 1, title, ...contents(words) });
+      });
+    }
+    const untaught = listedWords.filter((word) => word.level === level && !taught.has(word.id));
+    const titleFor = lessonTitler();
+    return splitEvenly(_.orderBy(untaught, [usefulness, 'id'], ['desc', 'asc'])).map(
+      (words, index) => ({
+        id: `${level.toLowerCase()}-${index + 1}`,
+        level,
+        number: index + 1,
+        title: titleFor(entriesOf(words)),
+        ...contents(words),
+      }),
+    );
+  });
+}

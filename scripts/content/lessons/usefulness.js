@@ -1,0 +1,46 @@
+/** @import { Tokenize } from '../furigana/tokenizer.js' */
+/** @import { ListedWord, ListRow } from '../sources/readJlptLists.js' */
+/** @import { WordCounts } from '../sources/readWordCounts.js' */
+import { toHiragana } from '../furigana/kana.js';
+
+/** Counts have no readings: nearly all of 人 is ひと, and a listed じん has earned little of it. */
+const MINOR_READING_SHARE = 1 / 100;
+/** Subtitles count 運転手 as 運転 and 手, so it gets a part of its rarest piece's count. */
+const COMPOUND_SHARE = 1 / 50;
+/** Shorter kana are mostly some other word: ます is rarely 鱒. */
+const DISTINCTIVE_KANA_LENGTH = 4;
+
+/**
+ * Estimates how often a listed word is said. It must never consult JMdict: that changes daily,
+ * and the lessons that are cut by this measure must not.
+ * @param {ListedWord[]} words Those of every level.
+ * @param {WordCounts} wordCounts
+ * @param {Tokenize} tokenize
+ * @returns {(word: ListedWord) => number}
+ */
+export function usefulnessMeasure(words, wordCounts, tokenize) {
+  const homophones = Map.groupBy(
+    words.flatMap((word) => word.rows),
+    (row) => row.reading,
+  );
+  /** @param {string} text */
+  const countOf = (text) => wordCounts.get(text)?.count ?? 0;
+
+  /** @param {ListRow} row */
+  function timesSaid({ writing, reading }) {
+    const tokens = tokenize(writing);
+    const asWritten =
+      countOf(writing) || Math.min(...tokens.map(({ base }) => countOf(base))) * COMPOUND_SHARE;
+    const usualReading = tokens.map((token) => token.reading ?? token.text).join('');
+    const isLoneKana = writing === reading && reading.length === 1;
+    const ownsCount = !isLoneKana && toHiragana(usualReading) === toHiragana(reading);
+    const ownsKana =
+      reading.length >= DISTINCTIVE_KANA_LENGTH && homophones.get(reading)?.length === 1;
+    return Math.max(
+      ownsCount ? asWritten : asWritten * MINOR_READING_SHARE,
+      ownsKana ? countOf(reading) : 0,
+    );
+  }
+
+  return ({ rows }) => Math.max(...rows.map(timesSaid));
+}

@@ -1,0 +1,42 @@
+/**
+ * @typedef {object} Source
+ * @property {string} name Its file name, in the cache and in a CONTENT_SOURCES folder.
+ * @property {string} url
+ * @property {string} [sha256] For a file that never changes.
+ * @property {{ bytes: number, entries: number }} [atLeast] For JMdict, which changes daily.
+ */
+
+export const JMDICT_FILE = 'JMdict_e_examp.gz';
+export const WORD_COUNTS_FILE = 'tubelex-ja-base-pos.tsv.xz';
+
+const LISTS_URL =
+  'https://raw.githubusercontent.com/stephenmk/yomitan-jlpt-vocab/f92f43449d8ecb5692065f7e9c407b243ca939b1/original_data';
+const WORD_COUNTS_URL =
+  'https://raw.githubusercontent.com/naist-nlp/tubelex/2a0fc6eaf19498f70f78f9e721858cb31cfb5b80/frequencies';
+
+const LIST_HASHES = {
+  'n5.csv': 'c370961f92087e15d059548e1b3d01bab714306c739b3f3caa0adfa921d679ed',
+  'n4.csv': 'a14dcc7fdc02259b22331a486c6ff66df74c16472c8aeb5a0ebe7e5fa8ee8eb4',
+  'n3.csv': 'bd4d68c59cfee861351e1bdf9d99818e434392201eabbed4d3657225fe53a3ac',
+  'n2.csv': '42a4413326e857d701dc9659b2711637ab612304a339fe0d09f4f0f042d3a214',
+  'n1.csv': '7a58f0584e9ec2b0299ccb9b109f3bd03e08b90d129a714307c0a1cb72f07b32',
+};
+
+/** @type {Source[]} */
+export const SOURCES = [
+  {
+    name: JMDICT_FILE,
+    url: `https://www.edrdg.org/pub/Nihongo/${JMDICT_FILE}`,
+    atLeast: { bytes: 8_000_000, entries: 200_000 },
+  },
+  ...Object.entries(LIST_HASHES).map(([name, sha256]) => ({
+    name,
+    url: `${LISTS_URL}/${name}`,
+    sha256,
+  })),
+  {
+    name: WORD_COUNTS_FILE,
+    url: `${WORD_COUNTS_URL}/${WORD_COUNTS_FILE}`,
+    sha256: '28b0742a16b9d8f429201afb55fbd47e7505ab35f168355093937ea3a65e4889',
+  },
+];
