@@ -54,8 +54,10 @@ for (const [platform, bundler] of Object.entries(BUNDLERS)) {
       ...['--entry-file', 'index.js', '--assets-dest', join(out, platform)],
       ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
     ]);
-    /** @type {string[]} */
-    const sources = readJson(`${bundle}.map`).sources;
+    /** @type {{ sections: { map: { sources: string[] } }[] }} */
+    const { sections } = readJson(`${bundle}.map`);
+    const sources = sections.flatMap(({ map }) => map.sources);
+    assert.ok(sources.some((source) => /src.platform.sqlite\.js$/.test(source)));
     const forBrowsers = /src.platform.*\.web\.js$|react-native-web|react-dom|sqlite-wasm/;
     assert.deepEqual(
       sources.filter((source) => forBrowsers.test(source)),
