@@ -4,6 +4,10 @@ const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 export const toHiragana = (text) =>
   text.replace(/[ァ-ヶヽヾ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 
+/** @param {string} text */
+export const toKatakana = (text) =>
+  text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
+
 /**
  * Reads a table written as "あ a, い i".
  * @param {string} table

@@ -1,10 +1,12 @@
 /** @import { Entry, Reading, Sense, Spelling } from '../core/entry.js' */
+import { toKatakana } from '../core/kana.js';
 import { LEVELS } from '../core/levels.js';
 import { splitTerms } from '../core/search/terms.js';
 
 /**
  * A row of the entry table. `packed` is the rest of the entry as nested JSON arrays. Empty fields at
- * the end of an array are left off, and text that `terms` already holds is its number there.
+ * the end of an array are left off, and text that `terms` already holds is its number there,
+ * counted from the end if it is to be put back into katakana.
  * @typedef {object} EntryRow
  * @property {number} id
  * @property {number} freqRank
@@ -31,8 +33,12 @@ const unpackCodes = (codes) => (codes ? codes.split(' ') : []);
  */
 export function packEntry(entry, terms) {
   const known = splitTerms(terms);
+  const inKatakana = known.map(toKatakana);
   /** @param {string} text */
-  const pack = (text) => (known.includes(text) ? known.indexOf(text) : text);
+  function pack(text) {
+    if (known.includes(text)) return known.indexOf(text);
+    return inKatakana.includes(text) ? inKatakana.indexOf(text) - known.length : text;
+  }
   /** @param {Spelling & Partial<Reading>} form */
   const packForm = ({ text, tags, onlyFor }) =>
     tags.length || onlyFor
@@ -72,7 +78,10 @@ export function packEntry(entry, terms) {
 export function unpackEntry({ id, freqRank, common, terms, packed }) {
   const known = splitTerms(terms);
   /** @param {string | number} text */
-  const unpack = (text) => (typeof text === 'number' ? known[text] : text);
+  function unpack(text) {
+    if (typeof text === 'string') return text;
+    return text < 0 ? toKatakana(known[known.length + text]) : known[text];
+  }
   /** @param {any} form @returns {Spelling} */
   const unpackSpelling = (form) =>
     Array.isArray(form)

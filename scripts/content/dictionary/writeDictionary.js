@@ -1,9 +1,11 @@
 /** @import { DatabaseSync } from 'node:sqlite' */
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
+import { encodePostings } from '../../../src/core/search/postings.js';
 import { searchTextOf } from '../../../src/core/search/terms.js';
 import { packEntry } from '../../../src/data/packedEntry.js';
 import { sortByUsefulness } from './frequency.js';
+import { indexLists } from './indexLists.js';
 
 /**
  * Creates and fills the entry table and the search index.
@@ -30,5 +32,10 @@ export function writeDictionary(db, entries, wordCounts) {
     return { id, freqRank, common, classes, terms };
   });
   db.exec('CREATE UNIQUE INDEX entry_by_id ON entry (id)');
+
+  db.exec('CREATE TABLE posting (key TEXT PRIMARY KEY, list TEXT NOT NULL) WITHOUT ROWID');
+  const insertList = db.prepare('INSERT INTO posting VALUES (?, ?)');
+  for (const [key, numbers] of indexLists(searchables))
+    insertList.run(key, encodePostings(numbers));
   return new Map(searchables.map(({ id, freqRank }) => [id, freqRank]));
 }

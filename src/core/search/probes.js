@@ -4,7 +4,7 @@ import { americanSpellingsOf, singularsOf, verbsOf } from './english.js';
 import { englishTerms, fold, hasJapanese } from './fold.js';
 import { readRomaji } from './romaji.js';
 import { EDGE } from './terms.js';
-import { shortenVowels, withAnyLength } from './vowelLength.js';
+import { withAnyLength } from './vowelLength.js';
 
 /** How closely a term matches, the closest first. Those before `prefix` match a whole term. */
 export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4, substring: 5 };
@@ -42,17 +42,15 @@ const wholeTerm = (band, term, details) => probe(band, EDGE + term + EDGE, detai
 /** @param {string} text @param {Partial<Probe>} [details] */
 const partsOfTerms = (text, details) => [
   probe(BAND.prefix, EDGE + text, details),
-  probe(BAND.substring, text, details),
+  // A phrase does not start in mid-word: "ice cream" is not in "rice cream".
+  ...(text.includes(' ') ? [] : [probe(BAND.substring, text, details)]),
 ];
-
-/** Marks the index key of a word without its long vowels. Folding leaves no capital in a term. */
-export const shortVowelText = (/** @type {string} */ kana) => `S${shortenVowels(kana)}`;
 
 /** "tokyo" for とうきょう. @param {string} kana @param {Partial<Probe>} details */
 function unmarkedLength(kana, details) {
   if (!/^[ぁ-ゖー]+$/.test(kana)) return [];
   const pattern = new RegExp(EDGE + withAnyLength(kana) + EDGE);
-  return [probe(BAND.near, shortVowelText(kana), { ...details, pattern })];
+  return [wholeTerm(BAND.near, kana, { ...details, pattern })];
 }
 
 /** @param {string} text @param {{ lesser?: boolean, fromRomaji?: boolean }} [source] */

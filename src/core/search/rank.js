@@ -5,9 +5,6 @@ import { LINE, lineAt } from './terms.js';
 
 export const MAX_RESULTS = 50;
 
-/** More than there will ever be entries. */
-export const RANK_LIMIT = 2 ** 20;
-
 /**
  * A word counts as this many times rarer when what matched is not the first thing that it means.
  * By line: 本 is "book" first of all, and 予約 only in passing.
@@ -26,20 +23,22 @@ const RARER_BY_LINE = [1, 3, 6];
  */
 
 /**
- * The order within a band: common before uncommon, then a main match before a lesser one.
+ * The order within a band, each question counting for more than those after it together.
  * @param {boolean | number} common
- * @param {boolean} lesser
+ * @param {boolean} lesserReading Of the query: "kinen" as きんえん.
+ * @param {boolean} lesserTerm Of the entry: a minor spelling or a later sense.
  */
-export const groupInBand = (common, lesser) => (common ? 0 : 2) + Number(lesser);
-const GROUPS_IN_A_BAND = 4;
+export const groupInBand = (common, lesserReading, lesserTerm) =>
+  (common ? 0 : 4) + (lesserReading ? 2 : 0) + (lesserTerm ? 1 : 0);
+const GROUPS_IN_A_BAND = 8;
 
-/** @param {number} band @param {boolean | number} common @param {boolean} lesser */
-function groupOf(band, common, lesser) {
-  const group = groupInBand(common, lesser);
-  // A common word's conjugation goes before a rare exact match: した is する before it is 簧.
-  if (band === BAND.exact && !common) return GROUPS_IN_A_BAND + group - 2;
-  if (band === BAND.conjugated && common) return group + 2;
-  return band * GROUPS_IN_A_BAND + group;
+/** @param {Probe} probe @param {boolean | number} common @param {number} line */
+function groupOf({ band, lesser }, common, line) {
+  const group = groupInBand(common, lesser, line >= LINE.minor);
+  // A common word's conjugation goes before a rare exact match: きて is 来る before it is 来手.
+  if (band === BAND.exact && !common) return group + GROUPS_IN_A_BAND / 2;
+  if (band === BAND.conjugated && common) return group + GROUPS_IN_A_BAND / 2;
+  return group + band * GROUPS_IN_A_BAND;
 }
 
 /** @param {Match} a @param {Match} b */
@@ -61,7 +60,7 @@ function bestMatch(entry, probes) {
     if (position < 0) continue;
     if (probe.classes && !probe.classes.some((code) => classes.includes(` ${code} `))) continue;
     const line = lineAt(terms, position);
-    const group = groupOf(probe.band, common, probe.lesser || line >= LINE.minor);
+    const group = groupOf(probe, common, line);
     const rarity = freqRank * (probe.band < BAND.prefix ? (RARER_BY_LINE[line] ?? 1) : 1);
     const match = { entry, probe, position, group, rarity };
     if (!best || compare(match, best) < 0) best = match;

@@ -27,9 +27,6 @@ export const LINE = { lead: 0, second: 1, main: 2, minor: 3, senses: 4 };
 
 /** @typedef {(Spelling | Reading) & { priorities?: string[] }} Form */
 
-/** @param {string} gloss */
-const termsOfGloss = (gloss) => englishTerms(fold(gloss));
-
 /** Splits at commas and semicolons outside parentheses. @param {string | null} meaning */
 const splitMeaning = (meaning) => meaning?.split(/[,;](?![^(]*\))/) ?? [];
 
@@ -53,6 +50,13 @@ function linesOf(entry) {
   /** @type {string[][]} */
   const lines = Array.from({ length: LINE.senses + senses.length }, () => []);
 
+  /** @param {string} gloss */
+  function termsOfGloss(gloss) {
+    const { short, full } = englishTerms(fold(gloss));
+    // The notes of rare words are mostly long explanations, which would match anything.
+    return { short, full: entry.common || entry.level ? full : short, hasNote: short !== full };
+  }
+
   lines[LINE.lead].push(fold(headword), fold(reading));
   // りんご is still 林檎 before it is anything else.
   if (headword === reading && spellings[0]) lines[LINE.second].push(fold(spellings[0].text));
@@ -68,9 +72,9 @@ function linesOf(entry) {
     splitMeaning(entry.listMeaning),
   ];
   for (const glosses of mainMeanings) {
-    glosses.map(termsOfGloss).forEach(({ short, full }, position) => {
+    glosses.map(termsOfGloss).forEach(({ short, full, hasNote }, position) => {
       // "to take (a photo)" is less plainly "take" than "to take" is.
-      const line = position + Number(short !== full);
+      const line = position + Number(hasNote);
       lines[Math.min(line, LINE.main)].push(short);
       lines[LINE.minor].push(full);
     });

@@ -1,0 +1,26 @@
+/** @import { Database } from '../../src/data/database.js' */
+import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { getEntries } from '../../src/data/entries.js';
+import { openNodeDatabase } from '../nodeDatabase.js';
+
+/** Opens build/content.db, or the file that `--db` names. */
+export function openDictionary() {
+  const { values } = parseArgs({
+    options: { db: { type: 'string', default: 'build/content.db' } },
+  });
+  if (!existsSync(values.db)) {
+    console.error(`There is no dictionary at ${values.db}. Build it with: npm run content`);
+    process.exit(1);
+  }
+  return openNodeDatabase(values.db, { readOnly: true });
+}
+
+/** Every entry, the most useful first. @param {Database} db */
+export async function allEntries(db) {
+  const rows = await db.query('SELECT id FROM entry ORDER BY freq_rank');
+  return getEntries(
+    db,
+    rows.map(({ id }) => id),
+  );
+}

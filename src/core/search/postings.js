@@ -1,0 +1,34 @@
+// A list of numbers as printable ASCII, because the phone's SQLite bridge cannot carry blobs.
+
+const FIRST_CHARACTER = '!'.charCodeAt(0);
+/** Half of the 94 characters are digits that end a number, and half are digits with more to come. */
+const BASE = 47;
+
+/** @param {number[]} numbers Ascending, so that the short gaps between them can be stored. */
+export function encodePostings(numbers) {
+  let text = '';
+  let previous = 0;
+  for (const number of numbers) {
+    let gap = number - previous;
+    previous = number;
+    for (; gap >= BASE; gap = Math.floor(gap / BASE)) {
+      text += String.fromCharCode(FIRST_CHARACTER + BASE + (gap % BASE));
+    }
+    text += String.fromCharCode(FIRST_CHARACTER + gap);
+  }
+  return text;
+}
+
+/** @param {string} text */
+export function decodePostings(text) {
+  const numbers = [];
+  let number = 0;
+  let weight = 1;
+  for (let at = 0; at < text.length; at++) {
+    const digit = text.charCodeAt(at) - FIRST_CHARACTER;
+    number += (digit % BASE) * weight;
+    weight = digit < BASE ? 1 : weight * BASE;
+    if (digit < BASE) numbers.push(number);
+  }
+  return numbers;
+}
