@@ -1,0 +1,29 @@
+import moment from 'moment';
+
+// Days are local calendar dates: one can last 23 or 25 hours, so nothing here counts in 24s.
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+/**
+ * The local date of an instant, as text that sorts by date.
+ * @param {number} time
+ */
+export const dayOf = (time) => moment(time).format(DAY_FORMAT);
+
+/** @param {string} day @param {number} days */
+export const shiftDay = (day, days) => moment.utc(day).add(days, 'days').format(DAY_FORMAT);
+
+/** @param {string} from @param {string} to */
+export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), 'days');
+
+/** @param {unknown} text */
+export const isDay = (text) =>
+  typeof text === 'string' && moment.utc(text, DAY_FORMAT, true).isValid();
+
+/**
+ * The same time of day, some dates later.
+ * @param {number} time @param {number} days
+ */
+export const addDays = (time, days) => moment(time).add(days, 'days').valueOf();
+
+/** @param {number} time */
+export const startOfTomorrow = (time) => moment(time).add(1, 'day').startOf('day').valueOf();
