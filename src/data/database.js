@@ -16,3 +16,10 @@
  * @param {readonly unknown[]} values
  */
 export const marksFor = (values) => values.map(() => '?').join(',');
+
+/**
+ * Whether SQLite blames the file itself, as opposed to a full disk or a passing fault.
+ * @param {unknown} error
+ */
+export const isDamage = (error) =>
+  error instanceof Error && /malformed|not a database|corrupt|no such table/i.test(error.message);

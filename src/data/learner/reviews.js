@@ -1,0 +1,68 @@
+import { chartDays } from '../../core/accuracy.js';
+import { dayOf } from '../../core/days.js';
+import { applyGrade } from '../../core/scheduler.js';
+import { updateSchedule } from './cards.js';
+
+/**
+ * @import { Database, Statement } from '../database.js'
+ * @import { Card, Grade } from '../../core/scheduler.js'
+ */
+
+/**
+ * All that is needed to take a grade back.
+ * @typedef {{ before: Card, grade: Grade, at: number, day: string }} Review
+ */
+
+/**
+ * Removing the card later does not hand its place in the day's limit back; only undo does.
+ * @param {Review} review @param {1 | -1} change
+ * @returns {Statement[]}
+ */
+const countIntroduction = ({ before, day }, change) =>
+  before.introducedAt === null
+    ? [['UPDATE day_tally SET introduced = introduced + ? WHERE day = ?', [change, day]]]
+    : [];
+
+/**
+ * @param {Database} db @param {Card} card @param {Grade} grade @param {number} now
+ * @returns {Promise<Review>}
+ */
+export async function saveReview(db, card, grade, now) {
+  const after = applyGrade(card, grade, now);
+  const review = { before: card, grade, at: now, day: dayOf(now) };
+  await db.batch([
+    updateSchedule(after),
+    [
+      `INSERT INTO review_log (card_id, grade, reviewed_at, day, prev_interval, new_interval)
+        VALUES (?, ?, ?, ?, ?, ?)`,
+      [card.id, grade, now, review.day, card.intervalDays, after.intervalDays],
+    ],
+    ...countIntroduction(review, 1),
+  ]);
+  return review;
+}
+
+/** @param {Database} db @param {Review} review */
+export const undoReview = (db, review) =>
+  db.batch([
+    ...countIntroduction(review, -1),
+    [
+      'DELETE FROM review_log WHERE id = (SELECT max(id) FROM review_log WHERE card_id = ?)',
+      [review.before.id],
+    ],
+    updateSchedule(review.before),
+  ]);
+
+/**
+ * One tally for each day of the chart.
+ * @param {Database} db @param {string} today
+ * @returns {Promise<import('../../core/accuracy.js').DayTally[]>}
+ */
+export async function getAccuracy(db, today) {
+  const days = chartDays(today);
+  const rows = await db.query(
+    'SELECT day, reviews, correct FROM day_tally WHERE day BETWEEN ? AND ?',
+    [days[0], today],
+  );
+  return days.map((day) => rows.find((row) => row.day === day) ?? { day, reviews: 0, correct: 0 });
+}
