@@ -3,3 +3,7 @@ declare module '*/build/content.json' {
   const manifest: { version: string; kind: 'full' | 'starter'; bytes: number };
   export default manifest;
 }
+
+declare module '*/package.json' {
+  export const version: string;
+}
