@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useAppSelector } from '../context/storeHooks.js';
+import { useTheme } from '../context/ThemeProvider.js';
+import { AboutScreen } from '../screens/about/AboutScreen.js';
+import { LaunchScreen } from '../screens/LaunchScreen.js';
+import { LessonScreen } from '../screens/LessonScreen.js';
+import { SettingsScreen } from '../screens/SettingsScreen.js';
+import { WordScreen } from '../screens/WordScreen.js';
+import { guardScreen } from './guardScreen.js';
+import { linking } from './linking.js';
+import { TabNavigator } from './TabNavigator.js';
+
+/** @type {ReturnType<typeof createNativeStackNavigator<import('./routes.js').StackParams>>} */
+const Stack = createNativeStackNavigator();
+
+/** @type {import('@react-navigation/native').DocumentTitleOptions} */
+const documentTitle = { formatter: (_, route) => `${route?.name} · Kotoba Note` };
+
+export function RootNavigator() {
+  const launch = useAppSelector((state) => state.launch);
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+  if (launch.phase !== 'ready') return <LaunchScreen launch={launch} />;
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Word" component={WordScreen} />
+        {/* A swipe across a lesson turns its page, so on iOS only the edge goes back. */}
+        <Stack.Screen
+          name="Lesson"
+          component={LessonScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
+import Search from 'lucide-react-native/icons/search';
+import { TabBar } from '../components/TabBar.js';
+import { DictionaryScreen } from '../screens/DictionaryScreen.js';
+import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { LearnScreen } from '../screens/LearnScreen.js';
+import { ReviewScreen } from '../screens/review/ReviewScreen.js';
+import { guardScreen } from './guardScreen.js';
+
+/** @type {ReturnType<typeof createBottomTabNavigator<import('./routes.js').TabParams>>} */
+const Tab = createBottomTabNavigator();
+
+/**
+ * @param {import('lucide-react-native').LucideIcon} Icon
+ * @returns {import('@react-navigation/bottom-tabs').BottomTabNavigationOptions}
+ */
+const withIcon = (Icon) => ({
+  tabBarIcon: ({ color, size }) => <Icon color={color} size={size} aria-hidden />,
+});
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={withIcon(House)} />
+      <Tab.Screen name="Dictionary" component={DictionaryScreen} options={withIcon(Search)} />
+      <Tab.Screen name="Learn" component={LearnScreen} options={withIcon(GraduationCap)} />
+      <Tab.Screen name="Review" component={ReviewScreen} options={withIcon(Layers)} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,19 @@
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { addressOf, hasAddressBar, placeOf } from '../context/address.js';
+import { PATHS } from './routes.js';
+
+/** @type {import('@react-navigation/native').LinkingOptions<import('./routes.js').StackParams>} */
+export const linking = {
+  enabled: hasAddressBar,
+  prefixes: [],
+  config: PATHS,
+  getPathFromState: (state, config) => addressOf(getPathFromState(state, config)),
+  getStateFromPath(address, config) {
+    const state = getStateFromPath(placeOf(address), config);
+    // The library remembers the path that it was given, and would put that in the address bar.
+    return (
+      state &&
+      JSON.parse(JSON.stringify(state, (key, value) => (key === 'path' ? undefined : value)))
+    );
+  },
+};

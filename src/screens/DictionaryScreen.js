@@ -1,0 +1,117 @@
+import debounce from 'lodash/debounce.js';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { Message } from '../components/Message.js';
+import { ResultRow } from '../components/ResultRow.js';
+import { Page, Screen } from '../components/Screen.js';
+import { SearchBox } from '../components/SearchBox.js';
+import { StarterNotice } from '../components/StarterNotice.js';
+import { readSearch } from '../context/reads.js';
+import { useContentInfo, useSettings } from '../context/storeHooks.js';
+import { SPACE } from '../context/theme.js';
+import { useRead } from '../context/useRead.js';
+import { countOf } from '../core/phrases.js';
+import { MAX_QUERY_LENGTH, queryState } from '../core/search/query.js';
+
+const TYPING_PAUSE_MS = 150;
+const ROWS_ON_A_TALL_PHONE = 10;
+
+/** @param {{ title: string, text?: string }} props */
+const Hint = (props) => (
+  <Page keyboardDismissMode="on-drag">
+    <Message {...props} />
+    <StarterNotice />
+  </Page>
+);
+
+/** @param {import('../navigations/routes.js').TabProps<'Dictionary'>} props */
+export function DictionaryScreen({ navigation, route }) {
+  const { entryCount } = useContentInfo();
+  const { showRomaji } = useSettings();
+  const [text, setText] = useState(String(route.params?.q ?? ''));
+  const [query, setQuery] = useState(text);
+  const answer = useRead(readSearch, [query]);
+  const list = useRef(/** @type {FlatList | null} */ (null));
+
+  const searchAfterPause = useMemo(() => debounce(setQuery, TYPING_PAUSE_MS), []);
+  useEffect(() => searchAfterPause.cancel, [searchAfterPause]);
+
+  /** @param {string} typed */
+  function type(typed) {
+    setText(typed);
+    searchAfterPause(typed);
+    if (queryState(typed) !== 'ready') searchAfterPause.flush();
+  }
+
+  // The route holds the last search, so that a reload in the browser comes back to it.
+  const answered = answer?.text;
+  useEffect(() => {
+    if (answered === undefined) return;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    navigation.setParams({ q: queryState(answered) === 'ready' ? answered : undefined });
+  }, [answered, navigation]);
+
+  const openWord = useCallback(
+    (/** @type {number} */ id) => {
+      Keyboard.dismiss();
+      navigation.navigate('Word', { id });
+    },
+    [navigation],
+  );
+  const renderRow = useCallback(
+    (/** @type {{ item: import('../core/search/result.js').SearchResult }} */ { item }) => (
+      <ResultRow result={item} showRomaji={showRomaji} onOpen={openWord} />
+    ),
+    [showRomaji, openWord],
+  );
+
+  function body() {
+    if (queryState(text) === 'tooLong') {
+      return (
+        <Hint
+          title="That search is too long"
+          text={`Use at most ${MAX_QUERY_LENGTH} characters.`}
+        />
+      );
+    }
+    if (queryState(text) === 'blank' || !answer || queryState(answer.text) !== 'ready') {
+      return (
+        <Hint
+          title={`Search ${countOf(entryCount, 'word')}`}
+          text="Type eat, taberu, たべる or 食べる. A form from your textbook works too, such as 食べました."
+        />
+      );
+    }
+    if (answer.results.length === 0)
+      return <Hint title="No matches — try kana or a shorter word." />;
+    return (
+      <FlatList
+        ref={list}
+        testID="results"
+        data={answer.results}
+        renderItem={renderRow}
+        keyExtractor={rowKey}
+        initialNumToRender={ROWS_ON_A_TALL_PHONE}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        ListFooterComponent={Footer}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Dictionary">
+      <SearchBox text={text} onChange={type} />
+      {body()}
+    </Screen>
+  );
+}
+
+/** By position, so that the next search refills the rows instead of building new ones. */
+const rowKey = (/** @type {unknown} */ _, /** @type {number} */ index) => String(index);
+
+const Footer = () => <StarterNotice style={styles.notice} />;
+
+const styles = StyleSheet.create({ notice: { margin: SPACE.lg } });

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { AppText } from '../components/AppText.js';
+import { Button } from '../components/Button.js';
+import { ConfirmDialog } from '../components/ConfirmDialog.js';
+import { FullPage } from '../components/FullPage.js';
+import { Headword } from '../components/Headword.js';
+import { Message } from '../components/Message.js';
+import { ProgressBar } from '../components/ProgressBar.js';
+import { launch as launchAgain, startWithEmptyDeck } from '../context/launchActions.js';
+import { useAppDispatch } from '../context/storeHooks.js';
+
+/** @import { LaunchState, Problem } from '../context/launchSlice.js' */
+
+/** @type {Record<Problem, { title: string, text: string }>} */
+const PROBLEMS = {
+  storage: {
+    title: 'The app has nowhere to store its data',
+    text: 'It needs this browser’s storage for the dictionary and your cards.',
+  },
+  content: {
+    title: 'The dictionary could not be set up',
+    text: 'It needs about 100 MB of free space. Your cards are safe.',
+  },
+  learner: {
+    title: 'Your cards could not be opened',
+    text: 'Nothing has been changed. Check that this device has free space, and that this is not a private window.',
+  },
+  learnerDamaged: {
+    title: 'The file with your cards is damaged',
+    text: 'It has been kept as it is. You can restore this device from a backup, or go on with an empty deck.',
+  },
+  learnerNewer: {
+    title: 'Your cards were saved by a newer version',
+    text: 'Update the app to open them. They have been left untouched.',
+  },
+};
+
+/** @param {{ problem: Problem, detail: string }} props */
+function Failure({ problem, detail }) {
+  const dispatch = useAppDispatch();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <Message {...PROBLEMS[problem]}>
+      <Button label="Try again" onPress={() => dispatch(launchAgain())} />
+      {problem === 'learnerDamaged' && (
+        <Button kind="danger" label="Start with an empty deck" onPress={() => setAsking(true)} />
+      )}
+      <AppText variant="small" color="muted" centered selectable>
+        {detail}
+      </AppText>
+      <ConfirmDialog
+        isOpen={isAsking}
+        title="Start with an empty deck?"
+        text="Your cards, reviews and lesson progress will no longer show. The damaged file stays on this device, and so do your settings and streak."
+        confirmLabel="Start empty"
+        onConfirm={() => dispatch(startWithEmptyDeck())}
+        onClose={() => setAsking(false)}
+      />
+    </Message>
+  );
+}
+
+/** @param {{ launch: LaunchState }} props */
+export function LaunchScreen({ launch }) {
+  return (
+    <FullPage>
+      <Headword text="ことば" />
+      {launch.phase === 'copying' && (
+        <Message title="Setting up the dictionary" text="After this, the app works offline.">
+          <ProgressBar label="Setting up the dictionary" percent={100 * launch.progress} />
+        </Message>
+      )}
+      {launch.phase === 'openElsewhere' && (
+        <Message
+          title="The app is open elsewhere"
+          text="Use it in the other tab or window, or close that one to go on here."
+        />
+      )}
+      {launch.phase === 'failed' && <Failure problem={launch.problem} detail={launch.detail} />}
+    </FullPage>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { version } from '../../../package.json';
+import { AppText } from '../../components/AppText.js';
+import { ExternalLink } from '../../components/ExternalLink.js';
+import { Headword } from '../../components/Headword.js';
+import { Message } from '../../components/Message.js';
+import { Page, Screen } from '../../components/Screen.js';
+import { Section } from '../../components/Section.js';
+import { useContentInfo } from '../../context/storeHooks.js';
+import { SPACE } from '../../context/theme.js';
+import { countOf } from '../../core/phrases.js';
+import { CREDITS, TUBELEX_NOTICE } from './credits.js';
+
+/** @param {import('../../navigations/routes.js').StackProps<'About'>} props */
+export function AboutScreen({ navigation }) {
+  const { dictionaryDate, entryCount } = useContentInfo();
+  const source = dictionaryDate ? `JMdict of ${dictionaryDate}` : 'Starter dictionary';
+  return (
+    <Screen title="About" onBack={navigation.goBack}>
+      <Page>
+        <View>
+          <Headword text="ことば" />
+          <Message
+            title={`Kotoba Note ${version}`}
+            text={`${source}, ${countOf(entryCount, 'word')}. No account: what you study stays on this device.`}
+          />
+        </View>
+        {CREDITS.map(({ title, text, links }) => (
+          <Section key={title} title={title}>
+            <View>
+              <AppText>{text}</AppText>
+              <View style={styles.links}>
+                {links.map((link) => (
+                  <ExternalLink key={link.url} {...link} />
+                ))}
+              </View>
+            </View>
+          </Section>
+        ))}
+        <AppText variant="caption" color="muted">
+          {TUBELEX_NOTICE}
+        </AppText>
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
+});
