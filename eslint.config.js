@@ -42,10 +42,11 @@ export default [
     languageOptions: {
       globals: { console: 'readonly', setTimeout: 'readonly', clearTimeout: 'readonly' },
     },
-    // Other gaps (crypto, toSorted, Array.fromAsync, RegExp.escape) fall to no-undef and tsconfig's lib.
+    // Other gaps (crypto, Array.fromAsync, RegExp.escape) fall to no-undef and tsconfig's lib.
     rules: {
       'no-restricted-properties': [
         'error',
+        { property: 'toSorted', message: NOT_IN_HERMES },
         { object: 'Intl', property: 'Segmenter', message: NOT_IN_HERMES },
       ],
       'no-restricted-syntax': [
@@ -65,7 +66,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['e2e/**', 'scripts/{bench,screens}/**'],
+    files: ['e2e/**', 'scripts/{bench,browser,screens}/**'],
     languageOptions: { globals: globals.browser },
   },
   { files: ['testing/**', '**/*.test.js'], languageOptions: { globals: globals.jest } },

@@ -1,0 +1,49 @@
+// Reaches into the browser's private file system, where the app keeps its databases.
+
+import { expect } from '@playwright/test';
+
+/** @import { Page } from '@playwright/test' */
+
+/**
+ * Leaves the app for another page of its origin, which frees its files.
+ * @param {Page} page
+ */
+export const closeApp = (page) => page.goto(new URL('icon-192.png', page.url()).href);
+
+/**
+ * Runs in the page. SQLite's pool gives each file a random name and a header with the real one.
+ * @param {{ prefix: string, base64?: string }} change Without new bytes, it only reads.
+ */
+async function accessInPage({ prefix, base64 }) {
+  const HEADER_BYTES = 4096;
+  const root = await navigator.storage.getDirectory();
+  const pool = await (await root.getDirectoryHandle('.kotoba')).getDirectoryHandle('.opaque');
+  for await (const handle of /** @type {any} */ (pool).values()) {
+    const file = await handle.getFile();
+    const [name] = (await file.slice(0, 512).text()).split('\0');
+    if (!name.startsWith(`/${prefix}`) || !name.endsWith('.db')) continue;
+    if (base64 === undefined)
+      return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer()).toBase64();
+
+    const bytes = new Blob([
+      await file.slice(0, HEADER_BYTES).arrayBuffer(),
+      Uint8Array.fromBase64(base64),
+    ]);
+    await bytes.stream().pipeTo(await handle.createWritable());
+    return '';
+  }
+  throw new Error(`No stored file starts with ${prefix}.`);
+}
+
+/** @param {Page} page @param {string} prefix The start of the file's name. */
+export const readStoredFile = async (page, prefix) =>
+  Buffer.from(await page.evaluate(accessInPage, { prefix }), 'base64');
+
+/**
+ * Call `closeApp` first. Its worker lets go of the files a moment after the page has gone.
+ * @param {Page} page @param {string} prefix @param {Buffer} bytes
+ */
+export async function writeStoredFile(page, prefix, bytes) {
+  const change = { prefix, base64: bytes.toString('base64') };
+  await expect(() => page.evaluate(accessInPage, change)).toPass({ timeout: 30_000 });
+}

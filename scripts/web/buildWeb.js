@@ -1,0 +1,42 @@
+import { join, resolve } from 'node:path';
+import { build } from 'vite';
+import { offlinePlugin } from './offlinePlugin.js';
+
+/**
+ * Writes the browser app as a static folder.
+ * @param {{ contentFolder: string, outFolder: string }} folders
+ */
+export async function buildWeb({ contentFolder, outFolder }) {
+  await build({
+    configFile: false,
+    root: 'web',
+    // Relative addresses let the folder be served from any path.
+    base: './',
+    logLevel: 'warn',
+    define: { global: 'globalThis', __DEV__: 'false' },
+    resolve: {
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        {
+          find: /^.*\/build\/content\.json$/,
+          replacement: resolve(join(contentFolder, 'content.json')),
+        },
+      ],
+      extensions: ['.web.js', '.mjs', '.js', '.json'],
+    },
+    worker: { format: 'es' },
+    build: {
+      outDir: resolve(outFolder),
+      emptyOutDir: true,
+      // One bundle, all of it needed offline.
+      chunkSizeWarningLimit: Infinity,
+      // React Native code, ours and the libraries', has JSX in .js files.
+      rolldownOptions: {
+        moduleTypes: { '.js': 'jsx' },
+        // Libraries' 'use client' lines mean nothing without a server.
+        onwarn: (warning, warn) => warning.code !== 'MODULE_LEVEL_DIRECTIVE' && warn(warning),
+      },
+    },
+    plugins: [offlinePlugin(contentFolder)],
+  });
+}

@@ -1,0 +1,11 @@
+import { serveFolder } from './serveFolder.js';
+
+const DEFAULT_PORT = 5173;
+
+try {
+  const { url } = await serveFolder('build/web', Number(process.env.PORT || DEFAULT_PORT));
+  console.log(`Kotoba Note is running at ${url}`);
+} catch (error) {
+  console.error(`${/** @type {Error} */ (error).message}. Set PORT to a free port number.`);
+  process.exitCode = 1;
+}
