@@ -28,14 +28,17 @@ function edit(path, sql) {
 const scribbleOn = (path, from) => writeFileSync(path, readFileSync(path).fill(0xa5, from));
 
 describe.each(['android', 'ios'])('on %s', (os) => {
-  test.each(['UPDATE card', 'INSERT INTO review_log', 'UPDATE day_tally', 'COMMIT'])('killed at “%s” of a grade, it opens as it was before', async (statement) => {
-    const app = await startWithCards(MORNING, os);
-    const before = await dump(app.databases.learner);
-    device.beforeStatement((sql) => sql.startsWith(statement) && device.restart());
-    expect(await app.grade(GOOD)).toBe(false);
-    device.beforeStatement(() => {});
-    expect(await dump((await startApp()).databases.learner)).toEqual(before);
-  });
+  test.each(['UPDATE card', 'INSERT INTO review_log', 'UPDATE day_tally', 'COMMIT'])(
+    'killed at “%s” of a grade, it opens as it was before',
+    async (statement) => {
+      const app = await startWithCards(MORNING, os);
+      const before = await dump(app.databases.learner);
+      device.beforeStatement((sql) => sql.startsWith(statement) && device.restart());
+      expect(await app.grade(GOOD)).toBe(false);
+      device.beforeStatement(() => {});
+      expect(await dump((await startApp()).databases.learner)).toEqual(before);
+    },
+  );
 
   test.each([
     ['a grade', (app) => app.grade(GOOD)],
@@ -76,7 +79,10 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await startWithCards(MORNING, os);
     edit(learnerPath(), 'PRAGMA user_version = 999');
     const [bytes, files] = [readFileSync(learnerPath()), readdirSync(device.folders.learner)];
-    expect((await startApp()).state.launch).toMatchObject({ phase: 'failed', problem: 'learnerNewer' });
+    expect((await startApp()).state.launch).toMatchObject({
+      phase: 'failed',
+      problem: 'learnerNewer',
+    });
     expect(readFileSync(learnerPath()).equals(bytes)).toBe(true);
     expect(readdirSync(device.folders.learner)).toEqual(files);
   });
@@ -89,7 +95,7 @@ describe('Android’s copy of the dictionary', () => {
     ['empty, as after a kill during the first copy', () => truncateSync(contentPath(), 0)],
     ['cut short', () => truncateSync(contentPath(), statSync(contentPath()).size - PAGE)],
     ['not a database', () => scribbleOn(contentPath(), 0)],
-    ['outdated', () => edit(contentPath(), "UPDATE content_info SET version = 'older'")],
+    ['outdated', () => edit(contentPath(), "UPDATE info SET version = '0123456789ab'")],
   ])('is replaced at launch when %s, and the cards stay', async (_, damage) => {
     const before = await dump((await startWithCards(MORNING)).databases.learner);
     damage();
@@ -119,7 +125,10 @@ describe('Android’s copy of the dictionary', () => {
     await startWithCards(MORNING);
     rmSync(contentPath());
     device.setStorageFull(true);
-    expect((await startApp()).state.launch).toMatchObject({ problem: 'content', detail: expect.stringContaining('full') });
+    expect((await startApp()).state.launch).toMatchObject({
+      problem: 'content',
+      detail: expect.stringContaining('full'),
+    });
     device.setStorageFull(false);
     expect((await startApp()).counts.newAvailable).toBe(10);
   });
@@ -128,13 +137,23 @@ describe('Android’s copy of the dictionary', () => {
     const { card } = await startWithCards(MORNING);
     edit(learnerPath(), `UPDATE card SET entry_id = 1 WHERE id = ${card.id}`);
     const app = await startApp();
-    expect(app.state.review.current.word).toMatchObject({ id: 1, headword: card.headword, senses: [{ glosses: [card.meaning] }] });
+    expect(app.state.review.current.word).toMatchObject({
+      id: 1,
+      headword: card.headword,
+      senses: [{ glosses: [card.meaning] }],
+    });
     expect(await app.grade(GOOD)).toBe(true);
   });
 });
 
 describe('settings', () => {
-  const STORED = JSON.stringify({ theme: 'dark', newPerDay: 900, streak: 40, lastStudyDate: '2027-02-28', later: 1 });
+  const STORED = JSON.stringify({
+    theme: 'dark',
+    newPerDay: 900,
+    streak: 40,
+    lastStudyDate: '2027-02-28',
+    later: 1,
+  });
   function storeSettings(text) {
     device.reset();
     setClock(MORNING);
@@ -146,18 +165,25 @@ describe('settings', () => {
     const app = await startApp();
     expect(app.state.settings.values).toMatchObject({ theme: 'dark', newPerDay: 10, streak: 40 });
     await app.dispatch(changeSettings({ showRomaji: false }));
-    expect(JSON.parse(keyValueStore.values.get('settings'))).toMatchObject({ theme: 'dark', later: 1, showRomaji: false });
+    expect(JSON.parse(keyValueStore.values.get('settings'))).toMatchObject({
+      theme: 'dark',
+      later: 1,
+      showRomaji: false,
+    });
   });
 
-  test.each(['{"theme":"da', '[]', 'null'])('stored as %s give the defaults, and the text is kept', async (text) => {
-    storeSettings(text);
-    const app = await startApp();
-    expect(app.state.settings.values).toEqual(DEFAULT_SETTINGS);
-    expect(notices).toEqual([expect.stringContaining('settings could not be read')]);
-    expect(keyValueStore.values.get('settings')).toBe(text);
-    await app.dispatch(changeSettings({ theme: 'dark' }));
-    expect(keyValueStore.values.get('settings.unreadable')).toBe(text);
-  });
+  test.each(['{"theme":"da', '[]', 'null'])(
+    'stored as %s give the defaults, and the text is kept',
+    async (text) => {
+      storeSettings(text);
+      const app = await startApp();
+      expect(app.state.settings.values).toEqual(DEFAULT_SETTINGS);
+      expect(notices).toEqual([expect.stringContaining('settings could not be read')]);
+      expect(keyValueStore.values.get('settings')).toBe(text);
+      await app.dispatch(changeSettings({ theme: 'dark' }));
+      expect(keyValueStore.values.get('settings.unreadable')).toBe(text);
+    },
+  );
 
   test('are not overwritten after a failed read', async () => {
     storeSettings(STORED);

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { SQLitePlugin } from 'react-native-sqlite-storage/lib/sqlite.core.js';
 import { AndroidSqlite } from './AndroidSqlite.js';
 import { AndroidTts } from './AndroidTts.js';
+import { asyncStorageModule, keyValueStore } from './asyncStorage.js';
 import { Disk } from './Disk.js';
 import { IosSqlite } from './IosSqlite.js';
 import { IosTts } from './IosTts.js';
@@ -28,6 +29,7 @@ export const device = {
   reset(os = 'android') {
     device.erase();
     Platform.OS = os;
+    keyValueStore.reset();
     disk = new Disk(mkdtempSync(join(tmpdir(), 'kotoba-device-')));
     speaker = new Speaker([ENGLISH_VOICE, JAPANESE_VOICE]);
     for (const folder of Object.values(device.folders)) mkdirSync(folder, { recursive: true });
@@ -96,6 +98,7 @@ const standingFor = (current) =>
   new Proxy({}, { get: (_, method) => current()?.[method]?.bind(current()) });
 
 export const nativeModules = {
+  RNCAsyncStorage: asyncStorageModule,
   SQLite: standingFor(() => sqlite),
   TextToSpeech: standingFor(() => tts),
 };
