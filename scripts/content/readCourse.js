@@ -1,7 +1,7 @@
 /** @import { Segment } from '../../src/core/entry.js' */
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { ContentError } from './ContentError.js';
 import { hasKanji, parseFurigana } from './furigana/notation.js';
 
@@ -29,22 +29,31 @@ const KANA_WORD = /^[ぁ-ゖァ-ヺー・]+$/;
 /** @param {string} place @param {string} problem */
 const faultAt = (place, problem) => new ContentError(`${place}: ${problem}`);
 
-/** @param {string} path The rows that hold anything, each with its file and line. */
+/**
+ * The rows that hold anything, each with its file and line.
+ * @param {string} path
+ */
 function readRows(path) {
-  const bytes = readFileSync(path);
-  const rows = parse(bytes, {
-    bom: true,
-    delimiter: '\t',
-    record_delimiter: ['\r\n', '\n', '\r'],
-    quote: false,
-    relax_column_count: true,
-  });
-  return rows
-    .map((fields, index) => ({
-      place: `${path}:${index + 1}`,
-      fields: fields.map((field) => field.normalize('NFC').trim()),
-    }))
-    .filter(({ fields }) => fields.some(Boolean));
+  /** @type {{ place: string, fields: string[] }[]} */
+  const rows = [];
+  try {
+    parse(readFileSync(path), {
+      bom: true,
+      delimiter: '\t',
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      on_record(record) {
+        const fields = record.map((field) => field.normalize('NFC').replace(/\s+/g, ' ').trim());
+        rows.push({ place: `${path}:${rows.length + 1}`, fields });
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw faultAt(`${path}:${rows.length + 1}`, error.message);
+  }
+  return rows.filter(({ fields }) => fields.some(Boolean));
 }
 
 /** @param {{ place: string, fields: string[] }} row @returns {CourseWord} */
@@ -63,6 +72,9 @@ function toWord({ place, fields }) {
     throw faultAt(place, `in "${bare.text}", each run of kanji needs its kana in [brackets].`);
   }
   const pos = wordClass.split(',').map((code) => code.trim());
+  if (!pos.every((code) => /^[a-z][a-z0-9-]*$/.test(code))) {
+    throw faultAt(place, `the class "${wordClass}" is not JMdict codes, such as v1,vt.`);
+  }
   return { id: Number(id), writing, reading, pos, meaning, segments, translation, place };
 }
 
@@ -74,7 +86,7 @@ function readLesson(dir, name) {
   const [heading, header, ...rows] = readRows(path);
   const title = heading?.fields[0].match(/^#\s*(.+)/)?.[1];
   if (!title) throw faultAt(heading?.place ?? `${path}:1`, 'expected "# Title", saved as UTF-8.');
-  if (header?.fields.filter(Boolean).join() !== COLUMNS.join()) {
+  if (header?.fields.filter(Boolean).join('\t') !== COLUMNS.join('\t')) {
     const expected = `expected the header "${COLUMNS.join(' ')}", separated by tabs.`;
     throw faultAt(header?.place ?? `${path}:2`, expected);
   }
@@ -82,15 +94,19 @@ function readLesson(dir, name) {
   return { id: `n5-${slug}`, title, words: rows.map(toWord) };
 }
 
+/** @param {string} dir */
+export const lessonFileNames = (dir) =>
+  readdirSync(dir)
+    .filter((name) => name.endsWith('.tsv') && !name.startsWith('.'))
+    .sort(new Intl.Collator('en', { numeric: true }).compare);
+
 /**
  * Reads our own N5 course, in teaching order.
  * @param {string} dir
  * @returns {CourseLesson[]}
  */
 export function readCourse(dir) {
-  const names = readdirSync(dir)
-    .filter((name) => name.endsWith('.tsv') && !name.startsWith('.'))
-    .sort(new Intl.Collator('en', { numeric: true }).compare);
+  const names = lessonFileNames(dir);
   const lessons = names.map((name) => readLesson(dir, name));
 
   /** @type {Map<string | number, string>} */

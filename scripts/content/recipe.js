@@ -1,6 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fingerprint } from './fingerprint.js';
+import { lessonFileNames } from './readCourse.js';
 
 const BUILD_SCRIPT = 'scripts/content/build.js';
 const IMPORT = /^(?:import|\}).* from '([^':]+)';$/gm;
@@ -28,9 +29,7 @@ export function codeBehind(path, found = new Set()) {
  * @param {string} courseDir
  */
 export function recipeHash(courseDir) {
-  const lessons = readdirSync(courseDir)
-    .filter((name) => name.endsWith('.tsv'))
-    .sort();
+  const lessons = lessonFileNames(courseDir);
   const paths = [...codeBehind(BUILD_SCRIPT), ...lessons.map((name) => join(courseDir, name))];
   return fingerprint(paths, lessons);
 }

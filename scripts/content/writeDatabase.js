@@ -3,6 +3,7 @@
 /** @import { LoadedContent } from './loadEntries.js' */
 import { packSegments } from '../../src/core/segments.js';
 import { tagCodes } from '../../src/core/tagCodes.js';
+import { marksFor } from '../../src/data/database.js';
 import { DatabaseSync } from '../nodeDatabase.js';
 import { writeDictionary } from './dictionary/writeDictionary.js';
 import { chooseExamples } from './examples/chooseExamples.js';
@@ -24,7 +25,7 @@ const VERSION_LENGTH = 12;
 function writeTable(db, table, definition, rows) {
   db.exec(`CREATE TABLE ${table} ${definition}`);
   if (!rows.length) return;
-  const insert = db.prepare(`INSERT INTO ${table} VALUES (${rows[0].map(() => '?')})`);
+  const insert = db.prepare(`INSERT INTO ${table} VALUES (${marksFor(rows[0])})`);
   for (const row of rows) insert.run(...row);
 }
 

@@ -17,9 +17,10 @@ const HARSH_ENGLISH = new RegExp(
     stab(s|bed|bing)? strangl\\w+ tortur\\w+ behead\\w* decapitat\\w+ mutilat\\w+ dismember\\w* lynch\\w*
     corpses? dead\\sbod(y|ies) to\\sdeath shot\\s(him|her|me|them|himself|herself|dead|in|at|through)
     (was|were|been|got|be)\\s(shot|hanged|executed) shoot\\s(you|him|her|me|them) hang(ed)?\\s\\w+self
-    guns? gun(man|men|point|shots?) pistols? rifles? revolvers? bullets bomb(s|ed|ing|ings|er|ers)? terroris\\w+
-    kidnap\\w* hostages? assault\\w* abus(e|ed|es|ing) bloodshed bloodbath
-    (beat|beats|beaten|beating)\\s(\\w+\\s)?up punch(ed|ing) heroin cocaine
+    guns? gun(man|men|point|shots?) pistols? rifles? revolvers? bullets?(?!\\strain) bomb(s|ed|ing|ings|er|ers)? terroris\\w+
+    kidnap\\w* hostages? assault\\w* abus(e|ed|es|ing) slap(s|ped|ping)?
+    blood(shed|bath|stain\\w*) (in|with|of|my|his|her)\\sblood(?!\\s(pressure|type)) (shot|shooting)\\s(an?|down)
+    (beat|beats|beaten|beating)\\s(\\w+\\s)?up punch(ed|ing) heroin cocaine overdose\\w* on\\sdrugs
   `)})\\b`,
   'i',
 );

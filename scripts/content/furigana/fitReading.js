@@ -3,9 +3,9 @@ import _ from 'lodash';
 import { toHiragana } from './kana.js';
 import { KANJI } from './notation.js';
 
-const NEEDS_READING = new RegExp(`([${KANJI}0-9０-９]+)`, 'u');
+const NEEDS_READING = new RegExp(`((?:[${KANJI}]|[0-9０-９](?:[,，](?=[0-9０-９]))?)+)`, 'u');
 
-/** Kanji and digits do. @param {string} text */
+/** Kanji and numbers do. @param {string} text */
 export const needsReading = (text) => NEEDS_READING.test(text);
 
 /**

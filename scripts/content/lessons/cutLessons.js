@@ -6,7 +6,8 @@ import { LEVELS } from '../../../src/core/levels.js';
 import { lessonTitler } from './lessonTitler.js';
 import { usefulnessMeasure } from './usefulness.js';
 
-const WORDS_A_LESSON = 15;
+export const LESSON_SIZE = { fewest: 10, most: 20 };
+const AIMED_AT = (LESSON_SIZE.fewest + LESSON_SIZE.most) / 2;
 const WORDS_IN_A_PREVIEW = 4;
 
 /**
@@ -14,8 +15,11 @@ const WORDS_IN_A_PREVIEW = 4;
  * @template T
  * @param {T[]} words
  */
-export function splitEvenly(words) {
-  const count = Math.min(words.length, Math.max(1, Math.round(words.length / WORDS_A_LESSON)));
+function splitEvenly(words) {
+  const count = Math.max(
+    Math.round(words.length / AIMED_AT),
+    Math.ceil(words.length / LESSON_SIZE.most),
+  );
   /** @param {number} index */
   const startOf = (index) => Math.floor((index * words.length) / count);
   return _.times(count, (index) => words.slice(startOf(index), startOf(index + 1)));

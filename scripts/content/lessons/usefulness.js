@@ -1,12 +1,15 @@
 /** @import { Tokenize } from '../furigana/tokenizer.js' */
 /** @import { ListedWord, ListRow } from '../sources/readJlptLists.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
+import _ from 'lodash';
 import { toHiragana } from '../furigana/kana.js';
 
 /** Counts have no readings: nearly all of 人 is ひと, and a listed じん has earned little of it. */
 const MINOR_READING_SHARE = 1 / 100;
-/** Subtitles count 運転手 as 運転 and 手, so it gets a part of its rarest piece's count. */
-const COMPOUND_SHARE = 1 / 50;
+/** TUBELEX counts 運転手 as 運転 and 手, so it gets a share of its rarer half's count. */
+const COMPOUND_SHARE = 1 / 10;
+/** That guess may place a word among the everyday ones, but never ahead of them. */
+const HIGHEST_GUESS = 3000;
 /** Shorter kana are mostly some other word: ます is rarely 鱒. */
 const DISTINCTIVE_KANA_LENGTH = 4;
 
@@ -26,12 +29,20 @@ export function usefulnessMeasure(words, wordCounts, tokenize) {
   /** @param {string} text */
   const countOf = (text) => wordCounts.get(text)?.count ?? 0;
 
+  /** @param {string} compound */
+  function guessCount(compound) {
+    const rarerHalves = _.range(1, compound.length).map((at) =>
+      Math.min(countOf(compound.slice(0, at)), countOf(compound.slice(at))),
+    );
+    return Math.min(Math.max(0, ...rarerHalves) * COMPOUND_SHARE, HIGHEST_GUESS);
+  }
+
   /** @param {ListRow} row */
   function timesSaid({ writing, reading }) {
-    const tokens = tokenize(writing);
-    const asWritten =
-      countOf(writing) || Math.min(...tokens.map(({ base }) => countOf(base))) * COMPOUND_SHARE;
-    const usualReading = tokens.map((token) => token.reading ?? token.text).join('');
+    const asWritten = countOf(writing) || guessCount(writing);
+    const usualReading = tokenize(writing)
+      .map((token) => token.reading ?? token.text)
+      .join('');
     const isLoneKana = writing === reading && reading.length === 1;
     const ownsCount = !isLoneKana && toHiragana(usualReading) === toHiragana(reading);
     const ownsKana =

@@ -1,8 +1,13 @@
 import { createReadStream } from 'node:fs';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
-import xz from 'xz-decompress';
+
+// No form of import finds this library's export under both Node and Jest.
+/** @type {() => typeof import('xz-decompress')} */
+const requireXz = () => createRequire(resolve('package.json'))('xz-decompress');
 
 /** @typedef {Map<string, { count: number, pos: string }>} WordCounts */
 
@@ -12,8 +17,9 @@ import xz from 'xz-decompress';
  * @returns {Promise<WordCounts>}
  */
 export async function readWordCounts(path) {
+  const { XzReadableStream } = requireXz();
   const compressed = /** @type {ReadableStream} */ (Readable.toWeb(createReadStream(path)));
-  const table = await text(/** @type {any} */ (new xz.XzReadableStream(compressed)));
+  const table = await text(/** @type {any} */ (new XzReadableStream(compressed)));
   /** @type {WordCounts} */
   const counts = new Map();
   parse(table, {

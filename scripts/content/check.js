@@ -1,0 +1,114 @@
+// Checks the full dictionary in build/ against its sources and reference data. See docs/content.md.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { parse } from 'csv-parse/sync';
+import { LEVELS } from '../../src/core/levels.js';
+import { unpackSegments } from '../../src/core/segments.js';
+import { getContentInfo } from '../../src/data/contentInfo.js';
+import { getLessons } from '../../src/data/lessons.js';
+import { openNodeDatabase } from '../nodeDatabase.js';
+import { buildPaths, readBuildInputs } from './buildFolder.js';
+import { checkCourse } from './checks/checkCourse.js';
+import { checkLessons } from './checks/checkLessons.js';
+import { measureFurigana } from './checks/measureFurigana.js';
+import { loadTokenizer } from './furigana/tokenizer.js';
+import { cutLessons } from './lessons/cutLessons.js';
+import { mergeEntries } from './mergeEntries.js';
+import { COURSE_DIR, readCourse } from './readCourse.js';
+import { SOURCES } from './sources/catalogue.js';
+import { chooseSources } from './sources/chooseSources.js';
+import { readJmdict } from './sources/readJmdict.js';
+import { readSources } from './sources/readSources.js';
+
+const BUILD_DIR = 'build';
+const MOST_MEGABYTES = { plain: 60, gzipped: 25 };
+const LEAST_PERCENT = { agreement: 98, coverage: 90 };
+
+const sourcesDir = chooseSources(process.env.CONTENT_SOURCES).origin?.dir;
+const checksDir = process.env.CONTENT_CHECKS;
+if (!sourcesDir || !checksDir || readBuildInputs(BUILD_DIR)?.kind !== 'full') {
+  console.error(
+    'Build the full dictionary first, keep CONTENT_SOURCES as it was for that build, and set CONTENT_CHECKS to the folder of reference data.',
+  );
+  process.exit(1);
+}
+
+/** @param {string} figures @param {(string | false)[]} findings */
+function report(figures, findings) {
+  const faults = findings.filter(Boolean);
+  console.log(`${faults.length ? 'FAIL' : 'ok  '} ${figures}`);
+  for (const fault of faults) console.log(`       ${fault}`);
+  if (faults.length) process.exitCode = 1;
+}
+
+const { database } = buildPaths(BUILD_DIR);
+const db = openNodeDatabase(database, { readOnly: true });
+const { jmdict, listed, wordCounts } = await readSources(sourcesDir, SOURCES);
+
+const { entryCount, dictionaryDate } = await getContentInfo(db);
+report(`dictionary: ${entryCount} entries, dated ${dictionaryDate}`, [
+  entryCount < jmdict.entries.length && `JMdict has ${jmdict.entries.length} entries`,
+  (!dictionaryDate || dictionaryDate !== jmdict.date) && `JMdict is dated ${jmdict.date}`,
+]);
+
+const course = readCourse(COURSE_DIR);
+const courseWords = course.flatMap(({ words }) => words);
+report(`course: ${courseWords.length} words`, checkCourse(courseWords, jmdict.entries, listed));
+
+const lessonsByLevel = await Promise.all(LEVELS.map((level) => getLessons(db, level)));
+const lessonCounts = LEVELS.map((level, at) => `${level} ${lessonsByLevel[at].length}`).join(', ');
+report(
+  `lessons: ${lessonCounts}, holding ${listed.size} listed words`,
+  checkLessons(lessonsByLevel.flat(), [...listed.keys()]),
+);
+
+/** @type {{ jp: string, reading: string }[]} */
+const reference = parse(gunzipSync(readFileSync(join(checksDir, 'example-readings.tsv.gz'))), {
+  columns: true,
+  delimiter: '\t',
+  quote: false,
+});
+const sentences = await db.query('SELECT segments FROM sentence WHERE tatoeba_id IS NOT NULL');
+const { compared, annotated, agreeing } = measureFurigana(
+  sentences.map(({ segments }) => unpackSegments(segments)),
+  new Map(reference.map(({ jp, reading }) => [jp, reading])),
+);
+const coverage = (100 * annotated) / compared;
+const agreement = (100 * agreeing) / annotated;
+report(
+  `furigana: ${coverage.toFixed(2)}% of ${compared} sentences have readings, and ${agreement.toFixed(2)}% of those agree`,
+  [
+    !(coverage >= LEAST_PERCENT.coverage) && `${LEAST_PERCENT.coverage}% must have readings`,
+    !(agreement >= LEAST_PERCENT.agreement) && `${LEAST_PERCENT.agreement}% must agree`,
+  ],
+);
+
+const samplePath = join(checksDir, 'jmdict-publisher-sample.xml.gz');
+const sample = await readJmdict(samplePath);
+const entriesInSample = gunzipSync(readFileSync(samplePath)).toString().split('<entry>').length - 1;
+report(`publisher's markup: ${sample.entries.length} entries, dated ${sample.date}`, [
+  sample.entries.length !== entriesInSample && `the sample has ${entriesInSample} entries`,
+  !sample.date && 'its date was not found',
+  sample.entries.some(({ senses }) => senses.some(({ pos }) => !pos.length)) &&
+    'a sense has no part of speech',
+]);
+
+const entries = mergeEntries(courseWords, listed, sample.entries);
+const recut = cutLessons({ course, entries, listed, wordCounts, tokenize: await loadTokenizer() });
+const wordsById = new Map(recut.map(({ id, entryIds }) => [id, `${entryIds}`]));
+report(
+  `lessons cut again with that sample in place of JMdict: ${recut.length}`,
+  lessonsByLevel
+    .flat()
+    .map(
+      ({ id, entryIds }) => wordsById.get(id) !== `${entryIds}` && `lesson ${id} holds other words`,
+    ),
+);
+
+const bytes = readFileSync(database);
+const [plain, gzipped] = [bytes, gzipSync(bytes)].map(({ length }) => length / 1e6);
+report(`size: ${plain.toFixed(1)} MB, and ${gzipped.toFixed(1)} MB gzipped`, [
+  plain > MOST_MEGABYTES.plain && `the limit is ${MOST_MEGABYTES.plain} MB`,
+  gzipped > MOST_MEGABYTES.gzipped && `the limit is ${MOST_MEGABYTES.gzipped} MB gzipped`,
+]);

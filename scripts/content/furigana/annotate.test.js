@@ -1,0 +1,82 @@
+import { sentenceAnnotator } from './annotate.js';
+import { loadTokenizer } from './tokenizer.js';
+
+let tokenize;
+beforeAll(async () => (tokenize = await loadTokenizer()));
+
+let lastId = 0;
+function entry(spelling, reading, { common = true, sentences = [] } = {}) {
+  const form = (text) => ({ text, tags: [], onlyFor: null, priorities: common ? ['ichi1'] : [] });
+  return { id: ++lastId, spellings: [form(spelling)], readings: [form(reading)], sentences };
+}
+
+const annotate = (sentence, entries = []) =>
+  sentenceAnnotator(
+    entries,
+    tokenize,
+  )(sentence)
+    ?.map(({ text, reading }) => (reading ? `${text}[${reading}]` : text))
+    .join('') ?? null;
+
+test.each([
+  '予約[よやく]を取[と]り消[け]しました。',
+  '友達[ともだち]が来[こ]ない。',
+  '二人[ふたり]で歩[ある]く。',
+  'ペンを３本[さんぼん]と紙[かみ]を１０枚[じゅうまい]ください。',
+  '４月[しがつ]１日[ついたち]の９時[くじ]に会[あ]う。',
+  '１２月[じゅうにがつ]に３日[みっか]間[かん]休[やす]む。',
+  '１日[いちにち]に２[ふた]つ食[た]べる。',
+  '１，５００円[せんごひゃくえん]です。',
+  '３分[さんぶん]の１[いち]が残[のこ]る。',
+  '何本[なんぼん]ありますか。',
+  '何[なん]の本[ほん]ですか。',
+  '何[なに]を読[よ]みますか。',
+  '日本[にほん]へ行[い]った。',
+  '試験[しけん]を行[おこな]った。',
+  '十分[じゅうぶん]に寝[ね]た。',
+  '十分[じゅっぷん]ほど寝[ね]た。',
+  '駅[えき]の角[かど]を曲[ま]がる。',
+  'ひらがなとカタカナだけ。',
+])('reads %s', (annotated) => {
+  expect(annotate(annotated.replace(/\[.*?\]/g, ''))).toBe(annotated);
+});
+
+test.each([
+  ['a word that only its meaning could settle', 'これは辛い。'],
+  ['kanji that nothing knows', '鱻がいる。'],
+  ['a decimal', '１．５倍になる。'],
+  ['a vague number', '数万人が来た。'],
+])('gives no readings to %s', (_, sentence) => {
+  expect(annotate(sentence)).toBeNull();
+});
+
+test('reads a compound as JMdict does', () => {
+  expect(annotate('芋焼酎がある。', [entry('芋焼酎', 'いもじょうちゅう')])).toBe(
+    '芋焼酎[いもじょうちゅう]がある。',
+  );
+});
+
+test('makes no compound with a particle', () => {
+  expect(annotate('今日は暑い。', [entry('今日は', 'こんにちは')])).toBe(
+    '今日[きょう]は暑[あつ]い。',
+  );
+});
+
+test('reads a word, inflected, as the entry that the sentence illustrates', () => {
+  const text = 'カレーが辛かった。';
+  const entries = [
+    entry('辛い', 'つらい'),
+    entry('辛い', 'からい', { sentences: [{ text, form: '辛かった' }] }),
+  ];
+  expect(annotate(text, entries)).toBe('カレーが辛[から]かった。');
+});
+
+test('doubts a link to a rare homograph of a common word', () => {
+  const text = '夕食にする。';
+  const rare = entry('夕食', 'ゆうげ', { common: false, sentences: [{ text, form: '夕食' }] });
+  expect(annotate(text, [entry('夕食', 'ゆうしょく'), rare])).toBeNull();
+});
+
+test('reads kanji that the tokenizer does not know', () => {
+  expect(annotate('𩸽を焼く。', [entry('𩸽', 'ほっけ')])).toBe('𩸽[ほっけ]を焼[や]く。');
+});
