@@ -1,6 +1,7 @@
 /** @import { Example } from '../../src/core/entry.js' */
 /** @import { SqlValue } from '../../src/data/database.js' */
 /** @import { LoadedContent } from './loadEntries.js' */
+import _ from 'lodash';
 import { packSegments } from '../../src/core/segments.js';
 import { tagCodes } from '../../src/core/tagCodes.js';
 import { marksFor } from '../../src/data/database.js';
@@ -31,7 +32,8 @@ function writeTable(db, table, definition, rows) {
 
 /** @param {Sqlite} db @param {Map<number, Example[]>} examplesById */
 function writeExamples(db, examplesById) {
-  const sentences = [...new Set([...examplesById.values()].flat())];
+  // Tatoeba numbers similar sentences alike, so this order compresses best.
+  const sentences = _.sortBy(_.uniq([...examplesById.values()].flat()), 'tatoebaId');
   const sentenceIds = new Map(sentences.map((sentence, id) => [sentence, id]));
   writeTable(
     db,

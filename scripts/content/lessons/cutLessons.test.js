@@ -73,6 +73,16 @@ test('the most said come first, and a word earns no count of its homographs or h
   expect(cut(words, { counts })[0].entryIds).toEqual([4, 5, 3, 1, 2]);
 });
 
+test('a word that the list spells oddly earns the count of its usual spelling', () => {
+  const words = [
+    listedWord(1, 'N4', '政治', 'せいじ'),
+    listedWord(2, 'N4', '落る', 'おちる'),
+    listedWord(3, 'N4', 'ねだん'),
+  ];
+  const counts = { 政治: 600, 落ちる: 700, 値段: 800 };
+  expect(cut(words, { counts })[0].entryIds).toEqual([3, 2, 1]);
+});
+
 test('a word of the course is taught there, and not at its listed level', () => {
   const words = [listedWord(1, 'N3'), listedWord(2, 'N3')];
   const taught = { id: 1, writing: 'どうも', reading: 'どうも', meaning: 'thanks' };
