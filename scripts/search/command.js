@@ -5,7 +5,7 @@ import { getEntries } from '../../src/data/entries.js';
 import { searchDictionary } from '../../src/data/search.js';
 import { openDictionary } from './openDictionary.js';
 
-const db = openDictionary();
+const db = await openDictionary();
 
 /** @param {string} query */
 async function answer(query) {

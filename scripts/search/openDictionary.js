@@ -1,11 +1,12 @@
 /** @import { Database } from '../../src/data/database.js' */
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { mapDictionary } from '../../src/data/dictionaryTables.js';
 import { getEntries } from '../../src/data/entries.js';
 import { openNodeDatabase } from '../nodeDatabase.js';
 
 /** Opens build/content.db, or the file that `--db` names. */
-export function openDictionary() {
+export async function openDictionary() {
   const { values } = parseArgs({
     options: { db: { type: 'string', default: 'build/content.db' } },
   });
@@ -13,7 +14,9 @@ export function openDictionary() {
     console.error(`There is no dictionary at ${values.db}. Build it with: npm run content`);
     process.exit(1);
   }
-  return openNodeDatabase(values.db, { readOnly: true });
+  const db = openNodeDatabase(values.db, { readOnly: true });
+  await mapDictionary(db);
+  return db;
 }
 
 /** Every entry, the most useful first. @param {Database} db */

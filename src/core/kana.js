@@ -8,6 +8,9 @@ export const toHiragana = (text) =>
 export const toKatakana = (text) =>
   text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
 
+/** @param {string} text */
+export const isHiragana = (text) => /^[ぁ-ゖー]+$/.test(text);
+
 /**
  * Reads a table written as "あ a, い i".
  * @param {string} table

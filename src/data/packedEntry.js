@@ -1,19 +1,11 @@
 /** @import { Entry, Reading, Sense, Spelling } from '../core/entry.js' */
+/** @import { EntryRow } from './dictionaryTables.js' */
 import { toKatakana } from '../core/kana.js';
 import { LEVELS } from '../core/levels.js';
 import { splitTerms } from '../core/search/terms.js';
 
-/**
- * A row of the entry table. `packed` is the rest of the entry as nested JSON arrays. Empty fields at
- * the end of an array are left off, and text that `terms` already holds is its number there,
- * counted from the end if it is to be put back into katakana.
- * @typedef {object} EntryRow
- * @property {number} id
- * @property {number} freqRank
- * @property {number} common
- * @property {string} terms
- * @property {string} packed
- */
+// An entry is packed as nested JSON arrays. Empty fields at the end of an array are left off. Text
+// that the row's terms already hold is its number there, counted from the end for katakana.
 
 /** @param {unknown[]} fields */
 function withoutEmptyEnd(fields) {
@@ -115,7 +107,7 @@ export function unpackEntry({ id, freqRank, common, terms, packed }) {
     courseMeaning: courseMeaning ?? null,
     listMeaning: listMeaning ?? null,
     level: LEVELS[level - 1] ?? null,
-    common: Boolean(common),
+    common,
     freqRank,
   };
 }

@@ -1,13 +1,22 @@
+/** @import { Candidate } from '../core/search/candidates.js' */
+/** @import { EntryRow } from './dictionaryTables.js' */
+/** @import { Match } from '../core/search/rank.js' */
 /** @import { SearchResult } from '../core/search/result.js' */
 /** @import { Database } from './database.js' */
 import { findCandidates, lookupFor } from '../core/search/candidates.js';
 import { probesFor } from '../core/search/probes.js';
 import { queryState } from '../core/search/query.js';
-import { rankEntries } from '../core/search/rank.js';
+import { bestMatches, matchEntry, MAX_RESULTS, showBothSides } from '../core/search/rank.js';
 import { toResult } from '../core/search/result.js';
-import { marksFor } from './database.js';
-import { selectEntries } from './entries.js';
+import { readLists, readRows } from './dictionaryTables.js';
 import { unpackEntry } from './packedEntry.js';
+
+/** A few more than are shown, since some candidates turn out not to match. */
+const READ_FIRST = MAX_RESULTS + 5;
+
+/** @param {Match<EntryRow>[]} matches */
+export const toResults = (matches) =>
+  showBothSides(bestMatches(matches)).map((match) => toResult(unpackEntry(match.entry), match));
 
 /**
  * Looks up English, Japanese or romaji. docs/search.md has the rules and how the index works.
@@ -18,17 +27,25 @@ import { unpackEntry } from './packedEntry.js';
 export async function searchDictionary(db, text) {
   if (queryState(text) !== 'ready') return [];
   const lookups = probesFor(text).map(lookupFor);
-  const keys = [...new Set(lookups.flatMap((lookup) => lookup.keys))];
-  const rows = await db.query(
-    `SELECT key, list FROM posting WHERE key IN (${marksFor(keys)})`,
-    keys,
+  const lists = await readLists(
+    db,
+    lookups.flatMap(({ keys }) => keys),
   );
-  const { ranks, probes } = findCandidates(
-    lookups,
-    new Map(rows.map((row) => [row.key, row.list])),
-  );
+  const candidates = findCandidates(lookups, lists);
 
-  const columns = 'id, freq_rank AS freqRank, common, classes, terms, packed';
-  const candidates = await selectEntries(db, columns, 'freq_rank', ranks);
-  return rankEntries(candidates, probes).map((match) => toResult(unpackEntry(match.entry), match));
+  /** @param {Candidate[]} some */
+  async function match(some) {
+    const rows = await readRows(
+      db,
+      some.map(({ posting }) => posting),
+    );
+    return rows.flatMap((row, index) => matchEntry(row, some[index].probes) ?? []);
+  }
+  // The likeliest are read first. Of the others, only those that could still displace one are read.
+  const likeliest = await match(candidates.slice(0, READ_FIRST));
+  const lastPlace = bestMatches(likeliest)[MAX_RESULTS - 1]?.place ?? Infinity;
+  const others = await match(
+    candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace),
+  );
+  return toResults([...likeliest, ...others]);
 }

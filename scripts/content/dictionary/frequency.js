@@ -12,6 +12,9 @@ const WEIGHT_OF_A_LEVEL = 2;
 /** Uses in a million words that a listed or common word is assumed to have on top of its counts. */
 const ASSUMED_USES = { N5: 20, N4: 10, N3: 5, N2: 2, N1: 1, common: 0.5 };
 
+/** Rare words tie unless one is about this many times more frequent. */
+const RARE_WORD_STEP = 4;
+
 /** What a word gets of a count that a more familiar one, written the same, has first claim to. */
 const SHARE_OF_A_HOMOGRAPH = 0.05;
 
@@ -95,7 +98,9 @@ export function sortByUsefulness(entries, wordCounts) {
     const spoken = inSubtitles.get(entry) ?? newspaperUses(entry);
     const counted = (spoken + entry.tatoebaCount / millionsInExamples) / 2;
     const standing = entry.level ?? (entry.common ? 'common' : null);
-    return (counted + (standing ? ASSUMED_USES[standing] : 0)) * WEIGHT_OF_A_LEVEL ** easeOf(entry);
+    if (standing) return (counted + ASSUMED_USES[standing]) * WEIGHT_OF_A_LEVEL ** easeOf(entry);
+    // Small counts are mostly chance, so they are only told apart roughly.
+    return RARE_WORD_STEP ** Math.floor(Math.log(counted) / Math.log(RARE_WORD_STEP));
   }
   return _.sortBy(entries, [
     (entry) => -usefulness(entry),

@@ -1,80 +1,105 @@
 /** @import { Searchable } from '../../../src/core/search/terms.js' */
 import _ from 'lodash';
+import { isHiragana } from '../../../src/core/kana.js';
 import { hasJapanese } from '../../../src/core/search/fold.js';
 import {
   bestKey,
   bucketOf,
+  bucketOfId,
+  isListedStart,
   isLongestGram,
   mayExtend,
-  RANK_LIMIT,
 } from '../../../src/core/search/indexKeys.js';
-import { groupInBand, MAX_RESULTS } from '../../../src/core/search/rank.js';
-import { EDGE, LINE, splitTerms } from '../../../src/core/search/terms.js';
+import { postingOf, RANK_LIMIT, underFingerprint } from '../../../src/core/search/postings.js';
+import { BAND } from '../../../src/core/search/probes.js';
+import { MAX_RESULTS, placeOf } from '../../../src/core/search/rank.js';
+import { EDGE, lineAt, splitTerms } from '../../../src/core/search/terms.js';
+import { shortenVowels } from '../../../src/core/search/vowelLength.js';
 
-/** A gram in more entries than this is frequent. Raising it shrinks the index and slows a search. */
-const MOST_ENTRIES_LISTED = 200;
+/**
+ * A gram in more entries than this is frequent. Higher numbers make a smaller index and a slower
+ * search. Most searches are answered by the starts of terms, so those lists are kept short.
+ */
+const MOST_LISTED = { startOfTerm: 64, elsewhere: 256 };
 
+/** @typedef {Searchable & { id: number }} Indexed */
 /** @typedef {[key: string, numbers: number[]]} List */
 
 /** @param {number[]} numbers */
-const ascending = (numbers) => [...Uint32Array.from(numbers).sort()];
+const ascending = (numbers) => _.sortedUniq(Uint32Array.from(numbers).sort());
 
-/** @param {Searchable[]} entries @returns {List[]} */
+/** @param {Indexed} entry */
+function bucketsOf({ id, classes, terms }) {
+  const japanese = splitTerms(terms).filter(hasJapanese);
+  const withLongVowels = japanese.filter(
+    (term) => isHiragana(term) && shortenVowels(term) !== term,
+  );
+  return [
+    bucketOfId(id),
+    ...(classes ? japanese : []).map((term) => bucketOf('dictionary form', term)),
+    ...withLongVowels.map((term) => bucketOf('short vowels', shortenVowels(term))),
+  ];
+}
+
+/** @param {Indexed[]} entries @returns {List[]} */
 function bucketLists(entries) {
   /** @type {Map<string, number[]>} */
   const buckets = new Map();
-  for (const { freqRank, terms } of entries) {
-    for (const { key, fingerprint } of splitTerms(terms).filter(hasJapanese).map(bucketOf)) {
-      if (!buckets.has(key)) buckets.set(key, []);
-      buckets.get(key)?.push(fingerprint * RANK_LIMIT + freqRank);
+  for (const entry of entries) {
+    for (const { key, fingerprint } of bucketsOf(entry)) {
+      const number = underFingerprint(fingerprint, postingOf(entry));
+      if (!buckets.get(key)?.push(number)) buckets.set(key, [number]);
     }
   }
-  return [...buckets].map(([key, numbers]) => [key, _.sortedUniq(ascending(numbers))]);
+  return [...buckets].map(([key, numbers]) => [key, ascending(numbers)]);
 }
 
-/**
- * All terms as one text. A position's place is its entry's rank, with its group in a band above it.
- * @param {Searchable[]} entries In order of rank.
- */
+/** All terms as one text, with the entry at each position of it. @param {Indexed[]} entries */
 function joinTerms(entries) {
   const text = entries.map(({ terms }) => `${terms}\n`).join('');
-  const places = new Uint32Array(text.length);
-  let start = 0;
-  for (const { freqRank, common, terms } of entries) {
-    terms.split('\n').forEach((line, number) => {
-      const place = groupInBand(common, false, number >= LINE.minor) * RANK_LIMIT + freqRank;
-      places.fill(place, start, start + line.length + 1);
-      start += line.length + 1;
-    });
+  const owners = new Uint32Array(text.length);
+  const starts = [0];
+  entries.forEach(({ terms }, index) => {
+    starts.push(starts[index] + terms.length + 1);
+    owners.fill(index, starts[index], starts[index + 1]);
+  });
+  /** @param {number} position */
+  const entryAt = (position) => entries[owners[position]];
+  /** @param {number} position */
+  function placeAt(position) {
+    const line = lineAt(entryAt(position).terms, position - starts[owners[position]]);
+    return placeOf({ band: BAND.substring, lesser: false }, entryAt(position), line);
   }
-  return { text, places };
+  return { text, entryAt, placeAt };
 }
 
 /**
- * The longest gram that is left when this one loses its start.
+ * The longest gram that is left when this one loses its start. If that is not frequent, its list
+ * serves for this gram too.
  * @param {string} gram
  */
 function tailOf(gram) {
-  if (gram.endsWith(EDGE)) return '';
+  if (isListedStart(gram) || gram.endsWith(EDGE)) return '';
   const rest = [...gram].slice(1).join('');
   return rest.slice(Math.max(rest.indexOf(' '), 0));
 }
 
 /**
  * Grows grams a character at a time. A frequent gram lists its best entries and grows on. Any other
- * lists all of its entries and stops, and is left out if a shorter gram inside it already did so.
- * @param {Searchable[]} entries
+ * lists all of its entries and stops.
+ * @param {Indexed[]} entries
  * @returns {Generator<List>}
  */
 function* gramLists(entries) {
-  const { text, places } = joinTerms(entries);
+  const { text, entryAt, placeAt } = joinTerms(entries);
+  /** @param {number[]} positions */
+  const postingsAt = (positions) => ascending(positions.map(entryAt).map(postingOf));
+
   const frequent = new Set(['']);
   /** @type {[gram: string, positions: Iterable<number>][]} */
-  let growing = [['', places.keys()]];
+  const growing = [['', new Uint8Array(text.length).keys()]];
   while (growing.length) {
-    const shorter = growing;
-    growing = [];
-    for (const [start, startPositions] of shorter) {
+    for (const [start, startPositions] of growing.splice(0)) {
       /** @type {Map<number, number[]>} */
       const byNext = new Map();
       for (const position of startPositions) {
@@ -87,18 +112,17 @@ function* gramLists(entries) {
         if (next === '\n' || !next.isWellFormed() || !mayExtend(start, next)) continue;
         if (!frequent.has(tailOf(gram))) continue;
         // An entry's first position is on its most prominent line.
-        const found = _.sortedUniqBy(
-          positions.map((position) => places[position]),
-          (place) => place % RANK_LIMIT,
-        );
-        const canGrow = !isLongestGram(gram) && !(start && next === EDGE);
-        if (found.length > MOST_ENTRIES_LISTED && canGrow) {
-          frequent.add(gram);
-          growing.push([gram, Uint32Array.from(positions)]);
-          yield [bestKey(gram), ascending(found).slice(0, MAX_RESULTS)];
-        } else {
-          yield [gram, found.map((place) => place % RANK_LIMIT)];
+        const firsts = _.sortedUniqBy(positions, entryAt);
+        const most = gram[0] === EDGE ? MOST_LISTED.startOfTerm : MOST_LISTED.elsewhere;
+        if (firsts.length <= most || isLongestGram(gram) || (start && next === EDGE)) {
+          yield [gram, postingsAt(firsts)];
+          continue;
         }
+        frequent.add(gram);
+        growing.push([gram, Uint32Array.from(positions)]);
+        const places = firsts.map(placeAt);
+        const lastPlace = Float64Array.from(places).sort()[MAX_RESULTS - 1];
+        yield [bestKey(gram), postingsAt(firsts.filter((_, index) => places[index] <= lastPlace))];
       }
     }
   }
@@ -106,7 +130,7 @@ function* gramLists(entries) {
 
 /**
  * The rows of the search index.
- * @param {Searchable[]} entries In order of rank.
+ * @param {Indexed[]} entries
  * @returns {Generator<List>}
  */
 export function* indexLists(entries) {

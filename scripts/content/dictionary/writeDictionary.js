@@ -3,6 +3,7 @@
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
 import { encodePostings } from '../../../src/core/search/postings.js';
 import { searchTextOf } from '../../../src/core/search/terms.js';
+import { recordOf } from '../../../src/data/dictionaryTables.js';
 import { packEntry } from '../../../src/data/packedEntry.js';
 import { sortByUsefulness } from './frequency.js';
 import { indexLists } from './indexLists.js';
@@ -15,23 +16,18 @@ import { indexLists } from './indexLists.js';
  * @returns {Map<number, number>} The freqRank of each entry, by id.
  */
 export function writeDictionary(db, entries, wordCounts) {
-  db.exec(`CREATE TABLE entry (
-    freq_rank INTEGER PRIMARY KEY,
-    id INTEGER NOT NULL,
-    common INTEGER NOT NULL,
-    classes TEXT NOT NULL,
-    terms TEXT NOT NULL,
-    packed TEXT NOT NULL
-  )`);
-  const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?, ?, ?, ?)');
+  // The longest list must fit in a page, or every lookup that passes it reads it whole. Inside a
+  // transaction, the size takes effect at the VACUUM that ends the build.
+  db.exec('PRAGMA page_size = 8192');
+  db.exec('CREATE TABLE entry (freq_rank INTEGER PRIMARY KEY, id INTEGER, record TEXT)');
+  const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?)');
   const searchables = sortByUsefulness(entries, wordCounts).map((entry, index) => {
     const { id, common } = entry;
     const { classes, terms } = searchTextOf(entry);
     const freqRank = index + 1;
-    insert.run(freqRank, id, Number(common), classes, terms, packEntry(entry, terms));
+    insert.run(freqRank, id, recordOf({ classes, terms, packed: packEntry(entry, terms) }));
     return { id, freqRank, common, classes, terms };
   });
-  db.exec('CREATE UNIQUE INDEX entry_by_id ON entry (id)');
 
   db.exec('CREATE TABLE posting (key TEXT PRIMARY KEY, list TEXT NOT NULL) WITHOUT ROWID');
   const insertList = db.prepare('INSERT INTO posting VALUES (?, ?)');

@@ -1,90 +1,90 @@
+/** @import { Bucket } from './indexKeys.js' */
 /** @import { Probe } from './probes.js' */
-import { hasJapanese } from './fold.js';
-import { bestKey, bucketOf, gramsIn, RANK_LIMIT } from './indexKeys.js';
-import { decodePostings } from './postings.js';
+import { isHiragana } from '../kana.js';
+import { bestKey, bucketOf, gramsIn } from './indexKeys.js';
+import { decodePostings, isCommon, postingsInBucket, rankOf } from './postings.js';
 import { BAND } from './probes.js';
-import { groupInBand, MAX_RESULTS } from './rank.js';
+import { placeOf } from './rank.js';
+import { LINE } from './terms.js';
+import { shortenVowels } from './vowelLength.js';
 
 /** Each further list costs more to read than the few entries that it would rule out. */
-const LISTS_INTERSECTED = 3;
+const LISTS_INTERSECTED = 4;
 
 /**
  * Where the index has a probe's entries: in a bucket, or else under its grams.
- * @typedef {object} Lookup
- * @property {Probe} probe
- * @property {ReturnType<typeof bucketOf> | null} bucket
- * @property {string[]} keys
+ * @typedef {{ probe: Probe, keys: string[], fingerprint: number | null }} Lookup
+ *
+ * An entry, the probes that may match it, and the place that it cannot beat.
+ * @typedef {{ posting: number, probes: Probe[], bestPlace: number }} Candidate
  */
+
+/** @param {Probe} probe @param {Bucket} bucket @returns {Lookup} */
+const inBucket = (probe, { key, fingerprint }) => ({ probe, keys: [key], fingerprint });
 
 /** @param {Probe} probe @returns {Lookup} */
 export function lookupFor(probe) {
-  const { band, text } = probe;
-  if (band < BAND.prefix && hasJapanese(text)) {
-    const bucket = bucketOf(text.slice(1, -1));
-    return { probe, bucket, keys: [bucket.key] };
+  const { band, text, form, romaji, pattern } = probe;
+  const term = text.slice(1, -1);
+  if (form && !pattern) return inBucket(probe, bucketOf('dictionary form', term));
+  if (romaji && band < BAND.prefix) {
+    // One bucket serves all the ways to write the long vowels of "kōkō".
+    const short = shortenVowels(term);
+    if (pattern || (short !== term && isHiragana(term))) {
+      return inBucket(probe, bucketOf('short vowels', short));
+    }
   }
   const keys = gramsIn(text);
   if (band >= BAND.prefix) keys.push(bestKey(text));
-  return { probe, bucket: null, keys };
+  return { probe, keys, fingerprint: null };
 }
 
 /** @param {number[]} a @param {number[]} b Both ascending. */
 function intersect(a, b) {
   let at = 0;
   return a.filter((number) => {
-    while (b[at] < number) at++;
+    while (at < b.length && b[at] < number) at++;
     return b[at] === number;
   });
 }
 
+/** @param {Lookup} lookup @param {Map<string, string>} lists */
+function postingsFor({ probe, keys, fingerprint }, lists) {
+  const finished = fingerprint === null && lists.get(bestKey(probe.text));
+  if (finished) return decodePostings(finished);
+  const found = keys.map((key) => lists.get(key)).filter((list) => list !== undefined);
+  if (!found.length) return [];
+  if (fingerprint !== null) return postingsInBucket(found[0], fingerprint);
+  const shortest = found.sort((a, b) => a.length - b.length).slice(0, LISTS_INTERSECTED);
+  return shortest.map(decodePostings).reduce(intersect);
+}
+
 /**
- * Narrows the dictionary to a few entries, among which are all of the best results.
+ * Narrows the dictionary to entries among which are all of the best results, the likeliest first.
  * @param {Lookup[]} lookups In order of band.
  * @param {Map<string, string>} lists What the index has under their keys.
- * @returns {{ ranks: number[], probes: Probe[] }} The entries, and the probes that can match them.
+ * @returns {Candidate[]}
  */
 export function findCandidates(lookups, lists) {
-  /** @type {Map<string, number[]>} */
-  const decoded = new Map();
-  /** @param {string} list */
-  function read(list) {
-    const numbers = decoded.get(list) ?? decodePostings(list);
-    decoded.set(list, numbers);
-    return numbers;
-  }
-
-  /** @param {Lookup} lookup */
-  function possibleMatches({ bucket, keys }) {
-    const found = keys.map((key) => lists.get(key)).filter((list) => list !== undefined);
-    if (!found.length) return [];
-    if (bucket) {
-      return read(found[0])
-        .filter((number) => Math.floor(number / RANK_LIMIT) === bucket.fingerprint)
-        .map((number) => number % RANK_LIMIT);
-    }
-    const shortest = found.sort((a, b) => a.length - b.length).slice(0, LISTS_INTERSECTED);
-    return shortest.map(read).reduce(intersect);
-  }
-
-  const ranks = new Set();
-  const probes = [];
-  /** The finished lists of one band, as numbers that sort as the results do. @type {number[]} */
-  const best = [];
+  /** @type {Map<number, Candidate>} */
+  const byPosting = new Map();
+  let lastBand = Infinity;
   for (const lookup of lookups) {
     const { probe } = lookup;
-    // A finished list fills the results, so no later band can show.
-    if (best.length && probe.band > probes[probes.length - 1].band) break;
-    const finished = lists.get(bestKey(probe.text));
-    const matches = finished ? [] : possibleMatches(lookup);
-    if (finished) {
-      const setback = groupInBand(true, probe.lesser, false) * RANK_LIMIT;
-      best.push(...read(finished).map((number) => number + setback));
+    if (probe.band > lastBand) break;
+    // A frequent gram fills the results, so no later band can show.
+    if (lists.has(bestKey(probe.text))) lastBand = probe.band;
+    for (const posting of postingsFor(lookup, lists)) {
+      const entry = { freqRank: rankOf(posting), common: isCommon(posting) };
+      const bestPlace = placeOf(probe, entry, LINE.lead);
+      const known = byPosting.get(posting);
+      if (known) {
+        known.probes.push(probe);
+        known.bestPlace = Math.min(known.bestPlace, bestPlace);
+      } else {
+        byPosting.set(posting, { posting, probes: [probe], bestPlace });
+      }
     }
-    if (finished || matches.length) probes.push(probe);
-    for (const rank of matches) ranks.add(rank);
   }
-
-  const bestRanks = new Set(best.sort((a, b) => a - b).map((number) => number % RANK_LIMIT));
-  for (const rank of [...bestRanks].slice(0, MAX_RESULTS)) ranks.add(rank);
-  return { ranks: [...ranks], probes };
+  return [...byPosting.values()].sort((a, b) => a.bestPlace - b.bestPlace);
 }

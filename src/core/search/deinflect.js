@@ -12,27 +12,37 @@ export const BARE_STEM = 'stem';
 /** Far more than any real form needs, and a bound on させさせさせ… */
 const MAX_STEPS = 200;
 
-/** @type {Map<string, Rule[]> | undefined} */
-let rulesByEnd;
+/** Stands for the class of the text as typed, which may be any form. */
+const ANY_CLASS = '';
 
-/**
- * The rules that give a form of this class with this last character, or with no ending at all.
- * @param {string} wordClass Empty for any.
- * @param {string} last
- */
-function rulesFor(wordClass, last) {
-  if (!rulesByEnd) {
-    rulesByEnd = new Map();
-    for (const rule of conjugationRules()) {
-      const changesNothing = !rule.name && rule.from === rule.to;
-      const mayBeTyped = rule.becomes !== NAI_STEM && !changesNothing;
-      for (const becomes of mayBeTyped ? [rule.becomes, ''] : [rule.becomes]) {
-        const key = `${becomes}:${rule.to.slice(-1)}`;
-        rulesByEnd.set(key, [...(rulesByEnd.get(key) ?? []), rule]);
-      }
-    }
+/** @type {Map<string, Map<string, Rule[]>> | undefined} */
+let rulesByClassAndEnd;
+
+/** Files each rule under the class that it gives, and the last character that it leaves. */
+function fileRules() {
+  const all = conjugationRules();
+  const typed = all.filter(
+    ({ name, from, to, becomes }) => becomes !== NAI_STEM && (name || from !== to),
+  );
+  /** @param {Rule[]} rules */
+  function byEnd(rules) {
+    const ends = new Set(['', ...rules.map(({ to }) => to.slice(-1))]);
+    return new Map(
+      [...ends].map((end) => [end, rules.filter(({ to }) => !to || to.slice(-1) === end)]),
+    );
   }
-  return [`${wordClass}:${last}`, `${wordClass}:`].flatMap((key) => rulesByEnd?.get(key) ?? []);
+  const filed = new Map([[ANY_CLASS, byEnd(typed)]]);
+  for (const wordClass of new Set(all.map(({ becomes }) => becomes))) {
+    filed.set(wordClass, byEnd(all.filter(({ becomes }) => becomes === wordClass)));
+  }
+  return filed;
+}
+
+/** The rules that may have given this word of this class. @param {string} wordClass @param {string} word */
+function rulesFor(wordClass, word) {
+  rulesByClassAndEnd ??= fileRules();
+  const byEnd = rulesByClassAndEnd.get(wordClass);
+  return byEnd?.get(word.slice(-1)) ?? byEnd?.get('') ?? [];
 }
 
 /** @param {Rule[]} chain From the dictionary form outwards. */
@@ -56,11 +66,11 @@ function nameOf(chain) {
  * @returns {Guess[]}
  */
 export function deinflect(text) {
-  const found = [{ word: text, wordClass: '', chain: /** @type {Rule[]} */ ([]) }];
+  const found = [{ word: text, wordClass: ANY_CLASS, chain: /** @type {Rule[]} */ ([]) }];
   const seen = new Set();
   for (let step = 0; step < found.length && step < MAX_STEPS; step++) {
     const { word, wordClass, chain } = found[step];
-    for (const rule of rulesFor(wordClass, word.slice(-1))) {
+    for (const rule of rulesFor(wordClass, word)) {
       if (!word.endsWith(rule.to)) continue;
       const stem = word.slice(0, word.length - rule.to.length);
       const key = `${rule.base}:${stem}${rule.from}`;

@@ -1,15 +1,8 @@
 // What the index is keyed by. Its writer and its reader both go by this file.
 import { EDGE } from './terms.js';
-import { shortenVowels } from './vowelLength.js';
-
-/** More than there will ever be entries, so one number can hold a rank and something above it. */
-export const RANK_LIMIT = 2 ** 18 + 2 ** 16;
 
 /** A gram is a piece of a term. A kana or a kanji says more than a letter, and counts as two. */
-const LONGEST_GRAM = 12;
-
-/** How much of a long query is looked up. The rest is checked on the entries themselves. */
-const LONGEST_LOOKUP = 16;
+const LONGEST_GRAM = 16;
 
 /** @param {string} character */
 const sizeOf = (character) => (character > '~' ? 2 : 1);
@@ -25,32 +18,39 @@ export const isLongestGram = (gram) =>
  * @param {string} next
  */
 export function mayExtend(gram, next) {
-  if (!gram) return true;
-  if (next === EDGE) return gram[0] === EDGE;
-  return next !== ' ' || gram[0] === EDGE || gram[0] === ' ';
+  if (!gram || gram[0] === EDGE) return true;
+  return next !== EDGE && (next !== ' ' || gram[0] === ' ');
 }
 
 /**
- * Every gram of the text that the index may list.
+ * Whether the index lists this start of a term in its own right, even when a gram inside it is
+ * rare. After a kanji it does not: the next one is rare enough, and would need a row each.
+ * @param {string} gram
+ */
+export const isListedStart = (gram) => /^\t\P{Script=Han}*.?\t?$/su.test(gram);
+
+/**
+ * The grams that the index may list the text's entries under. A long text is looked up by its
+ * first part alone.
  * @param {string} text
  */
 export function gramsIn(text) {
-  const characters = [];
-  let room = LONGEST_LOOKUP;
-  for (const character of text) {
-    if (room <= 0) break;
-    characters.push(character);
-    room -= sizeOf(character);
-  }
+  const needsInnerGrams = !isListedStart(text);
+  /** @type {string[]} */
   const grams = [];
-  for (let start = 0; start < characters.length; start++) {
-    let gram = '';
-    for (let at = start, size = 0; at < characters.length && size < LONGEST_GRAM; at++) {
-      if (!mayExtend(gram, characters[at])) break;
-      gram += characters[at];
-      size += sizeOf(characters[at]);
-      grams.push(gram);
+  /** The grams that end at the character just read. */
+  let growing = [''];
+  let size = 0;
+  for (const character of text) {
+    const longer = needsInnerGrams ? [''] : [];
+    for (const gram of growing) {
+      if (!mayExtend(gram, character)) continue;
+      grams.push(gram + character);
+      longer.push(gram + character);
     }
+    growing = longer;
+    size += sizeOf(character);
+    if (size >= LONGEST_GRAM) break;
   }
   return grams;
 }
@@ -58,22 +58,40 @@ export function gramsIn(text) {
 /** The key of a frequent gram's best entries. Folding leaves no capital in a gram. */
 export const bestKey = (/** @type {string} */ gram) => `B${gram}`;
 
+/**
+ * A row that many things share, since a row for each would double the index, and the number that
+ * tells one of them from most others.
+ * @typedef {{ key: string, fingerprint: number }} Bucket
+ */
+
 const BUCKETS = 2 ** 13;
 const FINGERPRINTS = 2 ** 8;
+const IDS_IN_A_BUCKET = 500;
 
 /**
- * Where a whole Japanese term is listed. A row for each would double the index, so terms share rows
- * by their FNV-1a hash. Vowel length is left out of it, so that "tokyo" leads to とうきょう.
+ * Where a guessed word is listed. Most guesses are wrong, and a hash (FNV-1a) tells so at once.
+ * @param {'dictionary form' | 'short vowels'} kind
  * @param {string} term
+ * @returns {Bucket}
  */
-export function bucketOf(term) {
-  const short = shortenVowels(term);
+export function bucketOf(kind, term) {
+  const text = kind[0] + term;
   let hash = 0x811c9dc5;
-  for (let at = 0; at < short.length; at++) {
-    hash = Math.imul(hash ^ short.charCodeAt(at), 0x01000193) >>> 0;
+  for (let at = 0; at < text.length; at++) {
+    hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193) >>> 0;
   }
   return {
     key: `H${Math.floor(hash / FINGERPRINTS) % BUCKETS}`,
     fingerprint: hash % FINGERPRINTS,
   };
 }
+
+/**
+ * Where a JMdict number is listed. No two share a fingerprint.
+ * @param {number} id
+ * @returns {Bucket}
+ */
+export const bucketOfId = (id) => ({
+  key: `I${Math.floor(id / IDS_IN_A_BUCKET)}`,
+  fingerprint: id % IDS_IN_A_BUCKET,
+});

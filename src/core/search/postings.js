@@ -1,4 +1,20 @@
-// A list of numbers as printable ASCII, because the phone's SQLite bridge cannot carry blobs.
+/** @import { Searchable } from './terms.js' */
+
+// A posting is an entry as one number. A list of them is stored as printable ASCII, because the
+// phone's SQLite bridge cannot carry blobs.
+
+/** More than there will ever be entries. */
+export const RANK_LIMIT = 400_000;
+const POSTING_LIMIT = 2 * RANK_LIMIT;
+
+/** Common words come first, as they do in a band. @param {Searchable} entry */
+export const postingOf = ({ freqRank, common }) => freqRank + (common ? 0 : RANK_LIMIT);
+
+/** @param {number} posting */
+export const rankOf = (posting) => posting % RANK_LIMIT;
+
+/** @param {number} posting */
+export const isCommon = (posting) => posting < RANK_LIMIT;
 
 const FIRST_CHARACTER = '!'.charCodeAt(0);
 /** Half of the 94 characters are digits that end a number, and half are digits with more to come. */
@@ -32,3 +48,12 @@ export function decodePostings(text) {
   }
   return numbers;
 }
+
+/** A bucket's list holds each posting under a fingerprint. @param {number} fingerprint @param {number} posting */
+export const underFingerprint = (fingerprint, posting) => fingerprint * POSTING_LIMIT + posting;
+
+/** @param {string} list @param {number} fingerprint */
+export const postingsInBucket = (list, fingerprint) =>
+  decodePostings(list)
+    .filter((number) => Math.floor(number / POSTING_LIMIT) === fingerprint)
+    .map((number) => number % POSTING_LIMIT);

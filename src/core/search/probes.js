@@ -1,3 +1,4 @@
+import { isHiragana } from '../kana.js';
 import { VERB_CLASSES } from './conjugations.js';
 import { BARE_STEM, deinflect } from './deinflect.js';
 import { americanSpellingsOf, singularsOf, verbsOf } from './english.js';
@@ -15,6 +16,7 @@ export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4,
  * @property {number} band
  * @property {string} text Found with `indexOf`, unless there is a `pattern`.
  * @property {RegExp | null} pattern Finds the terms that `text` is the short-vowel form of.
+ * @property {boolean} romaji Reads Latin letters as Japanese.
  * @property {boolean} lesser Reads the query in a less likely way.
  * @property {string[] | null} classes The entry must have one of them.
  * @property {string | null} form The conjugation that it undoes.
@@ -30,6 +32,7 @@ const probe = (band, text, details) => ({
   band,
   text,
   pattern: null,
+  romaji: false,
   lesser: false,
   classes: null,
   form: null,
@@ -48,21 +51,21 @@ const partsOfTerms = (text, details) => [
 
 /** "tokyo" for とうきょう. @param {string} kana @param {Partial<Probe>} details */
 function unmarkedLength(kana, details) {
-  if (!/^[ぁ-ゖー]+$/.test(kana)) return [];
+  if (!isHiragana(kana)) return [];
   const pattern = new RegExp(EDGE + withAnyLength(kana) + EDGE);
   return [wholeTerm(BAND.near, kana, { ...details, pattern })];
 }
 
-/** @param {string} text @param {{ lesser?: boolean, fromRomaji?: boolean }} [source] */
-function conjugationProbes(text, { lesser = false, fromRomaji = false } = {}) {
+/** @param {string} text @param {Partial<Probe>} [source] */
+function conjugationProbes(text, { romaji = false, lesser = false } = {}) {
   return deinflect(text)
     .slice(0, MAX_GUESSES)
     .flatMap(({ word, wordClass, form }) => {
-      const details = { lesser, classes: [wordClass], form };
+      const details = { romaji, lesser, classes: [wordClass], form };
       return [
         wholeTerm(form === BARE_STEM ? BAND.near : BAND.conjugated, word, details),
         // The noun before する is where long vowels are: "benkyo shimasu".
-        ...(fromRomaji && wordClass === 'vs' ? unmarkedLength(word, details) : []),
+        ...(romaji && wordClass === 'vs' ? unmarkedLength(word, details) : []),
       ];
     });
 }
@@ -71,18 +74,19 @@ function conjugationProbes(text, { lesser = false, fromRomaji = false } = {}) {
 function romajiProbes(folded) {
   const { whole, unfinished } = readRomaji(folded);
   const probes = whole.flatMap(({ kana, departures }, index) => {
-    const lesser = departures > 0;
-    const exact = wholeTerm(BAND.exact, kana, { lesser });
+    const details = { romaji: true, lesser: departures > 0 };
+    const exact = wholeTerm(BAND.exact, kana, details);
     if (index >= READINGS_TRIED_FURTHER) return [exact];
     return [
       exact,
-      ...conjugationProbes(kana, { lesser, fromRomaji: true }),
-      ...unmarkedLength(kana, { lesser }),
-      ...partsOfTerms(kana, { lesser }),
+      ...conjugationProbes(kana, details),
+      ...unmarkedLength(kana, details),
+      probe(BAND.prefix, EDGE + kana, details),
+      ...(departures ? [] : [probe(BAND.substring, kana, details)]),
     ];
   });
   for (const { kana, departures, next } of unfinished.slice(0, UNFINISHED_READINGS_TRIED)) {
-    const details = { lesser: departures > 0 };
+    const details = { romaji: true, lesser: departures > 0 };
     probes.push(...next.map((more) => probe(BAND.prefix, EDGE + kana + more, details)));
   }
   return probes;
@@ -101,8 +105,6 @@ function englishProbes(folded) {
     wholeTerm(BAND.exact, short, { lesser: true }),
     ...sameWords.map((term) => wholeTerm(BAND.conjugated, term)),
     ...verbsOf(full).map((term) => wholeTerm(BAND.near, term, verbs)),
-    // Japanese often has a verb where English has an adjective: 疲れる is "to get tired".
-    ...['be', 'get', 'become'].map((verb) => wholeTerm(BAND.conjugated, `${verb} ${full}`)),
     probe(BAND.wordStart, ` ${full}`),
     ...partsOfTerms(full),
   ];

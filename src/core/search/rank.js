@@ -1,84 +1,94 @@
 /** @import { Probe } from './probes.js' */
 /** @import { Searchable } from './terms.js' */
+import { RANK_LIMIT } from './postings.js';
 import { BAND } from './probes.js';
 import { LINE, lineAt } from './terms.js';
 
 export const MAX_RESULTS = 50;
 
 /**
- * A word counts as this many times rarer when what matched is not the first thing that it means.
- * By line: 本 is "book" first of all, and 予約 only in passing.
+ * When a whole gloss matches, the word counts as this many times rarer, by the gloss's line. So
+ * "watch" gives 腕時計, which means that first of all, before 見る, which means it in passing.
  */
-const RARER_BY_LINE = [1, 3, 6];
+const RARER_BY_LINE = [1, 4, 16];
+
+/** Common or not, the likelier reading of the query or not, a main term or not. */
+const GROUPS_IN_A_BAND = 2 * 2 * 2;
+const PLACES_IN_A_GROUP = RANK_LIMIT * Math.max(...RARER_BY_LINE);
+
+/** Where a word that is both English and romaji shows its other side, at the latest. */
+const OTHER_SIDE_BY = 3;
 
 /**
- * Where an entry stands in the results, and why.
  * @template {Searchable} [T=Searchable]
  * @typedef {object} Match
  * @property {T} entry
  * @property {Probe} probe
  * @property {number} position In the entry's terms.
- * @property {number} group Band, then common before uncommon, then main before lesser.
- * @property {number} rarity
+ * @property {number} place
  */
 
 /**
- * The order within a band, each question counting for more than those after it together.
- * @param {boolean | number} common
- * @param {boolean} lesserReading Of the query: "kinen" as きんえん.
- * @param {boolean} lesserTerm Of the entry: a minor spelling or a later sense.
+ * The order of the results as one number, the lowest first: band, then common before uncommon,
+ * then a main match before a lesser one, then frequency.
+ * @param {Pick<Probe, 'band' | 'lesser'>} probe
+ * @param {Pick<Searchable, 'common' | 'freqRank'>} entry
+ * @param {number} line Of the term that matched.
  */
-export const groupInBand = (common, lesserReading, lesserTerm) =>
-  (common ? 0 : 4) + (lesserReading ? 2 : 0) + (lesserTerm ? 1 : 0);
-const GROUPS_IN_A_BAND = 8;
-
-/** @param {Probe} probe @param {boolean | number} common @param {number} line */
-function groupOf({ band, lesser }, common, line) {
-  const group = groupInBand(common, lesser, line >= LINE.minor);
+export function placeOf({ band, lesser }, { common, freqRank }, line) {
+  let half = 2 * band + (common ? 0 : 1);
   // A common word's conjugation goes before a rare exact match: きて is 来る before it is 来手.
-  if (band === BAND.exact && !common) return group + GROUPS_IN_A_BAND / 2;
-  if (band === BAND.conjugated && common) return group + GROUPS_IN_A_BAND / 2;
-  return group + band * GROUPS_IN_A_BAND;
+  if (band === BAND.exact && !common) half += 1;
+  if (band === BAND.conjugated && common) half -= 1;
+  const group = (half * GROUPS_IN_A_BAND) / 2 + (lesser ? 2 : 0) + (line >= LINE.minor ? 1 : 0);
+  const rarer = band < BAND.prefix && line < LINE.minor ? RARER_BY_LINE[line] : 1;
+  return group * PLACES_IN_A_GROUP + freqRank * rarer;
 }
 
-/** @param {Match} a @param {Match} b */
-const compare = (a, b) =>
-  a.group - b.group || a.rarity - b.rarity || a.entry.freqRank - b.entry.freqRank;
-
 /**
+ * The entry's best match, if it has one. The index only spares this function most entries.
  * @template {Searchable} T
  * @param {T} entry
  * @param {Probe[]} probes In order of band.
  */
-function bestMatch(entry, probes) {
-  const { terms, classes, common, freqRank } = entry;
+export function matchEntry(entry, probes) {
+  const { terms, classes } = entry;
   /** @type {Match<T> | undefined} */
   let best;
   for (const probe of probes) {
     if (best && probe.band > best.probe.band) break;
     const position = probe.pattern ? terms.search(probe.pattern) : terms.indexOf(probe.text);
     if (position < 0) continue;
-    if (probe.classes && !probe.classes.some((code) => classes.includes(` ${code} `))) continue;
-    const line = lineAt(terms, position);
-    const group = groupOf(probe, common, line);
-    const rarity = freqRank * (probe.band < BAND.prefix ? (RARER_BY_LINE[line] ?? 1) : 1);
-    const match = { entry, probe, position, group, rarity };
-    if (!best || compare(match, best) < 0) best = match;
+    if (probe.classes && !classes.split(' ').some((code) => probe.classes?.includes(code)))
+      continue;
+    const place = placeOf(probe, entry, lineAt(terms, position));
+    if (!best || place < best.place) best = { entry, probe, position, place };
   }
   return best;
 }
 
 /**
- * The best of the entries that match. The index only spares this function most of the dictionary.
  * @template {Searchable} T
- * @param {Iterable<T>} entries
- * @param {Probe[]} probes
+ * @param {Match<T>[]} matches
  */
-export function rankEntries(entries, probes) {
-  const matches = [];
-  for (const entry of entries) {
-    const match = bestMatch(entry, probes);
-    if (match) matches.push(match);
-  }
-  return matches.sort(compare).slice(0, MAX_RESULTS);
+export const bestMatches = (matches) =>
+  matches
+    .sort((a, b) => a.place - b.place || a.entry.freqRank - b.entry.freqRank)
+    .slice(0, MAX_RESULTS);
+
+/**
+ * Moves up the best common word of the side that lost, so that the many verbs for "take" leave
+ * room for 竹.
+ * @template {Searchable} T
+ * @param {Match<T>[]} best
+ */
+export function showBothSides(best) {
+  const at = best.findIndex(
+    ({ probe, entry }) =>
+      probe.band === BAND.exact && entry.common && probe.romaji !== best[0].probe.romaji,
+  );
+  if (at < OTHER_SIDE_BY) return best;
+  const shown = [...best];
+  shown.splice(OTHER_SIDE_BY - 1, 0, ...shown.splice(at, 1));
+  return shown;
 }

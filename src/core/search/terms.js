@@ -20,12 +20,15 @@ export const LINE = { lead: 0, second: 1, main: 2, minor: 3, senses: 4 };
  * What ranking reads of an entry.
  * @typedef {object} Searchable
  * @property {number} freqRank
- * @property {boolean | number} common
- * @property {string} classes Its word classes that conjugate, each between two spaces.
+ * @property {boolean} common
+ * @property {string} classes Its word classes that conjugate, separated by spaces.
  * @property {string} terms
  */
 
 /** @typedef {(Spelling | Reading) & { priorities?: string[] }} Form */
+
+/** @param {Pick<Entry, 'common' | 'level'>} entry */
+const isEverydayWord = ({ common, level }) => common || level !== null;
 
 /** Splits at commas and semicolons outside parentheses. @param {string | null} meaning */
 const splitMeaning = (meaning) => meaning?.split(/[,;](?![^(]*\))/) ?? [];
@@ -46,6 +49,7 @@ function asSaid(reading, entry) {
  */
 function linesOf(entry) {
   const { headword, reading, spellings, readings, senses } = entry;
+  const isEveryday = isEverydayWord(entry);
   const [firstSense] = studySenses(entry);
   /** @type {string[][]} */
   const lines = Array.from({ length: LINE.senses + senses.length }, () => []);
@@ -54,7 +58,7 @@ function linesOf(entry) {
   function termsOfGloss(gloss) {
     const { short, full } = englishTerms(fold(gloss));
     // The notes of rare words are mostly long explanations, which would match anything.
-    return { short, full: entry.common || entry.level ? full : short, hasNote: short !== full };
+    return { short, full: isEveryday ? full : short, hasNote: short !== full };
   }
 
   lines[LINE.lead].push(fold(headword), fold(reading));
@@ -77,6 +81,8 @@ function linesOf(entry) {
       const line = position + Number(hasNote);
       lines[Math.min(line, LINE.main)].push(short);
       lines[LINE.minor].push(full);
+      // Japanese often has a verb where English has an adjective: 疲れる is "to get tired".
+      if (isEveryday) lines[LINE.minor].push(short.replace(/^(?:be|get|become) (?=\w{4,}$)/, ''));
     });
   }
   senses.forEach((sense, index) => {
@@ -96,12 +102,15 @@ function linesOf(entry) {
  */
 export function searchTextOf(entry) {
   const codes = entry.senses.flatMap(({ pos }) => pos);
-  const classes = WORD_CLASSES.filter((code) => codes.includes(code));
+  // Any noun takes です, but a learner meets it after everyday ones.
+  const classes = WORD_CLASSES.filter(
+    (code) => codes.includes(code) && (code !== 'n' || isEverydayWord(entry)),
+  );
   const terms = linesOf(entry)
     .map((line) => (line.length ? EDGE + line.join(EDGE) + EDGE : ''))
     .join(LINE_BREAK)
     .replace(/\n+$/, '');
-  return { classes: ` ${classes.join(' ')} `, terms };
+  return { classes: classes.join(' '), terms };
 }
 
 /** @param {string} terms */

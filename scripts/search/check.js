@@ -1,0 +1,68 @@
+// Usage: npm run check:search. Checks quality, reach and exactness on the full dictionary.
+/** @import { Entry } from '../../src/core/entry.js' */
+import { romanize } from '../../src/core/romanize.js';
+import { getContentInfo } from '../../src/data/contentInfo.js';
+import { searchDictionary } from '../../src/data/search.js';
+import { findMisses, readLabelledQueries } from './labelledQueries.js';
+import { allEntries, openDictionary } from './openDictionary.js';
+import { plainScan } from './plainScan.js';
+import { sampleQueries } from './sampleQueries.js';
+
+const SAMPLE = { count: 5000, seed: 3 };
+const MAX_STATEMENTS = 3;
+const MISSES_SHOWN = 25;
+
+/** The share of each check that must pass. */
+const NEEDED = { learners: 117 / 120, otherQueries: 0.95, byRomaji: 0.999, all: 1 };
+
+const db = await openDictionary();
+if ((await getContentInfo(db)).kind !== 'full') {
+  console.error('This check needs the full dictionary. Build it with: npm run content');
+  process.exit(1);
+}
+
+/** @param {string} label @param {number} total @param {string[]} misses @param {number} needed */
+function report(label, total, misses, needed) {
+  const passed = total - misses.length;
+  const ok = passed / total >= needed;
+  const share = ((100 * passed) / total).toFixed(2);
+  console.log(`${ok ? 'ok  ' : 'FAIL'} ${label}: ${passed} of ${total} (${share}%)`);
+  for (const miss of misses.slice(0, MISSES_SHOWN)) console.log(`       ${miss}`);
+  if (!ok) process.exitCode = 1;
+}
+
+for (const [name, rows] of readLabelledQueries()) {
+  const needed = name === 'learners.tsv' ? NEEDED.learners : NEEDED.otherQueries;
+  report(`Quality, ${name}`, rows.length, await findMisses(db, rows), needed);
+}
+
+const entries = await allEntries(db);
+const common = entries.filter((entry) => entry.common);
+
+/** @param {(entry: Entry) => string} queryFor */
+async function unreached(queryFor) {
+  const misses = [];
+  for (const entry of common) {
+    const results = await searchDictionary(db, queryFor(entry));
+    if (!results.some(({ id }) => id === entry.id)) misses.push(`${queryFor(entry)}: ${entry.id}`);
+  }
+  return misses;
+}
+const byRomaji = await unreached((entry) => romanize(entry.reading, entry));
+report('Common words found by their romaji', common.length, byRomaji, NEEDED.byRomaji);
+const byHeadword = await unreached(({ headword }) => headword);
+report('Common words found by their headword', common.length, byHeadword, NEEDED.all);
+
+const scan = await plainScan(db);
+const inexact = [];
+const talkative = [];
+for (const { text } of sampleQueries(entries, SAMPLE)) {
+  let statements = 0;
+  /** @type {typeof db.query} */
+  const query = (sql, params) => ((statements += 1), db.query(sql, params));
+  const results = await searchDictionary({ ...db, query }, text);
+  if (JSON.stringify(results) !== JSON.stringify(scan(text))) inexact.push(text);
+  if (statements > MAX_STATEMENTS) talkative.push(text);
+}
+report('Same results as a plain scan', SAMPLE.count, inexact, NEEDED.all);
+report(`At most ${MAX_STATEMENTS} statements`, SAMPLE.count, talkative, NEEDED.all);
