@@ -2,7 +2,7 @@
 import _ from 'lodash';
 import { mainMeaning } from '../../src/core/entry.js';
 import { toHiragana } from './furigana/kana.js';
-import { reads } from './headword.js';
+import { isUsualForm, reads } from './headword.js';
 
 const MOST_LOOKALIKES = 2;
 
@@ -30,19 +30,23 @@ export function findAmbiguousSpellings(entries) {
 }
 
 /**
- * For each entry, the listed or common words that share its headword, most useful first.
+ * For each entry, the listed or common words that its headword can stand for, most useful first.
+ * That includes a word whose own headword is kana: 辛い can be read as つらい.
  * @param {BuildEntry[]} entries
  * @param {Map<number, number>} freqRanks
  * @returns {(entry: BuildEntry) => { reading: string, meaning: string }[]}
  */
 export function lookalikeFinder(entries, freqRanks) {
   const familiar = entries.filter(({ level, common }) => level || common);
-  const byHeadword = Map.groupBy(
-    _.sortBy(familiar, ({ id }) => freqRanks.get(id)),
-    ({ headword }) => headword,
+  const writings = _.sortBy(familiar, ({ id }) => freqRanks.get(id)).flatMap((entry) =>
+    _.uniq([entry.headword, entry.spellings.find(isUsualForm)?.text]).map((text) => ({
+      text,
+      entry,
+    })),
   );
+  const byWriting = Map.groupBy(writings, ({ text }) => text);
   return ({ id, headword }) =>
-    (byHeadword.get(headword) ?? [])
+    _.map(byWriting.get(headword), 'entry')
       .filter((other) => other.id !== id)
       .slice(0, MOST_LOOKALIKES)
       .map((other) => ({ reading: other.reading, meaning: mainMeaning(other) }));

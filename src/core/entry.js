@@ -54,7 +54,7 @@
  * @typedef {Entry & WordDetails} Word
  */
 
-const OFFENSIVE_TAGS = ['vulg', 'derog', 'X', 'sens'];
+const OFFENSIVE_TAGS = ['vulg', 'derog', 'X'];
 const GLOSSES_IN_A_SUMMARY = 3;
 
 /** @param {Sense} sense */

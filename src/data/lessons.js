@@ -7,7 +7,7 @@
  * @property {Level} level
  * @property {number} number From 1 within its level.
  * @property {string} title
- * @property {string} preview Its first few headwords.
+ * @property {string} preview A few of its headwords, with 、 between them.
  * @property {number[]} entryIds
  */
 

@@ -35,9 +35,11 @@ export function cutLessons({ course, entries, listed, wordCounts, tokenize }) {
   /** @param {{ id: number }[]} words */
   const entriesOf = (words) =>
     words.map(({ id }) => /** @type {BuildEntry} */ (entriesById.get(id)));
-  /** @param {{ id: number }[]} words */
-  const contents = (words) => ({
-    preview: _.map(entriesOf(words.slice(0, WORDS_IN_A_PREVIEW)), 'headword').join('、'),
+  /** @param {{ id: number }[]} words @param {{ headword: string }[]} shownFirst */
+  const contents = (words, shownFirst = []) => ({
+    preview: _.map(_.union(shownFirst, entriesOf(words)), 'headword')
+      .slice(0, WORDS_IN_A_PREVIEW)
+      .join('、'),
     entryIds: words.map(({ id }) => id),
   });
 
@@ -54,13 +56,17 @@ export function cutLessons({ course, entries, listed, wordCounts, tokenize }) {
     const untaught = listedWords.filter((word) => word.level === level && !taught.has(word.id));
     const titleFor = lessonTitler();
     return splitEvenly(_.orderBy(untaught, [usefulness, 'id'], ['desc', 'asc'])).map(
-      (words, index) => ({
-        id: `${level.toLowerCase()}-${index + 1}`,
-        level,
-        number: index + 1,
-        title: titleFor(entriesOf(words)),
-        ...contents(words),
-      }),
+      (words, index) => {
+        const { title, namedAfter } = titleFor(entriesOf(words));
+        const number = index + 1;
+        return {
+          id: `${level.toLowerCase()}-${number}`,
+          level,
+          number,
+          title,
+          ...contents(words, namedAfter),
+        };
+      },
     );
   });
 }

@@ -25,7 +25,7 @@ function keywordOf(word) {
 
 /**
  * Names a level's lessons after their first words ("Think, feeling, case"), no two alike.
- * @returns {(words: TitleWord[]) => string}
+ * @returns {(words: TitleWord[]) => { title: string, namedAfter: TitleWord[] }}
  */
 export function lessonTitler() {
   /** @type {Set<string>} */
@@ -35,12 +35,16 @@ export function lessonTitler() {
     number += 1;
     /** @type {string[]} */
     const keywords = [];
-    for (const keyword of words.map(keywordOf)) {
+    /** @type {TitleWord[]} */
+    const namedAfter = [];
+    for (const word of words) {
+      const keyword = keywordOf(word);
       if (!keyword || used.has(keyword) || keywords.length === KEYWORDS_A_TITLE) continue;
       if ([...keywords, keyword].join(', ').length > LONGEST_TITLE) continue;
       keywords.push(keyword);
+      namedAfter.push(word);
       used.add(keyword);
     }
-    return _.upperFirst(keywords.join(', ')) || `Words, part ${number}`;
+    return { title: _.upperFirst(keywords.join(', ')) || `Words, part ${number}`, namedAfter };
   };
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { LEVELS } from '../../../src/core/levels.js';
+import { CORRECTED_NUMBERS } from './listCorrections.js';
 
 /**
  * @typedef {object} ListRow
@@ -31,7 +32,7 @@ export function readJlptLists(dir) {
     const records = parse(readFileSync(join(dir, listFileName(level))), { columns: true });
     for (const { jmdict_seq, kana, kanji, waller_definition } of records) {
       if (!jmdict_seq) continue;
-      const id = Number(jmdict_seq);
+      const id = CORRECTED_NUMBERS.get(Number(jmdict_seq)) ?? Number(jmdict_seq);
       const word = listed.get(id) ?? { id, level, rows: [] };
       if (word.level !== level) continue;
       word.rows.push({ writing: kanji || kana, reading: kana, meaning: waller_definition });
