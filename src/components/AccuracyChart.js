@@ -7,7 +7,7 @@ import { percentCorrect } from '../core/accuracy.js';
 import { countOf, shortDate } from '../core/phrases.js';
 import { AppText } from './AppText.js';
 
-const HEIGHT = 120;
+const HEIGHT = 100;
 const GRID_PERCENTS = [100, 50, 0];
 const BAR_SHARE = 0.64;
 /** A day on which every card was missed shows a stub, which a day without reviews does not. */
@@ -69,7 +69,7 @@ export function AccuracyChart({ days }) {
                   width={`${BAR_SHARE * dayWidth}%`}
                   height={height}
                   rx={1}
-                  fill={index === days.length - 1 ? colors.vermilion : colors.primary}
+                  fill={colors.primary}
                 />
               );
             })}

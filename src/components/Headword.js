@@ -5,7 +5,11 @@ import { useTheme } from '../context/ThemeProvider.js';
 import { AppText } from './AppText.js';
 
 const MAX_SQUARES = 4;
+/** It starts at twice the size of other text, and is easier to read on one line. */
+const MAX_LONG_SCALE = 1.5;
 const SQUARE = TYPE.headword.lineHeight;
+/** Noto Sans JP sets its characters this far, in ems, below the middle of the line. */
+const FONT_SAG = 0.056;
 /** The page's and the panel's padding and border, on both sides. */
 const MARGINS = 4 * SPACE.lg + 2;
 
@@ -46,7 +50,7 @@ export function Headword({ text }) {
   const count = [...text].length;
   if (count > MAX_SQUARES) {
     return (
-      <AppText variant="longHeadword" centered style={styles.long}>
+      <AppText variant="longHeadword" centered maxScale={MAX_LONG_SCALE} style={styles.long}>
         {text}
       </AppText>
     );
@@ -62,7 +66,7 @@ export function Headword({ text }) {
         role="img"
         aria-label={text}
         accessibilityLanguage="ja-JP"
-        style={styles.characters}
+        style={[styles.characters, { top: -FONT_SAG * fontSize }]}
       >
         {[...text].map((character, index) => (
           <AppText

@@ -5,12 +5,13 @@ import { SPACE } from '../context/theme.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { countOf } from '../core/phrases.js';
 import { AppText } from './AppText.js';
+import { LessonPreview } from './LessonPreview.js';
 import { Tappable } from './Tappable.js';
 
 const NUMBER_SQUARE = 40;
 
 /** @param {{ lesson: import('../context/reads.js').LessonStatus, onOpen: (lessonId: string) => void }} props */
-function Row({ lesson: { id, number, title, preview, percent, entryIds }, onOpen }) {
+function Row({ lesson: { id, number, title, previewWords, percent, entryIds }, onOpen }) {
   const { colors, largeText } = useTheme();
   const isDone = percent === 100;
   const size = countOf(entryIds.length, 'word');
@@ -37,9 +38,7 @@ function Row({ lesson: { id, number, title, preview, percent, entryIds }, onOpen
       <View style={[styles.words, !largeText && styles.sideBySide]}>
         <View style={!largeText && styles.words}>
           <AppText bold>{title}</AppText>
-          <AppText variant="small" color="muted">
-            {preview}
-          </AppText>
+          <LessonPreview words={previewWords} variant="small" />
         </View>
         <View style={!largeText && styles.status}>
           <AppText

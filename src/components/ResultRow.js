@@ -16,7 +16,9 @@ import { Tappable } from './Tappable.js';
 function Row({ result, showRomaji, onOpen }) {
   const { colors } = useTheme();
   const { id, headword, reading, meaning, level, common, form, matchedAs } = result;
-  const howMatched = [matchedAs && `also ${matchedAs}`, form].filter(Boolean).join(' · ');
+  const howMatched = [matchedAs && `also ${matchedAs}`, form && `conjugated: ${form}`]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Tappable onPress={() => onOpen(id)} style={[styles.row, { borderColor: colors.hairline }]}>
       <View style={styles.top}>

@@ -44,7 +44,7 @@ export function Screen({ title, onBack, action, footer, children }) {
           {action}
         </View>
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
       </View>
     </View>
   );
@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.sm,
+    paddingTop: SPACE.md,
     paddingBottom: SPACE.md,
+    borderTopWidth: 1,
   },
 });

@@ -2,13 +2,17 @@ import clamp from 'lodash/clamp.js';
 import round from 'lodash/round.js';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '../context/theme.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
+const REPEAT_MS = 90;
+
 /**
+ * A number between minus and plus buttons, which repeat while held.
  * @param {object} props
  * @param {string} props.label
  * @param {number} props.value
@@ -18,29 +22,37 @@ import { IconButton } from './IconButton.js';
  */
 export function Stepper({ label, value, range: { min, max, step }, onChange, format = String }) {
   const { colors } = useTheme();
-  /** @param {number} change */
-  const move = (change) => onChange(clamp(round(value + change, 1), min, max));
+  const [heldDirection, setHeldDirection] = useState(0);
+  /** @param {number} direction */
+  const stepped = (direction) => clamp(round(value + direction * step, 1), min, max);
+
+  const nextWhileHeld = stepped(heldDirection);
+  useEffect(() => {
+    if (!heldDirection || nextWhileHeld === value) return undefined;
+    const timer = setTimeout(() => onChange(nextWhileHeld), REPEAT_MS);
+    return () => clearTimeout(timer);
+  }, [heldDirection, nextWhileHeld, value, onChange]);
+
+  /** @param {1 | -1} direction */
+  const pressProps = (direction) => ({
+    disabled: stepped(direction) === value,
+    onPress: () => onChange(stepped(direction)),
+    onLongPress: () => setHeldDirection(direction),
+    // A button that is disabled while held, at the end of the range, reports no release.
+    onPressIn: () => setHeldDirection(0),
+    onPressOut: () => setHeldDirection(0),
+  });
   return (
     <View
       role="group"
       aria-label={label}
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
-      <IconButton
-        label={`Decrease ${label.toLowerCase()}`}
-        icon={Minus}
-        disabled={value <= min}
-        onPress={() => move(-step)}
-      />
+      <IconButton label={`Decrease ${label.toLowerCase()}`} icon={Minus} {...pressProps(-1)} />
       <AppText bold centered aria-live="polite" style={styles.value}>
         {format(value)}
       </AppText>
-      <IconButton
-        label={`Increase ${label.toLowerCase()}`}
-        icon={Plus}
-        disabled={value >= max}
-        onPress={() => move(step)}
-      />
+      <IconButton label={`Increase ${label.toLowerCase()}`} icon={Plus} {...pressProps(1)} />
     </View>
   );
 }

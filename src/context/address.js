@@ -1,4 +1,5 @@
 import { pagePath } from '../platform/host';
+import { keepForReload, keptBeforeReload } from '../platform/reload';
 
 /**
  * In a browser the place is kept after a "?", as in /kotoba/?word/1358280. The path never changes,
@@ -12,3 +13,8 @@ export const addressOf = (place) =>
 
 /** @param {string} address */
 export const placeOf = (address) => `/${address.split('?').slice(1).join('?')}`;
+
+/** An address names only the screen in front, so the screens behind it are kept beside it. */
+export const keepTrail = keepForReload;
+export const trailBeforeReload =
+  /** @type {import('@react-navigation/native').InitialState | undefined} */ (keptBeforeReload);

@@ -2,7 +2,13 @@ import { dump } from '../../testing/learnerFile.js';
 import { local, travelTo } from '../../testing/localTime.js';
 import { startApp, startWithCards } from '../../testing/phoneApp.js';
 import { AGAIN, GOOD } from '../core/scheduler.js';
-import { addToDeck, finishLesson, moveInLesson, removeFromDeck, resetProgress } from './deckActions.js';
+import {
+  addToDeck,
+  finishLesson,
+  moveInLesson,
+  removeFromDeck,
+  resetProgress,
+} from './deckActions.js';
 import { readAccuracy, readLesson, readLevel, readNextLesson, readWord } from './reads.js';
 import { gradeCard, undoGrade } from './reviewActions.js';
 import { changeSettings } from './settingsActions.js';
@@ -53,9 +59,21 @@ describe('days', () => {
   });
 
   test.each([
-    ['late, early and late in Tokyo', 'Asia/Tokyo', ['2027-03-01 23:00', '2027-03-02 07:00', '2027-03-03 23:00']],
-    ['as Berlin’s clocks go forward', 'Europe/Berlin', ['2027-03-27 23:30', '2027-03-28 00:10', '2027-03-29 00:10']],
-    ['as Berlin’s clocks go back', 'Europe/Berlin', ['2027-10-30 00:10', '2027-10-31 23:50', '2027-11-01 23:50']],
+    [
+      'late, early and late in Tokyo',
+      'Asia/Tokyo',
+      ['2027-03-01 23:00', '2027-03-02 07:00', '2027-03-03 23:00'],
+    ],
+    [
+      'as Berlin’s clocks go forward',
+      'Europe/Berlin',
+      ['2027-03-27 23:30', '2027-03-28 00:10', '2027-03-29 00:10'],
+    ],
+    [
+      'as Berlin’s clocks go back',
+      'Europe/Berlin',
+      ['2027-10-30 00:10', '2027-10-31 23:50', '2027-11-01 23:50'],
+    ],
   ])('three days %s lose no streak and no card', async (_, zone, [first, ...later]) => {
     travelTo(zone);
     const app = await startWithCards(first);
@@ -86,7 +104,11 @@ describe('days', () => {
     expect(app.card.id).toBe(shown);
     expect([await gradeAll(app), app.streak, app.state.review.tally.reviews]).toEqual([12, 2, 14]);
     const days = await readAccuracy(app.databases, '2027-03-02');
-    expect(days.slice(-3).map(({ reviews, correct }) => [reviews, correct])).toEqual([[0, 0], [2, 1], [12, 12]]);
+    expect(days.slice(-3).map(({ reviews, correct }) => [reviews, correct])).toEqual([
+      [0, 0],
+      [2, 1],
+      [12, 12],
+    ]);
   });
 });
 
@@ -94,7 +116,13 @@ describe('the daily limit', () => {
   test.each([
     ['a restart', () => startApp()],
     ['a clock set back', (app) => app.comeBackAt('2027-02-27 09:00').then(() => app)],
-    ['removing a card', (app) => app.dispatch(removeFromDeck(app.state.review.lastGrade.review.before.entryId)).then(() => app)],
+    [
+      'removing a card',
+      (app) =>
+        app
+          .dispatch(removeFromDeck(app.state.review.lastGrade.review.before.entryId))
+          .then(() => app),
+    ],
   ])('is not refilled by %s', async (_, act) => {
     const app = await startWithCards('2027-03-01 09:00');
     await gradeAll(app);
@@ -114,7 +142,12 @@ describe('the daily limit', () => {
 test('undo restores the card, the log, the limit and the streak', async () => {
   const app = await startWithCards('2027-03-01 09:00');
   await app.comeBackAt('2027-03-02 09:00');
-  const snapshot = async () => [await dump(app.databases.learner), app.state.settings, app.counts, app.card];
+  const snapshot = async () => [
+    await dump(app.databases.learner),
+    app.state.settings,
+    app.counts,
+    app.card,
+  ];
   const before = await snapshot();
   await app.grade(GOOD);
   expect([app.streak, app.counts.newAvailable]).toEqual([2, 9]);
@@ -134,7 +167,10 @@ test('finishing a lesson again, or adding a word again, resets and doubles nothi
   const app = await startWithCards('2027-03-01 09:00');
   await gradeAll(app);
   const { card: before } = await dump(app.databases.learner);
-  const { lesson, words } = await readLesson(app.databases, (await readLevel(app.databases, 'N5')).lessons[0].id);
+  const { lesson, words } = await readLesson(
+    app.databases,
+    (await readLevel(app.databases, 'N5')).lessons[0].id,
+  );
   await app.dispatch(finishLesson(lesson.id, words));
   await app.dispatch(addToDeck(words[0]));
   expect((await dump(app.databases.learner)).card).toEqual(before);
@@ -148,7 +184,10 @@ test('a lesson resumes where it was left, after a restart', async () => {
   await first.dispatch(moveInLesson(id, 5));
   await first.dispatch(moveInLesson(id, 4));
   const { databases } = await startApp();
-  expect(await readNextLesson(databases, 'N5')).toMatchObject({ id, percent: Math.floor(500 / entryIds.length) });
+  expect(await readNextLesson(databases, 'N5')).toMatchObject({
+    id,
+    percent: Math.floor(500 / entryIds.length),
+  });
   expect((await readLesson(databases, id)).resumeAt).toBe(4);
 });
 

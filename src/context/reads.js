@@ -15,7 +15,7 @@ import { getWords } from '../data/words.js';
  * @import { Level } from '../core/levels.js'
  * @import { LessonProgress } from '../core/lessonProgress.js'
  *
- * @typedef {Lesson & { percent: number, isStarted: boolean }} LessonStatus
+ * @typedef {Lesson & { percent: number, isStarted: boolean, previewWords: string[] }} LessonStatus
  */
 
 /** @param {Lesson} lesson @param {LessonProgress | undefined} progress @returns {LessonStatus} */
@@ -23,6 +23,7 @@ const withStatus = (lesson, progress) => ({
   ...lesson,
   percent: percentDone(progress, lesson.entryIds.length),
   isStarted: progress !== undefined,
+  previewWords: lesson.preview.split('、'),
 });
 
 /** @param {Databases} databases @param {string} text */

@@ -1,6 +1,6 @@
-import fc from 'fast-check';
 import countBy from 'lodash/countBy.js';
 import { openNodeDatabase } from '../../scripts/nodeDatabase.js';
+import { seededRandom } from '../../scripts/seededRandom.js';
 import { dump, faceNumbered, newLearnerDatabase } from '../../testing/learnerFile.js';
 import { local, travelTo } from '../../testing/localTime.js';
 import { drive, setClock } from '../../testing/phoneApp.js';
@@ -14,11 +14,13 @@ const MOSTLY_GOOD = [AGAIN, HARD, EASY, EASY, ...Array(12).fill(GOOD)];
 
 test('a year at ten new cards a day never passes the limit, and strands no card', async () => {
   travelTo('Europe/Berlin');
-  const databases = { content: openNodeDatabase('build/test/content.db', { readOnly: true }), learner: await newLearnerDatabase() };
+  const databases = {
+    content: openNodeDatabase('build/test/content.db', { readOnly: true }),
+    learner: await newLearnerDatabase(),
+  };
   const app = drive(databases);
-  const chance = fc.sample(fc.noBias(fc.nat(9999)), { seed: 365, numRuns: 9973 });
-  let draws = 0;
-  const draw = (size) => chance[draws++ % chance.length] % size;
+  const random = seededRandom(365);
+  const draw = (size) => Math.floor(random() * size);
 
   let daysStudied = 0;
   for (let index = 0; index < DAYS; index += 1) {
@@ -26,13 +28,20 @@ test('a year at ten new cards a day never passes the limit, and strands no card'
     daysStudied += 1;
     const start = local(`${shiftDay('2027-01-01', index)} ${5 + draw(17)}:00`);
     setClock(start);
-    const faces = Array.from({ length: LESSON_SIZE }, (_, word) => faceNumbered(index * LESSON_SIZE + word));
+    const faces = Array.from({ length: LESSON_SIZE }, (_, word) =>
+      faceNumbered(index * LESSON_SIZE + word),
+    );
     await saveFinishedLesson(databases.learner, `lesson-${index}`, faces, start);
     await app.comeBackAt(start);
     while (app.card || app.counts.nextRelearnAt) {
-      await (app.card ? app.grade(MOSTLY_GOOD[draw(MOSTLY_GOOD.length)]) : app.comeBackAt(app.counts.nextRelearnAt));
+      await (app.card
+        ? app.grade(MOSTLY_GOOD[draw(MOSTLY_GOOD.length)])
+        : app.comeBackAt(app.counts.nextRelearnAt));
     }
-    const stranded = await databases.learner.query("SELECT id FROM card WHERE state <> 'new' AND due_at < ?", [startOfTomorrow(start)]);
+    const stranded = await databases.learner.query(
+      "SELECT id FROM card WHERE state <> 'new' AND due_at < ?",
+      [startOfTomorrow(start)],
+    );
     expect(stranded).toEqual([]);
   }
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { keepTrail, trailBeforeReload } from '../context/address.js';
 import { useAppSelector } from '../context/storeHooks.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { AboutScreen } from '../screens/about/AboutScreen.js';
@@ -32,7 +33,13 @@ export function RootNavigator() {
   if (launch.phase !== 'ready') return <LaunchScreen launch={launch} />;
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
+    <NavigationContainer
+      initialState={trailBeforeReload}
+      onStateChange={keepTrail}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+    >
       <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Word" component={WordScreen} />

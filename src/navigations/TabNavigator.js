@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import { TabBar } from '../components/TabBar.js';
-import { DictionaryScreen } from '../screens/DictionaryScreen.js';
+import { DictionaryScreen } from '../screens/dictionary/DictionaryScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { LearnScreen } from '../screens/LearnScreen.js';
 import { ReviewScreen } from '../screens/review/ReviewScreen.js';

@@ -21,6 +21,7 @@ worker.onerror = () => {
   for (const { reject } of calls.values()) reject(workerError);
 };
 
+/** @param {MessageEvent<{ id: number, progress?: number, error?: string, result?: unknown }>} event */
 worker.onmessage = ({ data: { id, progress, error, result } }) => {
   const pending = calls.get(id);
   if (progress !== undefined) return pending?.onProgress?.(progress);

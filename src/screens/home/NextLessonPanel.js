@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Badges } from '../../components/Badges.js';
 import { Button } from '../../components/Button.js';
+import { Headword } from '../../components/Headword.js';
+import { LessonPreview } from '../../components/LessonPreview.js';
 import { Panel } from '../../components/Panel.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { SPACE } from '../../context/theme.js';
@@ -9,6 +11,7 @@ import { countOf } from '../../core/phrases.js';
 
 /** @param {{ lesson: import('../../context/reads.js').LessonStatus, isMainAction: boolean, onOpen: () => void }} props */
 export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
+  const [firstWord, ...otherWords] = lesson.previewWords;
   return (
     <Panel>
       <View style={styles.words}>
@@ -21,9 +24,10 @@ export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
         <AppText role="heading" aria-level={2} variant="heading">
           {lesson.title}
         </AppText>
-        <AppText variant="inline" color="muted">
-          {lesson.preview}
-        </AppText>
+      </View>
+      <Headword text={firstWord} />
+      <View style={styles.preview}>
+        <LessonPreview words={otherWords} variant="inline" />
       </View>
       {lesson.isStarted && <ProgressBar label="Lesson progress" percent={lesson.percent} />}
       <Button
@@ -38,5 +42,6 @@ export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
 const styles = StyleSheet.create({
   words: { gap: SPACE.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  preview: { alignItems: 'center' },
   wraps: { flexShrink: 1 },
 });

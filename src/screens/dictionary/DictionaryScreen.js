@@ -1,32 +1,38 @@
 import debounce from 'lodash/debounce.js';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
-import { Message } from '../components/Message.js';
-import { ResultRow } from '../components/ResultRow.js';
-import { Page, Screen } from '../components/Screen.js';
-import { SearchBox } from '../components/SearchBox.js';
-import { StarterNotice } from '../components/StarterNotice.js';
-import { readSearch } from '../context/reads.js';
-import { useContentInfo, useSettings } from '../context/storeHooks.js';
-import { SPACE } from '../context/theme.js';
-import { useRead } from '../context/useRead.js';
-import { countOf } from '../core/phrases.js';
-import { MAX_QUERY_LENGTH, queryState } from '../core/search/query.js';
+import { Message } from '../../components/Message.js';
+import { ResultRow } from '../../components/ResultRow.js';
+import { Page, Screen } from '../../components/Screen.js';
+import { SearchBox } from '../../components/SearchBox.js';
+import { StarterNotice } from '../../components/StarterNotice.js';
+import { readSearch } from '../../context/reads.js';
+import { useSettings } from '../../context/storeHooks.js';
+import { SPACE } from '../../context/theme.js';
+import { useRead } from '../../context/useRead.js';
+import { MAX_QUERY_LENGTH, queryState } from '../../core/search/query.js';
+import { SampleSearches } from './SampleSearches.js';
 
 const TYPING_PAUSE_MS = 150;
 const ROWS_ON_A_TALL_PHONE = 10;
 
-/** @param {{ title: string, text?: string }} props */
-const Hint = (props) => (
-  <Page keyboardDismissMode="on-drag">
-    <Message {...props} />
+// Not keyboardDismissMode: in a browser that takes the focus away on any scroll, even the app's own.
+const KEYBOARD_BEHAVIOUR = /** @type {const} */ ({
+  onScrollBeginDrag: Keyboard.dismiss,
+  keyboardShouldPersistTaps: 'handled',
+  automaticallyAdjustKeyboardInsets: true,
+});
+
+/** @param {{ children: React.ReactNode }} props */
+const NoResults = ({ children }) => (
+  <Page {...KEYBOARD_BEHAVIOUR}>
+    {children}
     <StarterNotice />
   </Page>
 );
 
-/** @param {import('../navigations/routes.js').TabProps<'Dictionary'>} props */
+/** @param {import('../../navigations/routes.js').TabProps<'Dictionary'>} props */
 export function DictionaryScreen({ navigation, route }) {
-  const { entryCount } = useContentInfo();
   const { showRomaji } = useSettings();
   const [text, setText] = useState(String(route.params?.q ?? ''));
   const [query, setQuery] = useState(text);
@@ -59,7 +65,7 @@ export function DictionaryScreen({ navigation, route }) {
     [navigation],
   );
   const renderRow = useCallback(
-    (/** @type {{ item: import('../core/search/result.js').SearchResult }} */ { item }) => (
+    (/** @type {{ item: import('../../core/search/result.js').SearchResult }} */ { item }) => (
       <ResultRow result={item} showRomaji={showRomaji} onOpen={openWord} />
     ),
     [showRomaji, openWord],
@@ -68,22 +74,28 @@ export function DictionaryScreen({ navigation, route }) {
   function body() {
     if (queryState(text) === 'tooLong') {
       return (
-        <Hint
-          title="That search is too long"
-          text={`Use at most ${MAX_QUERY_LENGTH} characters.`}
-        />
+        <NoResults>
+          <Message
+            title="That search is too long"
+            text={`Use at most ${MAX_QUERY_LENGTH} characters.`}
+          />
+        </NoResults>
       );
     }
     if (queryState(text) === 'blank' || !answer || queryState(answer.text) !== 'ready') {
       return (
-        <Hint
-          title={`Search ${countOf(entryCount, 'word')}`}
-          text="Type eat, taberu, たべる or 食べる. A form from your textbook works too, such as 食べました."
-        />
+        <NoResults>
+          <SampleSearches onSearch={type} />
+        </NoResults>
       );
     }
-    if (answer.results.length === 0)
-      return <Hint title="No matches — try kana or a shorter word." />;
+    if (answer.results.length === 0) {
+      return (
+        <NoResults>
+          <Message title="No matches — try kana or a shorter word." />
+        </NoResults>
+      );
+    }
     return (
       <FlatList
         ref={list}
@@ -93,9 +105,7 @@ export function DictionaryScreen({ navigation, route }) {
         keyExtractor={rowKey}
         initialNumToRender={ROWS_ON_A_TALL_PHONE}
         windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
+        {...KEYBOARD_BEHAVIOUR}
         ListFooterComponent={Footer}
       />
     );

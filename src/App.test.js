@@ -1,0 +1,110 @@
+// The phone's own screens and libraries: bundling alone would not catch a removed API.
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
+import { device, ENGLISH_VOICE, JAPANESE_VOICE } from '../testing/native/device.js';
+import { App } from './App.js';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const PATIENT = { timeout: 20_000 };
+
+// The fake phone answers between one step and the next, as a real one does, and so outside act().
+beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }, PATIENT));
+const sees = async (text) =>
+  expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeOnTheScreen();
+
+async function openTaberu() {
+  await press('Dictionary', 'tab');
+  await fireEvent.changeText(screen.getByLabelText('Search the dictionary'), 'tabemasu');
+  await press(/^食べる/);
+  await sees('Meanings');
+}
+
+afterEach(() => act(() => hideMessage()));
+
+describe.each(['android', 'ios'])('on %s', (os) => {
+  beforeEach(async () => {
+    device.reset(os);
+    await render(<App />);
+    await press('Start learning');
+  });
+
+  test('a word is found, spoken through an error, added, reviewed and removed', async () => {
+    await openTaberu();
+    await press('Speak the word');
+    await waitFor(() => expect(device.speaking).toHaveLength(1), PATIENT);
+    device.failSpeech();
+    await press('Add to flashcards');
+    await sees('In deck');
+    expect(device.spoken).toEqual([{ text: 'たべる', language: 'ja-JP', speed: 1 }]);
+
+    await press('Back');
+    await press('Review', 'tab');
+    await press('Show');
+    await press('Good, 1 day');
+    await sees('100% remembered in 1 review');
+
+    await openTaberu();
+    await press('In deck');
+    await press('Remove card');
+    await sees('Add to flashcards');
+  });
+
+  test('a lesson, Settings and About are drawn', async () => {
+    await press('Learn', 'tab');
+    await press(/^Lesson 1: Greetings/);
+    await press('Next');
+    await sees(/^2 \/ /);
+    await press('Back');
+    await press('Home', 'tab');
+    await sees('Continue lesson');
+    await press('Settings');
+    await press('Dark', 'radio');
+    await screen.findByRole('radio', { name: 'Dark', checked: true });
+    await press('About and credits');
+    await sees(/Electronic Dictionary Research and Development Group/);
+  });
+});
+
+test('without a voice the speaker explains, and it speaks once one is installed', async () => {
+  device.reset('android');
+  device.setVoices([ENGLISH_VOICE]);
+  await render(<App />);
+  await openTaberu();
+  await press('Speak the word');
+  await sees('Install a Japanese voice in system settings');
+  expect(device.spoken).toEqual([]);
+
+  device.setVoices([JAPANESE_VOICE]);
+  await act(async () =>
+    AppState.addEventListener.mock.calls.slice(-2).forEach(([, listener]) => listener('active')),
+  );
+  await press('Speak the word');
+  await press('Add to flashcards');
+  await sees('In deck');
+  expect(device.speaking).toEqual(['たべる']);
+});
+
+test('an error in one screen shows a way to try again', async () => {
+  device.reset('android');
+  await render(<App />);
+  await press('Start learning');
+  await sees('Start lesson');
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  device.beforeStatement(() => {
+    throw new Error('Out of order');
+  });
+  await press('Learn', 'tab');
+  await sees('Something went wrong');
+  device.beforeStatement(() => {});
+  await press('Try again');
+  await sees('Greetings');
+  consoleError.mockRestore();
+});

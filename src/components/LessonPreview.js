@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../context/theme.js';
+import { AppText } from './AppText.js';
+
+/**
+ * A lesson's first words, set apart so that a line breaks between them and not inside one.
+ * @param {{ words: string[], variant: 'small' | 'inline' }} props
+ */
+export const LessonPreview = ({ words, variant }) => (
+  <View style={styles.words}>
+    {words.map((word, index) => (
+      <AppText key={index} variant={variant} color="muted" style={styles.word}>
+        {word}
+      </AppText>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
+  word: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Section } from '../../components/Section.js';
+import { Tappable } from '../../components/Tappable.js';
+import { useContentInfo } from '../../context/storeHooks.js';
+import { SPACE } from '../../context/theme.js';
+import { countOf } from '../../core/phrases.js';
+
+const SAMPLES = [
+  { kind: 'English', text: 'station' },
+  { kind: 'Romaji', text: 'arigatou' },
+  { kind: 'Kana or kanji', text: 'ねこ' },
+  { kind: 'Any conjugated form', text: '飲みました' },
+];
+
+/**
+ * The idle screen: the ways to search, each one a tap away.
+ * @param {{ onSearch: (text: string) => void }} props
+ */
+export function SampleSearches({ onSearch }) {
+  const { entryCount } = useContentInfo();
+  return (
+    <View style={styles.samples}>
+      <Section title={`Search ${countOf(entryCount, 'word')}, offline`}>
+        <View>
+          {SAMPLES.map(({ kind, text }) => (
+            <Tappable key={kind} onPress={() => onSearch(text)}>
+              <View style={styles.sample}>
+                <AppText color="muted">{kind}</AppText>
+                <AppText color="primary">{text}</AppText>
+              </View>
+            </Tappable>
+          ))}
+        </View>
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  samples: { paddingTop: SPACE.lg },
+  sample: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.lg,
+  },
+});
