@@ -35,6 +35,7 @@ export async function buildWeb({ contentFolder, outFolder }) {
         moduleTypes: { '.js': 'jsx' },
         // Libraries' 'use client' lines mean nothing without a server.
         onwarn: (warning, warn) => warning.code !== 'MODULE_LEVEL_DIRECTIVE' && warn(warning),
+        checks: { pluginTimings: false },
       },
     },
     plugins: [offlinePlugin(contentFolder)],

@@ -1,0 +1,35 @@
+/** Runs in the page: controls that are too small or unnamed, and text that is cut off. */
+export function findLayoutFaults() {
+  const TARGET = 48;
+  const faults = [];
+  const root = document.querySelector('[role="dialog"]') ?? document.body;
+  const isShown = (element) =>
+    element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+
+  const CONTROLS = 'button, input, a, [role=radio], [role=tab], [role=switch], [role=link]';
+  for (const control of [...root.querySelectorAll(CONTROLS)].filter(isShown)) {
+    const { width, height } = control.getBoundingClientRect();
+    const name = control.ariaLabel ?? control.innerText;
+    if (!name) faults.push(`unnamed: ${control.outerHTML.slice(0, 80)}`);
+    if (Math.min(width, height) < TARGET - 0.5) faults.push(`${width}×${height}: ${name}`);
+  }
+
+  const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const { parentElement: element, data } = texts.currentNode;
+    if (!data.trim() || !isShown(element)) continue;
+    // Outwards from the text, each box must hold it, up to the one that scrolls.
+    const own = element.getBoundingClientRect();
+    if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
+      faults.push(`overflows: ${data}`);
+    if (own.left < 0 || own.right > innerWidth + 0.5) faults.push(`off the side: ${data}`);
+    const box = element.closest(CONTROLS)?.getBoundingClientRect();
+    if (box && (own.right > box.right + 0.5 || own.bottom > box.bottom + 0.5))
+      faults.push(`leaves its control: ${data}`);
+    let scroller = element;
+    while (scroller && getComputedStyle(scroller).overflowY !== 'auto')
+      scroller = scroller.parentElement;
+    if (!scroller && own.bottom > innerHeight + 0.5) faults.push(`out of reach: ${data}`);
+  }
+  return faults;
+}

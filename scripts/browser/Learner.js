@@ -1,0 +1,85 @@
+import { expect } from '@playwright/test';
+
+/** Uses the app as a person does, by the names of its controls. */
+export class Learner {
+  /** @param {import('@playwright/test').Page} page */
+  constructor(page) {
+    this.page = page;
+    this.searchBox = page.getByRole('searchbox');
+    this.results = page.getByTestId('results').getByRole('button');
+    this.cardsLeft = page.getByText(/^\d+ left$/).filter({ visible: true });
+  }
+
+  /** @param {string | RegExp} name */
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+
+  /** @param {string | RegExp} name */
+  press = (name) => this.button(name).first().click();
+
+  /** @param {string} name */
+  tab = (name) => this.page.getByRole('tab', { name });
+
+  /** @param {string} name */
+  choose = (name) => this.page.getByRole('radio', { name }).click();
+
+  /** Text on the screen in front. @param {string | RegExp} text */
+  sees = (text) =>
+    expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible({
+      timeout: 60_000,
+    });
+
+  /** @param {string} label Such as "Cards due". @param {string | number} value */
+  seesFigure = (label, value) =>
+    expect(this.page.getByRole('group', { name: `${label}: ${value}`, exact: true })).toBeVisible();
+
+  /** Opens the app for the first time, and accepts the defaults. @param {string} url */
+  async start(url) {
+    await this.page.goto(url);
+    await this.sees('Start learning');
+    await this.press('Start learning');
+    await this.sees('No cards yet');
+  }
+
+  /** @param {string} text */
+  async search(text) {
+    await this.tab('Dictionary').click();
+    await this.searchBox.fill(text);
+    await this.page.waitForURL(
+      (url) => new URLSearchParams(url.search.split('?')[2]).get('q') === text,
+    );
+  }
+
+  /** From an open lesson to its last page. */
+  async readToTheEnd() {
+    const place = this.page.getByText(/^\d+ \/ \d+$/);
+    const [first, last] = (await place.innerText()).split(' / ').map(Number);
+    for (let number = first + 1; number <= last; number += 1) {
+      await this.press('Next');
+      await expect(place).toHaveText(`${number} / ${last}`);
+    }
+  }
+
+  /** From Home, and back to it. */
+  async takeNextLesson() {
+    await this.press(/^(Start|Continue) lesson$/);
+    await this.readToTheEnd();
+    await this.press('Finish');
+    await expect(this.tab('Home')).toBeVisible();
+  }
+
+  /** Shows the card in front and grades it. @param {string} name */
+  async grade(name) {
+    await this.press('Show');
+    await this.press(new RegExp(`^${name},`));
+    await expect(this.button(/^Again,/)).toBeHidden();
+  }
+
+  /** Grades every card that is ready. @returns {Promise<number>} How many. */
+  async reviewAll(name = 'Good') {
+    await this.tab('Review').click();
+    const count = parseInt(await this.cardsLeft.innerText(), 10);
+    for (let done = 0; done < count; done += 1) await this.grade(name);
+    await this.sees('All caught up');
+    return count;
+  }
+}
