@@ -1,9 +1,8 @@
 // What each screen reads, for `useRead`.
-import keyBy from 'lodash/keyBy.js';
 import { wordFromFace } from '../core/cardFace.js';
-import { levelsFrom, openLessonId, percentDone } from '../core/lessonProgress.js';
+import { levelsFrom, percentDone } from '../core/lessonProgress.js';
 import { getCard } from '../data/learner/cards.js';
-import { getLessonProgress } from '../data/learner/progress.js';
+import { getLessonProgress, getOpenLessonId } from '../data/learner/progress.js';
 import { getAccuracy } from '../data/learner/reviews.js';
 import { getLesson, getLessons } from '../data/lessons.js';
 import { searchDictionary } from '../data/search.js';
@@ -13,18 +12,23 @@ import { getWords } from '../data/words.js';
  * @import { Databases } from './store.js'
  * @import { Lesson } from '../data/lessons.js'
  * @import { Level } from '../core/levels.js'
- * @import { LessonProgress } from '../core/lessonProgress.js'
  *
  * @typedef {Lesson & { percent: number, isStarted: boolean, previewWords: string[] }} LessonStatus
  */
 
-/** @param {Lesson} lesson @param {LessonProgress | undefined} progress @returns {LessonStatus} */
-const withStatus = (lesson, progress) => ({
-  ...lesson,
-  percent: percentDone(progress, lesson.entryIds.length),
-  isStarted: progress !== undefined,
-  previewWords: lesson.preview.split('、'),
-});
+/** @param {Databases['learner']} learner @param {Lesson[]} lessons @returns {Promise<LessonStatus[]>} */
+async function withStatus(learner, lessons) {
+  const progress = await getLessonProgress(
+    learner,
+    lessons.map(({ id }) => id),
+  );
+  return lessons.map((lesson) => ({
+    ...lesson,
+    percent: percentDone(progress[lesson.id], lesson.entryIds.length),
+    isStarted: lesson.id in progress,
+    previewWords: lesson.preview.split('、'),
+  }));
+}
 
 /** @param {Databases} databases @param {string} text */
 export const readSearch = async ({ content }, text) => ({
@@ -43,23 +47,15 @@ export async function readWord({ content, learner }, entryId) {
 
 /** @param {Databases} databases @param {Level} level */
 export async function readLevel({ content, learner }, level) {
-  const [lessons, progress] = await Promise.all([
-    getLessons(content, level),
-    getLessonProgress(learner),
-  ]);
-  const byLesson = keyBy(progress, 'lessonId');
-  return { level, lessons: lessons.map((lesson) => withStatus(lesson, byLesson[lesson.id])) };
+  return { level, lessons: await withStatus(learner, await getLessons(content, level)) };
 }
 
 /** @param {Databases} databases @param {string} lessonId */
 export async function readLesson({ content, learner }, lessonId) {
   const lesson = await getLesson(content, lessonId);
   if (!lesson) return null;
-  const [words, progress] = await Promise.all([
-    getWords(content, lesson.entryIds),
-    getLessonProgress(learner),
-  ]);
-  const { position = 0 } = progress.find((row) => row.lessonId === lessonId) ?? {};
+  const words = await getWords(content, lesson.entryIds);
+  const { position = 0 } = (await getLessonProgress(learner, [lessonId]))[lessonId] ?? {};
   return { lesson, words, resumeAt: Math.min(position, words.length - 1) };
 }
 
@@ -67,15 +63,13 @@ export async function readLesson({ content, learner }, lessonId) {
  * The lesson left open, or else the first unfinished one from the target level on.
  * @param {Databases} databases @param {Level} target
  */
-export async function readNextLesson({ content, learner }, target) {
-  const progress = await getLessonProgress(learner);
-  const byLesson = keyBy(progress, 'lessonId');
-  const openId = openLessonId(progress);
-  const open = openId === null ? null : await getLesson(content, openId);
-  if (open) return withStatus(open, byLesson[open.id]);
+export async function readNextLesson(databases, target) {
+  const openId = await getOpenLessonId(databases.learner);
+  const open = openId === null ? null : await getLesson(databases.content, openId);
+  if (open) return (await withStatus(databases.learner, [open]))[0];
   for (const level of levelsFrom(target)) {
-    const next = (await getLessons(content, level)).find(({ id }) => !byLesson[id]?.completedAt);
-    if (next) return withStatus(next, byLesson[next.id]);
+    const next = (await readLevel(databases, level)).lessons.find(({ percent }) => percent < 100);
+    if (next) return next;
   }
   return null;
 }

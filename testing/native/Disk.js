@@ -23,7 +23,8 @@ export class Disk {
     }
     this.#connections.add(connection);
     return {
-      run: (sql, params) => this.#run(connection, sql, params),
+      // Node's arrays are not Jest's, and the library drops parameters whose constructor differs.
+      run: (sql, params) => [...this.#run(connection, sql, params)],
       close: () => this.#close(connection),
     };
   }

@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy.js';
+import { marksFor } from '../database.js';
 import { insertCard } from './cards.js';
 
 /**
@@ -6,10 +8,31 @@ import { insertCard } from './cards.js';
  * @import { CardFace } from '../../core/scheduler.js'
  */
 
-/** @param {Database} db @returns {Promise<LessonProgress[]>} */
-export const getLessonProgress = (db) =>
-  db.query(`SELECT lesson_id AS lessonId, position, furthest, opened_at AS openedAt,
-    completed_at AS completedAt FROM lesson_progress`);
+/**
+ * Those of the lessons that have been opened, by id.
+ * @param {Database} db @param {string[]} lessonIds At most a level's.
+ * @returns {Promise<Record<string, LessonProgress | undefined>>}
+ */
+export async function getLessonProgress(db, lessonIds) {
+  const rows = await db.query(
+    `SELECT lesson_id AS lessonId, position, furthest, completed_at AS completedAt
+      FROM lesson_progress WHERE lesson_id IN (${marksFor(lessonIds)})`,
+    lessonIds,
+  );
+  return keyBy(rows, 'lessonId');
+}
+
+/**
+ * The lesson left open, unless another was finished since: a glance at an N1 lesson should not
+ * hold Home for ever.
+ * @param {Database} db
+ * @returns {Promise<string | null>}
+ */
+export async function getOpenLessonId(db) {
+  const [latest] = await db.query(`SELECT lesson_id, completed_at FROM lesson_progress
+    ORDER BY coalesce(completed_at, opened_at) DESC, completed_at LIMIT 1`);
+  return latest?.completed_at === null ? latest.lesson_id : null;
+}
 
 /** @param {string} lessonId @param {number} position @param {number} now @returns {Statement[]} */
 const moveTo = (lessonId, position, now) => [

@@ -9,11 +9,16 @@ import { getAccuracy, saveReview, undoReview } from './reviews.js';
 
 const HOUR = 3_600_000;
 
-const grade = async (db, entryId, value, now) => saveReview(db, await getCard(db, entryId), value, now);
+const grade = async (db, entryId, value, now) =>
+  saveReview(db, await getCard(db, entryId), value, now);
 
 /** Histories over five cards: grades 1 to 4, and 0 for removing the card. */
 const histories = fc.array(
-  fc.record({ entryId: fc.nat(4), action: fc.nat(4), wait: fc.oneof(fc.nat(HOUR), fc.nat(72 * HOUR)) }),
+  fc.record({
+    entryId: fc.nat(4),
+    action: fc.nat(4),
+    wait: fc.oneof(fc.nat(HOUR), fc.nat(72 * HOUR)),
+  }),
   { maxLength: 30, size: 'max' },
 );
 
@@ -29,42 +34,58 @@ async function live(history) {
 }
 
 test('undo is an exact round trip, after any history', async () => {
-  const property = fc.asyncProperty(histories, fc.nat(5), fc.integer({ min: 1, max: 4 }), fc.nat(48 * HOUR), async (history, entryId, value, wait) => {
-    const { db, now } = await live(history);
-    await addCard(db, faceNumbered(entryId), now);
-    const before = await dump(db);
-    const review = await grade(db, entryId, value, now + wait);
-    expect(await dump(db)).not.toEqual(before);
-    await undoReview(db, review);
-    expect(await dump(db)).toEqual(before);
-  });
+  const property = fc.asyncProperty(
+    histories,
+    fc.nat(5),
+    fc.integer({ min: 1, max: 4 }),
+    fc.nat(48 * HOUR),
+    async (history, entryId, value, wait) => {
+      const { db, now } = await live(history);
+      await addCard(db, faceNumbered(entryId), now);
+      const before = await dump(db);
+      const review = await grade(db, entryId, value, now + wait);
+      expect(await dump(db)).not.toEqual(before);
+      await undoReview(db, review);
+      expect(await dump(db)).toEqual(before);
+    },
+  );
   await fc.assert(property, { seed: 5, numRuns: 60 });
 });
 
-test.each(['Europe/Berlin', 'Asia/Kathmandu', 'America/St_Johns'])('the running totals agree with a plain count in %s', async (zone) => {
-  travelTo(zone);
-  const property = fc.asyncProperty(histories, fc.nat(96 * HOUR), async (history, wait) => {
-    const { db, now: lastAt } = await live(history);
-    const now = lastAt + wait;
-    const { card: cards, review_log: logs } = await dump(db);
+test.each(['Europe/Berlin', 'Asia/Kathmandu', 'America/St_Johns'])(
+  'the running totals agree with a plain count in %s',
+  async (zone) => {
+    travelTo(zone);
+    const property = fc.asyncProperty(histories, fc.nat(96 * HOUR), async (history, wait) => {
+      const { db, now: lastAt } = await live(history);
+      const now = lastAt + wait;
+      const { card: cards, review_log: logs } = await dump(db);
 
-    const due = cards.filter((card) => (card.interval_days ? card.due_at < startOfTomorrow(now) : card.due_at <= now));
-    const counts = await countQueue(db, now, 10);
-    expect(counts.due).toBe(due.length);
-    expect((await getNextCard(db, counts)) !== null).toBe(due.length > 0);
+      const due = cards.filter((card) =>
+        card.interval_days ? card.due_at < startOfTomorrow(now) : card.due_at <= now,
+      );
+      const counts = await countQueue(db, now, 10);
+      expect(counts.due).toBe(due.length);
+      expect((await getNextCard(db, counts)) !== null).toBe(due.length > 0);
 
-    for (const { day, reviews, correct } of await getAccuracy(db, dayOf(now))) {
-      const onDay = logs.filter((log) => dayOf(log.reviewed_at) === day);
-      expect([reviews, correct]).toEqual([onDay.length, onDay.filter((log) => log.grade !== AGAIN).length]);
-    }
-  });
-  await fc.assert(property, { seed: 12, numRuns: 25 });
-});
+      for (const { day, reviews, correct } of await getAccuracy(db, dayOf(now))) {
+        const onDay = logs.filter((log) => dayOf(log.reviewed_at) === day);
+        expect([reviews, correct]).toEqual([
+          onDay.length,
+          onDay.filter((log) => log.grade !== AGAIN).length,
+        ]);
+      }
+    });
+    await fc.assert(property, { seed: 12, numRuns: 25 });
+  },
+);
 
 test('a grade whose log cannot be written leaves the card as it was', async () => {
   const db = await newLearnerDatabase();
   await addCard(db, faceNumbered(1), 0);
-  await db.batch([["CREATE TRIGGER refuse BEFORE INSERT ON review_log BEGIN SELECT RAISE(ABORT, 'no'); END"]]);
+  await db.batch([
+    ["CREATE TRIGGER refuse BEFORE INSERT ON review_log BEGIN SELECT RAISE(ABORT, 'no'); END"],
+  ]);
   const before = await dump(db);
   await expect(grade(db, 1, GOOD, HOUR)).rejects.toThrow('no');
   expect(await dump(db)).toEqual(before);
@@ -80,7 +101,12 @@ test('removing a card deletes its logs, and no others', async () => {
 
 test('a word’s text is stored as text', async () => {
   const db = await newLearnerDatabase();
-  const face = { entryId: 1, headword: '𠮟る', reading: '?1', meaning: "one's own'); DROP TABLE card; --" };
+  const face = {
+    entryId: 1,
+    headword: '𠮟る',
+    reading: '?1',
+    meaning: "one's own'); DROP TABLE card; --",
+  };
   await addCard(db, face, 0);
   expect(await getCard(db, 1)).toMatchObject(face);
 });
