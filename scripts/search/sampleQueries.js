@@ -1,4 +1,5 @@
 /** @import { Entry } from '../../src/core/entry.js' */
+/** @import { Rule } from '../../src/core/search/conjugations.js' */
 import fc from 'fast-check';
 import { romanize } from '../../src/core/romanize.js';
 import { conjugationRules, NAI_STEM } from '../../src/core/search/conjugations.js';
@@ -34,6 +35,7 @@ function conjugate(word, entry, draw) {
   if (!wordClass) return '';
   let form = word;
   for (let steps = 1 + draw(LONGEST_CHAIN); steps > 0 || wordClass === NAI_STEM; steps--) {
+    /** @type {Rule[] | undefined} */
     const fitting = RULES.get(String(wordClass))?.filter(({ from }) => form.endsWith(from));
     if (!fitting?.length) break;
     const { from, to, becomes } = oneOf(fitting, draw);

@@ -13,13 +13,13 @@ const FINAL_WA = /(?<=にち|ばん|[でてにと]|じつ|また|あるい|し�
 const PARTICLES_IN_WRITING = new RegExp(
   [
     // At the end, but not in a laugh: 要は, 何処へ, あはは.
-    '(?<![はへ]|^[あうえわがぎゃ]+)[はへ]$',
+    '(?<![はへ]|^[あうえおわがぎゃ]+)[はへ]$',
     // Before a word in kanji or katakana: 時は金なり.
     '(?<!^[おご]?)[はへ](?=[\\p{Script=Han}ァ-ヶ、])',
     // After a word in kanji or another particle, unless it starts a word such as はず or はまる.
     '(?<=[\\p{Script=Han}ァ-ヶーでてにと]|こと|もの|わけ|[こそあ]れ|より|から|なく|はず)' +
-      'は(?![ずまめっんらりるれ]|さ[まみむ]|じ[めま]|がき)',
-    '(?<=\\p{Script=Han})へ(?=[のと])',
+      'は(?![ずまめっんらりるれ]|さ[まみむ]|ばか|から|じ[めま]|がき)',
+    '(?<=\\p{Script=Han}|こ)へ(?=[のとも])',
   ].join('|'),
   'gu',
 );

@@ -42,7 +42,7 @@ const RECORDS = `
   WITH RECURSIVE place(at) AS (
     SELECT 1 UNION ALL SELECT at + ${DIGITS} FROM place WHERE at + ${DIGITS} < CAST(? AS INTEGER)
   )
-  SELECT id, record FROM place CROSS JOIN entry
+  SELECT at, id, record FROM place CROSS JOIN entry
   ON freq_rank = CAST(substr(CAST(? AS BLOB), at, ${DIGITS}) AS INTEGER)`;
 
 /** One column is quicker to read than three, and smaller. None of the three has this character. */
@@ -56,15 +56,18 @@ export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed]
  * statement reads any number of them.
  * @param {Database} db
  * @param {number[]} postings
+ * @param {string[]} [needles] Leaves out the entries that have none of these texts.
  * @returns {Promise<EntryRow[]>}
  */
-export async function readRows(db, postings) {
+export async function readRows(db, postings, needles = []) {
   if (!postings.length) return [];
   const ranks = postings.map((posting) => String(rankOf(posting)).padStart(DIGITS)).join('');
-  const rows = await db.query(RECORDS, [ranks.length, ranks]);
-  return rows.map(({ id, record }, index) => {
+  const filter = needles.map(() => 'instr(record, ?)').join(' OR ');
+  const sql = filter ? `${RECORDS} WHERE ${filter}` : RECORDS;
+  const rows = await db.query(sql, [ranks.length, ranks, ...needles]);
+  return rows.map(({ at, id, record }) => {
     const fields = record.split(FIELD_BREAK);
-    const posting = postings[index];
+    const posting = postings[(at - 1) / DIGITS];
     return {
       id,
       freqRank: rankOf(posting),

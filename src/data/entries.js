@@ -19,5 +19,5 @@ export async function getEntries(db, ids) {
   const postings = buckets.flatMap(({ key, fingerprint }) =>
     postingsInBucket(lists.get(key) ?? '', fingerprint),
   );
-  return (await readRows(db, postings)).map(unpackEntry);
+  return (await readRows(db, postings)).map((row) => unpackEntry(row));
 }

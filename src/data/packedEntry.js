@@ -1,11 +1,13 @@
 /** @import { Entry, Reading, Sense, Spelling } from '../core/entry.js' */
 /** @import { EntryRow } from './dictionaryTables.js' */
+import { studySenses } from '../core/entry.js';
 import { toKatakana } from '../core/kana.js';
 import { LEVELS } from '../core/levels.js';
 import { splitTerms } from '../core/search/terms.js';
 
-// An entry is packed as nested JSON arrays. Empty fields at the end of an array are left off. Text
-// that the row's terms already hold is its number there, counted from the end for katakana.
+// An entry is packed as JSON arrays: one line for its forms, then one for each sense. Empty fields
+// at the end of an array are left off. Text that the row's terms already hold is its number there,
+// counted from the end for katakana.
 
 /** @param {unknown[]} fields */
 function withoutEmptyEnd(fields) {
@@ -48,26 +50,26 @@ export function packEntry(entry, terms) {
   /** @param {Spelling[]} forms @param {string} text */
   const placeAmong = (forms, text) => forms.findIndex((form) => form.text === text);
 
-  const { spellings, readings } = entry;
-  return JSON.stringify(
-    withoutEmptyEnd([
-      spellings.map(packForm),
-      readings.map(packForm),
-      entry.senses.map(packSense),
-      placeAmong([...spellings, ...readings], entry.headword),
-      placeAmong(readings, entry.reading),
-      entry.level ? LEVELS.indexOf(entry.level) + 1 : 0,
-      entry.listMeaning,
-      entry.courseMeaning,
-    ]),
-  );
+  const { spellings, readings, senses } = entry;
+  const head = withoutEmptyEnd([
+    spellings.map(packForm),
+    readings.map(packForm),
+    placeAmong([...spellings, ...readings], entry.headword),
+    placeAmong(readings, entry.reading),
+    senses.indexOf(studySenses(entry)[0]),
+    entry.level ? LEVELS.indexOf(entry.level) + 1 : 0,
+    entry.listMeaning,
+    entry.courseMeaning,
+  ]);
+  return [head, ...senses.map(packSense)].map((line) => JSON.stringify(line)).join('\n');
 }
 
 /**
  * @param {EntryRow} row
+ * @param {number | 'main'} [onlySense] Spares a row of the results the senses that it does not show.
  * @returns {Entry}
  */
-export function unpackEntry({ id, freqRank, common, terms, packed }) {
+export function unpackEntry({ id, freqRank, common, terms, packed }, onlySense) {
   const known = splitTerms(terms);
   /** @param {string | number} text */
   function unpack(text) {
@@ -93,20 +95,24 @@ export function unpackEntry({ id, freqRank, common, terms, packed }) {
     onlyFor: sense[4]?.map(unpack) ?? [],
   });
 
-  const fields = JSON.parse(packed);
+  const [head, ...senses] = packed.split('\n');
+  const fields = JSON.parse(head);
   const spellings = fields[0].map(unpackSpelling);
   const readings = fields[1].map(unpackReading);
-  const [, , senses, headword = 0, reading = 0, level, listMeaning, courseMeaning] = fields;
+  const [, , headword = 0, reading = 0, mainSense = 0, level = 0, listMeaning, courseMeaning] =
+    fields;
+  const wanted =
+    onlySense === undefined ? senses : [senses[onlySense === 'main' ? mainSense : onlySense]];
   return {
     id,
     headword: (spellings[headword] ?? readings[headword - spellings.length]).text,
     reading: readings[reading].text,
     spellings,
     readings,
-    senses: senses.map(unpackSense),
+    senses: wanted.map((line) => unpackSense(JSON.parse(line))),
     courseMeaning: courseMeaning ?? null,
     listMeaning: listMeaning ?? null,
-    level: LEVELS[level - 1] ?? null,
+    level: level ? LEVELS[level - 1] : null,
     common,
     freqRank,
   };

@@ -3,11 +3,12 @@
 /** @import { Match } from '../core/search/rank.js' */
 /** @import { SearchResult } from '../core/search/result.js' */
 /** @import { Database } from './database.js' */
-import { findCandidates, lookupFor } from '../core/search/candidates.js';
+import { findCandidates, lookupFor, needlesFor } from '../core/search/candidates.js';
+import { postingOf } from '../core/search/postings.js';
 import { probesFor } from '../core/search/probes.js';
 import { queryState } from '../core/search/query.js';
 import { bestMatches, matchEntry, MAX_RESULTS, showBothSides } from '../core/search/rank.js';
-import { toResult } from '../core/search/result.js';
+import { senseShown, toResult } from '../core/search/result.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { unpackEntry } from './packedEntry.js';
 
@@ -16,7 +17,9 @@ const READ_FIRST = MAX_RESULTS + 5;
 
 /** @param {Match<EntryRow>[]} matches */
 export const toResults = (matches) =>
-  showBothSides(bestMatches(matches)).map((match) => toResult(unpackEntry(match.entry), match));
+  showBothSides(bestMatches(matches)).map((match) =>
+    toResult(unpackEntry(match.entry, senseShown(match)), match),
+  );
 
 /**
  * Looks up English, Japanese or romaji. docs/search.md has the rules and how the index works.
@@ -31,21 +34,22 @@ export async function searchDictionary(db, text) {
     db,
     lookups.flatMap(({ keys }) => keys),
   );
-  const candidates = findCandidates(lookups, lists);
+  const byPosting = findCandidates(lookups, lists);
+  const candidates = [...byPosting.values()].sort((a, b) => a.bestPlace - b.bestPlace);
 
-  /** @param {Candidate[]} some */
-  async function match(some) {
-    const rows = await readRows(
-      db,
-      some.map(({ posting }) => posting),
+  /** @param {Candidate[]} some @param {string[]} [needles] */
+  async function match(some, needles) {
+    const postings = some.map(({ posting }) => posting);
+    const rows = await readRows(db, postings, needles);
+    return rows.flatMap(
+      (row) => matchEntry(row, byPosting.get(postingOf(row))?.probes ?? []) ?? [],
     );
-    return rows.flatMap((row, index) => matchEntry(row, some[index].probes) ?? []);
   }
-  // The likeliest are read first. Of the others, only those that could still displace one are read.
   const likeliest = await match(candidates.slice(0, READ_FIRST));
+
+  // Of the rest, only those that could still displace a result are read. Most do not match at all,
+  // and SQLite drops those.
   const lastPlace = bestMatches(likeliest)[MAX_RESULTS - 1]?.place ?? Infinity;
-  const others = await match(
-    candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace),
-  );
-  return toResults([...likeliest, ...others]);
+  const rest = candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace);
+  return toResults([...likeliest, ...(await match(rest, needlesFor(rest)))]);
 }

@@ -7,7 +7,7 @@ import { isUsualForm } from '../headword.js';
 import { isCommonForm } from '../mergeEntries.js';
 
 /** Each JLPT level counts a word as this many times more frequent than the next harder one does. */
-const WEIGHT_OF_A_LEVEL = 2;
+const WEIGHT_OF_A_LEVEL = 3;
 
 /** Uses in a million words that a listed or common word is assumed to have on top of its counts. */
 const ASSUMED_USES = { N5: 20, N4: 10, N3: 5, N2: 2, N1: 1, common: 0.5 };

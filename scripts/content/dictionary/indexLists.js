@@ -55,7 +55,7 @@ function bucketLists(entries) {
 }
 
 /** All terms as one text, with the entry at each position of it. @param {Indexed[]} entries */
-function joinTerms(entries) {
+function asOneText(entries) {
   const text = entries.map(({ terms }) => `${terms}\n`).join('');
   const owners = new Uint32Array(text.length);
   const starts = [0];
@@ -68,7 +68,11 @@ function joinTerms(entries) {
   /** @param {number} position */
   function placeAt(position) {
     const line = lineAt(entryAt(position).terms, position - starts[owners[position]]);
-    return placeOf({ band: BAND.substring, lesser: false }, entryAt(position), line);
+    return placeOf(
+      { band: BAND.substring, lesser: false, indirect: false },
+      entryAt(position),
+      line,
+    );
   }
   return { text, entryAt, placeAt };
 }
@@ -91,7 +95,7 @@ function tailOf(gram) {
  * @returns {Generator<List>}
  */
 function* gramLists(entries) {
-  const { text, entryAt, placeAt } = joinTerms(entries);
+  const { text, entryAt, placeAt } = asOneText(entries);
   /** @param {number[]} positions */
   const postingsAt = (positions) => ascending(positions.map(entryAt).map(postingOf));
 

@@ -2,7 +2,7 @@
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
 import { encodePostings } from '../../../src/core/search/postings.js';
-import { searchTextOf } from '../../../src/core/search/terms.js';
+import { searchTextOf } from '../../../src/core/search/searchText.js';
 import { recordOf } from '../../../src/data/dictionaryTables.js';
 import { packEntry } from '../../../src/data/packedEntry.js';
 import { sortByUsefulness } from './frequency.js';

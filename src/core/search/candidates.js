@@ -60,10 +60,9 @@ function postingsFor({ probe, keys, fingerprint }, lists) {
 }
 
 /**
- * Narrows the dictionary to entries among which are all of the best results, the likeliest first.
+ * Narrows the dictionary to entries among which are all of the best results.
  * @param {Lookup[]} lookups In order of band.
  * @param {Map<string, string>} lists What the index has under their keys.
- * @returns {Candidate[]}
  */
 export function findCandidates(lookups, lists) {
   /** @type {Map<number, Candidate>} */
@@ -86,5 +85,24 @@ export function findCandidates(lookups, lists) {
       }
     }
   }
-  return [...byPosting.values()].sort((a, b) => a.bestPlace - b.bestPlace);
+  return byPosting;
+}
+
+/** More would take longer to look for than they save. */
+const MOST_NEEDLES = 3;
+
+/**
+ * A few texts of which a candidate that matches has at least one. None, if a few would not do.
+ * @param {Candidate[]} candidates
+ */
+export function needlesFor(candidates) {
+  const probes = new Set();
+  for (const candidate of candidates) for (const probe of candidate.probes) probes.add(probe);
+  if ([...probes].some(({ pattern }) => pattern)) return [];
+  const texts = [...new Set([...probes].map(({ text }) => text))];
+  // Whatever has " eat" has "eat".
+  const needles = texts.filter(
+    (text) => !texts.some((part) => part !== text && text.includes(part)),
+  );
+  return needles.length <= MOST_NEEDLES ? needles : [];
 }

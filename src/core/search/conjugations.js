@@ -20,8 +20,9 @@ export const MASU_STEM = 'masu stem';
 
 /**
  * How one class of verbs conjugates. A space separates alternatives.
- * @typedef {Record<'ending' | 'nai' | 'masu' | 'te' | 'ba' | 'volitional' | 'imperative'
- *   | 'potential' | 'passive' | 'causative', string>} Verb
+ * @typedef {'ending' | 'nai' | 'masu' | 'te' | 'ba' | 'volitional' | 'imperative'} Part
+ * @typedef {'potential' | 'passive' | 'potentialOrPassive' | 'causative' | 'shortCausative'} Voice
+ * @typedef {Record<Part, string> & Partial<Record<Voice, string>>} Verb
  */
 
 /**
@@ -39,7 +40,8 @@ const godan = ([a, i, u, e, o], te) => ({
   imperative: e,
   potential: `${e}る`,
   passive: `${a}れる`,
-  causative: `${a}せる ${a}す`,
+  causative: `${a}せる`,
+  shortCausative: `${a}す`,
 });
 
 /** @type {Verb} */
@@ -52,8 +54,9 @@ const ICHIDAN = {
   volitional: 'よう',
   imperative: 'ろ よ',
   potential: 'れる',
-  passive: 'られる',
-  causative: 'させる さす',
+  potentialOrPassive: 'られる',
+  causative: 'させる',
+  shortCausative: 'さす',
 };
 
 /** @param {string} ko @param {string} ki @param {string} ku @returns {Verb} */
@@ -66,8 +69,9 @@ const kuru = (ko, ki, ku) => ({
   volitional: `${ko}よう`,
   imperative: `${ko}い`,
   potential: `${ko}れる`,
-  passive: `${ko}られる`,
-  causative: `${ko}させる ${ko}さす`,
+  potentialOrPassive: `${ko}られる`,
+  causative: `${ko}させる`,
+  shortCausative: `${ko}さす`,
 });
 
 /** @type {Verb} */
@@ -79,9 +83,9 @@ const SURU = {
   ba: 'すれ',
   volitional: 'しよう',
   imperative: 'しろ せよ',
-  potential: 'できる 出来る',
   passive: 'される',
-  causative: 'させる さす',
+  causative: 'させる',
+  shortCausative: 'さす',
 };
 
 /** @type {[string, Verb][]} */
@@ -127,7 +131,7 @@ const VERBS = [
       volitional: 'じよう',
       imperative: 'じろ ぜよ',
       potential: 'じれる',
-      passive: 'じられる ぜられる',
+      potentialOrPassive: 'じられる ぜられる',
       causative: 'じさせる',
     },
   ],
@@ -135,42 +139,34 @@ const VERBS = [
 
 /**
  * A row of the table: the form's name, its endings, and the class that it then conjugates as.
- * @typedef {[name: string, endings: string, becomes?: string]} Row
+ * @typedef {[name: string, endings: string | undefined, becomes?: string]} Row
  */
 
 /** @param {string} base @param {string} from @param {Row[]} rows @returns {Rule[]} */
 const rules = (base, from, rows) =>
   rows.flatMap(([name, endings, becomes = FINAL]) =>
-    endings.split(' ').map((to) => ({ name, base, from, to, becomes })),
+    (endings?.split(' ') ?? []).map((to) => ({ name, base, from, to, becomes })),
   );
 
 /** @param {[string, Verb]} verb */
-function verbRules([base, verb]) {
-  const { ending, causative } = verb;
-  const [longCausative, shortCausative] = causative.split(' ');
-  return rules(base, ending, [
-    ['', verb.nai, NAI_STEM],
-    ['', verb.masu, MASU_STEM],
+const verbRules = ([base, verb]) =>
+  rules(base, verb.ending, [
     ['te form', verb.te, 'te'],
     ['past', verb.te.replace(/て$/, 'た').replace(/で$/, 'だ'), 'ta'],
     ['conditional', `${verb.ba}ば`],
-    ['volitional', verb.volitional, 'plain'],
+    ['volitional', verb.volitional],
     ['imperative', verb.imperative],
-    ['negative imperative', `${ending}な`],
+    ['negative imperative', `${verb.ending}な`],
     ['potential', verb.potential, 'v1'],
-    // 食べられる is both, where 書く has 書ける and 書かれる.
-    [
-      verb.passive.endsWith('られる') && !base.startsWith('v5')
-        ? 'potential or passive'
-        : 'passive',
-      verb.passive,
-      'v1',
-    ],
-    ['causative', longCausative, 'v1'],
-    ['causative', shortCausative ?? longCausative, shortCausative ? 'v5s' : 'v1'],
-    ['', ending, 'plain'],
+    ['passive', verb.passive, 'v1'],
+    ['passive/potential', verb.potentialOrPassive, 'v1'],
+    ['causative', verb.causative, 'v1'],
+    ['causative', verb.shortCausative, 'v5s'],
+    // Last, so that ください is named an imperative and not a stem.
+    ['', verb.ending, 'plain'],
+    ['', verb.nai, NAI_STEM],
+    ['', verb.masu, MASU_STEM],
   ]);
-}
 
 /** What follows the stem of an adjective: 高 of 高い, よ of いい. @type {Row[]} */
 const ADJECTIVE_ENDINGS = [
@@ -201,12 +197,21 @@ const COPULA_ENDINGS = [
   ['"probably"', 'だろう でしょう'],
 ];
 
-const MUST = 'ならない いけない';
+/** What ends 行かなければ… and 行っては…. @param {string} name @returns {Row[]} */
+const obligation = (name) => [
+  [name, 'ならない いけない', 'adj-i'],
+  [`${name} polite`, 'なりません いけません', 'masen'],
+  [name, 'だめ'],
+];
 
 /** The whole table. It is built on demand, to keep it out of the app's start. */
 export const conjugationRules = () => [
   ...VERBS.flatMap(verbRules),
-  ...rules('vs', '', [['', 'する をする', 'vs-i']]), // 勉強, 勉強する
+  // 勉強, 勉強する, 勉強できる
+  ...rules('vs', '', [
+    ['', 'する をする', 'vs-i'],
+    ['potential', 'できる 出来る', 'v1'],
+  ]),
   ...rules('vs-i', 'する', [['negative', 'せず せずに せぬ']]),
   ...['ある', '有る', '在る'].flatMap((aru) =>
     rules('v5r-i', aru, [['negative', 'ない 無い', 'adj-i']]),
@@ -216,14 +221,11 @@ export const conjugationRules = () => [
     ['negative', 'ない', 'adj-i'],
     ['negative', 'ず ずに ぬ ん'],
     ['negative te form', 'ないで', 'te'],
-    ['"must"', 'なきゃ なくちゃ ないと ねば'],
-    ...['なければ', 'なくては', 'なきゃ', 'なくちゃ', 'ないと'].map(
-      (unless) => /** @type {Row} */ (['"must"', MUST.replace(/\S+/g, `${unless}$&`), 'must']),
-    ),
+    ['"must"', 'なきゃ なくちゃ ないと なくては ねば'],
+    ['', 'なければ なくては なきゃ なくちゃ ないと', 'unless'],
   ]),
-  ...rules('must', 'ない', [['', 'ない', 'adj-i']]),
-  ...rules('must', 'らない', [['polite', 'りません', 'masen']]),
-  ...rules('must', 'けない', [['polite', 'けません', 'masen']]),
+  ...rules('unless', '', obligation('"must"')),
+  ...rules('if one does', '', obligation('"must not"')),
   ...rules('v5r', 'る', [['negative', 'んない', 'adj-i']]), // 分かんない
 
   ...rules(MASU_STEM, '', [
@@ -269,17 +271,17 @@ export const conjugationRules = () => [
     ['"after"', 'から'],
     ['"even if"', 'も'],
     ['permission', 'もいい いい', 'adj-ix'],
-    ['"must not"', 'はいけない はならない', 'must'],
+    ['te form with は', 'は'],
+    ['', 'は', 'if one does'],
   ]),
   ...[
-    ['て', 'ちゃ', 'と'],
-    ['で', 'じゃ', 'ど'],
-  ].flatMap(([te, cha, to]) =>
+    ['て', 'ちゃ', 'ち', 'と'],
+    ['で', 'じゃ', 'じ', 'ど'],
+  ].flatMap(([te, cha, chi, to]) =>
     rules('te', te, [
-      ['completion', `${cha}う ${te === 'て' ? 'ち' : 'じ'}まう`, 'v5u'], // 食べちゃう
+      ['completion', `${cha}う ${chi}まう`, 'v5u'], // 食べちゃう
       ['"in advance"', `${to}く`, 'v5k'], // 買っとく
-      ['"must not"', `${cha}いけない`, 'must'],
-      ['"must not"', `${cha}だめ`],
+      ['', cha, 'if one does'], // 食べちゃだめ
     ]),
   ),
   ...rules('adjective te', '', [
@@ -307,7 +309,12 @@ export const conjugationRules = () => [
   ]),
   // いい takes its endings from its older form, よい.
   ...rules('adj-ix', 'いい', [['', 'よい 良い', 'adj-i']]),
-  ...rules('adj-ix', 'い', [['', 'い', 'adj-i']]),
+  ...rules('adj-ix', 'よい', [['', 'よい', 'adj-i']]),
+  ...rules('adj-ix', '良い', [['', '良い', 'adj-i']]),
+  ...rules('adj-ix', 'いい', [
+    ['polite', 'いいです', 'polite'],
+    ['', 'いい', 'plain'],
+  ]),
   ...rules('adj-na', '', [
     ...COPULA_ENDINGS,
     ['before a noun', 'な'],
@@ -321,6 +328,7 @@ export const conjugationRules = () => [
   ...rules('cop', 'だ', COPULA_ENDINGS.slice(1)),
 ];
 
+export const VERB_CLASSES = [...new Set(VERBS.map(([wordClass]) => wordClass))];
+
 /** The JMdict classes that the table conjugates. */
-export const VERB_CLASSES = [...new Set(VERBS.map(([wordClass]) => wordClass)), 'vs'];
-export const WORD_CLASSES = [...VERB_CLASSES, 'adj-i', 'adj-ix', 'adj-na', 'n', 'cop'];
+export const WORD_CLASSES = [...VERB_CLASSES, 'vs', 'adj-i', 'adj-ix', 'adj-na', 'n', 'cop'];

@@ -1,5 +1,5 @@
 /** @import { Rule } from './conjugations.js' */
-import { conjugationRules, MASU_STEM, NAI_STEM, WORD_CLASSES } from './conjugations.js';
+import { conjugationRules, MASU_STEM, WORD_CLASSES } from './conjugations.js';
 
 /**
  * A word that the text may be a form of. Only the dictionary can tell whether there is one.
@@ -22,7 +22,7 @@ let rulesByClassAndEnd;
 function fileRules() {
   const all = conjugationRules();
   const typed = all.filter(
-    ({ name, from, to, becomes }) => becomes !== NAI_STEM && (name || from !== to),
+    ({ name, becomes }) => name || becomes === MASU_STEM || WORD_CLASSES.includes(becomes),
   );
   /** @param {Rule[]} rules */
   function byEnd(rules) {
@@ -45,19 +45,22 @@ function rulesFor(wordClass, word) {
   return byEnd?.get(word.slice(-1)) ?? byEnd?.get('') ?? [];
 }
 
-/** @param {Rule[]} chain From the dictionary form outwards. */
+/**
+ * Names the steps in turn: "causative passive past". A step that the next one only builds on is
+ * left out, so 食べている is "progressive" with no "te form", and 食べたら has no "past". "polite"
+ * always comes first.
+ * @param {Rule[]} chain From the dictionary form outwards.
+ */
 function nameOf(chain) {
-  // 食べている is "progressive", not "te form progressive", and 食べたら is no past.
-  const isBuiltOn = (/** @type {Rule} */ rule, /** @type {Rule=} */ next) =>
-    next && (rule.becomes.endsWith('te') || /^(conditional|listing)$/.test(next.name));
-  const names = chain
-    .flatMap((rule, step) =>
-      isBuiltOn(rule, chain[step + 1]) ? rule.name.replace(/ ?(te form|past)$/, '') : rule.name,
-    )
-    .filter(Boolean);
-  if (names.length) return names.join(' ');
+  let name = '';
+  for (const rule of chain) {
+    if (rule.base.endsWith('te')) name = name.replace(/ ?te form$/, '');
+    if (rule.base === 'ta' && /^[らり]/.test(rule.to)) name = name.replace(/ ?past$/, '');
+    if (rule.name) name = name ? `${name} ${rule.name}` : rule.name;
+  }
+  if (name) return name.replace(/^(.+) polite/, 'polite $1');
   if (chain[chain.length - 1].becomes === MASU_STEM) return BARE_STEM;
-  return chain[0].base === 'vs' ? 'with する' : 'plain';
+  return chain[0].base === 'vs' ? 'with する' : 'other form';
 }
 
 /**
@@ -74,7 +77,9 @@ export function deinflect(text) {
       if (!word.endsWith(rule.to)) continue;
       const stem = word.slice(0, word.length - rule.to.length);
       const key = `${rule.base}:${stem}${rule.from}`;
-      if (!(stem || rule.from.length > 1 || rule.base === 'cop') || seen.has(key)) continue;
+      // した is all ending, and is する. But った is not る: a regular ending needs a stem.
+      const isWord = stem || rule.from.length > 1 || rule.base === 'cop';
+      if (!isWord || seen.has(key)) continue;
       seen.add(key);
       found.push({ word: stem + rule.from, wordClass: rule.base, chain: [rule, ...chain] });
     }

@@ -32,6 +32,14 @@ const VERB_ENDINGS = /** @type {const} */ ([
   [/^(\w{2,})ied\b/, '$1y'],
 ]);
 
+const NOUN_ENDINGS = /** @type {const} */ ([
+  [/^(\w{2,}[^\We])$/, '$1ing'],
+  [/^(\w+(?:[aiueo]\w|[cgvzl]))e$/, '$1ing'],
+  [/^(\w{3,}(?:t|ss))e?$/, '$1ion'],
+  [/^(\w{3,}[rvzt])e$/, '$1ation'],
+  [/plain$/, 'planation'],
+]);
+
 /** British spellings, each with the American one, which every gloss has. */
 const BRITISH_SPELLINGS = /** @type {const} */ ([
   [/(\w{3})our/g, '$1or'],
@@ -58,6 +66,9 @@ export const singularsOf = (term) => [
 
 /** "run" for "running", "study" for "studied". @param {string} term */
 export const verbsOf = (term) => rewrite(term, VERB_ENDINGS);
+
+/** "cooking" for "cook", since 料理 has only the noun among its glosses. @param {string} term */
+export const nounsOf = (term) => rewrite(term, NOUN_ENDINGS);
 
 /** @param {string} term */
 export const americanSpellingsOf = (term) => rewrite(term, BRITISH_SPELLINGS);

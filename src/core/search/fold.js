@@ -33,7 +33,7 @@ export function fold(text) {
     // Before NFKC, which would part a spacing dakuten from its kana (か゛) and split up ´.
     .replace(/(?<=[ぁ-ヺ])゛/g, '\u3099')
     .replace(/(?<=[ぁ-ヺ])゜/g, '\u309A')
-    .replace(/[‘’‚ʼ′´`]/g, "'");
+    .replace(/[‘’‚ʼ′´]/g, "'");
   const plain = toHiragana(squeeze(visible.normalize('NFKC')).toLowerCase())
     .replace(/[“”„]/g, '"')
     .replace(/[‐-―−]/g, '-')

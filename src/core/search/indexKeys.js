@@ -2,7 +2,7 @@
 import { EDGE } from './terms.js';
 
 /** A gram is a piece of a term. A kana or a kanji says more than a letter, and counts as two. */
-const LONGEST_GRAM = 16;
+const LONGEST_GRAM = 12;
 
 /** @param {string} character */
 const sizeOf = (character) => (character > '~' ? 2 : 1);

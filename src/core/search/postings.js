@@ -7,7 +7,7 @@
 export const RANK_LIMIT = 400_000;
 const POSTING_LIMIT = 2 * RANK_LIMIT;
 
-/** Common words come first, as they do in a band. @param {Searchable} entry */
+/** Common words come first, as they do in a band. @param {Pick<Searchable, 'freqRank' | 'common'>} entry */
 export const postingOf = ({ freqRank, common }) => freqRank + (common ? 0 : RANK_LIMIT);
 
 /** @param {number} posting */

@@ -1,7 +1,7 @@
 import { isHiragana } from '../kana.js';
 import { VERB_CLASSES } from './conjugations.js';
 import { BARE_STEM, deinflect } from './deinflect.js';
-import { americanSpellingsOf, singularsOf, verbsOf } from './english.js';
+import { americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
 import { englishTerms, fold, hasJapanese } from './fold.js';
 import { readRomaji } from './romaji.js';
 import { EDGE } from './terms.js';
@@ -18,12 +18,13 @@ export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4,
  * @property {RegExp | null} pattern Finds the terms that `text` is the short-vowel form of.
  * @property {boolean} romaji Reads Latin letters as Japanese.
  * @property {boolean} lesser Reads the query in a less likely way.
+ * @property {boolean} indirect Is as good as exact, but gives way to words about as frequent.
  * @property {string[] | null} classes The entry must have one of them.
  * @property {string | null} form The conjugation that it undoes.
  */
 
 /** Of the readings of romaji, how many are also tried as a conjugation, or as part of a word. */
-const READINGS_TRIED_FURTHER = 4;
+const READINGS_TRIED_FURTHER = 3;
 const UNFINISHED_READINGS_TRIED = 3;
 const MAX_GUESSES = 40;
 
@@ -34,6 +35,7 @@ const probe = (band, text, details) => ({
   pattern: null,
   romaji: false,
   lesser: false,
+  indirect: false,
   classes: null,
   form: null,
   ...details,
@@ -92,19 +94,31 @@ function romajiProbes(folded) {
   return probes;
 }
 
+const VERBS = { classes: VERB_CLASSES };
+const SURU_NOUNS = { classes: ['vs'] };
+
+/** "to work" asks for 働く first, then for 仕事 with する, and only then for a noun. @param {string} term */
+const verbProbes = (term) => [
+  wholeTerm(BAND.exact, term, VERBS),
+  wholeTerm(BAND.exact, term, { ...SURU_NOUNS, indirect: true }),
+  wholeTerm(BAND.exact, term, { lesser: true }),
+];
+
 /** @param {string} folded */
 function englishProbes(folded) {
   const { short, full } = englishTerms(folded);
-  const verbs = { classes: VERB_CLASSES };
   const singulars = singularsOf(full);
-  const sameWords = [...singulars, ...[full, ...singulars].flatMap(americanSpellingsOf)];
+  const respelled = [full, ...singulars].flatMap(americanSpellingsOf);
+  /** @param {number} band @param {string[]} terms @param {Partial<Probe>} [details] */
+  const each = (band, terms, details) => terms.map((term) => wholeTerm(band, term, details));
   return [
-    // "to fly" asks for 飛ぶ before 蝿.
-    wholeTerm(BAND.exact, full, verbs),
-    wholeTerm(BAND.exact, full, { lesser: folded.startsWith('to ') }),
-    wholeTerm(BAND.exact, short, { lesser: true }),
-    ...sameWords.map((term) => wholeTerm(BAND.conjugated, term)),
-    ...verbsOf(full).map((term) => wholeTerm(BAND.near, term, verbs)),
+    ...(folded.startsWith('to ') ? verbProbes(full) : [wholeTerm(BAND.exact, full)]),
+    ...each(BAND.exact, short === full ? [] : [short], { lesser: true }),
+    // Japanese nouns have no plural, so "books" is 本. But "news" is not 新しい.
+    ...each(BAND.exact, singulars, { classes: ['n'], indirect: true }),
+    ...each(BAND.conjugated, [...singulars, ...respelled]),
+    ...each(BAND.conjugated, verbsOf(full), VERBS),
+    ...each(BAND.conjugated, nounsOf(full), SURU_NOUNS),
     probe(BAND.wordStart, ` ${full}`),
     ...partsOfTerms(full),
   ];

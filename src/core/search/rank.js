@@ -8,13 +8,17 @@ export const MAX_RESULTS = 50;
 
 /**
  * When a whole gloss matches, the word counts as this many times rarer, by the gloss's line. So
- * "watch" gives 腕時計, which means that first of all, before 見る, which means it in passing.
+ * "watch" gives 腕時計, which means that first of all, before 見る, which means it in passing. An
+ * indirect match counts as one line further down.
  */
-const RARER_BY_LINE = [1, 4, 16];
+const RARER_BY_LINE = [1, 2.5, 5, 10];
+
+/** The commonest words are all about as basic, so ranks are compared as if this many came first. */
+const BASIC_WORDS = 1000;
 
 /** Common or not, the likelier reading of the query or not, a main term or not. */
 const GROUPS_IN_A_BAND = 2 * 2 * 2;
-const PLACES_IN_A_GROUP = RANK_LIMIT * Math.max(...RARER_BY_LINE);
+const PLACES_IN_A_GROUP = (BASIC_WORDS + RANK_LIMIT) * Math.max(...RARER_BY_LINE);
 
 /** Where a word that is both English and romaji shows its other side, at the latest. */
 const OTHER_SIDE_BY = 3;
@@ -25,24 +29,26 @@ const OTHER_SIDE_BY = 3;
  * @property {T} entry
  * @property {Probe} probe
  * @property {number} position In the entry's terms.
+ * @property {number} line
  * @property {number} place
  */
 
 /**
  * The order of the results as one number, the lowest first: band, then common before uncommon,
  * then a main match before a lesser one, then frequency.
- * @param {Pick<Probe, 'band' | 'lesser'>} probe
+ * @param {Pick<Probe, 'band' | 'lesser' | 'indirect'>} probe
  * @param {Pick<Searchable, 'common' | 'freqRank'>} entry
  * @param {number} line Of the term that matched.
  */
-export function placeOf({ band, lesser }, { common, freqRank }, line) {
+export function placeOf({ band, lesser, indirect }, { common, freqRank }, line) {
   let half = 2 * band + (common ? 0 : 1);
   // A common word's conjugation goes before a rare exact match: きて is 来る before it is 来手.
   if (band === BAND.exact && !common) half += 1;
   if (band === BAND.conjugated && common) half -= 1;
   const group = (half * GROUPS_IN_A_BAND) / 2 + (lesser ? 2 : 0) + (line >= LINE.minor ? 1 : 0);
-  const rarer = band < BAND.prefix && line < LINE.minor ? RARER_BY_LINE[line] : 1;
-  return group * PLACES_IN_A_GROUP + freqRank * rarer;
+  const rarer =
+    band < BAND.prefix && line < LINE.minor ? RARER_BY_LINE[line + Number(indirect)] : 1;
+  return group * PLACES_IN_A_GROUP + (BASIC_WORDS + freqRank) * rarer;
 }
 
 /**
@@ -61,8 +67,9 @@ export function matchEntry(entry, probes) {
     if (position < 0) continue;
     if (probe.classes && !classes.split(' ').some((code) => probe.classes?.includes(code)))
       continue;
-    const place = placeOf(probe, entry, lineAt(terms, position));
-    if (!best || place < best.place) best = { entry, probe, position, place };
+    const line = lineAt(terms, position);
+    const place = placeOf(probe, entry, line);
+    if (!best || place < best.place) best = { entry, probe, position, line, place };
   }
   return best;
 }

@@ -2,8 +2,8 @@
 /** @import { Level } from '../levels.js' */
 /** @import { Match } from './rank.js' */
 import { mainMeaning, summarizeSense } from '../entry.js';
-import { fold } from './fold.js';
-import { LINE, lineAt, termAt } from './terms.js';
+import { fold, hasJapanese } from './fold.js';
+import { LINE, termAt } from './terms.js';
 
 /**
  * One row of the results.
@@ -18,21 +18,27 @@ import { LINE, lineAt, termAt } from './terms.js';
  * @property {string | null} matchedAs The other spelling or reading that matched.
  */
 
+/** Which sense the row shows. @param {Match} match */
+export const senseShown = ({ line }) => (line < LINE.senses ? 'main' : line - LINE.senses);
+
+/** @param {Entry} entry @param {Match} match */
+function otherFormMatched({ spellings, readings }, { entry, position, line }) {
+  if (line === LINE.lead || line >= LINE.senses) return null;
+  const term = termAt(entry.terms, position);
+  if (!hasJapanese(term)) return null;
+  // Most forms are their own term, which saves folding them.
+  const forms = [...spellings, ...readings].map(({ text }) => text);
+  return forms.includes(term) ? term : (forms.find((form) => fold(form) === term) ?? null);
+}
+
 /**
- * @param {Entry} entry
+ * @param {Entry} entry With the shown sense alone.
  * @param {Match} match
  * @returns {SearchResult}
  */
-export function toResult(entry, { entry: { terms }, probe, position }) {
+export function toResult(entry, match) {
   const { id, headword, reading, level, common, senses } = entry;
-  const line = lineAt(terms, position);
-  const term = termAt(terms, position);
-  const mayBeForm = line > LINE.lead && line < LINE.senses && term > '~';
-  const matchedAs =
-    (mayBeForm &&
-      [...entry.spellings, ...entry.readings].find(({ text }) => fold(text) === term)?.text) ||
-    null;
-  const laterSense = senses[line - LINE.senses];
-  const meaning = laterSense ? summarizeSense(laterSense) : mainMeaning(entry);
-  return { id, headword, reading, meaning, level, common, form: probe.form, matchedAs };
+  const meaning = senseShown(match) === 'main' ? mainMeaning(entry) : summarizeSense(senses[0]);
+  const matchedAs = otherFormMatched(entry, match);
+  return { id, headword, reading, meaning, level, common, form: match.probe.form, matchedAs };
 }

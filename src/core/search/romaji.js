@@ -50,6 +50,9 @@ const LONG_VOWELS = {
   ou: [...usually('う'), ...sometimes('ー', 'お')],
 };
 
+/** Words of their own that are not written as they are said. @type {Record<string, KanaReading[]>} */
+const PARTICLES = { wa: usually('は', 'わ'), e: usually('へ', 'え'), o: usually('を', 'お') };
+
 /**
  * A run of letters, and the kana that it can stand for.
  * @typedef {{ length: number, readings: KanaReading[] }} Step
@@ -90,6 +93,8 @@ function stepsAt(text, at) {
   /** @param {KanaReading[]} readings */
   const oneLetter = (readings) => [{ length: 1, readings }];
 
+  const particle = before === ' ' && /^(?:wa|e|o)\b(?!\u0304)/.exec(text.slice(at))?.[0];
+  if (particle) return [{ length: particle.length, readings: PARTICLES[particle] }];
   const lengthening = LONG_VOWELS[before + letter];
   if (lengthening) return oneLetter(lengthening);
   if (letter === '-') return oneLetter([...usually('ー'), ...sometimes('')]);

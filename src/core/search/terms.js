@@ -1,10 +1,3 @@
-/** @import { Entry, Reading, Spelling } from '../entry.js' */
-import { studySenses } from '../entry.js';
-import { romanize } from '../romanize.js';
-import { WORD_CLASSES } from './conjugations.js';
-import { englishTerms, fold } from './fold.js';
-import { readRomaji } from './romaji.js';
-
 /**
  * An entry's terms are all that it can be found by, folded, in one string. Each term stands between
  * two tabs and each line holds terms of one prominence, so a match is one `indexOf`. Folding leaves
@@ -13,7 +6,11 @@ import { readRomaji } from './romaji.js';
 export const EDGE = '\t';
 const LINE_BREAK = '\n';
 
-/** The lines. From `senses` on, there is one for each of the entry's senses. */
+/**
+ * The lines. The first three hold main terms: the headword and the first gloss, the second gloss,
+ * and the rest of the first sense. `minor` holds other spellings. From `senses` on there is a line
+ * for each sense.
+ */
 export const LINE = { lead: 0, second: 1, main: 2, minor: 3, senses: 4 };
 
 /**
@@ -25,92 +22,19 @@ export const LINE = { lead: 0, second: 1, main: 2, minor: 3, senses: 4 };
  * @property {string} terms
  */
 
-/** @typedef {(Spelling | Reading) & { priorities?: string[] }} Form */
-
-/** @param {Pick<Entry, 'common' | 'level'>} entry */
-const isEverydayWord = ({ common, level }) => common || level !== null;
-
-/** Splits at commas and semicolons outside parentheses. @param {string | null} meaning */
-const splitMeaning = (meaning) => meaning?.split(/[,;](?![^(]*\))/) ?? [];
-
 /**
- * The kana that the shown romaji spells, where that is not the reading: こんにちわ, きおつける.
- * @param {string} reading
- * @param {Omit<Entry, 'freqRank'>} entry
+ * Puts each term on the first line that it has a claim to.
+ * @param {[line: number, term: string][]} claims
  */
-function asSaid(reading, entry) {
-  const spelled = readRomaji(fold(romanize(reading, entry))).whole.map(({ kana }) => kana);
-  return spelled.includes(fold(reading)) ? [] : spelled.slice(0, 1);
-}
-
-/**
- * @param {Omit<Entry, 'freqRank'>} entry
- * @returns {string[][]} Its terms line by line, each on the first line that it has a claim to.
- */
-function linesOf(entry) {
-  const { headword, reading, spellings, readings, senses } = entry;
-  const isEveryday = isEverydayWord(entry);
-  const [firstSense] = studySenses(entry);
-  /** @type {string[][]} */
-  const lines = Array.from({ length: LINE.senses + senses.length }, () => []);
-
-  /** @param {string} gloss */
-  function termsOfGloss(gloss) {
-    const { short, full } = englishTerms(fold(gloss));
-    // The notes of rare words are mostly long explanations, which would match anything.
-    return { short, full: isEveryday ? full : short, hasNote: short !== full };
-  }
-
-  lines[LINE.lead].push(fold(headword), fold(reading));
-  // りんご is still 林檎 before it is anything else.
-  if (headword === reading && spellings[0]) lines[LINE.second].push(fold(spellings[0].text));
-  for (const form of /** @type {Form[]} */ ([...spellings, ...readings])) {
-    const isUsualReading = 'onlyFor' in form && form.priorities?.length;
-    lines[isUsualReading ? LINE.main : LINE.minor].push(fold(form.text));
-  }
-  lines[LINE.minor].push(...asSaid(reading, entry));
-
-  const mainMeanings = [
-    splitMeaning(entry.courseMeaning),
-    firstSense.glosses,
-    splitMeaning(entry.listMeaning),
-  ];
-  for (const glosses of mainMeanings) {
-    glosses.map(termsOfGloss).forEach(({ short, full, hasNote }, position) => {
-      // "to take (a photo)" is less plainly "take" than "to take" is.
-      const line = position + Number(hasNote);
-      lines[Math.min(line, LINE.main)].push(short);
-      lines[LINE.minor].push(full);
-      // Japanese often has a verb where English has an adjective: 疲れる is "to get tired".
-      if (isEveryday) lines[LINE.minor].push(short.replace(/^(?:be|get|become) (?=\w{4,}$)/, ''));
-    });
-  }
-  senses.forEach((sense, index) => {
-    if (sense === firstSense) return;
-    for (const { short, full } of sense.glosses.map(termsOfGloss)) {
-      lines[LINE.senses + index].push(short, full);
-    }
-  });
-
+export function joinTerms(claims) {
+  /** @type {string[]} */
+  const lines = [];
   const seen = new Set(['']);
-  return lines.map((terms) => terms.filter((term) => !seen.has(term) && seen.add(term)));
-}
-
-/**
- * @param {Omit<Entry, 'freqRank'>} entry
- * @returns {Pick<Searchable, 'classes' | 'terms'>}
- */
-export function searchTextOf(entry) {
-  const codes = entry.senses.flatMap(({ pos }) => pos);
-  // Any noun takes です, but a learner meets it after everyday ones.
-  const classes = WORD_CLASSES.filter(
-    (code) => codes.includes(code) && (code !== 'n' || isEverydayWord(entry)),
-  );
-  const terms = linesOf(entry)
-    .map((line) => (line.length ? EDGE + line.join(EDGE) + EDGE : ''))
-    .join(LINE_BREAK)
-    .replace(/\n+$/, '');
-  return { classes: classes.join(' '), terms };
+  for (const [line, term] of [...claims].sort((a, b) => a[0] - b[0])) {
+    if (!seen.has(term)) lines[line] = (lines[line] ?? EDGE) + term + EDGE;
+    seen.add(term);
+  }
+  return lines.join(LINE_BREAK);
 }
 
 /** @param {string} terms */
