@@ -38,6 +38,7 @@ function conjugate(word, entry, draw) {
     /** @type {Rule[] | undefined} */
     const fitting = RULES.get(String(wordClass))?.filter(({ from }) => form.endsWith(from));
     if (!fitting?.length) break;
+    /** @type {Rule} */
     const { from, to, becomes } = oneOf(fitting, draw);
     form = form.slice(0, form.length - from.length) + to;
     wordClass = becomes;
