@@ -2,6 +2,8 @@ import { join, resolve } from 'node:path';
 import { build } from 'vite';
 import { offlinePlugin } from './offlinePlugin.js';
 
+export const APP = { contentFolder: 'build', outFolder: 'build/web' };
+
 /**
  * Writes the browser app as a static folder.
  * @param {{ contentFolder: string, outFolder: string }} folders
