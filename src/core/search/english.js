@@ -1,3 +1,5 @@
+import { VERB_BY_IRREGULAR_FORM } from './irregularVerbs.js';
+
 /** Plurals that no ending explains, each with its singular. */
 const IRREGULAR_PLURALS = /** @type {const} */ ([
   [/men$/, 'man'],
@@ -32,6 +34,13 @@ const VERB_ENDINGS = /** @type {const} */ ([
   [/^(\w{2,})ied\b/, '$1y'],
 ]);
 
+const COMPARISONS = /** @type {const} */ ([
+  [/^(\w{3,})e(?:r|st)$/, '$1'],
+  [/^(\w{3,}e)(?:r|st)$/, '$1'],
+  [/^(\w{2,}(\w))\2e(?:r|st)$/, '$1'],
+  [/^(\w{2,})ie(?:r|st)$/, '$1y'],
+]);
+
 const NOUN_ENDINGS = /** @type {const} */ ([
   [/^(\w{2,}[^\We])$/, '$1ing'],
   [/^(\w+(?:[aiueo]\w|[cgvzl]))e$/, '$1ing'],
@@ -64,8 +73,15 @@ export const singularsOf = (term) => [
   ...new Set([...rewrite(term, IRREGULAR_PLURALS), ...rewrite(term, PLURALS)]),
 ];
 
-/** "run" for "running", "study" for "studied". @param {string} term */
-export const verbsOf = (term) => rewrite(term, VERB_ENDINGS);
+/** "run" for "running", "study" for "studied", "wake up" for "woke up". @param {string} term */
+export function verbsOf(term) {
+  const [first] = term.split(' ', 1);
+  const verb = VERB_BY_IRREGULAR_FORM.get(first);
+  return verb ? [verb + term.slice(first.length)] : rewrite(term, VERB_ENDINGS);
+}
+
+/** "big" for "bigger", "easy" for "easiest". @param {string} term */
+export const adjectivesOf = (term) => (/e(?:r|st)$/.test(term) ? rewrite(term, COMPARISONS) : []);
 
 /** "cooking" for "cook", since 料理 has only the noun among its glosses. @param {string} term */
 export const nounsOf = (term) => rewrite(term, NOUN_ENDINGS);

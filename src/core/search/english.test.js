@@ -1,4 +1,4 @@
-import { americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
+import { adjectivesOf, americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
 
 test.each([
   ['apples', 'apple'],
@@ -22,6 +22,8 @@ test.each(['glass', 'bus', 'is', 'slice', 'dog'])('%s is no plural', (word) => {
 
 test.each([
   ['eating', 'eat'],
+  ['went', 'go'],
+  ['woke up', 'wake up'],
   ['making', 'make'],
   ['running', 'run'],
   ['studied', 'study'],
@@ -43,4 +45,13 @@ test.each([
   ['rise', []],
 ])('%s is %j in America', (british, american) => {
   expect(americanSpellingsOf(british)).toEqual(american);
+});
+
+test.each([
+  ['colder', 'cold'],
+  ['largest', 'large'],
+  ['bigger', 'big'],
+  ['easiest', 'easy'],
+])('%s may be a form of the adjective %s', (form, adjective) => {
+  expect(adjectivesOf(form)).toContain(adjective);
 });

@@ -1,7 +1,7 @@
 import { isHiragana } from '../kana.js';
 import { VERB_CLASSES } from './conjugations.js';
 import { BARE_STEM, deinflect } from './deinflect.js';
-import { americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
+import { adjectivesOf, americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
 import { englishTerms, fold, hasJapanese } from './fold.js';
 import { readRomaji } from './romaji.js';
 import { EDGE } from './terms.js';
@@ -95,6 +95,7 @@ function romajiProbes(folded) {
 }
 
 const VERBS = { classes: VERB_CLASSES };
+const ADJECTIVES = { classes: ['adj-i', 'adj-ix', 'adj-na'] };
 const SURU_NOUNS = { classes: ['vs'] };
 
 /** "to work" asks for 働く first, then for 仕事 with する, and only then for a noun. @param {string} term */
@@ -118,6 +119,7 @@ function englishProbes(folded) {
     ...each(BAND.exact, singulars, { classes: ['n'], indirect: true }),
     ...each(BAND.conjugated, [...singulars, ...respelled]),
     ...each(BAND.conjugated, verbsOf(full), VERBS),
+    ...each(BAND.conjugated, adjectivesOf(full), ADJECTIVES),
     ...each(BAND.conjugated, nounsOf(full), SURU_NOUNS),
     probe(BAND.wordStart, ` ${full}`),
     ...partsOfTerms(full),
