@@ -9,7 +9,9 @@ export async function newLearnerDatabase() {
 
 /** Every row of every table. */
 export async function dump(db) {
-  const tables = await db.query("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name");
+  const tables = await db.query(
+    "SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name",
+  );
   const rows = {};
   for (const { name } of tables) {
     rows[name] = (await db.query(`SELECT * FROM ${name} ORDER BY 1`)).map((row) => ({ ...row }));
@@ -17,4 +19,9 @@ export async function dump(db) {
   return rows;
 }
 
-export const faceNumbered = (entryId) => ({ entryId, headword: `語${entryId}`, reading: 'ご', meaning: `word ${entryId}` });
+export const faceNumbered = (entryId) => ({
+  entryId,
+  headword: `語${entryId}`,
+  reading: 'ご',
+  meaning: `word ${entryId}`,
+});

@@ -49,7 +49,8 @@ export function drive(databases) {
       setClock(time);
       return store.dispatch(catchUpWithClock());
     },
-    grade: (grade) => store.dispatch(gradeCard(grade, { turn: app.state.review.turn, cardId: app.card.id })),
+    grade: (grade) =>
+      store.dispatch(gradeCard(grade, { turn: app.state.review.turn, cardId: app.card.id })),
     /** Resolves with the lesson's words, or with null if there is none or it was not saved. */
     async finishNextLesson() {
       const lesson = await readNextLesson(databases, 'N5');

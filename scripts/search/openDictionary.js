@@ -1,7 +1,7 @@
 /** @import { Database } from '../../src/data/database.js' */
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { mapDictionary } from '../../src/data/dictionaryTables.js';
+import { tuneForReading } from '../../src/data/dictionaryTables.js';
 import { getEntries } from '../../src/data/entries.js';
 import { openNodeDatabase } from '../nodeDatabase.js';
 
@@ -15,7 +15,7 @@ export async function openDictionary() {
     process.exit(1);
   }
   const db = openNodeDatabase(values.db, { readOnly: true });
-  await mapDictionary(db);
+  await tuneForReading(db);
   return db;
 }
 

@@ -1,9 +1,9 @@
 /** @import { Entry } from '../../src/core/entry.js' */
 /** @import { Rule } from '../../src/core/search/conjugations.js' */
-import fc from 'fast-check';
 import { romanize } from '../../src/core/romanize.js';
 import { conjugationRules, NAI_STEM } from '../../src/core/search/conjugations.js';
 import { queryState } from '../../src/core/search/query.js';
+import { seededRandom } from '../seededRandom.js';
 
 /** @typedef {{ kind: string, japanese: boolean, text: string }} SampleQuery */
 
@@ -68,9 +68,9 @@ const KINDS = [
  */
 export function sampleQueries(entries, { count, seed }) {
   const pools = [entries.filter(({ common }) => common), entries];
-  const numbers = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { numRuns: 1, seed })[0];
+  const random = seededRandom(seed);
   /** @type {Draw} */
-  const draw = (limit) => numbers.next().value % limit;
+  const draw = (limit) => Math.floor(random() * limit);
 
   return Array.from({ length: count }, (_, index) => {
     const [kind, japanese, type] = KINDS[index % KINDS.length];

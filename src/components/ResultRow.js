@@ -15,7 +15,7 @@ import { Tappable } from './Tappable.js';
  */
 function Row({ result, showRomaji, onOpen }) {
   const { colors } = useTheme();
-  const { id, headword, reading, meaning, level, common, form, matchedAs } = result;
+  const { id, headword, reading, meaning, pos, level, common, form, matchedAs } = result;
   const howMatched = [matchedAs && `also ${matchedAs}`, form && `conjugated: ${form}`]
     .filter(Boolean)
     .join(' · ');
@@ -33,7 +33,7 @@ function Row({ result, showRomaji, onOpen }) {
           )}
           {showRomaji && (
             <AppText variant="small" color="muted" style={styles.wraps}>
-              {romanize(reading)}
+              {romanize(reading, { headword, senses: [{ pos }] })}
             </AppText>
           )}
         </View>

@@ -1,5 +1,6 @@
 import { getContentInfo } from '../data/contentInfo.js';
 import { isDamage } from '../data/database.js';
+import { tuneForReading } from '../data/dictionaryTables.js';
 import { contentVersion, discardContent, openContent } from '../platform/sqlite';
 
 /** @import { Database } from '../data/database.js' */
@@ -9,6 +10,7 @@ async function check(db) {
   try {
     const info = await getContentInfo(db);
     if (info.version !== contentVersion) throw new Error('The dictionary is of another version.');
+    await tuneForReading(db);
     return { db, info };
   } catch (error) {
     await db.close();

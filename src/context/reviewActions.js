@@ -19,12 +19,6 @@ export const recount =
     dispatch(queueRead(await readQueue(databases, settings.values.newPerDay, shownCard)));
   };
 
-/** @param {{ keepShownCard: boolean }} options @returns {Thunk} */
-export const refreshQueue =
-  (options) =>
-  (dispatch, _, { inTurn }) =>
-    inTurn(() => dispatch(recount(options)));
-
 /**
  * @param {import('../core/scheduler.js').Grade} grade
  * @param {{ turn: number, cardId: number }} shown What was on screen: a second tap on it is ignored.

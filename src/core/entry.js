@@ -72,7 +72,7 @@ export function studySenses({ headword, reading, senses }) {
   return [...shown.filter((sense) => !isOffensive(sense)), ...shown.filter(isOffensive)];
 }
 
-/** @param {Sense} sense */
+/** @param {Pick<Sense, 'glosses'>} sense */
 export const summarizeSense = (sense) => sense.glosses.slice(0, GLOSSES_IN_A_SUMMARY).join('; ');
 
 /**

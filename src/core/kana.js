@@ -39,7 +39,7 @@ export const HEPBURN = new Map(
 );
 
 /** Kana that sound like another one, which is what their romaji stands for: を is "o", as お is. */
-export const SOUNDS_LIKE = new Map(
+const SOUNDS_LIKE = new Map(
   readPairs(`
     を お, ゐ い, ゑ え, ぁ あ, ぃ い, ぅ う, ぇ え, ぉ お, ゃ や, ゅ ゆ, ょ よ, ゎ わ, ゕ か, ゖ け`),
 );

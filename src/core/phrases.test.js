@@ -3,11 +3,23 @@ import { lookalikeHint, whatComesNext } from './phrases.js';
 import { nextRecountAt } from './queue.js';
 
 const now = local('2027-03-01 23:00');
-const counts = (fields) => ({ now, due: 0, newAvailable: 0, newWaiting: false, newPerDay: 10, nextRelearnAt: null, nextDueAt: null, ...fields });
+const counts = (fields) => ({
+  now,
+  due: 0,
+  newAvailable: 0,
+  newWaiting: false,
+  newPerDay: 10,
+  nextRelearnAt: null,
+  nextDueAt: null,
+  ...fields,
+});
 
 test.each([
   [{}, 'Finish a lesson, or add words from the dictionary.'],
-  [{ nextRelearnAt: now + 541_000, nextDueAt: now + 9e7 }, 'A card you missed returns in 10 minutes.'],
+  [
+    { nextRelearnAt: now + 541_000, nextDueAt: now + 9e7 },
+    'A card you missed returns in 10 minutes.',
+  ],
   [{ nextRelearnAt: now + 1 }, 'A card you missed returns in 1 minute.'],
   [{ nextDueAt: local('2027-03-02 00:30') }, 'Your next review is tomorrow.'],
   [{ nextDueAt: local('2027-03-04 01:00') }, 'Your next review is in 3 days.'],
@@ -24,8 +36,18 @@ test('the counts are taken again at midnight, and as each minute of a wait ends'
 });
 
 test.each([
-  ['another reading', 'からい', [{ reading: 'つらい', meaning: 'painful; hard' }], 'Not つらい “painful”'],
-  ['the same reading, which it keeps back', 'いる', [{ reading: 'いる', meaning: 'to need' }], 'Not “to need”'],
+  [
+    'another reading',
+    'からい',
+    [{ reading: 'つらい', meaning: 'painful; hard' }],
+    'Not つらい “painful”',
+  ],
+  [
+    'the same reading, which it keeps back',
+    'いる',
+    [{ reading: 'いる', meaning: 'to need' }],
+    'Not “to need”',
+  ],
   ['none', 'みず', [], null],
 ])('a lookalike with %s', (_, reading, lookalikes, hint) => {
   expect(lookalikeHint({ reading, lookalikes })).toBe(hint);

@@ -1,7 +1,6 @@
-/** @import { Entry } from './entry.js' */
 import { HEPBURN, hepburnOf, toHiragana } from './kana.js';
 
-/** @typedef {Pick<Entry, 'headword' | 'senses'>} WordContext */
+/** @typedef {{ headword: string, senses: { pos: string[] }[] }} WordContext */
 
 /** The word classes whose は or へ can be a particle. */
 const PHRASE_CLASSES = ['exp', 'int', 'conj', 'adv', 'prt', 'cop', 'aux'];

@@ -4,10 +4,13 @@ import { AGAIN, applyGrade, EASY, GOOD, HARD, newSchedule, nextInterval } from '
 
 const NOW = Date.UTC(2027, 0, 5, 12);
 const cardWith = (fields) => ({ ...newSchedule(0), state: 'review', ...fields });
-const after = (grades) => grades.reduce((card, grade) => applyGrade(card, grade, NOW), newSchedule(0));
+const after = (grades) =>
+  grades.reduce((card, grade) => applyGrade(card, grade, NOW), newSchedule(0));
 
 test('Good alone runs 1, 3, 8, 20, 50, 125, 313, 365', () => {
-  const intervals = [1, 2, 3, 4, 5, 6, 7, 8].map((reps) => after(Array(reps).fill(GOOD)).intervalDays);
+  const intervals = [1, 2, 3, 4, 5, 6, 7, 8].map(
+    (reps) => after(Array(reps).fill(GOOD)).intervalDays,
+  );
   expect(intervals).toEqual([1, 3, 8, 20, 50, 125, 313, 365]);
 });
 
@@ -42,7 +45,10 @@ test('Again brings a card back in ten minutes, and counts a lapse', () => {
 });
 
 test('a lapsed card starts again from one day', () => {
-  expect(after([GOOD, GOOD, GOOD, AGAIN, GOOD])).toMatchObject({ intervalDays: 1, state: 'review' });
+  expect(after([GOOD, GOOD, GOOD, AGAIN, GOOD])).toMatchObject({
+    intervalDays: 1,
+    state: 'review',
+  });
 });
 
 test.each([
@@ -70,7 +76,10 @@ test.each([
 describe('after any grades', () => {
   const holds = (check) =>
     fc.assert(
-      fc.property(fc.array(fc.integer({ min: AGAIN, max: EASY }), { maxLength: 60, size: 'max' }), (grades) => check(after(grades))),
+      fc.property(
+        fc.array(fc.integer({ min: AGAIN, max: EASY }), { maxLength: 60, size: 'max' }),
+        (grades) => check(after(grades)),
+      ),
       { seed: 11, numRuns: 400 },
     );
 

@@ -13,12 +13,24 @@ test.each([
   ['lastStudyDate', '2027-02-30'],
   ['lastStudyAt', 1e20],
 ])('%s: %j falls back alone', (field, value) => {
-  const stored = { ...DEFAULT_SETTINGS, theme: 'dark', targetLevel: 'N2', newPerDay: 0, showRomaji: false };
-  expect(checkSettings({ ...stored, [field]: value })).toEqual({ ...stored, [field]: DEFAULT_SETTINGS[field] });
+  const stored = {
+    ...DEFAULT_SETTINGS,
+    theme: 'dark',
+    targetLevel: 'N2',
+    newPerDay: 0,
+    showRomaji: false,
+  };
+  expect(checkSettings({ ...stored, [field]: value })).toEqual({
+    ...stored,
+    [field]: DEFAULT_SETTINGS[field],
+  });
 });
 
 test('any stored value gives settings that pass the check unchanged', () => {
-  const stored = fc.dictionary(fc.constantFrom(...Object.keys(DEFAULT_SETTINGS), 'other'), fc.jsonValue());
+  const stored = fc.dictionary(
+    fc.constantFrom(...Object.keys(DEFAULT_SETTINGS), 'other'),
+    fc.jsonValue(),
+  );
   const property = fc.property(stored, (value) => {
     const settings = checkSettings(value);
     expect(Object.keys(settings)).toEqual(Object.keys(DEFAULT_SETTINGS));

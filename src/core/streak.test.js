@@ -4,15 +4,36 @@ import { shiftDay } from './days.js';
 import { currentStreak, extendStreak } from './streak.js';
 
 const NONE = { streak: 0, lastStudyDate: null, lastStudyAt: null };
-const studied = (times, from = NONE) => times.reduce((record, time) => extendStreak(record, local(time)), from);
+const studied = (times, from = NONE) =>
+  times.reduce((record, time) => extendStreak(record, local(time)), from);
 
 test.each([
-  ['late, early, late', 'Asia/Tokyo', ['2027-03-01 23:00', '2027-03-02 07:00', '2027-03-03 23:00'], 3],
+  [
+    'late, early, late',
+    'Asia/Tokyo',
+    ['2027-03-01 23:00', '2027-03-02 07:00', '2027-03-03 23:00'],
+    3,
+  ],
   ['twice in a day', 'Asia/Tokyo', ['2027-03-01 08:00', '2027-03-01 22:00'], 1],
   ['across midnight', 'Asia/Tokyo', ['2027-03-01 23:59', '2027-03-02 00:01'], 2],
-  ['after a missed day', 'Asia/Tokyo', ['2027-03-01 12:00', '2027-03-02 23:59', '2027-03-04 00:01'], 1],
-  ['over a 23-hour day', 'Europe/Berlin', ['2027-03-27 23:50', '2027-03-28 00:10', '2027-03-29 00:05'], 3],
-  ['over a 25-hour day', 'Europe/Berlin', ['2027-10-30 00:05', '2027-10-31 23:55', '2027-11-01 23:55'], 3],
+  [
+    'after a missed day',
+    'Asia/Tokyo',
+    ['2027-03-01 12:00', '2027-03-02 23:59', '2027-03-04 00:01'],
+    1,
+  ],
+  [
+    'over a 23-hour day',
+    'Europe/Berlin',
+    ['2027-03-27 23:50', '2027-03-28 00:10', '2027-03-29 00:05'],
+    3,
+  ],
+  [
+    'over a 25-hour day',
+    'Europe/Berlin',
+    ['2027-10-30 00:05', '2027-10-31 23:55', '2027-11-01 23:55'],
+    3,
+  ],
 ])('study %s', (_, zone, times, streak) => {
   travelTo(zone);
   expect(studied(times).streak).toBe(streak);
@@ -20,7 +41,9 @@ test.each([
 
 test('the streak shows until a whole day is missed', () => {
   const record = studied(['2027-03-01 12:00', '2027-03-02 12:00']);
-  expect(['2027-03-02', '2027-03-03', '2027-03-04'].map((day) => currentStreak(record, day))).toEqual([2, 2, 0]);
+  expect(
+    ['2027-03-02', '2027-03-03', '2027-03-04'].map((day) => currentStreak(record, day)),
+  ).toEqual([2, 2, 0]);
 });
 
 test('a clock set backwards changes nothing', () => {
@@ -42,12 +65,17 @@ test('the flight back does not count a date twice', () => {
   travelTo('Asia/Tokyo');
   const record = studied(['2027-03-02 08:00']);
   travelTo('America/New_York');
-  expect(studied(['2027-03-01 22:00', '2027-03-02 09:00', '2027-03-03 09:00'], record).streak).toBe(2);
+  expect(studied(['2027-03-01 22:00', '2027-03-02 09:00', '2027-03-03 09:00'], record).streak).toBe(
+    2,
+  );
 });
 
 test('it is the length of the last run of dates, at whatever hours', () => {
   travelTo('Europe/Berlin');
-  const visits = fc.array(fc.record({ gap: fc.constantFrom(0, 1, 1, 1, 2, 9), hour: fc.nat(23) }), { maxLength: 40, size: 'max' });
+  const visits = fc.array(fc.record({ gap: fc.constantFrom(0, 1, 1, 1, 2, 9), hour: fc.nat(23) }), {
+    maxLength: 40,
+    size: 'max',
+  });
   const property = fc.property(visits, (list) => {
     let day = '2027-03-10';
     let run = 1;

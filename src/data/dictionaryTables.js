@@ -35,18 +35,22 @@ export async function readLists(db, keys) {
   return new Map(rows.map(({ key, list }) => [key, list]));
 }
 
-/** Room for any rank. */
+/** Added to a rank, it gives every one the same number of digits. */
+const PADDING = 100_000;
 const DIGITS = 6;
 
+/** One column is quicker to read than three, and smaller. No field has this character. */
+const FIELD_BREAK = '\r';
+const FIELDS_IN_A_ROW = 5;
+
+/** All rows come back as one text, which costs much less to hand over than a row each. */
 const RECORDS = `
   WITH RECURSIVE place(at) AS (
     SELECT 1 UNION ALL SELECT at + ${DIGITS} FROM place WHERE at + ${DIGITS} < CAST(? AS INTEGER)
   )
-  SELECT at, id, record FROM place CROSS JOIN entry
-  ON freq_rank = CAST(substr(CAST(? AS BLOB), at, ${DIGITS}) AS INTEGER)`;
-
-/** One column is quicker to read than three, and smaller. None of the three has this character. */
-const FIELD_BREAK = '\r';
+  SELECT group_concat(at || '${FIELD_BREAK}' || id || '${FIELD_BREAK}' || record, '${FIELD_BREAK}') AS text
+  FROM place CROSS JOIN entry
+  ON freq_rank = CAST(substr(CAST(? AS BLOB), at, ${DIGITS}) AS INTEGER) - ${PADDING}`;
 
 /** @param {Pick<EntryRow, 'classes' | 'terms' | 'packed'>} row */
 export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed].join(FIELD_BREAK);
@@ -61,30 +65,36 @@ export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed]
  */
 export async function readRows(db, postings, needles = []) {
   if (!postings.length) return [];
-  const ranks = postings.map((posting) => String(rankOf(posting)).padStart(DIGITS)).join('');
+  const ranks = postings.map((posting) => PADDING + rankOf(posting)).join('');
   const filter = needles.map(() => 'instr(record, ?)').join(' OR ');
   const sql = filter ? `${RECORDS} WHERE ${filter}` : RECORDS;
-  const rows = await db.query(sql, [ranks.length, ranks, ...needles]);
-  return rows.map(({ at, id, record }) => {
-    const fields = record.split(FIELD_BREAK);
-    const posting = postings[(at - 1) / DIGITS];
-    return {
-      id,
+  const [{ text }] = await db.query(sql, [ranks.length, ranks, ...needles]);
+  const fields = text?.split(FIELD_BREAK) ?? [];
+  const rows = [];
+  for (let field = 0; field < fields.length; field += FIELDS_IN_A_ROW) {
+    const posting = postings[(fields[field] - 1) / DIGITS];
+    rows.push({
+      id: Number(fields[field + 1]),
       freqRank: rankOf(posting),
       common: isCommon(posting),
-      classes: fields[0],
-      terms: fields[1],
-      packed: fields[2],
-    };
-  });
+      classes: fields[field + 2],
+      terms: fields[field + 3],
+      packed: fields[field + 4],
+    });
+  }
+  return rows;
 }
 
 /** More than the dictionary takes. Only the pages that are read count as memory. */
 const MAPPED_BYTES = 64 * 2 ** 20;
 
 /**
- * Has SQLite map the file into memory, which spares a search a system call for each entry that it
- * reads. Call it once after opening. A SQLite that cannot map files ignores it.
+ * Spares a search most of its system calls. Call it once after opening.
  * @param {Database} db
  */
-export const mapDictionary = (db) => db.query(`PRAGMA mmap_size = ${MAPPED_BYTES}`);
+export async function tuneForReading(db) {
+  // A SQLite that cannot map files ignores this.
+  await db.query(`PRAGMA mmap_size = ${MAPPED_BYTES}`);
+  // The file never changes, so SQLite need not lock it and look for changes before each statement.
+  await db.query('PRAGMA locking_mode = EXCLUSIVE');
+}

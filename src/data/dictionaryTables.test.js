@@ -1,12 +1,12 @@
 import { openNodeDatabase } from '../../scripts/nodeDatabase.js';
-import { mapDictionary, readRows } from './dictionaryTables.js';
+import { tuneForReading, readRows } from './dictionaryTables.js';
 
 const db = openNodeDatabase('build/test/content.db', { readOnly: true });
 afterAll(() => db.close());
 
 test('a mapped dictionary reads as before', async () => {
   const before = await readRows(db, [3, 1, 2]);
-  await mapDictionary(db);
+  await tuneForReading(db);
   expect(before.map(({ freqRank }) => freqRank)).toEqual([3, 1, 2]);
   expect(await readRows(db, [3, 1, 2])).toEqual(before);
 });

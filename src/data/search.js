@@ -10,7 +10,7 @@ import { queryState } from '../core/search/query.js';
 import { bestMatches, matchEntry, MAX_RESULTS, showBothSides } from '../core/search/rank.js';
 import { senseShown, toResult } from '../core/search/result.js';
 import { readLists, readRows } from './dictionaryTables.js';
-import { unpackEntry } from './packedEntry.js';
+import { unpackGlance } from './packedEntry.js';
 
 /** A few more than are shown, since some candidates turn out not to match. */
 const READ_FIRST = MAX_RESULTS + 5;
@@ -18,7 +18,7 @@ const READ_FIRST = MAX_RESULTS + 5;
 /** @param {Match<EntryRow>[]} matches */
 export const toResults = (matches) =>
   showBothSides(bestMatches(matches)).map((match) =>
-    toResult(unpackEntry(match.entry, senseShown(match)), match),
+    toResult(unpackGlance(match.entry, senseShown(match)), match),
   );
 
 /**
@@ -41,9 +41,9 @@ export async function searchDictionary(db, text) {
   async function match(some, needles) {
     const postings = some.map(({ posting }) => posting);
     const rows = await readRows(db, postings, needles);
-    return rows.flatMap(
-      (row) => matchEntry(row, byPosting.get(postingOf(row))?.probes ?? []) ?? [],
-    );
+    return rows
+      .map((row) => matchEntry(row, byPosting.get(postingOf(row))?.probes ?? []))
+      .filter((found) => found !== undefined);
   }
   const likeliest = await match(candidates.slice(0, READ_FIRST));
 

@@ -14,7 +14,11 @@ const FAULT = [{ message: 'database or disk is full' }];
 export const asyncStorageModule = {
   multiGet(keys, callback) {
     if (keyValueStore.failReads) callback(FAULT);
-    else callback(null, keys.map((key) => [key, keyValueStore.values.get(key) ?? null]));
+    else
+      callback(
+        null,
+        keys.map((key) => [key, keyValueStore.values.get(key) ?? null]),
+      );
   },
   multiSet(pairs, callback) {
     if (keyValueStore.failWrites) return callback(FAULT);

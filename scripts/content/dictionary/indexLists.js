@@ -20,7 +20,7 @@ import { shortenVowels } from '../../../src/core/search/vowelLength.js';
  * A gram in more entries than this is frequent. Higher numbers make a smaller index and a slower
  * search. Most searches are answered by the starts of terms, so those lists are kept short.
  */
-const MOST_LISTED = { startOfTerm: 64, elsewhere: 256 };
+const MOST_LISTED = { startOfTerm: 64, elsewhere: 192 };
 
 /** @typedef {Searchable & { id: number }} Indexed */
 /** @typedef {[key: string, numbers: number[]]} List */

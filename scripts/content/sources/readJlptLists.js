@@ -18,7 +18,7 @@ import { CORRECTED_NUMBERS } from './listCorrections.js';
  */
 
 /** @param {Level} level */
-export const listFileName = (level) => `${level.toLowerCase()}.csv`;
+const listFileName = (level) => `${level.toLowerCase()}.csv`;
 
 /**
  * @param {string} dir

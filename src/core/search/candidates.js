@@ -73,15 +73,17 @@ export function findCandidates(lookups, lists) {
     if (probe.band > lastBand) break;
     // A frequent gram fills the results, so no later band can show.
     if (lists.has(bestKey(probe.text))) lastBand = probe.band;
+    // Most candidates have this probe alone, and share the one array.
+    const probes = [probe];
     for (const posting of postingsFor(lookup, lists)) {
       const entry = { freqRank: rankOf(posting), common: isCommon(posting) };
       const bestPlace = placeOf(probe, entry, LINE.lead);
       const known = byPosting.get(posting);
       if (known) {
-        known.probes.push(probe);
+        known.probes = [...known.probes, probe];
         known.bestPlace = Math.min(known.bestPlace, bestPlace);
       } else {
-        byPosting.set(posting, { posting, probes: [probe], bestPlace });
+        byPosting.set(posting, { posting, probes, bestPlace });
       }
     }
   }

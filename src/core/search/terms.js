@@ -40,6 +40,16 @@ export function joinTerms(claims) {
 /** @param {string} terms */
 export const splitTerms = (terms) => terms.split(/[\t\n]+/).slice(1, -1);
 
+/** One of `splitTerms`, without splitting the rest. @param {string} terms @param {number} index */
+export function nthTerm(terms, index) {
+  let start = 1;
+  for (let passed = 0; passed < index; passed++) {
+    start = terms.indexOf(EDGE, start) + 1;
+    if (terms[start] === LINE_BREAK) start = terms.indexOf(EDGE, start) + 1;
+  }
+  return terms.slice(start, terms.indexOf(EDGE, start));
+}
+
 /** @param {string} terms @param {number} position */
 export function lineAt(terms, position) {
   let line = 0;
