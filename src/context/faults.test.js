@@ -98,6 +98,7 @@ describe('Android’s copy of the dictionary', () => {
     ['outdated', () => edit(contentPath(), "UPDATE info SET version = '0123456789ab'")],
   ])('is replaced at launch when %s, and the cards stay', async (_, damage) => {
     const before = await dump((await startWithCards(MORNING)).databases.learner);
+    device.restart();
     damage();
     const app = await startApp();
     expect(readFileSync(contentPath()).equals(readFileSync('build/test/content.db'))).toBe(true);
