@@ -35,6 +35,25 @@ test('after a reload, the app’s own Back button also returns to the search', a
   await expect(learner.results.first()).toContainText('水');
 });
 
+test('a finished lesson leads Home once, and not again on Back or a reload', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.start(site.url);
+  await learner.takeNextLesson();
+  await learner.tab('Learn').click();
+  await learner.tab('Review').click();
+  await learner.press('Show');
+  await learner.press('Open the word');
+  await page.goBack();
+  await expect(learner.cardsLeft).toHaveText('10 left');
+  await page.goBack();
+  await learner.sees('lessons finished');
+  await page.reload();
+  await learner.sees('lessons finished');
+});
+
 test('an address that leads nowhere says so, with a way back', async ({ page, site, learner }) => {
   await learner.start(site.url);
   for (const place of ['word/0', 'word/abc', 'lesson/none']) {

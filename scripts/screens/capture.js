@@ -74,8 +74,8 @@ await picture('learn', 'Greetings');
 
 await learner.tab('Dictionary').click();
 await picture('dictionary-idle', 'Any conjugated form');
-await learner.search('take');
-await picture('dictionary', '取る');
+await learner.search('morning');
+await picture('dictionary', '今朝');
 await learner.search('taberu');
 await learner.results.first().click();
 await picture('word', 'Meanings');

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { keepTrail, trailBeforeReload } from '../context/address.js';
+import { trailBeforeReload } from '../context/address.js';
 import { useAppSelector } from '../context/storeHooks.js';
 import { useTheme } from '../context/ThemeProvider.js';
 import { AboutScreen } from '../screens/about/AboutScreen.js';
@@ -10,7 +10,7 @@ import { LessonScreen } from '../screens/LessonScreen.js';
 import { SettingsScreen } from '../screens/SettingsScreen.js';
 import { WordScreen } from '../screens/WordScreen.js';
 import { guardScreen } from './guardScreen.js';
-import { linking } from './linking.js';
+import { keepScreens, linking } from './linking.js';
 import { TabNavigator } from './TabNavigator.js';
 
 /** @type {ReturnType<typeof createNativeStackNavigator<import('./routes.js').StackParams>>} */
@@ -35,7 +35,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       initialState={trailBeforeReload}
-      onStateChange={keepTrail}
+      onStateChange={keepScreens}
       theme={theme}
       linking={linking}
       documentTitle={documentTitle}

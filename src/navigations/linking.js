@@ -1,5 +1,5 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { addressOf, hasAddressBar, placeOf } from '../context/address.js';
+import { addressOf, hasAddressBar, keepTrail, placeOf } from '../context/address.js';
 import { PATHS } from './routes.js';
 
 /** @type {import('@react-navigation/native').LinkingOptions<import('./routes.js').StackParams>} */
@@ -17,3 +17,14 @@ export const linking = {
     );
   },
 };
+
+/**
+ * The tabs' params are an order that was carried out ("go to Home"), and a reload must not repeat it.
+ * @param {import('@react-navigation/native').NavigationState | undefined} state
+ */
+export function keepScreens(state) {
+  const routes = state?.routes.map((route) =>
+    route.name === 'Tabs' ? { ...route, params: undefined } : route,
+  );
+  keepTrail(state && { ...state, routes });
+}
