@@ -48,15 +48,28 @@ function intersect(a, b) {
   });
 }
 
-/** @param {Lookup} lookup @param {Map<string, string>} lists */
-function postingsFor({ probe, keys, fingerprint }, lists) {
-  const finished = fingerprint === null && lists.get(bestKey(probe.text));
-  if (finished) return decodePostings(finished);
-  const found = keys.map((key) => lists.get(key)).filter((list) => list !== undefined);
-  if (!found.length) return [];
-  if (fingerprint !== null) return postingsInBucket(found[0], fingerprint);
-  const shortest = found.sort((a, b) => a.length - b.length).slice(0, LISTS_INTERSECTED);
-  return shortest.map(decodePostings).reduce(intersect);
+/**
+ * @param {Map<string, string>} lists
+ * @returns {(lookup: Lookup) => number[]} Entries among which are all that the probe matches best.
+ */
+function postingsFrom(lists) {
+  const shortestFirst = Array.from(lists, ([key, list]) => ({
+    key,
+    list,
+    postings: /** @type {number[] | null} */ (null),
+  })).sort((a, b) => a.list.length - b.list.length);
+  return ({ probe, keys, fingerprint }) => {
+    if (fingerprint !== null) return postingsInBucket(lists.get(keys[0]) ?? '', fingerprint);
+    const finished = lists.get(bestKey(probe.text));
+    if (finished) return decodePostings(finished);
+    if (!keys.some((key) => lists.has(key))) return [];
+    // Any gram in the text narrows it, also one that was read for another probe.
+    return shortestFirst
+      .filter(({ key }) => probe.text.includes(key))
+      .slice(0, LISTS_INTERSECTED)
+      .map((found) => (found.postings ??= decodePostings(found.list)))
+      .reduce(intersect);
+  };
 }
 
 /**
@@ -67,6 +80,7 @@ function postingsFor({ probe, keys, fingerprint }, lists) {
 export function findCandidates(lookups, lists) {
   /** @type {Map<number, Candidate>} */
   const byPosting = new Map();
+  const postingsFor = postingsFrom(lists);
   let lastBand = Infinity;
   for (const lookup of lookups) {
     const { probe } = lookup;
@@ -75,7 +89,7 @@ export function findCandidates(lookups, lists) {
     if (lists.has(bestKey(probe.text))) lastBand = probe.band;
     // Most candidates have this probe alone, and share the one array.
     const probes = [probe];
-    for (const posting of postingsFor(lookup, lists)) {
+    for (const posting of postingsFor(lookup)) {
       const entry = { freqRank: rankOf(posting), common: isCommon(posting) };
       const bestPlace = placeOf(probe, entry, LINE.lead);
       const known = byPosting.get(posting);
