@@ -26,9 +26,7 @@ export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
         </AppText>
       </View>
       <Headword text={firstWord} />
-      <View style={styles.preview}>
-        <LessonPreview words={otherWords} variant="inline" />
-      </View>
+      <LessonPreview words={otherWords} variant="inline" centered />
       {lesson.isStarted && <ProgressBar label="Lesson progress" percent={lesson.percent} />}
       <Button
         kind={isMainAction ? 'primary' : 'secondary'}
@@ -42,6 +40,5 @@ export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
 const styles = StyleSheet.create({
   words: { gap: SPACE.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  preview: { alignItems: 'center' },
   wraps: { flexShrink: 1 },
 });
