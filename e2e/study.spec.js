@@ -132,6 +132,7 @@ test.describe('with ten new cards', () => {
   test('removing a card with history asks first', async ({ page, site, learner }) => {
     await learner.press('Show');
     await learner.press('Open the word');
+    await page.waitForURL(/\?word\//);
     const wordAddress = page.url();
     await learner.press('Back');
     await learner.press(/^Good,/);

@@ -65,6 +65,8 @@ export class Learner {
     await this.readToTheEnd();
     await this.press('Finish');
     await expect(this.tab('Home')).toBeVisible();
+    // The address follows a moment later, and a reload before that would reopen the lesson.
+    await expect(this.page).toHaveURL((url) => url.search === '');
   }
 
   /** Shows the card in front and grades it. @param {string} name */
