@@ -5,7 +5,7 @@ const shared = {
 };
 
 module.exports = {
-  globalSetup: '<rootDir>/testing/buildStarter.cjs',
+  globalSetup: '<rootDir>/scripts/content/buildStarter.cjs',
   testTimeout: 60_000,
   projects: [
     {

@@ -3,7 +3,7 @@
 /** @import { LinkedSentence } from './sources/readJmdict.js' */
 import _ from 'lodash';
 import { LEVELS } from '../../src/core/levels.js';
-import { toHiragana } from './furigana/kana.js';
+import { toHiragana } from '../../src/core/kana.js';
 import { hasKanji } from './furigana/notation.js';
 
 /**

@@ -1,7 +1,8 @@
 /** @import { BuildEntry } from './mergeEntries.js' */
 import _ from 'lodash';
 import { mainMeaning } from '../../src/core/entry.js';
-import { toHiragana } from './furigana/kana.js';
+import { toHiragana } from '../../src/core/kana.js';
+import { isEverydayWord } from '../../src/core/search/claims.js';
 import { isUsualForm, reads } from './headword.js';
 
 const MOST_LOOKALIKES = 2;
@@ -37,7 +38,7 @@ export function findAmbiguousSpellings(entries) {
  * @returns {(entry: BuildEntry) => { reading: string, meaning: string }[]}
  */
 export function lookalikeFinder(entries, freqRanks) {
-  const familiar = entries.filter(({ level, common }) => level || common);
+  const familiar = entries.filter(isEverydayWord);
   const writings = _.sortBy(familiar, ({ id }) => freqRanks.get(id)).flatMap((entry) =>
     _.uniq([entry.headword, entry.spellings.find(isUsualForm)?.text]).map((text) => ({
       text,

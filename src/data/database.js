@@ -11,6 +11,9 @@
  * @property {() => Promise<void>} close
  */
 
+/** The most that Android 7's SQLite binds in one statement. */
+export const MAX_PARAMETERS = 999;
+
 /**
  * The marks for an `IN (…)` list or a `VALUES (…)` row.
  * @param {readonly unknown[]} values

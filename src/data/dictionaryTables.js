@@ -1,14 +1,12 @@
 /** @import { Searchable } from '../core/search/terms.js' */
 /** @import { Database } from './database.js' */
 import { isCommon, rankOf } from '../core/search/postings.js';
-import { marksFor } from './database.js';
+import { marksFor, MAX_PARAMETERS } from './database.js';
 
 /** @typedef {Searchable & { id: number, packed: string }} EntryRow */
 
-/** The most that Android's SQLite binds. A search stays under it, and so takes one statement. */
-const MAX_PARAMETERS = 999;
-
 /**
+ * A search's keys stay under the limit on parameters, and so take one statement.
  * @param {Database} db
  * @param {string} select A statement that ends in the column to be matched.
  * @param {(string | number)[]} values

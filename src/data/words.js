@@ -6,11 +6,8 @@ import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import { unpackSegments } from '../core/segments.js';
 import { tagCodes } from '../core/tagCodes.js';
-import { marksFor } from './database.js';
+import { marksFor, MAX_PARAMETERS } from './database.js';
 import { getEntries } from './entries.js';
-
-/** Old SQLite takes at most 999 parameters. */
-const IDS_A_STATEMENT = 999;
 
 /** @param {any} row @returns {Example} */
 const toExample = (row) => ({
@@ -66,6 +63,6 @@ async function getSomeWords(db, ids) {
  * @returns {Promise<Word[]>}
  */
 export async function getWords(db, ids) {
-  const parts = chunk(ids, IDS_A_STATEMENT).map((some) => getSomeWords(db, some));
+  const parts = chunk(ids, MAX_PARAMETERS).map((some) => getSomeWords(db, some));
   return (await Promise.all(parts)).flat();
 }

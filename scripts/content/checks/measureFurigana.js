@@ -1,6 +1,6 @@
 /** @import { Segment } from '../../../src/core/entry.js' */
 import { needsReading } from '../furigana/fitReading.js';
-import { toHiragana } from '../furigana/kana.js';
+import { toHiragana } from '../../../src/core/kana.js';
 
 /**
  * Compares our readings with a reference's, whole sentence by whole sentence. Sentences that are

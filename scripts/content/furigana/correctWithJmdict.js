@@ -2,7 +2,7 @@
 /** @import { Token } from './tokenizer.js' */
 import _ from 'lodash';
 import { needsReading } from './fitReading.js';
-import { toHiragana } from './kana.js';
+import { toHiragana } from '../../../src/core/kana.js';
 import { optionsFor } from './lexicon.js';
 import { hasKanji } from './notation.js';
 import { textOf } from './tokenizer.js';

@@ -1,6 +1,6 @@
 /** @import { Segment } from '../../../src/core/entry.js' */
 import _ from 'lodash';
-import { toHiragana } from './kana.js';
+import { toHiragana } from '../../../src/core/kana.js';
 import { KANJI } from './notation.js';
 
 const NEEDS_READING = new RegExp(`((?:[${KANJI}]|[0-9０-９](?:[,，](?=[0-9０-９]))?)+)`, 'u');

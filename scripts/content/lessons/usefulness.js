@@ -2,7 +2,7 @@
 /** @import { ListedWord, ListRow } from '../sources/readJlptLists.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
 import _ from 'lodash';
-import { toHiragana } from '../furigana/kana.js';
+import { toHiragana } from '../../../src/core/kana.js';
 import { hasKanji } from '../furigana/notation.js';
 
 /** Counts have no readings: nearly all of 人 is ひと, and a listed じん has earned little of it. */
