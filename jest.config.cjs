@@ -23,7 +23,7 @@ module.exports = {
       testPathIgnorePatterns: ['/src/core/', '/src/data/'],
       transform: { '\\.m?js$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@react-native|@react-navigation|@reduxjs|(lucide-)?react-native|react-redux|react-error-boundary|immer|standard-navigation))',
+        'node_modules/(?!(@react-native|@react-navigation|@reduxjs|@notifee|@dr.pogodin|(lucide-)?react-native|react-redux|react-error-boundary|immer|standard-navigation))',
       ],
     },
   ],

@@ -28,7 +28,7 @@ test('acceptance check 1: offline, "taberu" shows 食べる first with an N5 bad
 
   await learner.search('taberu');
   await expect(learner.results.first()).toContainText(/^食べる.*N5/);
-  await learner.results.first().click();
+  await learner.tap(learner.results.first());
   await expect(page.getByRole('img', { name: '食べる', exact: true })).toBeVisible();
   await learner.sees(/^Tatoeba #/);
 });
@@ -124,7 +124,7 @@ test('acceptance check 8: with no Japanese voice, the speaker shows the message'
   ]);
   await learner.start(site.url);
   await learner.search('taberu');
-  await learner.results.first().click();
+  await learner.tap(learner.results.first());
   await learner.press('Speak the word');
   await expect(page.getByRole('alert')).toHaveText('Install a Japanese voice in system settings');
   expect(await page.evaluate(() => window.spoken)).toEqual([]);

@@ -5,7 +5,7 @@ import { expect, FULL_APP, goOffline, setClock, test } from './support/test.js';
 test('reload and Back keep the place', async ({ page, site, learner }) => {
   await learner.start(site.url);
   await learner.search('水');
-  await learner.results.first().click();
+  await learner.tap(learner.results.first());
   await learner.sees('Meanings');
   await page.goBack();
   await expect(learner.searchBox).toHaveValue('水');
@@ -27,7 +27,7 @@ test('after a reload, the app’s own Back button also returns to the search', a
 }) => {
   await learner.start(site.url);
   await learner.search('水');
-  await learner.results.first().click();
+  await learner.tap(learner.results.first());
   await learner.sees('Meanings');
   await page.reload();
   await learner.press('Back');
@@ -42,8 +42,8 @@ test('a finished lesson leads Home once, and not again on Back or a reload', asy
 }) => {
   await learner.start(site.url);
   await learner.takeNextLesson();
-  await learner.tab('Learn').click();
-  await learner.tab('Review').click();
+  await learner.openTab('Learn');
+  await learner.openTab('Review');
   await learner.press('Show');
   await learner.press('Open the word');
   await page.goBack();
@@ -101,7 +101,7 @@ test('a new version replaces the old one, offline too, and keeps cards and lesso
   await learner.press('Next');
   await learner.sees(/^2 \/ /);
   await learner.press('Back');
-  await learner.tab('Review').click();
+  await learner.openTab('Review');
   await learner.grade('Good');
   const before = await stored();
   await learner.sees('Continue lesson');

@@ -34,7 +34,7 @@ test('markup and SQL are searched as text, also from the address', async ({ page
 });
 
 test('a pasted megabyte is refused, and search goes on', async ({ page, learner }) => {
-  await learner.tab('Dictionary').click();
+  await learner.openTab('Dictionary');
   await learner.searchBox.focus();
   await page.keyboard.insertText('食べる '.repeat(250_000));
   await learner.sees('That search is too long');

@@ -1,4 +1,11 @@
-import { closeApp, readStoredFile, writeStoredFile } from '../scripts/browser/storedFiles.js';
+import {
+  closeApp,
+  readStoredFile,
+  storedSettings,
+  storeSettings,
+  writeStoredFile,
+} from '../scripts/browser/storedFiles.js';
+import { LEARNER_FORMAT } from '../src/data/learner/migrations.js';
 import { expect, goOffline, test } from './support/test.js';
 
 const PAGE = 4096;
@@ -90,8 +97,8 @@ test.describe('with cards', () => {
   test('an outdated dictionary is replaced at launch', async ({ learner, storedSql }) => {
     await storedSql('content', "UPDATE info SET version = '0123456789ab', entry_count = 1");
     await learner.seesFigure('New cards', 10);
-    await learner.tab('Dictionary').click();
-    await learner.sees(/^Search \d{3} words/);
+    await learner.openTab('Dictionary');
+    await learner.sees(/^Search \d,\d{3} words/);
   });
 
   test('killed at any point of a grade, the card and its log are both there or both not', async ({
@@ -100,8 +107,8 @@ test.describe('with cards', () => {
     storedSql,
   }) => {
     const logCounts = [];
-    for (const writes of [1, 12, 24, 28, 31, 34, 100]) {
-      await learner.tab('Review').click();
+    for (const writes of [1, 12, 24, 28, 31, 34, 38, 42, 100]) {
+      await learner.openTab('Review');
       await learner.press('Show');
       await limitWrites(page, writes, 'power off');
       await learner.press(/^Good,/);
@@ -134,7 +141,7 @@ test.describe('with cards', () => {
     await learner.sees(/^2 \/ /);
     await learner.press('Back');
 
-    await learner.tab('Review').click();
+    await learner.openTab('Review');
     await learner.press('Show');
     await expect(page.getByRole('alert')).toBeHidden();
     await learner.press(/^Good,/);
@@ -169,7 +176,7 @@ test.describe('with cards', () => {
   }) => {
     await storedSql('learner', 'PRAGMA user_version = 999');
     await learner.sees('Your cards were saved by a newer version');
-    await storedSql('learner', 'PRAGMA user_version = 1');
+    await storedSql('learner', `PRAGMA user_version = ${LEARNER_FORMAT}`);
     await learner.seesFigure('New cards', 10);
   });
 
@@ -177,11 +184,11 @@ test.describe('with cards', () => {
     page,
     learner,
   }) => {
-    await page.evaluate(() => localStorage.setItem('settings', '{"theme":'));
+    await storeSettings(page, '{"theme":');
     await page.reload();
     await learner.sees('Your settings could not be read');
     await learner.seesFigure('New cards', 10);
-    expect(await page.evaluate(() => localStorage.getItem('settings'))).toBe('{"theme":');
+    expect(await storedSettings(page)).toBe('{"theme":');
   });
 
   test('an unexpected error shows a way back', async ({ page, learner }) => {
@@ -193,11 +200,11 @@ test.describe('with cards', () => {
         throw new Error('Out of order');
       };
     });
-    await learner.results.first().click();
+    await learner.tap(learner.results.first());
     await learner.sees('Something went wrong');
     await page.evaluate(() => window.mend());
     await learner.press('Go back');
-    await learner.results.first().click();
+    await learner.tap(learner.results.first());
     await learner.sees('Meanings');
   });
 });

@@ -17,9 +17,8 @@ test('first launch stores the chosen level and limit', async ({ page, site, lear
   await page.reload();
   await learner.takeNextLesson();
   await learner.seesFigure('New cards', 9);
-  await learner.tab('Learn').click();
-  await learner.sees('N4 lessons need the full dictionary');
-  await learner.sees('npm run content');
+  await learner.openTab('Learn');
+  await learner.sees(/^1 of \d+ lessons finished/);
 });
 
 test('a held stepper runs to the end of its range, and stays there', async ({
@@ -67,9 +66,9 @@ test.describe('with a touch screen', () => {
     await learner.sees('3 / 14');
 
     await learner.press('Back');
-    await learner.tab('Learn').click();
-    await expect(learner.button(/^Lesson 1: Greetings/)).toHaveAccessibleName(/21%$/);
-    await learner.tab('Home').click();
+    await learner.openTab('Learn');
+    await expect(learner.button(/^Lesson \d+: Greetings/)).toHaveAccessibleName(/21%$/);
+    await learner.openTab('Home');
     await learner.press('Continue lesson');
     await learner.sees('3 / 14');
   });
@@ -99,7 +98,7 @@ test.describe('with ten new cards', () => {
     await page.keyboard.press(' ');
     await learner.sees('konnichiwa');
 
-    await learner.tab('Dictionary').click();
+    await learner.openTab('Dictionary');
     await learner.searchBox.pressSequentially('1 2');
     await expect(learner.searchBox).toHaveValue('1 2');
   });
@@ -123,7 +122,7 @@ test.describe('with ten new cards', () => {
     await page.clock.fastForward('10:00');
     expect(await learner.reviewAll()).toBe(1);
 
-    await learner.tab('Home').click();
+    await learner.openTab('Home');
     await page.clock.fastForward('55:00');
     await learner.seesFigure('Cards due', 10);
     await learner.seesFigure('New cards', 4);
@@ -150,7 +149,7 @@ test.describe('with ten new cards', () => {
   });
 
   test('a reset empties the deck and keeps the streak', async ({ learner }) => {
-    await learner.tab('Home').click();
+    await learner.openTab('Home');
     await learner.press('Settings');
     await learner.press('Reset progress');
     await learner.press('Reset');
@@ -159,7 +158,7 @@ test.describe('with ten new cards', () => {
     await learner.sees('No cards yet');
     await learner.sees('Greetings');
     await learner.seesFigure('Day streak', 1);
-    await learner.tab('Review').click();
+    await learner.openTab('Review');
     await learner.press('Study new cards');
     await learner.sees('1 / 14');
   });
@@ -171,12 +170,12 @@ test('a new learner’s week', async ({ page, site, learner }) => {
   const reviewed = [];
   for (let day = 1; day <= 7; day += 1) {
     await setClock(page, `2027-03-0${day}T${day % 2 ? '19' : '07'}:00`);
-    await learner.tab('Home').click();
+    await learner.openTab('Home');
     if (day % 2 || day === 2) await learner.takeNextLesson();
     reviewed.push(await learner.reviewAll());
   }
   expect(reviewed).toEqual([10, 20, 20, 20, 30, 30, 30]);
-  await learner.tab('Home').click();
+  await learner.openTab('Home');
   await learner.seesFigure('Day streak', 7);
   await setClock(page, '2027-03-09T07:00');
   await learner.seesFigure('Day streak', 0);
@@ -202,7 +201,7 @@ test('settings change the romaji and the speed of speech, which outlasts an erro
   await expect
     .poll(() => page.evaluate(() => window.spoken.map(({ text, rate }) => [text, rate])))
     .toEqual([
-      ['たべる', 0.9],
+      ['食べる', 0.9],
       [expect.stringContaining('食べ'), 0.9],
     ]);
   await expect(page.getByRole('alert')).toBeHidden();
@@ -214,23 +213,23 @@ test.describe('on the full dictionary', () => {
   test('a front that two words share carries a hint', async ({ site, learner }) => {
     await learner.start(site.url);
     await learner.search('からい');
-    await learner.results.first().click();
+    await learner.tap(learner.results.first());
     await learner.press('Add to flashcards');
     await learner.press('Back');
-    await learner.tab('Review').click();
+    await learner.openTab('Review');
     await learner.sees(/^Not つらい/);
   });
 
   test('an N1 lesson can be finished', async ({ site, learner }) => {
     await learner.start(site.url);
-    await learner.tab('Learn').click();
+    await learner.openTab('Learn');
     await learner.choose('N1');
     await learner.sees(/of \d{3} lessons/);
     await learner.press(/^Lesson 2:/);
     await learner.readToTheEnd();
     await learner.press('Finish');
     await learner.seesFigure('New cards', 10);
-    await learner.tab('Learn').click();
+    await learner.openTab('Learn');
     await expect(learner.button(/^Lesson 2:/)).toHaveAccessibleName(/100%$/);
   });
 });

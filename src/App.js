@@ -1,9 +1,10 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { NoticeHost } from './components/NoticeHost.js';
-import { SpeechProvider } from './context/SpeechProvider.js';
-import { StoreProvider } from './context/StoreProvider.js';
-import { ThemeProvider } from './context/ThemeProvider.js';
+import { NoticeHost } from './components/ui/NoticeHost.js';
+import { logDrawingError } from './context/host/errors.js';
+import { SpeechProvider } from './context/speech/SpeechProvider.js';
+import { StoreProvider } from './context/store/StoreProvider.js';
+import { ThemeProvider } from './context/theme/ThemeProvider.js';
 import { RootNavigator } from './navigations/RootNavigator.js';
 import { ErrorScreen } from './screens/ErrorScreen.js';
 
@@ -13,6 +14,7 @@ export function App() {
       <StoreProvider>
         <ThemeProvider>
           <ErrorBoundary
+            onError={logDrawingError}
             fallbackRender={({ error, resetErrorBoundary }) => (
               <ErrorScreen error={error} onRetry={resetErrorBoundary} />
             )}
@@ -20,8 +22,8 @@ export function App() {
             <SpeechProvider>
               <RootNavigator />
             </SpeechProvider>
-            <NoticeHost />
           </ErrorBoundary>
+          <NoticeHost />
         </ThemeProvider>
       </StoreProvider>
     </SafeAreaProvider>

@@ -1,24 +1,8 @@
-// The phone's own screens and libraries: bundling alone would not catch a removed API.
-import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { hideMessage } from 'react-native-flash-message';
+import { clipboard } from '../testing/native/clipboard.js';
 import { device, ENGLISH_VOICE, JAPANESE_VOICE } from '../testing/native/device.js';
-import { App } from './App.js';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
-const PATIENT = { timeout: 20_000 };
-
-// The fake phone answers between one step and the next, as a real one does, and so outside act().
-beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }, PATIENT));
-const sees = async (text) =>
-  expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeOnTheScreen();
+import { installApp, openApp, PATIENT, press, sees } from '../testing/phoneScreens.js';
 
 async function openTaberu() {
   await press('Dictionary', 'tab');
@@ -27,14 +11,8 @@ async function openTaberu() {
   await sees('Meanings');
 }
 
-afterEach(() => act(() => hideMessage()));
-
 describe.each(['android', 'ios'])('on %s', (os) => {
-  beforeEach(async () => {
-    device.reset(os);
-    await render(<App />);
-    await press('Start learning');
-  });
+  beforeEach(() => installApp(os));
 
   test('a word is found, spoken through an error, added, reviewed and removed', async () => {
     await openTaberu();
@@ -43,7 +21,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     device.failSpeech();
     await press('Add to flashcards');
     await sees('In deck');
-    expect(device.spoken).toEqual([{ text: 'たべる', language: 'ja-JP', speed: 1 }]);
+    expect(device.spoken).toEqual([{ text: '食べる', language: 'ja-JP', speed: 1 }]);
 
     await press('Back');
     await press('Review', 'tab');
@@ -59,7 +37,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 
   test('a lesson, Settings and About are drawn', async () => {
     await press('Learn', 'tab');
-    await press(/^Lesson 1: Greetings/);
+    await press(/^Lesson \d+: Greetings/);
     await press('Next');
     await sees(/^2 \/ /);
     await press('Back');
@@ -76,7 +54,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 test('without a voice the speaker explains, and it speaks once one is installed', async () => {
   device.reset('android');
   device.setVoices([ENGLISH_VOICE]);
-  await render(<App />);
+  await openApp();
   await openTaberu();
   await press('Speak the word');
   await sees('Install a Japanese voice in system settings');
@@ -89,13 +67,11 @@ test('without a voice the speaker explains, and it speaks once one is installed'
   await press('Speak the word');
   await press('Add to flashcards');
   await sees('In deck');
-  expect(device.speaking).toEqual(['たべる']);
+  expect(device.speaking).toEqual(['食べる']);
 });
 
-test('an error in one screen shows a way to try again', async () => {
-  device.reset('android');
-  await render(<App />);
-  await press('Start learning');
+test('an error in one screen shows a way to try again, and its details can be copied', async () => {
+  await installApp('android');
   await sees('Start lesson');
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   device.beforeStatement(() => {
@@ -103,6 +79,10 @@ test('an error in one screen shows a way to try again', async () => {
   });
   await press('Learn', 'tab');
   await sees('Something went wrong');
+  await press('Copy details');
+  expect(clipboard.text).toMatch(
+    /^Kotoba Note .* on android[^]*while drawing a screen: .*Out of order/,
+  );
   device.beforeStatement(() => {});
   await press('Try again');
   await sees('Greetings');

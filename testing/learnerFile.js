@@ -1,5 +1,5 @@
 import { migrate } from '../src/data/learner/migrations.js';
-import { openNodeDatabase } from '../scripts/nodeDatabase.js';
+import { openNodeDatabase } from '../scripts/sqlite/nodeDatabase.js';
 
 export async function newLearnerDatabase() {
   const db = openNodeDatabase(':memory:');
@@ -14,13 +14,14 @@ export async function dump(db) {
   );
   const rows = {};
   for (const { name } of tables) {
-    rows[name] = (await db.query(`SELECT * FROM ${name} ORDER BY 1`)).map((row) => ({ ...row }));
+    rows[name] = (await db.query(`SELECT * FROM ${name} ORDER BY 1, 2`)).map((row) => ({ ...row }));
   }
   return rows;
 }
 
 export const faceNumbered = (entryId) => ({
-  entryId,
+  kind: 'word',
+  key: String(entryId),
   headword: `語${entryId}`,
   reading: 'ご',
   meaning: `word ${entryId}`,

@@ -1,12 +1,11 @@
 // The real store and SQL, over the real libraries and the fake phone.
 import { FlashMessageManager } from 'react-native-flash-message';
-import { finishLesson } from '../src/context/deckActions.js';
-import { catchUpWithClock, launch } from '../src/context/launchActions.js';
-import { readLesson, readNextLesson } from '../src/context/reads.js';
-import { gradeCard } from '../src/context/reviewActions.js';
-import { createAppStore } from '../src/context/store.js';
-import { dayOf } from '../src/core/days.js';
-import { currentStreak } from '../src/core/streak.js';
+import { finishLesson } from '../src/context/lessons/lessonActions.js';
+import { catchUpWithClock, launch } from '../src/context/launch/launchActions.js';
+import { readLesson, readNextLesson } from '../src/context/lessons/lessonReads.js';
+import { gradeCard } from '../src/context/review/reviewActions.js';
+import { createAppStore } from '../src/context/store/store.js';
+import { currentStreak } from '../src/core/review/streak.js';
 import { local } from './localTime.js';
 import { device } from './native/device.js';
 
@@ -27,6 +26,11 @@ export function setClock(time) {
   Date.now = () => now;
 }
 
+const nextLesson =
+  () =>
+  (_, getState, { databases }) =>
+    readNextLesson(databases, getState().settings.values.targetLevel);
+
 /** A new store over the databases, with what a learner can do to it. */
 export function drive(databases) {
   const store = createAppStore(databases);
@@ -42,8 +46,9 @@ export function drive(databases) {
     get card() {
       return app.state.review.current?.card;
     },
+    nextLesson: () => store.dispatch(nextLesson()),
     get streak() {
-      return currentStreak(app.state.settings.values, dayOf(Date.now()));
+      return currentStreak(app.state.settings.values, Date.now());
     },
     comeBackAt(time) {
       setClock(time);
@@ -51,12 +56,12 @@ export function drive(databases) {
     },
     grade: (grade) =>
       store.dispatch(gradeCard(grade, { turn: app.state.review.turn, cardId: app.card.id })),
-    /** Resolves with the lesson's words, or with null if there is none or it was not saved. */
+    /** Resolves with the lesson's subjects, or with null if there is none or it was not saved. */
     async finishNextLesson() {
-      const lesson = await readNextLesson(databases, 'N5');
+      const lesson = await app.nextLesson();
       if (!lesson) return null;
-      const { words } = await readLesson(databases, lesson.id);
-      return (await store.dispatch(finishLesson(lesson.id, words))) ? words : null;
+      const { subjects } = await readLesson(databases, lesson.id);
+      return (await store.dispatch(finishLesson(lesson, subjects))) ? subjects : null;
     },
   };
   return app;

@@ -23,9 +23,9 @@
     <script>
       // The chosen theme from the first paint, before the app has loaded.
       try {
-        document.documentElement.dataset.theme = JSON.parse(localStorage.settings).theme;
+        document.documentElement.dataset.theme = localStorage.theme;
       } catch {
-        // With no settings, the system's theme applies.
+        // With storage blocked, the system's theme applies.
       }
     </script>
     <script type="module" src="./main.js"></script>

@@ -1,4 +1,4 @@
-import { notify } from '../src/context/notices.js';
+import { notify } from '../src/context/host/notices.js';
 
 /** Asks the browser to keep the app and the learner's data, and moves on to new versions. */
 export function keepForOffline() {

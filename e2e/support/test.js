@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { Learner } from '../../scripts/browser/Learner.js';
 import { closeApp, readStoredFile, writeStoredFile } from '../../scripts/browser/storedFiles.js';
-import { DatabaseSync } from '../../scripts/nodeDatabase.js';
+import { DatabaseSync } from '../../scripts/sqlite/nodeDatabase.js';
 import { STARTER } from '../../scripts/web/buildStarterWeb.js';
 import { startFileServer } from './fileServer.js';
 

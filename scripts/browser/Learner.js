@@ -1,7 +1,11 @@
 import { expect } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
+import { DOUBLE_TAP_DISTANCE, DOUBLE_TAP_MS } from '../../src/components/ui/secondTap.js';
 
 /** Uses the app as a person does, by the names of its controls. */
 export class Learner {
+  #lastTap = { x: 0, y: 0, at: -Infinity };
+
   /** @param {import('@playwright/test').Page} page */
   constructor(page) {
     this.page = page;
@@ -14,13 +18,32 @@ export class Learner {
   button = (name) => this.page.getByRole('button', { name, exact: true });
 
   /** @param {string | RegExp} name */
-  press = (name) => this.button(name).first().click();
+  press = (name) => this.tap(this.button(name).first());
+
+  /**
+   * Waits, as a person would, where a tap would be taken for the second half of a double tap.
+   * @param {import('@playwright/test').Locator} control
+   */
+  async tap(control) {
+    await control.scrollIntoViewIfNeeded();
+    const box = await control.boundingBox();
+    const [x, y] = box ? [box.x + box.width / 2, box.y + box.height / 2] : [0, 0];
+    const last = this.#lastTap;
+    if (Math.hypot(x - last.x, y - last.y) < 2 * DOUBLE_TAP_DISTANCE) {
+      await setTimeout(Math.max(0, last.at + DOUBLE_TAP_MS - performance.now()));
+    }
+    await control.click();
+    this.#lastTap = { x, y, at: performance.now() };
+  }
 
   /** @param {string} name */
   tab = (name) => this.page.getByRole('tab', { name });
 
   /** @param {string} name */
-  choose = (name) => this.page.getByRole('radio', { name }).click();
+  openTab = (name) => this.tap(this.tab(name));
+
+  /** @param {string} name */
+  choose = (name) => this.tap(this.page.getByRole('radio', { name }));
 
   /** Text on the screen in front. @param {string | RegExp} text */
   sees = (text) =>
@@ -42,7 +65,7 @@ export class Learner {
 
   /** @param {string} text */
   async search(text) {
-    await this.tab('Dictionary').click();
+    await this.openTab('Dictionary');
     await this.searchBox.fill(text);
     await this.page.waitForURL(
       (url) => new URLSearchParams(url.search.split('?')[2]).get('q') === text,
@@ -54,7 +77,7 @@ export class Learner {
     const place = this.page.getByText(/^\d+ \/ \d+$/);
     const [first, last] = (await place.innerText()).split(' / ').map(Number);
     for (let number = first + 1; number <= last; number += 1) {
-      await this.press('Next');
+      await this.page.keyboard.press('ArrowRight');
       await expect(place).toHaveText(`${number} / ${last}`);
     }
   }
@@ -78,7 +101,7 @@ export class Learner {
 
   /** Grades every card that is ready. @returns {Promise<number>} How many. */
   async reviewAll(name = 'Good') {
-    await this.tab('Review').click();
+    await this.openTab('Review');
     const count = parseInt(await this.cardsLeft.innerText(), 10);
     for (let done = 0; done < count; done += 1) await this.grade(name);
     await this.sees('All caught up');

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { closeApp, writeStoredFile } from './storedFiles.js';
+import { closeApp, storeSettings, writeStoredFile } from './storedFiles.js';
 
 /**
  * Gives an app that has been opened once a learner file and settings, and opens it again.
@@ -10,6 +10,6 @@ import { closeApp, writeStoredFile } from './storedFiles.js';
 export async function installLearner(page, learnerPath, settings) {
   await closeApp(page);
   await writeStoredFile(page, 'learner.db', await readFile(learnerPath));
-  await page.evaluate((text) => localStorage.setItem('settings', text), JSON.stringify(settings));
+  await storeSettings(page, JSON.stringify(settings));
   await page.goto(new URL('./', page.url()).href);
 }

@@ -1,4 +1,4 @@
-import { chromiumPath } from '../chromium.js';
+import { chromiumPath } from './chromiumPath.js';
 
 /** @type {import('@playwright/test').LaunchOptions} */
 export const launchOptions = { executablePath: chromiumPath, args: ['--disable-quic'] };

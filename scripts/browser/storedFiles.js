@@ -47,3 +47,26 @@ export async function writeStoredFile(page, prefix, bytes) {
   const change = { prefix, base64: bytes.toString('base64') };
   await expect(() => page.evaluate(accessInPage, change)).toPass({ timeout: 30_000 });
 }
+
+/**
+ * Runs in the page, on the store that src/platform/storage.web.js makes.
+ * @param {string | undefined} text Without it, it only reads.
+ */
+async function accessSettings(text) {
+  /** @param {IDBRequest} request */
+  const answer = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const db = await answer(indexedDB.open('kotoba'));
+  const store = db.transaction('values', 'readwrite').objectStore('values');
+  if (text !== undefined) store.put(text, 'settings');
+  const stored = await answer(store.get('settings'));
+  await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+  db.close();
+  return stored;
+}
+
+/** @param {Page} page @param {string} text */
+export const storeSettings = (page, text) => page.evaluate(accessSettings, text);
+
+/** @param {Page} page @returns {Promise<string>} */
+export const storedSettings = (page) => page.evaluate(accessSettings, undefined);

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildContent } from './buildContent.js';
 import { ContentError } from './ContentError.js';
-import { COURSE_DIR } from './readCourse.js';
+import { CONTENT_DIR } from './course/readCourse.js';
 import { chooseSources } from './sources/chooseSources.js';
 
 const { values: flags } = parseArgs({
@@ -18,7 +18,7 @@ const { values: flags } = parseArgs({
 const options = {
   ...chooseSources(process.env.CONTENT_SOURCES),
   outDir: flags.out ? resolve(flags.out) : 'build',
-  courseDir: COURSE_DIR,
+  contentDir: CONTENT_DIR,
   ifStale: flags['if-stale'],
   release: flags.release,
   report: console.log,

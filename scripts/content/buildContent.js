@@ -5,8 +5,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { buildPaths, readBuildInputs, saveBuild } from './buildFolder.js';
 import { ContentError } from './ContentError.js';
 import { fingerprint } from './fingerprint.js';
-import { loadEntries } from './loadEntries.js';
-import { recipeHash } from './recipe.js';
+import { loadContent } from './loadContent.js';
+import { projectHash } from './projectHash.js';
 import { downloadSources } from './sources/downloadSources.js';
 import { verifySources } from './sources/readSources.js';
 import { writeDatabase } from './writeDatabase.js';
@@ -14,7 +14,7 @@ import { writeDatabase } from './writeDatabase.js';
 /**
  * @typedef {object} BuildOptions
  * @property {string} outDir
- * @property {string} courseDir
+ * @property {string} contentDir
  * @property {Source[]} sources
  * @property {{ dir: string, download: boolean } | null} origin The folder that holds the sources,
  *   or that caches their downloads. Null asks for the starter dictionary.
@@ -28,7 +28,7 @@ const HOW_TO_GET_IT =
 
 /** @param {string | null} sourcesDir @param {BuildOptions} options */
 async function buildFrom(sourcesDir, options) {
-  const { outDir, courseDir, sources, ifStale, release, report } = options;
+  const { outDir, contentDir, sources, ifStale, release, report } = options;
   if (sourcesDir) verifySources(sourcesDir, sources);
   else if (release) {
     throw new ContentError(
@@ -39,7 +39,7 @@ async function buildFrom(sourcesDir, options) {
   /** @type {Inputs} */
   const inputs = {
     kind: sourcesDir ? 'full' : 'starter',
-    recipe: recipeHash(courseDir),
+    project: projectHash(contentDir),
     sources: fingerprint(sourcesDir ? sources.map(({ name }) => join(sourcesDir, name)) : []),
   };
   const { database } = buildPaths(outDir);
@@ -47,7 +47,7 @@ async function buildFrom(sourcesDir, options) {
     report(`${database} is up to date.`);
   } else {
     report(sourcesDir ? `Reading the course and ${sourcesDir}` : 'Reading the course');
-    const content = await loadEntries(sourcesDir, { courseDir, sources });
+    const content = await loadContent(sourcesDir, { contentDir, sources });
     const { version, bytes } = await saveBuild(outDir, inputs, (path) =>
       writeDatabase(path, content, report),
     );
@@ -55,7 +55,7 @@ async function buildFrom(sourcesDir, options) {
   }
   if (!sourcesDir) {
     report(
-      `This is the starter dictionary, with the words of the N5 course only. For the full one, ${HOW_TO_GET_IT}`,
+      `This is the starter dictionary, with the words of the course only. For the full one, ${HOW_TO_GET_IT}`,
     );
   }
 }
@@ -65,8 +65,8 @@ async function buildFrom(sourcesDir, options) {
  * @param {string[]} failures
  * @param {BuildOptions} options
  */
-async function makeDo(failures, options) {
-  const { outDir, courseDir, ifStale, release, report } = options;
+async function recoverFromFailedDownload(failures, options) {
+  const { outDir, contentDir, ifStale, release, report } = options;
   const earlier = readBuildInputs(outDir);
   if (earlier?.kind !== 'full') {
     failures.forEach((failure) => report(failure));
@@ -74,7 +74,7 @@ async function makeDo(failures, options) {
   }
   const message = [...failures, 'The full dictionary built earlier stays.'].join('\n');
   // An app that is only being started can run on it, but a release must match today's code.
-  const willDo = ifStale && (!release || earlier.recipe === recipeHash(courseDir));
+  const willDo = ifStale && (!release || earlier.project === projectHash(contentDir));
   if (!willDo) throw new ContentError(message);
   report(message);
 }
@@ -87,7 +87,7 @@ export async function buildContent(options) {
   const { sources, origin, ifStale, report } = options;
   if (origin?.download) {
     const failures = await downloadSources(sources, origin.dir, { refresh: !ifStale, report });
-    if (failures.length) return makeDo(failures, options);
+    if (failures.length) return recoverFromFailedDownload(failures, options);
   }
   return buildFrom(origin?.dir ?? null, options);
 }

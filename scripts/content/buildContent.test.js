@@ -7,19 +7,19 @@ import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { buildContent } from './buildContent.js';
 import { buildPaths } from './buildFolder.js';
-import { makeSources, TINY_COURSE, TINY_JMDICT } from './fixtures/makeSources.js';
-import { scratchFolder } from './fixtures/scratchFolder.js';
+import { makeSources, TINY_COURSE, TINY_JMDICT } from '../../testing/content/makeSources.js';
+import { scratchFolder } from '../../testing/content/scratchFolder.js';
 import { JMDICT_FILE, WORD_COUNTS_FILE } from './sources/catalogue.js';
 import { downloadSources } from './sources/downloadSources.js';
 
 const scratch = scratchFolder();
 afterAll(scratch.remove);
 
-let published, cache, outDir, courseDir, sources, server, requests, mishaps, said;
+let published, cache, outDir, contentDir, sources, server, requests, mishaps, said;
 
 beforeEach(async () => {
-  [published, cache, outDir, courseDir] = Array.from({ length: 4 }, scratch.next);
-  fs.cpSync(TINY_COURSE, courseDir, { recursive: true });
+  [published, cache, outDir, contentDir] = Array.from({ length: 4 }, scratch.next);
+  fs.cpSync(TINY_COURSE, contentDir, { recursive: true });
   [requests, mishaps] = [[], {}];
   server = createServer((request, response) => {
     const name = request.url.slice(1);
@@ -41,7 +41,7 @@ afterEach(stopServer);
 function build(origin, options) {
   said = '';
   const report = (line) => (said += `${line}\n`);
-  return buildContent({ outDir, courseDir, sources, origin, report, ...options });
+  return buildContent({ outDir, contentDir, sources, origin, report, ...options });
 }
 const buildFromFolder = (options) => build({ dir: published, download: false }, options);
 const buildByDownload = (options) => build({ dir: cache, download: true }, options);
@@ -50,7 +50,7 @@ const manifest = () => JSON.parse(fs.readFileSync(buildPaths(outDir).manifest, '
 const publish = (name, bytes) => fs.writeFileSync(join(published, name), bytes);
 const updateJmdict = () => publish(JMDICT_FILE, gzipSync(TINY_JMDICT.replace('spicy', 'fiery')));
 const editCourse = () => {
-  const path = join(courseDir, '01-first-words.tsv');
+  const path = join(contentDir, 'n5/01-first-words.tsv');
   fs.writeFileSync(path, fs.readFileSync(path, 'utf8').replace('First words', 'Early words'));
 };
 
@@ -133,6 +133,10 @@ describe('only if stale', () => {
   test.each([
     ['JMdict changed', updateJmdict],
     ['the course changed', editCourse],
+    [
+      'a file came to a new folder',
+      () => fs.cpSync(join(contentDir, 'n4'), join(contentDir, 'later'), { recursive: true }),
+    ],
     ['the database was cut short', () => fs.truncateSync(buildPaths(outDir).database, 5000)],
     ['the manifest is gone', () => fs.rmSync(buildPaths(outDir).manifest)],
     ['the starter took its place', () => build(null)],

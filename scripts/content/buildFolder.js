@@ -7,7 +7,7 @@ import { writeAtomically } from './writeAtomically.js';
  * What went into a build.
  * @typedef {object} Inputs
  * @property {'full' | 'starter'} kind
- * @property {string} recipe A hash of the build's code and the course.
+ * @property {string} project A hash of the build's code and the course.
  * @property {string} sources A hash of the source files.
  */
 

@@ -3,8 +3,8 @@
 /** @import { LinkedSentence } from './sources/readJmdict.js' */
 import _ from 'lodash';
 import { LEVELS } from '../../src/core/levels.js';
-import { toHiragana } from '../../src/core/kana.js';
-import { hasKanji } from './furigana/notation.js';
+import { toHiragana } from '../../src/core/text/kana.js';
+import { hasKanji } from '../../src/core/text/markup.js';
 
 /**
  * @typedef {object} Use

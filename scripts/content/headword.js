@@ -1,4 +1,4 @@
-/** @import { Reading, Spelling } from '../../src/core/entry.js' */
+/** @import { Reading, Spelling } from '../../src/core/dictionary/entry.js' */
 /** @import { JmdictEntry } from './sources/readJmdict.js' */
 
 /** Search-only, rare, outdated and irregular forms. */
@@ -13,13 +13,11 @@ export const reads = ({ onlyFor }, spelling) => onlyFor?.includes(spelling) ?? t
 /**
  * The form that a learner should meet first: する and not 為る, 明るい and not 明い.
  * @param {Pick<JmdictEntry, 'spellings' | 'readings' | 'senses'>} entry
- * @param {string[]} listedReadings How a JLPT list reads the word, if one has it.
  * @returns {{ headword: string, reading: string }}
  */
-export function chooseHeadword({ spellings, readings, senses }, listedReadings = []) {
+export function chooseHeadword({ spellings, readings, senses }) {
   const usual = readings.filter(isUsualForm);
-  const listed = usual.filter(({ text }) => listedReadings.includes(text));
-  const candidates = [listed, usual, readings].find((group) => group.length) ?? readings;
+  const candidates = usual.length ? usual : readings;
   const inKana = { headword: candidates[0].text, reading: candidates[0].text };
 
   for (const { text: spelling } of spellings.filter(isUsualForm)) {

@@ -1,5 +1,5 @@
-/** @import { Entry } from '../../src/core/entry.js' */
-/** @import { CourseWord } from './readCourse.js' */
+/** @import { Entry } from '../../src/core/dictionary/entry.js' */
+/** @import { Course } from './course/readCourse.js' */
 /** @import { ListedWord } from './sources/readJlptLists.js' */
 /** @import { JmdictEntry } from './sources/readJmdict.js' */
 import { chooseHeadword } from './headword.js';
@@ -36,20 +36,19 @@ function withForms(entry, { writing, reading }) {
 }
 
 /**
- * The entry of a word that JMdict does not supply, from its row in the course or a list.
- * @param {number} id
- * @param {{ writing: string, reading: string, meaning: string, pos?: string[] }} row
+ * The entry of a word that JMdict does not supply, from its row in the course.
+ * @param {Course['words'][number]} row
  */
-function entryFromRow(id, row) {
-  const { meaning, pos = [] } = row;
+function entryFromRow(row) {
+  const { id, meaning, pos } = row;
   const sense = { glosses: meaning.split('; '), pos, tags: [], note: null, onlyFor: [] };
   return withForms({ id, spellings: [], readings: [], senses: [sense], sentences: [] }, row);
 }
 
 /**
- * Joins the course, the JLPT lists and JMdict by entry number. A word of the course or a list
- * keeps an entry even when JMdict drops it, so no lesson loses a word.
- * @param {CourseWord[]} courseWords
+ * Joins the course, the JLPT lists and JMdict by entry number. The course alone gives levels, and
+ * its words keep an entry even when JMdict drops them, so no lesson loses a word.
+ * @param {Course['words']} courseWords
  * @param {Map<number, ListedWord>} listed
  * @param {JmdictEntry[]} jmdictEntries
  * @returns {BuildEntry[]} The course's words first, in their order.
@@ -57,27 +56,24 @@ function entryFromRow(id, row) {
 export function mergeEntries(courseWords, listed, jmdictEntries) {
   const inCourse = new Map(courseWords.map((word) => [word.id, word]));
   const inJmdict = new Map(jmdictEntries.map((entry) => [entry.id, entry]));
-  const ids = new Set([...inCourse.keys(), ...inJmdict.keys(), ...listed.keys()]);
+  const ids = new Set([...inCourse.keys(), ...inJmdict.keys()]);
 
   return [...ids].map((id) => {
     const taught = inCourse.get(id);
-    const { level = null, rows = [] } = listed.get(id) ?? {};
+    const { rows = [] } = listed.get(id) ?? {};
     const published = inJmdict.get(id);
-    const source = published ?? entryFromRow(id, taught ?? rows[0]);
+    const source = published ?? entryFromRow(/** @type {Course['words'][number]} */ (taught));
     const entry = taught ? withForms(source, taught) : source;
-    const listedReadings = rows.map(({ reading }) => reading);
     return {
       ...entry,
-      ...(taught
-        ? { headword: taught.writing, reading: taught.reading }
-        : chooseHeadword(entry, listedReadings)),
+      ...(taught ? { headword: taught.writing, reading: taught.reading } : chooseHeadword(entry)),
       courseMeaning: taught?.meaning ?? null,
       listMeaning: [...new Set(rows.map(({ meaning }) => meaning))].join(', ') || null,
-      level: taught ? 'N5' : level,
+      level: taught?.level ?? null,
       // Without JMdict's marks to go by, a word of a beginner's course is a common one.
       common: published
         ? entry.spellings.some(isCommonForm) || entry.readings.some(isCommonForm)
-        : Boolean(taught),
+        : taught?.level === 'N5' || taught?.level === 'N4',
       tatoebaCount: 0,
     };
   });

@@ -1,6 +1,6 @@
 // Writes every icon and launch picture, for both phones and the browser.
 import { chromium } from '@playwright/test';
-import { chromiumPath } from '../chromium.js';
+import { chromiumPath } from '../browser/chromiumPath.js';
 import { ICON_ART } from './iconArt.js';
 
 const ANDROID = 'android/app/src/main/res';

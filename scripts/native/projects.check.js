@@ -101,7 +101,7 @@ test("both launch screens have the theme's backgrounds", () => {
     (/** @type {any} */ { color: { components: c } }) =>
       `#${c.red}${c.green}${c.blue}`.replaceAll('0x', ''),
   );
-  const theme = found(read('src/context/theme.js'), /\bbackground: '(#\w+)'/);
+  const theme = found(read('src/context/theme/theme.js'), /\bbackground: '(#\w+)'/);
   assert.deepEqual(android, theme);
   assert.deepEqual(ios, theme);
 });

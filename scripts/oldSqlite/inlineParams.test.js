@@ -1,4 +1,4 @@
-import { connect } from '../nodeConnection.js';
+import { connect } from '../sqlite/nodeConnection.js';
 import { inlineParams } from './inlineParams.js';
 
 test.each([

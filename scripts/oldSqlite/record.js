@@ -3,7 +3,7 @@ import { appendFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs
 import { join } from 'node:path';
 
 /** @import { SqlValue } from '../../src/data/database.js' */
-/** @typedef {ReturnType<typeof import('../nodeConnection.js').connect>} Connection */
+/** @typedef {ReturnType<typeof import('../sqlite/nodeConnection.js').connect>} Connection */
 
 /**
  * @typedef {{ sql: string, params: SqlValue[], rows: Record<string, SqlValue>[] }} Step

@@ -1,15 +1,26 @@
+// Usage: npm run screens [-- SCENE…]
 // Writes a light and a dark picture of every screen. They show the starter dictionary, so that
 // nothing made from other people's data is committed.
 import { chromium } from '@playwright/test';
-import { mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { installLearner } from '../browser/installLearner.js';
 import { launchOptions } from '../browser/launchOptions.js';
 import { Learner } from '../browser/Learner.js';
-import { openNodeDatabase } from '../nodeDatabase.js';
-import { seededRandom } from '../seededRandom.js';
+import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
+import { seededRandom } from '../chance/seededRandom.js';
 import { buildStarterWeb, STARTER } from '../web/buildStarterWeb.js';
 import { serveFolder } from '../web/serveFolder.js';
 import { simulateLearner } from './simulateLearner.js';
+
+/**
+ * @typedef {object} Stage
+ * @property {import('@playwright/test').Page} page
+ * @property {Learner} learner
+ * @property {string} url
+ * @property {(name: string, readyAt: string | RegExp, of?: Learner) => Promise<void>} picture
+ *
+ * @typedef {(stage: Stage) => Promise<void>} Scene
+ */
 
 const FOLDER = 'screens';
 const LEARNER_FILE = `${STARTER.contentFolder}/pictured-learner.db`;
@@ -27,89 +38,43 @@ await databases.learner.close();
 
 const server = await serveFolder(STARTER.outFolder, 0);
 const browser = await chromium.launch(launchOptions);
-const context = await browser.newContext({
-  viewport: { width: 390, height: 780 },
-  deviceScaleFactor: 2,
-});
-await context.clock.setSystemTime(NOW);
-// Headless Chromium has no voices, and would draw every speaker button dimmed.
-await context.addInitScript(() =>
-  Object.assign(speechSynthesis, { getVoices: () => [{ lang: 'ja-JP', localService: true }] }),
-);
-const page = await context.newPage();
-const learner = new Learner(page);
 
-/** @param {string} name @param {string | RegExp} text What shows that the screen is ready. */
-async function picture(name, text, { page: shown, sees } = learner) {
-  await sees(text);
-  for (const colorScheme of /** @type {const} */ (['light', 'dark'])) {
-    await shown.emulateMedia({ colorScheme });
-    await shown.waitForTimeout(SETTLE_MS);
-    await shown.screenshot({ path: `${FOLDER}/${name}-${colorScheme}.png` });
+/** @param {string} file In `scenes`. Each starts on Home, in a profile of its own. */
+async function play(file) {
+  const { default: scene, isFreshInstall } = await import(`./scenes/${file}`);
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 780 },
+    deviceScaleFactor: 2,
+  });
+  await context.clock.setSystemTime(NOW);
+  // Headless Chromium has no voices, and would draw every speaker button dimmed.
+  await context.addInitScript(() =>
+    Object.assign(speechSynthesis, { getVoices: () => [{ lang: 'ja-JP', localService: true }] }),
+  );
+  const page = await context.newPage();
+  const learner = new Learner(page);
+
+  /** @type {Stage['picture']} */
+  async function picture(name, text, { page: shown, sees } = learner) {
+    await sees(text);
+    for (const colorScheme of /** @type {const} */ (['light', 'dark'])) {
+      await shown.emulateMedia({ colorScheme });
+      await shown.waitForTimeout(SETTLE_MS);
+      await shown.screenshot({ path: `${FOLDER}/${name}-${colorScheme}.png` });
+    }
   }
+
+  await page.goto(server.url);
+  await learner.sees('Start learning');
+  if (!isFreshInstall) await installLearner(page, LEARNER_FILE, settings);
+  await scene({ page, learner, picture, url: server.url });
+  await context.close();
 }
 
-/** Gets past the cards that were missed last time, whose intervals all look alike. @param {number} count */
-async function skipCards(count) {
-  for (let done = 0; done < count; done += 1) await learner.grade('Good');
-}
-
-rmSync(FOLDER, { recursive: true, force: true });
-mkdirSync(FOLDER);
-
-await page.goto(server.url);
-await picture('welcome', 'Start learning');
-const secondTab = new Learner(await context.newPage());
-await secondTab.page.goto(server.url);
-await picture('launch', 'The app is open elsewhere', secondTab);
-await secondTab.page.close();
-
-await installLearner(page, LEARNER_FILE, settings);
-await picture('home', 'Continue lesson');
-await learner.press('Continue lesson');
-await picture('lesson', 'Example');
-await learner.press('Back');
-await learner.tab('Learn').click();
-await picture('learn', 'Greetings');
-
-await learner.tab('Dictionary').click();
-await picture('dictionary-idle', 'Any conjugated form');
-await learner.search('morning');
-await picture('dictionary', '今朝');
-await learner.search('taberu');
-await learner.results.first().click();
-await picture('word', 'Meanings');
-await learner.press('Back');
-
-await learner.tab('Review').click();
-await skipCards(6);
-await picture('review-front', 'Show');
-await learner.press('Show');
-await picture('review-back', 'Again');
-await learner.press(/^Good,/);
-await learner.sees('Show');
-await learner.reviewAll();
-await picture('review-summary', 'Accuracy');
-
-await learner.tab('Home').click();
-await learner.press('Settings');
-await picture('settings', 'Theme');
-await learner.press('Reset progress');
-await picture('reset', 'Reset progress?');
-await learner.press('Cancel');
-await learner.press('About and credits');
-await picture('about', 'Kotoba Note');
-
-await learner.press('Back');
-await learner.press('Back');
-await learner.tab('Dictionary').click();
-await page.evaluate(() => {
-  Worker.prototype.postMessage = () => {
-    throw new Error('disk I/O error');
-  };
-});
-await learner.results.first().click();
-await picture('error', 'Something went wrong');
+const chosen = process.argv.slice(2).map((name) => `${name}.js`);
+if (!chosen.length) rmSync(FOLDER, { recursive: true, force: true });
+mkdirSync(FOLDER, { recursive: true });
+for (const file of chosen.length ? chosen : readdirSync('scripts/screens/scenes')) await play(file);
 
 await browser.close();
 await server.close();

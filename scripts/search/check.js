@@ -1,8 +1,8 @@
 // Usage: npm run check:search. Checks quality, reach and exactness on the full dictionary.
-/** @import { Entry } from '../../src/core/entry.js' */
-import { romanize } from '../../src/core/romanize.js';
-import { getContentInfo } from '../../src/data/contentInfo.js';
-import { searchDictionary } from '../../src/data/search.js';
+/** @import { Entry } from '../../src/core/dictionary/entry.js' */
+import { romanize } from '../../src/core/text/romanize.js';
+import { getContentInfo } from '../../src/data/content/contentInfo.js';
+import { searchDictionary } from '../../src/data/content/search.js';
 import { findMisses, readLabelledQueries } from './labelledQueries.js';
 import { allEntries, openDictionary } from './openDictionary.js';
 import { plainScan } from './plainScan.js';

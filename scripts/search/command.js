@@ -1,8 +1,8 @@
 // Usage: npm run -s search < queries.txt. Prints one line of JSON for each line read.
 import { createInterface } from 'node:readline';
 import { MAX_QUERY_LENGTH, queryState } from '../../src/core/search/query.js';
-import { getEntries } from '../../src/data/entries.js';
-import { searchDictionary } from '../../src/data/search.js';
+import { getEntries } from '../../src/data/content/entries.js';
+import { searchDictionary } from '../../src/data/content/search.js';
 import { openDictionary } from './openDictionary.js';
 
 const db = await openDictionary();

@@ -1,8 +1,8 @@
 /** @import { Database } from '../../src/data/database.js' */
 import { readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
-import { getEntries } from '../../src/data/entries.js';
-import { searchDictionary } from '../../src/data/search.js';
+import { getEntries } from '../../src/data/content/entries.js';
+import { searchDictionary } from '../../src/data/content/search.js';
 
 const FOLDER = 'scripts/search/queries';
 

@@ -1,9 +1,9 @@
 /** @import { Database } from '../../src/data/database.js' */
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { tuneForReading } from '../../src/data/dictionaryTables.js';
-import { getEntries } from '../../src/data/entries.js';
-import { openNodeDatabase } from '../nodeDatabase.js';
+import { tuneForReading } from '../../src/data/content/dictionaryTables.js';
+import { getEntries } from '../../src/data/content/entries.js';
+import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
 
 /** Opens build/content.db, or the file that `--db` names. */
 export async function openDictionary() {
@@ -16,6 +16,8 @@ export async function openDictionary() {
   }
   const db = openNodeDatabase(values.db, { readOnly: true });
   await tuneForReading(db);
+  // As the browser's worker does. A phone must not.
+  await db.query('PRAGMA locking_mode = EXCLUSIVE');
   return db;
 }
 

@@ -3,8 +3,8 @@
 import { postingOf } from '../../src/core/search/postings.js';
 import { probesFor } from '../../src/core/search/probes.js';
 import { matchEntry } from '../../src/core/search/rank.js';
-import { readRows } from '../../src/data/dictionaryTables.js';
-import { toResults } from '../../src/data/search.js';
+import { readRows } from '../../src/data/content/dictionaryTables.js';
+import { toResults } from '../../src/data/content/search.js';
 import { allEntries } from './openDictionary.js';
 
 /** @param {string} text */

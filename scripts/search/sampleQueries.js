@@ -1,9 +1,9 @@
-/** @import { Entry } from '../../src/core/entry.js' */
+/** @import { Entry } from '../../src/core/dictionary/entry.js' */
 /** @import { Rule } from '../../src/core/search/conjugations.js' */
-import { romanize } from '../../src/core/romanize.js';
+import { romanize } from '../../src/core/text/romanize.js';
 import { conjugationRules, NAI_STEM } from '../../src/core/search/conjugations.js';
 import { queryState } from '../../src/core/search/query.js';
-import { seededRandom } from '../seededRandom.js';
+import { seededRandom } from '../chance/seededRandom.js';
 
 /** @typedef {{ kind: string, japanese: boolean, text: string }} SampleQuery */
 

@@ -25,5 +25,15 @@ export const isDay = (text) =>
  */
 export const addDays = (time, days) => moment(time).add(days, 'days').valueOf();
 
+/** Minutes ahead of UTC, in the device's zone. @param {number} time */
+export const utcOffsetAt = (time) => moment(time).utcOffset() || 0;
+
+/** The date in a place that is so many minutes ahead of UTC. @param {number} time @param {number} offset */
+export const dayAtOffset = (time, offset) =>
+  moment.utc(time).add(offset, 'minutes').format(DAY_FORMAT);
+
+/** @param {string} day */
+export const startOfDay = (day) => moment(day).valueOf();
+
 /** @param {number} time */
 export const startOfTomorrow = (time) => moment(time).add(1, 'day').startOf('day').valueOf();

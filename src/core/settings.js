@@ -1,18 +1,28 @@
 import { isDay } from './days.js';
-import { LEVELS } from './levels.js';
+import { TRACKS } from './lessons/tracks.js';
 
 /**
  * @typedef {object} Preferences
  * @property {(typeof THEMES)[number]} theme
- * @property {import('./levels.js').Level} targetLevel
+ * @property {import('./lessons/tracks.js').Track} targetLevel
  * @property {number} newPerDay
  * @property {boolean} showRomaji
  * @property {number} speechRate A multiple of normal speed.
+ * @property {boolean} isSettingUp Whether Welcome has been answered in part.
+ * @property {boolean} readsKana
+ * @property {boolean} pictureOnFront
+ * @property {boolean} writingGuide
+ * @property {(typeof FURIGANA)[number]} furigana In articles.
+ * @property {boolean} reminderOn
+ * @property {string} reminderTime As HH:mm.
+ * @property {boolean} toldOfNoVoice That listening questions are left out.
+ * @property {number | null} lastBackupAt
  *
- * @typedef {Preferences & import('./streak.js').Streak} Settings
+ * @typedef {Preferences & import('./review/streak.js').Streak} Settings
  */
 
 export const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
+export const FURIGANA = /** @type {const} */ (['on', 'unlearnt', 'off']);
 export const NEW_PER_DAY = { min: 0, max: 50, step: 1 };
 export const SPEECH_RATE = { min: 0.5, max: 1.5, step: 0.1 };
 
@@ -23,24 +33,58 @@ export const DEFAULT_SETTINGS = {
   newPerDay: 10,
   showRomaji: true,
   speechRate: 1,
+  isSettingUp: false,
+  readsKana: true,
+  pictureOnFront: false,
+  writingGuide: true,
+  furigana: 'on',
+  reminderOn: false,
+  reminderTime: '19:00',
+  toldOfNoVoice: false,
+  lastBackupAt: null,
   streak: 0,
   lastStudyDate: null,
   lastStudyAt: null,
+  lastStudyOffset: null,
+  otherRun: null,
 };
 
 /** @param {unknown} value @param {{ min: number, max: number }} range */
 const isWithin = (value, { min, max }) => typeof value === 'number' && value >= min && value <= max;
 
+/** @param {unknown} value */
+const isBoolean = (value) => typeof value === 'boolean';
+
+/** @param {any} value */
+const isTime = (value) => Number.isInteger(value) && !Number.isNaN(new Date(value).getTime());
+
+const UTC_OFFSET = { min: -12 * 60, max: 14 * 60 };
+
 /** @type {Record<keyof Settings, (value: any) => boolean>} */
 const IS_VALID = {
   theme: (value) => THEMES.includes(value),
-  targetLevel: (value) => LEVELS.includes(value),
+  targetLevel: (value) => TRACKS.includes(value),
   newPerDay: (value) => Number.isInteger(value) && isWithin(value, NEW_PER_DAY),
-  showRomaji: (value) => typeof value === 'boolean',
+  showRomaji: isBoolean,
+  isSettingUp: isBoolean,
+  readsKana: isBoolean,
+  pictureOnFront: isBoolean,
+  writingGuide: isBoolean,
+  furigana: (value) => FURIGANA.includes(value),
+  reminderOn: isBoolean,
+  reminderTime: (value) => typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
+  toldOfNoVoice: isBoolean,
+  lastBackupAt: isTime,
   speechRate: (value) => isWithin(value, SPEECH_RATE),
   streak: (value) => Number.isInteger(value) && value >= 0,
   lastStudyDate: isDay,
-  lastStudyAt: (value) => Number.isInteger(value) && !Number.isNaN(new Date(value).getTime()),
+  lastStudyAt: isTime,
+  lastStudyOffset: (value) => isWithin(value, UTC_OFFSET),
+  otherRun: (run) =>
+    IS_VALID.streak(run?.streak) &&
+    isDay(run.lastStudyDate) &&
+    (run.lastStudyAt === null || isTime(run.lastStudyAt)) &&
+    (run.lastStudyOffset === null || IS_VALID.lastStudyOffset(run.lastStudyOffset)),
 };
 
 /**

@@ -21,8 +21,20 @@ export const MAX_PARAMETERS = 999;
 export const marksFor = (values) => values.map(() => '?').join(',');
 
 /**
- * Whether SQLite blames the file itself, as opposed to a full disk or a passing fault.
- * @param {unknown} error
+ * Reads the rows that have any of the values, in as few statements as the limit allows.
+ * @param {Database} db
+ * @param {string} select A statement that ends in the column to be matched.
+ * @param {readonly (string | number)[]} values
+ * @param {SqlValue[]} params Those of `select` itself.
  */
-export const isDamage = (error) =>
-  error instanceof Error && /malformed|not a database|corrupt|no such table/i.test(error.message);
+export async function selectIn(db, select, values, params = []) {
+  const distinct = [...new Set(values)];
+  const room = MAX_PARAMETERS - params.length;
+  /** @type {any[]} */
+  const rows = [];
+  for (let start = 0; start < distinct.length; start += room) {
+    const some = distinct.slice(start, start + room);
+    rows.push(...(await db.query(`${select} IN (${marksFor(some)})`, [...params, ...some])));
+  }
+  return rows;
+}

@@ -1,14 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { trailBeforeReload } from '../context/address.js';
-import { useAppSelector } from '../context/storeHooks.js';
-import { useTheme } from '../context/ThemeProvider.js';
+import { trailBeforeReload } from '../context/host/address.js';
+import { useAppSelector } from '../context/store/storeHooks.js';
+import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AboutScreen } from '../screens/about/AboutScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
-import { LessonScreen } from '../screens/LessonScreen.js';
-import { SettingsScreen } from '../screens/SettingsScreen.js';
-import { WordScreen } from '../screens/WordScreen.js';
+import { LessonScreen } from '../screens/lesson/LessonScreen.js';
+import { PhraseScreen } from '../screens/PhraseScreen.js';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+import { WordScreen } from '../screens/word/WordScreen.js';
 import { guardScreen } from './guardScreen.js';
 import { keepScreens, linking } from './linking.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -43,6 +44,7 @@ export function RootNavigator() {
       <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Word" component={WordScreen} />
+        <Stack.Screen name="Phrase" component={PhraseScreen} />
         {/* A swipe across a lesson turns its page, so on iOS only the edge goes back. */}
         <Stack.Screen
           name="Lesson"

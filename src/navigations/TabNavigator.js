@@ -3,10 +3,10 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
-import { TabBar } from '../components/TabBar.js';
+import { TabBar } from './TabBar.js';
 import { DictionaryScreen } from '../screens/dictionary/DictionaryScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
-import { LearnScreen } from '../screens/LearnScreen.js';
+import { LearnScreen } from '../screens/learn/LearnScreen.js';
 import { ReviewScreen } from '../screens/review/ReviewScreen.js';
 import { guardScreen } from './guardScreen.js';
 

@@ -1,4 +1,5 @@
 import { ErrorBoundary } from 'react-error-boundary';
+import { logDrawingError } from '../context/host/errors.js';
 import { ErrorScreen } from '../screens/ErrorScreen.js';
 
 /**
@@ -7,6 +8,7 @@ import { ErrorScreen } from '../screens/ErrorScreen.js';
  */
 export const guardScreen = ({ children, navigation }) => (
   <ErrorBoundary
+    onError={logDrawingError}
     fallbackRender={({ error, resetErrorBoundary }) => (
       <ErrorScreen
         error={error}

@@ -1,5 +1,5 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { addressOf, hasAddressBar, keepTrail, placeOf } from '../context/address.js';
+import { addressOf, hasAddressBar, keepTrail, placeOf } from '../context/host/address.js';
 import { PATHS } from './routes.js';
 
 /** @type {import('@react-navigation/native').LinkingOptions<import('./routes.js').StackParams>} */

@@ -7,7 +7,8 @@
  *
  * @typedef {object} StackParams
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabParams> | undefined} Tabs
- * @property {{ id: number }} Word
+ * @property {{ id: number, sense?: number }} Word
+ * @property {{ id: string }} Phrase
  * @property {{ id: string }} Lesson
  * @property {undefined} Settings
  * @property {undefined} About
@@ -31,7 +32,8 @@ export const PATHS = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: { screens: { Home: '', Dictionary: 'dictionary', Learn: 'learn', Review: 'review' } },
-    Word: { path: 'word/:id', parse: { id: Number } },
+    Word: { path: 'word/:id', parse: { id: Number, sense: Number } },
+    Phrase: 'phrase/:id',
     Lesson: 'lesson/:id',
     Settings: 'settings',
     About: 'about',

@@ -8,7 +8,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import SQLite from 'react-native-sqlite-storage';
-import { DatabaseSync } from '../../scripts/nodeDatabase.js';
+import { DatabaseSync } from '../../scripts/sqlite/nodeDatabase.js';
 import { device } from '../../testing/native/device.js';
 import { discardContent, openContent, openLearner } from './sqlite';
 

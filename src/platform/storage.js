@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-// The library brings its own browser twin, on localStorage.
-
 /** @param {string} key */
 export const readValue = (key) => AsyncStorage.getItem(key);
 

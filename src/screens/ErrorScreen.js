@@ -1,9 +1,10 @@
-import { AppText } from '../components/AppText.js';
-import { Button } from '../components/Button.js';
-import { FullPage } from '../components/FullPage.js';
-import { Message } from '../components/Message.js';
-import { catchUpWithClock } from '../context/launchActions.js';
-import { useAppDispatch } from '../context/storeHooks.js';
+import { ErrorDetails } from '../components/ui/ErrorDetails.js';
+import { Button } from '../components/ui/Button.js';
+import { FullPage } from '../components/ui/FullPage.js';
+import { Message } from '../components/ui/Message.js';
+import { catchUpWithClock } from '../context/launch/launchActions.js';
+import { useAppDispatch } from '../context/store/storeHooks.js';
+import { messageOf } from '../core/faults.js';
 
 /** @param {{ error: unknown, onRetry: () => void, onBack?: () => void }} props */
 export function ErrorScreen({ error, onRetry, onBack }) {
@@ -14,9 +15,7 @@ export function ErrorScreen({ error, onRetry, onBack }) {
       <Message title="Something went wrong" text="Nothing that you had saved is lost.">
         <Button label="Try again" onPress={retry} />
         {onBack && <Button kind="secondary" label="Go back" onPress={() => onBack()} />}
-        <AppText variant="small" color="muted" centered selectable>
-          {error instanceof Error ? error.message : String(error)}
-        </AppText>
+        <ErrorDetails message={messageOf(error)} />
       </Message>
     </FullPage>
   );

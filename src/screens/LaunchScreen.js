@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { AppText } from '../components/AppText.js';
-import { Button } from '../components/Button.js';
-import { ConfirmDialog } from '../components/ConfirmDialog.js';
-import { FullPage } from '../components/FullPage.js';
-import { Headword } from '../components/Headword.js';
-import { Message } from '../components/Message.js';
-import { ProgressBar } from '../components/ProgressBar.js';
-import { launch as launchAgain, startWithEmptyDeck } from '../context/launchActions.js';
-import { useAppDispatch } from '../context/storeHooks.js';
+import { ErrorDetails } from '../components/ui/ErrorDetails.js';
+import { Button } from '../components/ui/Button.js';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog.js';
+import { FullPage } from '../components/ui/FullPage.js';
+import { Headword } from '../components/japanese/Headword.js';
+import { Message } from '../components/ui/Message.js';
+import { ProgressBar } from '../components/ui/ProgressBar.js';
+import { launch as launchAgain, startWithEmptyDeck } from '../context/launch/launchActions.js';
+import { useAppDispatch } from '../context/store/storeHooks.js';
 
-/** @import { LaunchState, Problem } from '../context/launchSlice.js' */
+/** @import { LaunchState, Problem } from '../context/launch/launchSlice.js' */
 
 /** @type {Record<Problem, { title: string, text: string }>} */
 const PROBLEMS = {
@@ -24,6 +24,10 @@ const PROBLEMS = {
   learner: {
     title: 'Your cards could not be opened',
     text: 'Nothing has been changed. Check that this device has free space, and that this is not a private window.',
+  },
+  learnerFault: {
+    title: 'Your cards could not be opened',
+    text: 'Nothing has been changed, and the file does not look damaged. The cause is below.',
   },
   learnerDamaged: {
     title: 'The file with your cards is damaged',
@@ -45,9 +49,7 @@ function Failure({ problem, detail }) {
       {problem === 'learnerDamaged' && (
         <Button kind="danger" label="Start with an empty deck" onPress={() => setAsking(true)} />
       )}
-      <AppText variant="small" color="muted" centered selectable>
-        {detail}
-      </AppText>
+      <ErrorDetails message={detail} />
       <ConfirmDialog
         isOpen={isAsking}
         title="Start with an empty deck?"

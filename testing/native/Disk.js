@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { connect } from '../../scripts/nodeConnection.js';
+import { connect } from '../../scripts/sqlite/nodeConnection.js';
 
 /** A phone's storage: real SQLite files in a folder, which can be made to run out of room. */
 export class Disk {

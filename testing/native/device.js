@@ -6,6 +6,7 @@ import { SQLitePlugin } from 'react-native-sqlite-storage/lib/sqlite.core.js';
 import { AndroidSqlite } from './AndroidSqlite.js';
 import { AndroidTts } from './AndroidTts.js';
 import { asyncStorageModule, keyValueStore } from './asyncStorage.js';
+import { clipboard } from './clipboard.js';
 import { Disk } from './Disk.js';
 import { IosSqlite } from './IosSqlite.js';
 import { IosTts } from './IosTts.js';
@@ -99,6 +100,7 @@ const standingFor = (current) =>
 
 export const nativeModules = {
   RNCAsyncStorage: asyncStorageModule,
+  RNCClipboard: clipboard,
   SQLite: standingFor(() => sqlite),
   TextToSpeech: standingFor(() => tts),
 };

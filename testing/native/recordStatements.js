@@ -1,6 +1,6 @@
 // Added to the setup by `npm run check:sqlite` only.
-jest.mock('../../scripts/nodeConnection.js', () => {
-  const real = jest.requireActual('../../scripts/nodeConnection.js');
+jest.mock('../../scripts/sqlite/nodeConnection.js', () => {
+  const real = jest.requireActual('../../scripts/sqlite/nodeConnection.js');
   const { recorded } = jest.requireActual('../../scripts/oldSqlite/record.js');
   return {
     ...real,

@@ -1,6 +1,15 @@
 import { NativeModules, Platform } from 'react-native';
 import { device, nativeModules } from './device.js';
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
 Object.assign(NativeModules, nativeModules);
 device.reset(Platform.OS);
 afterAll(device.erase);
+
+// Many tests cause errors on purpose, and read the app's own log for them.
+const { warn } = console;
+console.warn = (first, ...rest) => /^Error while /.test(first) || warn(first, ...rest);

@@ -1,6 +1,6 @@
-/** @import { Segment } from '../../../src/core/entry.js' */
+/** @import { Segment } from '../../../src/core/dictionary/entry.js' */
 import { needsReading } from '../furigana/fitReading.js';
-import { toHiragana } from '../../../src/core/kana.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
 
 /**
  * Compares our readings with a reference's, whole sentence by whole sentence. Sentences that are

@@ -1,5 +1,5 @@
 import { sortByUsefulness } from './frequency.js';
-import { modelEntry } from './modelDictionary.js';
+import { modelEntry } from '../../../testing/content/modelDictionary.js';
 
 function order(entries, counts = {}) {
   const rows = Object.entries({ filler: 1e6, ...counts }).map(([word, count]) => {

@@ -1,6 +1,6 @@
 /** @import { Searchable } from '../../../src/core/search/terms.js' */
 import _ from 'lodash';
-import { isHiragana } from '../../../src/core/kana.js';
+import { isHiragana } from '../../../src/core/text/kana.js';
 import { hasJapanese } from '../../../src/core/search/fold.js';
 import {
   bestKey,

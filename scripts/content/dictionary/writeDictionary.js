@@ -3,8 +3,8 @@
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
 import { encodePostings } from '../../../src/core/search/postings.js';
 import { searchTextOf } from '../../../src/core/search/searchText.js';
-import { recordOf } from '../../../src/data/dictionaryTables.js';
-import { packEntry } from '../../../src/data/packedEntry.js';
+import { recordOf } from '../../../src/data/content/dictionaryTables.js';
+import { packEntry } from '../../../src/data/content/packedEntry.js';
 import { sortByUsefulness } from './frequency.js';
 import { indexLists } from './indexLists.js';
 

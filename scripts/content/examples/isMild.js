@@ -1,7 +1,7 @@
 /** @param {string} list Regular expressions, separated by white space. */
 const anyOf = (list) => list.trim().split(/\s+/).join('|');
 
-// A word too many only moves a sentence from the cards to the dictionary page, so both lists err
+// A word too many only moves a sentence further down a word's page, so both lists err
 // on the strict side.
 const HARSH_ENGLISH = new RegExp(
   `\\b(${anyOf(`

@@ -1,4 +1,4 @@
-/** @import { Segment } from '../../../src/core/entry.js' */
+/** @import { Segment } from '../../../src/core/dictionary/entry.js' */
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { Token, Tokenize } from './tokenizer.js' */
 import { applyContextRules } from './contextRules.js';

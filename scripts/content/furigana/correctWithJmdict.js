@@ -2,9 +2,9 @@
 /** @import { Token } from './tokenizer.js' */
 import _ from 'lodash';
 import { needsReading } from './fitReading.js';
-import { toHiragana } from '../../../src/core/kana.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
 import { optionsFor } from './lexicon.js';
-import { hasKanji } from './notation.js';
+import { hasKanji } from '../../../src/core/text/markup.js';
 import { textOf } from './tokenizer.js';
 
 /** @typedef {{ entryId: number, form: string }} Link JMdict's word that a sentence illustrates. */

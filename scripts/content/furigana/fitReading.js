@@ -1,7 +1,7 @@
-/** @import { Segment } from '../../../src/core/entry.js' */
+/** @import { Segment } from '../../../src/core/dictionary/entry.js' */
 import _ from 'lodash';
-import { toHiragana } from '../../../src/core/kana.js';
-import { KANJI } from './notation.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
+import { KANJI } from '../../../src/core/text/markup.js';
 
 const NEEDS_READING = new RegExp(`((?:[${KANJI}]|[0-9０-９](?:[,，](?=[0-9０-９]))?)+)`, 'u');
 

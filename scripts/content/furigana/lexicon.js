@@ -2,7 +2,7 @@
 /** @import { Token } from './tokenizer.js' */
 import { isUsualForm, reads } from '../headword.js';
 import { isCommonForm } from '../mergeEntries.js';
-import { toHiragana } from '../../../src/core/kana.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
 
 /**
  * One way in which JMdict reads a spelling.

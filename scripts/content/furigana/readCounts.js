@@ -1,5 +1,5 @@
 /** @import { Token } from './tokenizer.js' */
-import { toHiragana } from '../../../src/core/kana.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
 import { joinToCounter, numeralValue, readCount, readNumber } from './numbers.js';
 import { textOf } from './tokenizer.js';
 

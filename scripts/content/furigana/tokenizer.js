@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import kuromoji from 'kuromoji';
 import _ from 'lodash';
-import { toHiragana } from '../../../src/core/kana.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
 
 /**
  * @typedef {object} Token

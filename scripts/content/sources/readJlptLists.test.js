@@ -1,7 +1,7 @@
 import { appendFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { makeSources } from '../fixtures/makeSources.js';
-import { scratchFolder } from '../fixtures/scratchFolder.js';
+import { makeSources } from '../../../testing/content/makeSources.js';
+import { scratchFolder } from '../../../testing/content/scratchFolder.js';
 import { readJlptLists } from './readJlptLists.js';
 
 const scratch = scratchFolder();

@@ -1,4 +1,4 @@
-/** @import { Reading, Sense, Spelling } from '../../../src/core/entry.js' */
+/** @import { Reading, Sense, Spelling } from '../../../src/core/dictionary/entry.js' */
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';

@@ -1,5 +1,5 @@
-import { makeSources, TINY_JMDICT } from '../fixtures/makeSources.js';
-import { scratchFolder } from '../fixtures/scratchFolder.js';
+import { makeSources, TINY_JMDICT } from '../../../testing/content/makeSources.js';
+import { scratchFolder } from '../../../testing/content/scratchFolder.js';
 import { readSources } from './readSources.js';
 
 const scratch = scratchFolder();

@@ -1,6 +1,6 @@
 /** @import { Bucket } from './indexKeys.js' */
 /** @import { Probe } from './probes.js' */
-import { isHiragana } from '../kana.js';
+import { isHiragana } from '../text/kana.js';
 import { bestKey, bucketOf, gramsIn } from './indexKeys.js';
 import { decodePostings, isCommon, postingsInBucket, rankOf } from './postings.js';
 import { BAND } from './probes.js';

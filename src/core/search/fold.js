@@ -1,4 +1,4 @@
-import { toHiragana } from '../kana.js';
+import { toHiragana } from '../text/kana.js';
 
 const JAPANESE = 'ぁ-ゖー々\\p{Script=Han}';
 const GAP_IN_JAPANESE = new RegExp(`[ ・]+(?=[${JAPANESE}])|(?<=[${JAPANESE}])[ ・]+`, 'gu');

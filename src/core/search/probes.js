@@ -1,4 +1,4 @@
-import { isHiragana } from '../kana.js';
+import { isHiragana } from '../text/kana.js';
 import { VERB_CLASSES } from './conjugations.js';
 import { BARE_STEM, deinflect } from './deinflect.js';
 import { adjectivesOf, americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';

@@ -1,7 +1,7 @@
-/** @import { Entry } from '../entry.js' */
+/** @import { Entry } from '../dictionary/entry.js' */
 /** @import { Level } from '../levels.js' */
 /** @import { Match } from './rank.js' */
-import { summarizeSense } from '../entry.js';
+import { summarizeSense } from '../dictionary/entry.js';
 import { fold, hasJapanese } from './fold.js';
 import { LINE, termAt } from './terms.js';
 
@@ -12,6 +12,7 @@ import { LINE, termAt } from './terms.js';
  * @property {string} headword
  * @property {string} reading
  * @property {string} meaning The main meaning, or the later sense that matched.
+ * @property {number | null} sense The index of that later sense.
  * @property {string[]} pos Of the first sense, which `romanize` needs to tell a particle.
  * @property {Level | null} level
  * @property {boolean} common
@@ -46,7 +47,20 @@ function otherFormMatched(glance, { entry, position, line }) {
  */
 export function toResult(glance, match) {
   const { id, headword, reading, pos, level, common, courseMeaning } = glance;
-  const meaning = (senseShown(match) === 'main' && courseMeaning) || summarizeSense(glance);
+  const shown = senseShown(match);
+  const sense = shown === 'main' ? null : shown;
+  const meaning = (sense === null && courseMeaning) || summarizeSense(glance);
   const matchedAs = otherFormMatched(glance, match);
-  return { id, headword, reading, meaning, pos, level, common, form: match.probe.form, matchedAs };
+  return {
+    id,
+    headword,
+    reading,
+    meaning,
+    sense,
+    pos,
+    level,
+    common,
+    form: match.probe.form,
+    matchedAs,
+  };
 }

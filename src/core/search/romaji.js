@@ -1,4 +1,4 @@
-import { HEPBURN, readPairs } from '../kana.js';
+import { HEPBURN, readPairs } from '../text/kana.js';
 
 /**
  * One way to read romaji. `departures` counts the places where it is not read as Hepburn.

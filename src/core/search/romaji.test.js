@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { HEPBURN } from '../kana.js';
-import { romanize } from '../romanize.js';
+import { HEPBURN } from '../text/kana.js';
+import { romanize } from '../text/romanize.js';
 import { readRomaji } from './romaji.js';
 
 const readings = (text) => readRomaji(text).whole.map(({ kana }) => kana);

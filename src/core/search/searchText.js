@@ -1,6 +1,6 @@
-/** @import { SourceEntry } from './claims.js' */
+/** @import { SourceEntry } from './entryTerms.js' */
 /** @import { Searchable } from './terms.js' */
-import { claimsOf, isEverydayWord } from './claims.js';
+import { placedTermsOf, isEverydayWord } from './entryTerms.js';
 import { WORD_CLASSES } from './conjugations.js';
 import { joinTerms } from './terms.js';
 
@@ -15,5 +15,5 @@ export function searchTextOf(entry) {
   const classes = WORD_CLASSES.filter(
     (code) => codes.includes(code) && (code !== 'n' || isEverydayWord(entry)),
   );
-  return { classes: classes.join(' '), terms: joinTerms(claimsOf(entry)) };
+  return { classes: classes.join(' '), terms: joinTerms(placedTermsOf(entry)) };
 }

@@ -23,14 +23,14 @@ export const LINE = { lead: 0, second: 1, main: 2, minor: 3, senses: 4 };
  */
 
 /**
- * Puts each term on the first line that it has a claim to.
- * @param {[line: number, term: string][]} claims
+ * Puts each term on the first of its lines.
+ * @param {[line: number, term: string][]} placed
  */
-export function joinTerms(claims) {
+export function joinTerms(placed) {
   /** @type {string[]} */
   const lines = [];
   const seen = new Set(['']);
-  for (const [line, term] of [...claims].sort((a, b) => a[0] - b[0])) {
+  for (const [line, term] of [...placed].sort((a, b) => a[0] - b[0])) {
     if (!seen.has(term)) lines[line] = (lines[line] ?? EDGE) + term + EDGE;
     seen.add(term);
   }

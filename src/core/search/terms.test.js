@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { joinTerms, nthTerm, splitTerms } from './terms.js';
 
 test('each term can be picked out alone, whichever lines are empty', () => {
-  const claim = fc.tuple(fc.nat(8), fc.stringMatching(/^[a-cあ ]{1,4}$/));
-  const property = fc.property(fc.array(claim), (claims) => {
-    const terms = joinTerms([[0, '語'], ...claims]);
+  const onLine = fc.tuple(fc.nat(8), fc.stringMatching(/^[a-cあ ]{1,4}$/));
+  const property = fc.property(fc.array(onLine), (placed) => {
+    const terms = joinTerms([[0, '語'], ...placed]);
     const all = splitTerms(terms);
     expect(all.map((_, index) => nthTerm(terms, index))).toEqual(all);
   });

@@ -1,4 +1,4 @@
-import { hepburnOf } from '../kana.js';
+import { hepburnOf } from '../text/kana.js';
 
 /** The kana that lengthen each vowel. @type {Record<string, string>} */
 const LENGTHENERS = { a: 'あー', i: 'いー', u: 'うー', e: 'えー', o: 'うおー' };

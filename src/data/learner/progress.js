@@ -1,79 +1,63 @@
 import keyBy from 'lodash/keyBy.js';
-import { marksFor } from '../database.js';
+import { SOURCE } from '../../core/review/card.js';
+import { selectIn } from '../database.js';
 import { insertCard } from './cards.js';
 
 /**
  * @import { Database, Statement } from '../database.js'
- * @import { LessonProgress } from '../../core/lessonProgress.js'
- * @import { CardFace } from '../../core/scheduler.js'
+ * @import { LessonProgress } from '../../core/lessons/lessonProgress.js'
+ * @import { Track } from '../../core/lessons/tracks.js'
+ * @import { NewCard } from '../../core/review/card.js'
+ *
+ * When a page is turned, and under which target.
+ * @typedef {{ lessonId: string, target: Track, now: number }} Visit
  */
 
 /**
- * Those of the lessons that have been opened, by id.
- * @param {Database} db @param {string[]} lessonIds At most a level's.
+ * Those of the lessons that have been begun, by id.
+ * @param {Database} db @param {string[]} lessonIds
  * @returns {Promise<Record<string, LessonProgress | undefined>>}
  */
 export async function getLessonProgress(db, lessonIds) {
-  const rows = await db.query(
-    `SELECT lesson_id AS lessonId, position, furthest, completed_at AS completedAt
-      FROM lesson_progress WHERE lesson_id IN (${marksFor(lessonIds)})`,
-    lessonIds,
-  );
-  return keyBy(rows, 'lessonId');
+  const select = `SELECT lesson_id AS lessonId, position, furthest, completed_at AS completedAt
+    FROM lesson_progress WHERE lesson_id`;
+  return keyBy(await selectIn(db, select, lessonIds), 'lessonId');
 }
 
 /**
- * The lesson left open, unless another was finished since: a glance at an N1 lesson should not
- * hold Home for ever.
- * @param {Database} db
- * @returns {Promise<string | null>}
+ * The unfinished lessons in which a page has been turned, the latest first. A time that is still to
+ * come is from a wrong clock, and goes last.
+ * @param {Database} db @param {number} now
+ * @returns {Promise<{ lessonId: string, target: Track | null }[]>} Format 1 kept no target.
  */
-export async function getOpenLessonId(db) {
-  const [latest] = await db.query(`SELECT lesson_id, completed_at FROM lesson_progress
-    ORDER BY coalesce(completed_at, opened_at) DESC, completed_at LIMIT 1`);
-  return latest?.completed_at === null ? latest.lesson_id : null;
-}
+export const getHalfDoneLessons = (db, now) =>
+  db.query(
+    `SELECT lesson_id AS lessonId, target FROM lesson_progress
+      WHERE completed_at IS NULL AND furthest > 0
+      ORDER BY opened_at > CAST(? AS INTEGER), opened_at DESC`,
+    [now],
+  );
 
-/** @param {string} lessonId @param {number} position @param {number} now @returns {Statement[]} */
-const moveTo = (lessonId, position, now) => [
+/** @param {Visit} visit @param {number} position @returns {Statement[]} */
+const moveTo = ({ lessonId, target, now }, position) => [
   ['INSERT OR IGNORE INTO lesson_progress (lesson_id, opened_at) VALUES (?, ?)', [lessonId, now]],
   [
-    `UPDATE lesson_progress SET position = ?1, furthest = max(furthest, ?1), opened_at = ?2
-      WHERE lesson_id = ?3`,
-    [position, now, lessonId],
+    `UPDATE lesson_progress SET position = ?1, furthest = max(furthest, ?1), opened_at = ?2,
+      target = ?3 WHERE lesson_id = ?4`,
+    [position, now, target, lessonId],
   ],
 ];
 
-/** @param {Database} db @param {string} lessonId @param {number} position @param {number} now */
-export const saveLessonPosition = (db, lessonId, position, now) =>
-  db.batch(moveTo(lessonId, position, now));
+/** @param {Database} db @param {Visit} visit @param {number} position */
+export const saveLessonPosition = (db, visit, position) => db.batch(moveTo(visit, position));
 
-/** @param {Database} db @param {string} lessonId @param {CardFace[]} faces @param {number} now */
-export const saveFinishedLesson = (db, lessonId, faces, now) =>
+/** @param {Database} db @param {Visit} visit @param {NewCard[]} cards */
+export const saveFinishedLesson = (db, visit, cards) =>
   db.batch([
-    ...moveTo(lessonId, 0, now),
-    ['UPDATE lesson_progress SET completed_at = ? WHERE lesson_id = ?', [now, lessonId]],
-    ...faces.map((face) => insertCard(face, now)),
-  ]);
-
-/**
- * When a card was last graded or a lesson finished; 0 for never.
- * @param {Database} db
- * @returns {Promise<number>}
- */
-export async function getLastStudyAt(db) {
-  const [{ at }] = await db.query(`SELECT max(
-    coalesce((SELECT reviewed_at FROM review_log ORDER BY id DESC LIMIT 1), 0),
-    coalesce((SELECT max(completed_at) FROM lesson_progress), 0)) AS at`);
-  return at;
-}
-
-/** @param {Database} db */
-export const clearProgress = (db) =>
-  db.batch([
-    // The totals go first, which leaves their triggers nothing to do.
-    ['DELETE FROM day_tally'],
-    ['DELETE FROM review_log'],
-    ['DELETE FROM card'],
-    ['DELETE FROM lesson_progress'],
+    ...moveTo(visit, 0),
+    [
+      'UPDATE lesson_progress SET completed_at = ? WHERE lesson_id = ?',
+      [visit.now, visit.lessonId],
+    ],
+    ...cards.map((card) => insertCard(card, SOURCE.lesson, visit.now)),
   ]);

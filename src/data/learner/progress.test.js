@@ -1,29 +1,31 @@
 import { dump, faceNumbered, newLearnerDatabase } from '../../../testing/learnerFile.js';
-import { getOpenLessonId, saveFinishedLesson, saveLessonPosition } from './progress.js';
+import { getHalfDoneLessons, saveFinishedLesson, saveLessonPosition } from './progress.js';
 
 test.each([
-  ['none at first', [], null],
-  ['the last one opened', ['open a', 'open b'], 'b'],
-  ['none once another is finished', ['open a', 'finish b'], null],
-  ['not a finished one that is read again', ['finish b', 'open a', 'open b'], 'a'],
-])('the open lesson: %s', async (_, steps, expected) => {
+  ['none at first', [], []],
+  ['the last one turned comes first', ['turn a', 'turn b', 'turn a'], ['a', 'b']],
+  ['not a finished one, even when it is read again', ['finish b', 'turn a', 'turn b'], ['a']],
+  ['one turned under a date in the future comes last', ['turn a 999', 'turn b'], ['b', 'a']],
+])('half-done lessons: %s', async (_, steps, expected) => {
   const db = await newLearnerDatabase();
-  for (const [time, step] of steps.entries()) {
-    const [action, id] = step.split(' ');
-    await (action === 'open'
-      ? saveLessonPosition(db, id, 0, time)
-      : saveFinishedLesson(db, id, [], time));
+  for (const [index, step] of steps.entries()) {
+    const [action, lessonId, time = index] = step.split(' ');
+    const visit = { lessonId, target: 'N5', now: Number(time) };
+    await (action === 'turn'
+      ? saveLessonPosition(db, visit, 1)
+      : saveFinishedLesson(db, visit, []));
   }
-  expect(await getOpenLessonId(db)).toBe(expected);
+  expect((await getHalfDoneLessons(db, 100)).map(({ lessonId }) => lessonId)).toEqual(expected);
 });
 
 test('a lesson whose last card cannot be added is not finished, and adds none', async () => {
   const db = await newLearnerDatabase();
   await db.batch([
     [
-      "CREATE TRIGGER refuse BEFORE INSERT ON card WHEN NEW.entry_id = 3 BEGIN SELECT RAISE(ABORT, 'no'); END",
+      "CREATE TRIGGER refuse BEFORE INSERT ON card WHEN NEW.key = '3' BEGIN SELECT RAISE(ABORT, 'no'); END",
     ],
   ]);
-  await expect(saveFinishedLesson(db, 'a', [1, 2, 3].map(faceNumbered), 1)).rejects.toThrow('no');
+  const visit = { lessonId: 'a', target: 'N5', now: 1 };
+  await expect(saveFinishedLesson(db, visit, [1, 2, 3].map(faceNumbered))).rejects.toThrow('no');
   expect(Object.values(await dump(db)).flat()).toEqual([]);
 });

@@ -1,12 +1,15 @@
-import { dayOf, shiftDay, startOfTomorrow } from '../../core/days.js';
+import { dayOf, shiftDay, startOfDay } from '../../core/days.js';
+import { RELEARN_MS } from '../../core/review/scheduler.js';
 import { CARD_COLUMNS } from './cards.js';
-import { SLOT_MS } from './migrations.js';
 
 /**
  * @import { Database } from '../database.js'
- * @import { QueueCounts } from '../../core/queue.js'
- * @import { Card } from '../../core/scheduler.js'
+ * @import { QueueCounts } from '../../core/review/queue.js'
+ * @import { Card } from '../../core/review/card.js'
  */
+
+/** The width of a slot of `due_tally`. Every time zone's midnight falls on a quarter of an hour. */
+export const SLOT_MS = 900_000;
 
 /**
  * Cards begun on "later" dates count too, so a clock set back does not refill the limit. The window
@@ -14,46 +17,64 @@ import { SLOT_MS } from './migrations.js';
  */
 const LIMIT_WINDOW_DAYS = 7;
 
+// Each of these matches an index. The CASTs are for Android 7, which binds parameters as text.
+const IS_NEW = "state = 'new' AND suspended = 0";
+const IS_MISSED = "state = 'relearning' AND suspended = 0";
+const HAS_INTERVAL = 'interval_days > 0 AND suspended = 0';
+const NOW = 'CAST(?1 AS INTEGER)';
+const DAY_END = 'CAST(?2 AS INTEGER)';
+
+/** A missed card can wait no more than its ten minutes, whatever the clock has done since. */
+const IS_BACK = `${IS_MISSED} AND due_at NOT BETWEEN ${NOW} + 1 AND ${NOW} + ${RELEARN_MS}`;
+
+/** @param {string} day */
+const endOf = (day) => startOfDay(shiftDay(day, 1));
+
 /**
  * A card with an interval is due for the whole of its day; a ten-minute card from its exact time.
  * @param {Database} db @param {number} now @param {number} newPerDay
+ * @param {string} day Whose cards to count: a sitting keeps its own past midnight.
  * @returns {Promise<QueueCounts>}
  */
-export async function countQueue(db, now, newPerDay) {
-  const today = dayOf(now);
-  const tomorrow = startOfTomorrow(now);
-  // The CASTs are for Android 7, whose min() gives NULL when compared with a parameter bound as text.
+export async function countQueue(db, now, newPerDay, day = dayOf(now)) {
   const [{ due, unseen, introduced, nextRelearnAt, nextDueAt }] = await db.query(
     `SELECT
-      (SELECT coalesce(sum(cards), 0) FROM due_tally WHERE slot < ?1)
-        + (SELECT count(*) FROM card WHERE state = 'relearning' AND due_at <= ?2) AS due,
-      (SELECT count(*) FROM (SELECT 1 FROM card WHERE state = 'new' LIMIT ?3)) AS unseen,
+      (SELECT coalesce(sum(cards), 0) FROM due_tally WHERE slot < ${DAY_END} / ${SLOT_MS})
+        + (SELECT count(*) FROM card WHERE ${IS_BACK}) AS due,
+      (SELECT count(*) FROM (SELECT 1 FROM card WHERE ${IS_NEW} LIMIT ?3)) AS unseen,
       (SELECT coalesce(sum(introduced), 0) FROM day_tally WHERE day BETWEEN ?4 AND ?5) AS introduced,
-      (SELECT min(due_at) FROM card WHERE state = 'relearning' AND due_at > CAST(?2 AS INTEGER)) AS nextRelearnAt,
-      (SELECT min(due_at) FROM card WHERE interval_days > 0 AND due_at >= CAST(?6 AS INTEGER)) AS nextDueAt`,
-    [tomorrow / SLOT_MS, now, newPerDay + 1, today, shiftDay(today, LIMIT_WINDOW_DAYS), tomorrow],
+      (SELECT min(due_at) FROM card
+        WHERE ${IS_MISSED} AND due_at BETWEEN ${NOW} + 1 AND ${NOW} + ${RELEARN_MS}) AS nextRelearnAt,
+      (SELECT min(due_at) FROM card WHERE ${HAS_INTERVAL} AND due_at >= ${DAY_END}) AS nextDueAt`,
+    [now, endOf(day), newPerDay + 1, day, shiftDay(day, LIMIT_WINDOW_DAYS)],
   );
   const newAvailable = Math.min(unseen, Math.max(0, newPerDay - introduced));
   const newWaiting = unseen > newAvailable;
-  return { now, due, newAvailable, newWaiting, newPerDay, nextRelearnAt, nextDueAt };
+  return { now, day, due, newAvailable, newWaiting, newPerDay, nextRelearnAt, nextDueAt };
 }
 
-/** @param {string} condition */
-const earliestWhere = (condition) =>
-  `(SELECT id FROM card WHERE ${condition} ORDER BY due_at, id LIMIT 1)`;
+/** Unlike `countQueue`, this reads them all. @param {Database} db @returns {Promise<number>} */
+export const countNewCards = async (db) =>
+  (await db.query(`SELECT count(*) AS cards FROM card WHERE ${IS_NEW}`))[0].cards;
+
+const IS_DUE = `${HAS_INTERVAL} AND due_at < ${DAY_END}`;
+const IS_WITHIN_LIMIT = `${IS_NEW} AND CAST(?3 AS INTEGER) > 0`;
 
 /**
- * Ten-minute cards come first, then the longest overdue, then new cards in the order they came.
+ * Ten-minute cards come first, then the longest overdue, then new cards: the learner's own choices
+ * before those of lessons, each in the order that they came.
  * @param {Database} db @param {QueueCounts} counts
+ * @param {number} frontId A card that stays in front for as long as it is offered at all.
  * @returns {Promise<Card | null>}
  */
-export async function getNextCard(db, { now, newAvailable }) {
+export async function getNextCard(db, { now, day, newAvailable }, frontId = 0) {
   const [card] = await db.query(
     `SELECT ${CARD_COLUMNS} FROM card WHERE id = coalesce(
-      ${earliestWhere("state = 'relearning' AND due_at <= ?")},
-      ${earliestWhere('interval_days > 0 AND due_at < ?')},
-      CASE WHEN CAST(? AS INTEGER) > 0 THEN ${earliestWhere("state = 'new'")} END)`,
-    [now, startOfTomorrow(now), newAvailable],
+      (SELECT id FROM card WHERE id = ?4 AND (${IS_BACK} OR ${IS_DUE} OR ${IS_WITHIN_LIMIT})),
+      (SELECT id FROM card WHERE ${IS_BACK} ORDER BY due_at, id LIMIT 1),
+      (SELECT id FROM card WHERE ${IS_DUE} ORDER BY due_at, id LIMIT 1),
+      (SELECT id FROM card WHERE ${IS_WITHIN_LIMIT} ORDER BY source, due_at, id LIMIT 1))`,
+    [now, endOf(day), newAvailable, frontId],
   );
   return card ?? null;
 }

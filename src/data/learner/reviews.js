@@ -1,11 +1,12 @@
-import { chartDays } from '../../core/accuracy.js';
+import { chartDays } from '../../core/review/accuracy.js';
 import { dayOf } from '../../core/days.js';
-import { applyGrade } from '../../core/scheduler.js';
+import { applyGrade } from '../../core/review/scheduler.js';
 import { updateSchedule } from './cards.js';
 
 /**
  * @import { Database, Statement } from '../database.js'
- * @import { Card, Grade } from '../../core/scheduler.js'
+ * @import { Card } from '../../core/review/card.js'
+ * @import { Grade } from '../../core/review/scheduler.js'
  */
 
 /**
@@ -47,8 +48,10 @@ export const undoReview = (db, review) =>
   db.batch([
     ...countIntroduction(review, -1),
     [
-      'DELETE FROM review_log WHERE id = (SELECT max(id) FROM review_log WHERE card_id = ?)',
-      [review.before.id],
+      `DELETE FROM review_log WHERE id = (SELECT id FROM review_log
+        WHERE card_id = ? AND reviewed_at = ? AND grade = ? AND prev_interval = ?
+        ORDER BY id DESC LIMIT 1)`,
+      [review.before.id, review.at, review.grade, review.before.intervalDays],
     ],
     updateSchedule(review.before),
   ]);
@@ -56,7 +59,7 @@ export const undoReview = (db, review) =>
 /**
  * One tally for each day of the chart.
  * @param {Database} db @param {string} today
- * @returns {Promise<import('../../core/accuracy.js').DayTally[]>}
+ * @returns {Promise<import('../../core/review/accuracy.js').DayTally[]>}
  */
 export async function getAccuracy(db, today) {
   const days = chartDays(today);

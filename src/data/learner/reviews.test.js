@@ -2,21 +2,29 @@ import fc from 'fast-check';
 import { dump, faceNumbered, newLearnerDatabase } from '../../../testing/learnerFile.js';
 import { local, travelTo } from '../../../testing/localTime.js';
 import { dayOf, startOfTomorrow } from '../../core/days.js';
-import { AGAIN, GOOD } from '../../core/scheduler.js';
-import { addCard, getCard, removeCard } from './cards.js';
+import { AGAIN, GOOD } from '../../core/review/scheduler.js';
+import { SOURCE } from '../../core/review/card.js';
+import { addCards, getCard, removeCards } from './cards.js';
 import { countQueue, getNextCard } from './queue.js';
 import { getAccuracy, saveReview, undoReview } from './reviews.js';
+import { getLastStudyAt } from './studyTimes.js';
 
 const HOUR = 3_600_000;
 
-const grade = async (db, entryId, value, now) =>
-  saveReview(db, await getCard(db, entryId), value, now);
+const addCard = (db, face, now) => addCards(db, [face], SOURCE.learner, now);
+const cardOf = (db, entryId) => getCard(db, faceNumbered(entryId));
+const removeCard = async (db, entryId) => removeCards(db, [(await cardOf(db, entryId)).id]);
+const toggleSuspension = (db, entryId) =>
+  db.batch([['UPDATE card SET suspended = 1 - suspended WHERE key = ?', [String(entryId)]]]);
 
-/** Histories over five cards: grades 1 to 4, and 0 for removing the card. */
+const grade = async (db, entryId, value, now) =>
+  saveReview(db, await cardOf(db, entryId), value, now);
+
+/** Histories over five cards: grades 1 to 4, 0 for removing the card, 5 for its suspension. */
 const histories = fc.array(
   fc.record({
     entryId: fc.nat(4),
-    action: fc.nat(4),
+    action: fc.nat(5),
     wait: fc.oneof(fc.nat(HOUR), fc.nat(72 * HOUR)),
   }),
   { maxLength: 30, size: 'max' },
@@ -28,7 +36,8 @@ async function live(history) {
   for (const { entryId, action, wait } of history) {
     now += wait;
     await addCard(db, faceNumbered(entryId), now);
-    await (action ? grade(db, entryId, action, now) : removeCard(db, entryId));
+    if (action === 5) await toggleSuspension(db, entryId);
+    else await (action ? grade(db, entryId, action, now) : removeCard(db, entryId));
   }
   return { db, now };
 }
@@ -61,12 +70,14 @@ test.each(['Europe/Berlin', 'Asia/Kathmandu', 'America/St_Johns'])(
       const now = lastAt + wait;
       const { card: cards, review_log: logs } = await dump(db);
 
-      const due = cards.filter((card) =>
-        card.interval_days ? card.due_at < startOfTomorrow(now) : card.due_at <= now,
-      );
+      const due = cards
+        .filter((card) => !card.suspended && card.state !== 'new')
+        .filter((card) =>
+          card.interval_days ? card.due_at < startOfTomorrow(now) : card.due_at <= now,
+        );
       const counts = await countQueue(db, now, 10);
       expect(counts.due).toBe(due.length);
-      expect((await getNextCard(db, counts)) !== null).toBe(due.length > 0);
+      expect((await getNextCard(db, { ...counts, newAvailable: 0 })) !== null).toBe(due.length > 0);
 
       for (const { day, reviews, correct } of await getAccuracy(db, dayOf(now))) {
         const onDay = logs.filter((log) => dayOf(log.reviewed_at) === day);
@@ -95,18 +106,28 @@ test('removing a card deletes its logs, and no others', async () => {
   const { db } = await live([1, 2, 1].map((entryId) => ({ entryId, action: GOOD, wait: HOUR })));
   await removeCard(db, 1);
   const { card, review_log } = await dump(db);
-  expect(card.map((row) => row.entry_id)).toEqual([2]);
+  expect(card.map((row) => row.key)).toEqual(['2']);
   expect(review_log.map((row) => row.card_id)).toEqual([card[0].id]);
 });
 
 test('a word’s text is stored as text', async () => {
   const db = await newLearnerDatabase();
   const face = {
-    entryId: 1,
+    kind: 'own',
+    key: '007',
     headword: '𠮟る',
     reading: '?1',
     meaning: "one's own'); DROP TABLE card; --",
   };
   await addCard(db, face, 0);
-  expect(await getCard(db, 1)).toMatchObject(face);
+  expect(await getCard(db, face)).toMatchObject(face);
+});
+
+test('undo and the last study go by time, since a restore may number the logs in any order', async () => {
+  const { db, now } = await live([{ entryId: 1, action: GOOD, wait: HOUR }]);
+  const review = await grade(db, 1, GOOD, now + HOUR);
+  await db.batch([['UPDATE review_log SET id = 100 - id']]);
+  expect(await getLastStudyAt(db, now + HOUR)).toBe(now + HOUR);
+  await undoReview(db, review);
+  expect((await dump(db)).review_log).toMatchObject([{ reviewed_at: now }]);
 });

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
-import { AppText } from '../../components/AppText.js';
-import { ExternalLink } from '../../components/ExternalLink.js';
-import { Headword } from '../../components/Headword.js';
-import { Message } from '../../components/Message.js';
-import { Page, Screen } from '../../components/Screen.js';
-import { Section } from '../../components/Section.js';
-import { useContentInfo } from '../../context/storeHooks.js';
-import { SPACE } from '../../context/theme.js';
-import { countOf } from '../../core/phrases.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { ExternalLink } from '../../components/ui/ExternalLink.js';
+import { Headword } from '../../components/japanese/Headword.js';
+import { Message } from '../../components/ui/Message.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
+import { useContentInfo } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { countOf } from '../../core/text/wording.js';
 import { CREDITS, TUBELEX_NOTICE } from './credits.js';
 
 /** @param {import('../../navigations/routes.js').StackProps<'About'>} props */

@@ -24,13 +24,18 @@ export const CREDITS = [
     ],
   },
   {
-    title: 'N5 course',
-    text: 'The N5 lessons, with their meanings, sentences and translations, are model-written. Spellings and readings are checked against JMdict.',
+    title: 'The course',
+    text: 'The lessons, with their meanings, sentences, notes, phrases and translations, are model-written. Spellings and readings are checked against JMdict.',
     links: [],
   },
   {
+    title: 'Pictures',
+    text: 'All emojis designed by OpenMoji, the open-source emoji and icon project.',
+    links: [{ label: 'OpenMoji', url: 'https://openmoji.org' }, CC_BY_SA],
+  },
+  {
     title: 'JLPT levels',
-    text: 'Lists by Jonathan Waller (CC BY), matched to JMdict by Stephen Kraus (CC BY-SA 4.0). There is no official list, so levels are approximate.',
+    text: 'The course’s choice of words is guided by the lists of Jonathan Waller (CC BY), matched to JMdict by Stephen Kraus (CC BY-SA 4.0). There is no official list, so levels are approximate.',
     links: [
       { label: 'JLPT Resources', url: 'http://www.tanos.co.uk/jlpt/' },
       { label: 'The matched lists', url: 'https://github.com/stephenmk/yomitan-jlpt-vocab' },

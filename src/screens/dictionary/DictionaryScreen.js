@@ -1,15 +1,15 @@
 import debounce from 'lodash/debounce.js';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
-import { Message } from '../../components/Message.js';
-import { ResultRow } from '../../components/ResultRow.js';
-import { Page, Screen } from '../../components/Screen.js';
-import { SearchBox } from '../../components/SearchBox.js';
-import { StarterNotice } from '../../components/StarterNotice.js';
-import { readSearch } from '../../context/reads.js';
-import { useSettings } from '../../context/storeHooks.js';
-import { SPACE } from '../../context/theme.js';
-import { useRead } from '../../context/useRead.js';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Message } from '../../components/ui/Message.js';
+import { ResultRow } from './ResultRow.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { SearchBox } from '../../components/ui/SearchBox.js';
+import { StarterNotice } from '../../components/dictionary/StarterNotice.js';
+import { useSearch } from '../../context/dictionary/dictionaryQueries.js';
+import { List } from '../../components/ui/List.js';
+import { useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../core/search/query.js';
 import { SampleSearches } from './SampleSearches.js';
 
@@ -36,8 +36,8 @@ export function DictionaryScreen({ navigation, route }) {
   const { showRomaji } = useSettings();
   const [text, setText] = useState(String(route.params?.q ?? ''));
   const [query, setQuery] = useState(text);
-  const answer = useRead(readSearch, [query]);
-  const list = useRef(/** @type {FlatList | null} */ (null));
+  const answer = useSearch(query);
+  const list = useRef(/** @type {import('react-native').FlatList | null} */ (null));
 
   const searchAfterPause = useMemo(() => debounce(setQuery, TYPING_PAUSE_MS), []);
   useEffect(() => searchAfterPause.cancel, [searchAfterPause]);
@@ -58,9 +58,9 @@ export function DictionaryScreen({ navigation, route }) {
   }, [answered, navigation]);
 
   const openWord = useCallback(
-    (/** @type {number} */ id) => {
+    (/** @type {{ id: number, sense: number | null }} */ { id, sense }) => {
       Keyboard.dismiss();
-      navigation.navigate('Word', { id });
+      navigation.navigate('Word', sense === null ? { id } : { id, sense });
     },
     [navigation],
   );
@@ -97,7 +97,7 @@ export function DictionaryScreen({ navigation, route }) {
       );
     }
     return (
-      <FlatList
+      <List
         ref={list}
         testID="results"
         data={answer.results}
@@ -113,7 +113,12 @@ export function DictionaryScreen({ navigation, route }) {
 
   return (
     <Screen title="Dictionary">
-      <SearchBox text={text} onChange={type} />
+      <SearchBox
+        label="Search the dictionary"
+        hint="English, Japanese or romaji"
+        text={text}
+        onChange={type}
+      />
       {body()}
     </Screen>
   );

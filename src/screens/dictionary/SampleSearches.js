@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Section } from '../../components/Section.js';
-import { Tappable } from '../../components/Tappable.js';
-import { useContentInfo } from '../../context/storeHooks.js';
-import { SPACE } from '../../context/theme.js';
-import { countOf } from '../../core/phrases.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Section } from '../../components/ui/Section.js';
+import { Tappable } from '../../components/ui/Tappable.js';
+import { useContentInfo } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { countOf } from '../../core/text/wording.js';
 
 const SAMPLES = [
   { kind: 'English', text: 'station' },

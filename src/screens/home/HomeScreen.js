@@ -1,92 +1,50 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { Figures } from '../../components/Figures.js';
-import { IconButton } from '../../components/IconButton.js';
-import { Message } from '../../components/Message.js';
-import { Panel } from '../../components/Panel.js';
-import { Page, Screen } from '../../components/Screen.js';
-import { StarterNotice } from '../../components/StarterNotice.js';
-import { readNextLesson } from '../../context/reads.js';
-import { useAppSelector, useQueueCounts, useSettings } from '../../context/storeHooks.js';
-import { SPACE } from '../../context/theme.js';
-import { useRead } from '../../context/useRead.js';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { Message } from '../../components/ui/Message.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { useNextLesson } from '../../context/lessons/lessonQueries.js';
+import { useAppSelector, useQueueCounts, useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
 import { dayOf } from '../../core/days.js';
-import { countOf, longDate, whatComesNext } from '../../core/phrases.js';
-import { cardsReady, isDeckEmpty } from '../../core/queue.js';
-import { currentStreak } from '../../core/streak.js';
+import { trackName } from '../../core/lessons/tracks.js';
+import { cardsReady } from '../../core/review/queue.js';
+import { countOf, longDate } from '../../core/text/wording.js';
+import { CardsPanel } from './CardsPanel.js';
 import { NextLessonPanel } from './NextLessonPanel.js';
 import { Welcome } from './Welcome.js';
 
 /** @typedef {import('../../navigations/routes.js').TabProps<'Home'>} Props */
 
-/** @param {Pick<Props, 'navigation'>} props */
+/**
+ * The one next step is pinned at the foot, where a small phone cannot hide it.
+ * @param {Pick<Props, 'navigation'>} props
+ */
 function Today({ navigation }) {
-  const settings = useSettings();
+  const { targetLevel } = useSettings();
   const counts = useQueueCounts();
-  const lesson = useRead(readNextLesson, [settings.targetLevel]);
-  const today = dayOf(counts.now);
+  const lesson = useNextLesson();
   const ready = cardsReady(counts);
-  return (
-    <Page contentContainerStyle={styles.page}>
-      <AppText color="muted">
-        {longDate(today)} · Target {settings.targetLevel}
-      </AppText>
-      <Panel>
-        <Figures
-          figures={[
-            { label: 'Cards due', value: counts.due },
-            { label: 'New cards', value: counts.newAvailable },
-            { label: 'Day streak', value: currentStreak(settings, today), color: 'vermilion' },
-          ]}
-        />
-        {ready > 0 ? (
-          <Button
-            label={`Review ${countOf(ready, 'card')}`}
-            onPress={() => navigation.navigate('Review')}
-          />
-        ) : (
-          <View>
-            <AppText bold centered>
-              {isDeckEmpty(counts) ? 'No cards yet' : 'All caught up'}
-            </AppText>
-            <AppText variant="small" color="muted" centered>
-              {whatComesNext(counts)}
-            </AppText>
-          </View>
-        )}
-      </Panel>
-      {lesson && (
-        <NextLessonPanel
-          lesson={lesson}
-          isMainAction={ready === 0}
-          onOpen={() => navigation.navigate('Lesson', { id: lesson.id })}
-        />
-      )}
-      {lesson === null && (
-        <>
-          <Message
-            title="You have finished every lesson"
-            text="Add the words you meet from the dictionary."
-          >
-            <Button
-              kind="secondary"
-              label="Open the dictionary"
-              onPress={() => navigation.navigate('Dictionary')}
-            />
-          </Message>
-          <StarterNotice />
-        </>
-      )}
-    </Page>
-  );
-}
 
-/** @param {Props} props */
-export function HomeScreen({ navigation }) {
-  const isFirstLaunch = useAppSelector((state) => state.settings.source === 'absent');
-  if (isFirstLaunch) return <Welcome />;
+  const reviewButton = ready > 0 && (
+    <Button
+      label={`Review ${countOf(ready, 'card')}`}
+      onPress={() => navigation.navigate('Review')}
+    />
+  );
+  const studyButton = lesson !== undefined && (
+    <Button
+      kind={reviewButton ? 'secondary' : 'primary'}
+      label={lesson ? `${lesson.isStarted ? 'Continue' : 'Start'} lesson` : 'Open the dictionary'}
+      onPress={() =>
+        lesson
+          ? navigation.navigate('Lesson', { id: lesson.id })
+          : navigation.navigate('Dictionary')
+      }
+    />
+  );
   return (
     <Screen
       title="Today"
@@ -97,10 +55,32 @@ export function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       }
+      footer={reviewButton || studyButton}
     >
-      <Today navigation={navigation} />
+      <Page contentContainerStyle={styles.page}>
+        <AppText color="muted">
+          {longDate(dayOf(counts.now))} · Target {trackName(targetLevel)}
+        </AppText>
+        <CardsPanel />
+        {lesson && <NextLessonPanel lesson={lesson}>{reviewButton && studyButton}</NextLessonPanel>}
+        {lesson === null && (
+          <Message
+            title="You have finished every lesson"
+            text="Add the words you meet from the dictionary."
+          />
+        )}
+      </Page>
     </Screen>
   );
+}
+
+/** @param {Props} props */
+export function HomeScreen({ navigation }) {
+  const needsWelcome = useAppSelector(
+    ({ settings: { source, values } }) =>
+      source === 'absent' || (values.isSettingUp && values.lastStudyDate === null),
+  );
+  return needsWelcome ? <Welcome /> : <Today navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({ page: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: 0 } });

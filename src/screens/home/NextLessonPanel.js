@@ -1,24 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Badges } from '../../components/Badges.js';
-import { Button } from '../../components/Button.js';
-import { Headword } from '../../components/Headword.js';
-import { LessonPreview } from '../../components/LessonPreview.js';
-import { Panel } from '../../components/Panel.js';
-import { ProgressBar } from '../../components/ProgressBar.js';
-import { SPACE } from '../../context/theme.js';
-import { countOf } from '../../core/phrases.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Badges } from '../../components/dictionary/Badges.js';
+import { Headword } from '../../components/japanese/Headword.js';
+import { LessonPreview } from '../../components/lessons/LessonPreview.js';
+import { Panel } from '../../components/ui/Panel.js';
+import { ProgressBar } from '../../components/ui/ProgressBar.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { countOfItems } from '../../core/lessons/lesson.js';
 
-/** @param {{ lesson: import('../../context/reads.js').LessonStatus, isMainAction: boolean, onOpen: () => void }} props */
-export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
-  const [firstWord, ...otherWords] = lesson.previewWords;
+/** @param {{ lesson: import('../../context/lessons/lessonReads.js').LessonStatus, children: React.ReactNode }} props */
+export function NextLessonPanel({ lesson, children }) {
+  const [firstWord, ...otherWords] = lesson.preview;
   return (
     <Panel>
       <View style={styles.words}>
         <View style={styles.label}>
-          <Badges level={lesson.level} />
+          <Badges level={lesson.track} />
           <AppText variant="small" color="muted" style={styles.wraps}>
-            Lesson {lesson.number} · {countOf(lesson.entryIds.length, 'word')}
+            Lesson {lesson.number} · {countOfItems(lesson.size, lesson.type)}
           </AppText>
         </View>
         <AppText role="heading" aria-level={2} variant="heading">
@@ -26,13 +25,9 @@ export function NextLessonPanel({ lesson, isMainAction, onOpen }) {
         </AppText>
       </View>
       <Headword text={firstWord} />
-      <LessonPreview words={otherWords} variant="inline" centered />
-      {lesson.isStarted && <ProgressBar label="Lesson progress" percent={lesson.percent} />}
-      <Button
-        kind={isMainAction ? 'primary' : 'secondary'}
-        label={lesson.isStarted ? 'Continue lesson' : 'Start lesson'}
-        onPress={onOpen}
-      />
+      {otherWords.length > 0 && <LessonPreview words={otherWords} variant="inline" centered />}
+      {lesson.percent > 0 && <ProgressBar label="Lesson progress" percent={lesson.percent} />}
+      {children}
     </Panel>
   );
 }

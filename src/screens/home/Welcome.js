@@ -1,22 +1,28 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
-import { Headword } from '../../components/Headword.js';
-import { Message } from '../../components/Message.js';
-import { Page, Screen } from '../../components/Screen.js';
-import { StudyPlanFields } from '../../components/StudyPlanFields.js';
-import { changeSettings } from '../../context/settingsActions.js';
-import { useAppDispatch, useSettings } from '../../context/storeHooks.js';
-import { SPACE } from '../../context/theme.js';
+import { Button } from '../../components/ui/Button.js';
+import { Headword } from '../../components/japanese/Headword.js';
+import { Message } from '../../components/ui/Message.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { StudyPlanFields } from '../../components/lessons/StudyPlanFields.js';
+import { changeSettings } from '../../context/settings/settingsActions.js';
+import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
 
 export function Welcome() {
   const dispatch = useAppDispatch();
-  const { targetLevel, newPerDay } = useSettings();
-  const [plan, setPlan] = useState({ targetLevel, newPerDay });
+  const settings = useSettings();
+  /** Each answer is saved at once, since the tabs lead away from here. @param {(stored: typeof settings) => Partial<typeof settings>} change */
+  const answer = (change) =>
+    dispatch(changeSettings((stored) => ({ ...change(stored), isSettingUp: true })));
   return (
     <Screen
       title="Welcome"
-      footer={<Button label="Start learning" onPress={() => dispatch(changeSettings(plan))} />}
+      footer={
+        <Button
+          label="Start learning"
+          onPress={() => dispatch(changeSettings({ isSettingUp: false }))}
+        />
+      }
     >
       <Page>
         <View style={styles.greeting}>
@@ -26,7 +32,7 @@ export function Welcome() {
             text="Learn words in short lessons, then review each one just before you would forget it."
           />
         </View>
-        <StudyPlanFields plan={plan} onChange={(change) => setPlan({ ...plan, ...change })} />
+        <StudyPlanFields plan={settings} onChange={answer} />
       </Page>
     </Screen>
   );

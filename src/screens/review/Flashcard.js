@@ -1,57 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { ExampleRow } from '../../components/ExampleRow.js';
-import {
-  GRADE_ROW_HEIGHT,
-  GradeButtons,
-  GRADES,
-  MAX_GRADE_SCALE,
-} from '../../components/GradeButtons.js';
-import { Headword } from '../../components/Headword.js';
-import { Panel } from '../../components/Panel.js';
-import { Page, Screen } from '../../components/Screen.js';
-import { WordHeading } from '../../components/WordHeading.js';
-import { SPACE } from '../../context/theme.js';
-import { useKeys } from '../../context/useKeys.js';
-import { lookalikeHint } from '../../core/phrases.js';
-
-/** @import { Card, Grade } from '../../core/scheduler.js' */
-
-/** @param {{ card: Card, word: import('../../core/entry.js').Word }} props */
-function Front({ card, word }) {
-  const hint = lookalikeHint(word);
-  return (
-    <Panel style={styles.front}>
-      <Headword text={word.headword} />
-      {hint && (
-        <AppText color="muted" centered>
-          {hint}
-        </AppText>
-      )}
-      {card.state === 'new' && (
-        <AppText variant="small" color="vermilion" bold centered>
-          New card
-        </AppText>
-      )}
-    </Panel>
-  );
-}
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { GRADE_ROW_HEIGHT, GradeButtons, GRADES, MAX_GRADE_SCALE } from './GradeButtons.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { useKeys } from '../../context/host/useKeys.js';
+import { CardBack } from './CardBack.js';
+import { CardFront } from './CardFront.js';
 
 /**
- * "Show" stands above where the grades will be, so the second half of a double tap, on either,
- * lands on nothing.
+ * The frame of a card. "Show" stands above where the grades will be, so that a quick learner's next
+ * tap is never taken for half of a double tap.
  * @param {object} props
- * @param {Card} props.card
- * @param {import('../../core/entry.js').Word} props.word
+ * @param {import('../../core/review/card.js').Card} props.card
+ * @param {import('../../core/subject.js').Subject | null} props.subject
  * @param {React.ReactNode} props.action
- * @param {(grade: Grade) => void} props.onGrade
- * @param {() => void} props.onOpenWord
+ * @param {(grade: import('../../core/review/scheduler.js').Grade) => void} props.onGrade
  */
-export function Flashcard({ card, word, action, onGrade, onOpenWord }) {
+export function Flashcard({ card, subject, action, onGrade }) {
   const [isShown, setShown] = useState(false);
-  const example = word.examples.find(({ forStudy }) => forStudy);
+  const Side = isShown ? CardBack : CardFront;
   const gradeKeys = GRADES.map(({ grade }) => [grade, () => isShown && onGrade(grade)]);
   useKeys({ ' ': () => setShown(true), ...Object.fromEntries(gradeKeys) });
 
@@ -79,25 +48,14 @@ export function Flashcard({ card, word, action, onGrade, onOpenWord }) {
   );
   return (
     <Screen title="Review" action={action} footer={footer}>
-      <Page>
-        {isShown ? (
-          <>
-            <WordHeading word={word} />
-            <View>
-              {example && <ExampleRow example={example} />}
-              <Button kind="plain" label="Open the word" onPress={onOpenWord} />
-            </View>
-          </>
-        ) : (
-          <Front card={card} word={word} />
-        )}
+      <Page key={String(isShown)}>
+        <Side card={card} subject={subject} />
       </Page>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  front: { flexGrow: 1, justifyContent: 'center' },
   upper: { minHeight: SPACE.xxxl, justifyContent: 'flex-end' },
   prompt: { height: GRADE_ROW_HEIGHT },
 });

@@ -1,10 +1,17 @@
+import { useNavigationState } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { AppText } from '../../components/AppText.js';
-import { IconButton } from '../../components/IconButton.js';
-import { Screen } from '../../components/Screen.js';
-import { gradeCard, undoGrade } from '../../context/reviewActions.js';
-import { useAppDispatch, useAppSelector, useQueueCounts } from '../../context/storeHooks.js';
-import { cardsReady } from '../../core/queue.js';
+import { useEffect } from 'react';
+import { AppText } from '../../components/ui/AppText.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { Screen } from '../../components/ui/Screen.js';
+import {
+  gradeCard,
+  leaveReview,
+  openReview,
+  undoGrade,
+} from '../../context/review/reviewActions.js';
+import { useAppDispatch, useAppSelector, useQueueCounts } from '../../context/store/storeHooks.js';
+import { cardsReady } from '../../core/review/queue.js';
 import { Flashcard } from './Flashcard.js';
 import { Summary } from './Summary.js';
 
@@ -13,6 +20,14 @@ export function ReviewScreen({ navigation }) {
   const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const { current, turn, lastGrade } = useAppSelector((state) => state.review);
+
+  // Not its focus: a look at a word does not end the sitting.
+  const isOpenTab = useNavigationState(({ routes, index }) => routes[index].name === 'Review');
+  useEffect(() => {
+    if (!isOpenTab) return undefined;
+    dispatch(openReview());
+    return () => void dispatch(leaveReview());
+  }, [dispatch, isOpenTab]);
 
   const undo = (
     <IconButton
@@ -29,13 +44,10 @@ export function ReviewScreen({ navigation }) {
       </Screen>
     );
   }
-
-  const { card, word } = current;
   return (
     <Flashcard
-      key={`${turn} ${card.id}`}
-      card={card}
-      word={word}
+      key={`${turn} ${current.card.id}`}
+      {...current}
       action={
         <>
           <AppText variant="small" color="muted" maxScale={1.5}>
@@ -44,8 +56,7 @@ export function ReviewScreen({ navigation }) {
           {undo}
         </>
       }
-      onGrade={(grade) => dispatch(gradeCard(grade, { turn, cardId: card.id }))}
-      onOpenWord={() => navigation.navigate('Word', { id: word.id })}
+      onGrade={(grade) => dispatch(gradeCard(grade, { turn, cardId: current.card.id }))}
     />
   );
 }

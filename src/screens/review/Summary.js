@@ -1,40 +1,51 @@
-import { AccuracyChart } from '../../components/AccuracyChart.js';
-import { Button } from '../../components/Button.js';
-import { Figures } from '../../components/Figures.js';
-import { Message } from '../../components/Message.js';
-import { Panel } from '../../components/Panel.js';
-import { Page } from '../../components/Screen.js';
-import { Section } from '../../components/Section.js';
-import { readAccuracy, readNextLesson } from '../../context/reads.js';
-import { useAppSelector, useQueueCounts, useSettings } from '../../context/storeHooks.js';
-import { useRead } from '../../context/useRead.js';
-import { CHART_DAYS, percentCorrect } from '../../core/accuracy.js';
+import { AccuracyChart } from './AccuracyChart.js';
+import { Button } from '../../components/ui/Button.js';
+import { Figures } from '../../components/ui/Figures.js';
+import { Message } from '../../components/ui/Message.js';
+import { Panel } from '../../components/ui/Panel.js';
+import { Page } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
+import { useNextLesson } from '../../context/lessons/lessonQueries.js';
+import { openReview } from '../../context/review/reviewActions.js';
+import { useAccuracy } from '../../context/review/reviewQueries.js';
+import { useAppDispatch, useAppSelector, useQueueCounts } from '../../context/store/storeHooks.js';
+import { CHART_DAYS, percentCorrect } from '../../core/review/accuracy.js';
 import { dayOf } from '../../core/days.js';
-import { whatComesNext } from '../../core/phrases.js';
-import { isDeckEmpty } from '../../core/queue.js';
+import { whatComesNext } from '../../core/review/advice.js';
+import { isDeckEmpty } from '../../core/review/queue.js';
 
 /**
  * What Review shows when there is no card to show.
  * @param {{ onOpenLesson: (lessonId: string) => void }} props
  */
 export function Summary({ onOpenLesson }) {
+  const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const tally = useAppSelector((state) => state.review.tally);
-  const lesson = useRead(readNextLesson, [useSettings().targetLevel]);
-  const days = useRead(readAccuracy, [dayOf(counts.now)], tally);
+  const lesson = useNextLesson();
+  const days = useAccuracy(dayOf(counts.now));
   const isEmpty = isDeckEmpty(counts);
   return (
     <Page>
-      <Message title={isEmpty ? 'No cards yet' : 'All caught up'} text={whatComesNext(counts)}>
-        {lesson && (
-          <Button
-            kind={counts.newWaiting ? 'secondary' : 'primary'}
-            label={counts.newWaiting ? 'Open the next lesson' : 'Study new cards'}
-            accessibilityHint={`Opens the lesson ${lesson.title}`}
-            onPress={() => onOpenLesson(lesson.id)}
-          />
-        )}
-      </Message>
+      {counts.day < dayOf(counts.now) ? (
+        <Message
+          title="All caught up"
+          text="Those were yesterday’s cards, and a new day has begun."
+        >
+          <Button label="Go on to today’s cards" onPress={() => dispatch(openReview())} />
+        </Message>
+      ) : (
+        <Message title={isEmpty ? 'No cards yet' : 'All caught up'} text={whatComesNext(counts)}>
+          {lesson && (
+            <Button
+              kind={counts.newWaiting ? 'secondary' : 'primary'}
+              label={counts.newWaiting ? 'Open the next lesson' : 'Study new cards'}
+              accessibilityHint={`Opens the lesson ${lesson.title}`}
+              onPress={() => onOpenLesson(lesson.id)}
+            />
+          )}
+        </Message>
+      )}
       {tally.reviews > 0 && (
         <Panel>
           <Figures

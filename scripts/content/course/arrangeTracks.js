@@ -1,0 +1,37 @@
+/** @import { Lesson } from '../../../src/core/lessons/lesson.js' */
+/** @import { LoadedContent } from '../loadContent.js' */
+import _ from 'lodash';
+import { LEVELS } from '../../../src/core/levels.js';
+import { plainText } from '../../../src/core/text/markup.js';
+
+/** @typedef {Pick<Lesson, 'id' | 'type' | 'title' | 'preview'> & { keys: string[] }} BuildLesson */
+
+const WORDS_IN_A_PREVIEW = 4;
+
+/**
+ * Each track's lessons, in order.
+ * @param {Pick<LoadedContent, 'course'>} content
+ * @returns {Record<string, BuildLesson[]>}
+ */
+export function arrangeTracks({ course }) {
+  const vocabulary = course.wordLessons.map(({ id, title, level, words }) => ({
+    id,
+    type: /** @type {const} */ ('vocab'),
+    title,
+    level,
+    preview: _.map(words, 'writing').slice(0, WORDS_IN_A_PREVIEW),
+    keys: words.map((word) => String(word.id)),
+  }));
+  const phrases = course.phraseLessons.map(({ id, title, phrases }) => ({
+    id,
+    type: /** @type {const} */ ('phrases'),
+    title,
+    preview: [plainText(phrases[0].words.flat())],
+    keys: _.map(phrases, 'id'),
+  }));
+  const byId = _.keyBy([...vocabulary, ...phrases], 'id');
+  return {
+    ...Object.fromEntries(LEVELS.map((level) => [level, _.filter(vocabulary, { level })])),
+    JFT: course.jftLessonIds.map((id) => byId[id]),
+  };
+}

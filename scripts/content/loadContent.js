@@ -1,0 +1,65 @@
+/** @import { Tokenize } from './furigana/tokenizer.js' */
+/** @import { Course } from './course/readCourse.js' */
+/** @import { BuildEntry } from './mergeEntries.js' */
+/** @import { WordCounts } from './sources/readWordCounts.js' */
+import { loadTokenizer } from './furigana/tokenizer.js';
+import { mergeEntries } from './mergeEntries.js';
+import { CONTENT_DIR, readCourse } from './course/readCourse.js';
+import { SOURCES } from './sources/catalogue.js';
+import { readSources } from './sources/readSources.js';
+import { speechHints } from './speechHints.js';
+import { findUses } from './findUses.js';
+
+/**
+ * @typedef {object} LoadedContent
+ * @property {'full' | 'starter'} kind
+ * @property {string} contentDir
+ * @property {Course} course
+ * @property {BuildEntry[]} entries
+ * @property {WordCounts} wordCounts
+ * @property {Map<string, string>} tagDescriptions
+ * @property {string | null} dictionaryDate
+ * @property {ReturnType<typeof findUses>} uses
+ * @property {Tokenize} tokenize
+ * @property {ReturnType<typeof speechHints>} speech
+ */
+
+const NOTHING_PUBLISHED = {
+  jmdict: { entries: [], tagDescriptions: new Map(), date: null },
+  listed: new Map(),
+  wordCounts: new Map(),
+};
+
+/**
+ * Reads the course and the sources, and joins them into entries.
+ * @param {string | null} sourcesDir Null for the starter dictionary.
+ * @returns {Promise<LoadedContent>}
+ */
+export async function loadContent(
+  sourcesDir,
+  { contentDir = CONTENT_DIR, sources = SOURCES } = {},
+) {
+  const course = readCourse(contentDir);
+  const { jmdict, listed, wordCounts } = sourcesDir
+    ? await readSources(sourcesDir, sources)
+    : NOTHING_PUBLISHED;
+  const tokenize = await loadTokenizer();
+
+  const kind = sourcesDir ? 'full' : 'starter';
+  const entries = mergeEntries(course.words, listed, jmdict.entries);
+  const uses = findUses(entries, tokenize);
+  for (const entry of entries) entry.tatoebaCount = uses.get(entry.id)?.length ?? 0;
+
+  return {
+    kind,
+    contentDir,
+    course,
+    entries,
+    wordCounts,
+    tagDescriptions: jmdict.tagDescriptions,
+    dictionaryDate: jmdict.date,
+    uses,
+    tokenize,
+    speech: speechHints({ kind, entries, tokenize }),
+  };
+}

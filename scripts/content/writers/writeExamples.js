@@ -1,0 +1,34 @@
+import _ from 'lodash';
+import { packSegments } from '../../../src/core/text/segments.js';
+import { chooseExamples } from '../examples/chooseExamples.js';
+import { writeTable } from './writeTable.js';
+
+/** Tatoeba's sentences. @type {import('./writeTable.js').Writer} */
+export function writeExamples(db, content) {
+  const examplesById = chooseExamples(content);
+  // Tatoeba numbers similar sentences alike, so this order compresses best.
+  const sentences = _.sortBy(_.uniq([...examplesById.values()].flat()), 'tatoebaId');
+  const sentenceIds = new Map(sentences.map((sentence, id) => [sentence, id]));
+  writeTable(
+    db,
+    'sentence',
+    '(id INTEGER PRIMARY KEY, segments TEXT, translation TEXT, spoken TEXT, tatoeba_id INTEGER)',
+    sentences.map(({ segments, translation, tatoebaId }, id) => {
+      return [
+        id,
+        packSegments(segments),
+        translation,
+        content.speech.sentence(segments),
+        tatoebaId,
+      ];
+    }),
+  );
+  writeTable(
+    db,
+    'example',
+    '(entry_id INTEGER, position INTEGER, sentence_id INTEGER, PRIMARY KEY (entry_id, position)) WITHOUT ROWID',
+    [...examplesById].flatMap(([entryId, examples]) =>
+      examples.map((example, position) => [entryId, position, Number(sentenceIds.get(example))]),
+    ),
+  );
+}

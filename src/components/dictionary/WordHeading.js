@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../context/theme/theme.js';
+import { wordFace } from '../../core/subject.js';
+import { romanize } from '../../core/text/romanize.js';
+import { FacePanel } from '../japanese/FacePanel.js';
+import { Picture } from '../japanese/Picture.js';
+import { AppText } from '../ui/AppText.js';
+import { Badges } from './Badges.js';
+
+/**
+ * @param {object} props
+ * @param {import('../../core/dictionary/entry.js').Word} props.word
+ * @param {string | null} [props.sense] A meaning to lead with in place of the main one.
+ */
+export function WordHeading({ word, sense }) {
+  const face = wordFace(word);
+  const course = sense ? null : word.course;
+  return (
+    <FacePanel
+      face={{ ...face, meaning: sense ?? face.meaning }}
+      romaji={romanize(word.reading, word)}
+      spoken={word.spoken}
+    >
+      {course?.picture && <Picture svg={course.picture} label={`Picture: ${face.meaning}`} />}
+      <View style={styles.facts}>
+        {course && (
+          <AppText variant="small" color="green" centered style={styles.wraps}>
+            {course.pos.map((code) => word.tagNames[code] ?? code).join(', ')}
+          </AppText>
+        )}
+        <Badges level={word.level} common={word.common} />
+      </View>
+    </FacePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+  },
+  wraps: { flexShrink: 1 },
+});

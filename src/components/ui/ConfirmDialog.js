@@ -1,0 +1,65 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { COLUMN_WIDTH, SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { Panel } from './Panel.js';
+import { isSecondTap } from './secondTap.js';
+
+const FADE_MS = 120;
+
+/**
+ * Asks before something that cannot be undone. Back, Escape and a tap outside all cancel.
+ * @param {object} props
+ * @param {boolean} props.isOpen
+ * @param {string} props.title
+ * @param {string} props.text
+ * @param {string} props.confirmLabel
+ * @param {() => void} props.onConfirm
+ * @param {() => void} props.onClose Called after either answer.
+ */
+export function ConfirmDialog({ isOpen, title, text, confirmLabel, onConfirm, onClose }) {
+  const { colors } = useTheme();
+  function confirm() {
+    onClose();
+    onConfirm();
+  }
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionInTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.55}
+      onBackdropPress={(/** @type {any} */ event = undefined) => isSecondTap(event) || onClose()}
+      onBackButtonPress={onClose}
+    >
+      <Panel style={styles.dialog}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText>{text}</AppText>
+        </ScrollView>
+        <Button kind="danger" label={confirmLabel} onPress={confirm} />
+        <Button kind="secondary" label="Cancel" onPress={onClose} />
+      </Panel>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '100%',
+    maxWidth: (2 * COLUMN_WIDTH) / 3,
+    maxHeight: '90%',
+    alignSelf: 'center',
+  },
+  words: { gap: SPACE.sm, paddingBottom: SPACE.xs },
+});

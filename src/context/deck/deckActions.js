@@ -1,0 +1,53 @@
+import { SOURCE } from '../../core/review/card.js';
+import { addCards, removeCards, withoutCards } from '../../data/learner/cards.js';
+import { clearProgress } from '../../data/learner/tables.js';
+import { recount } from '../review/recount.js';
+import { sittingRestarted, undoWithdrawn } from '../review/reviewSlice.js';
+import { TOPICS } from '../store/api.js';
+import { saveChange } from '../store/saveChange.js';
+
+/** @import { Thunk } from '../store/store.js' */
+
+/**
+ * A change to cards, after which the queue is counted again.
+ * @template Result
+ * @param {Thunk<Result>} change
+ */
+export const changeDeck = (change) =>
+  saveChange(['cards', 'reviews'], async (dispatch) => {
+    const result = await dispatch(change);
+    await dispatch(recount());
+    return result;
+  });
+
+/**
+ * Undo puts a card back as it was before its grade, which must not wipe out a later change to it.
+ * @param {number[]} cardIds
+ * @returns {Thunk}
+ */
+export const withdrawUndoOf = (cardIds) => async (dispatch, getState) => {
+  const { lastGrade } = getState().review;
+  if (lastGrade && cardIds.includes(lastGrade.review.before.id)) dispatch(undoWithdrawn());
+};
+
+/** Resolves with how many had no card yet. @param {import('../../core/review/card.js').NewCard[]} cards */
+export const addToDeck = (cards) =>
+  changeDeck(async (_dispatch, _getState, { databases: { learner } }) => {
+    const added = await withoutCards(learner, cards);
+    await addCards(learner, added, SOURCE.learner, Date.now());
+    return { added: added.length };
+  });
+
+/** @param {number[]} cardIds */
+export const removeFromDeck = (cardIds) =>
+  changeDeck(async (dispatch, _, { databases }) => {
+    await removeCards(databases.learner, cardIds);
+    await dispatch(withdrawUndoOf(cardIds));
+  });
+
+export const resetProgress = () =>
+  saveChange(TOPICS, async (dispatch, _, { databases }) => {
+    await clearProgress(databases.learner);
+    dispatch(sittingRestarted(Date.now()));
+    await dispatch(recount());
+  });

@@ -1,0 +1,106 @@
+// What a learner stored in any release opens, whole, in this one.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DatabaseSync, openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
+import { local, travelTo } from '../../../testing/localTime.js';
+import { keyValueStore } from '../../../testing/native/asyncStorage.js';
+import { device } from '../../../testing/native/device.js';
+import { setClock, startApp } from '../../../testing/phoneApp.js';
+import { GOOD } from '../../core/review/scheduler.js';
+import { dump } from '../../../testing/learnerFile.js';
+import { wordItem } from '../../core/item.js';
+import { getCard } from '../../data/learner/cards.js';
+import { getAccuracy } from '../../data/learner/reviews.js';
+import { readLesson, readTrack } from '../lessons/lessonReads.js';
+
+const learnerPath = () => join(device.folders.learner, 'learner.db');
+
+function install(os, format) {
+  travelTo('Europe/Berlin');
+  device.reset(os);
+  const file = new DatabaseSync(learnerPath());
+  file.exec(readFileSync(`testing/formats/learner-${format}.sql`, 'utf8'));
+  file.close();
+  keyValueStore.values.set(
+    'settings',
+    readFileSync(`testing/formats/settings-${format}.txt`, 'utf8'),
+  );
+  setClock('2027-03-02 12:00');
+}
+
+async function dumpFile() {
+  const db = openNodeDatabase(learnerPath());
+  return dump(db).finally(db.close);
+}
+
+test.each(['android', 'ios'])(
+  'format 1 keeps every row, wherever %s kills its migration',
+  async (os) => {
+    install(os, 1);
+    const before = await dumpFile();
+    const settings = keyValueStore.values.get('settings');
+    let app;
+    let kills = 0;
+    do {
+      let left = kills++;
+      let isMigrating = false;
+      device.beforeStatement((sql) => {
+        if (sql === 'BEGIN') isMigrating = true;
+        if (isMigrating && left-- === 0) device.restart();
+        if (sql === 'COMMIT') isMigrating = false;
+      });
+      app = await startApp();
+      if (app.state.launch.phase !== 'ready') expect(await dumpFile()).toEqual(before);
+    } while (app.state.launch.phase !== 'ready');
+
+    expect(kills).toBeGreaterThan(20);
+    const card = before.card.map(({ entry_id, ...row }) => ({
+      ...row,
+      kind: 'word',
+      key: `${entry_id}`,
+    }));
+    expect(await dump(app.databases.learner)).toMatchObject({ ...before, card });
+    expect(keyValueStore.values.get('settings')).toBe(settings);
+  },
+);
+
+test.each(['android', 'ios'])('format 1 opens on %s', async (os) => {
+  install(os, 1);
+  const app = await startApp();
+
+  expect(app.state.settings.values).toMatchObject({
+    theme: 'dark',
+    targetLevel: 'N4',
+    newPerDay: 4,
+    showRomaji: false,
+    speechRate: 0.8,
+    streak: 2,
+  });
+  expect(app.counts).toMatchObject({ due: 1, newAvailable: 3, newWaiting: true });
+  expect(await getAccuracy(app.databases.learner, '2027-03-02')).toEqual(
+    expect.arrayContaining([
+      { day: '2027-03-01', reviews: 4, correct: 4 },
+      { day: '2027-03-02', reviews: 4, correct: 3 },
+    ]),
+  );
+
+  const { lessons } = await readTrack(app.databases, 'N5');
+  const started = lessons.filter(({ percent }) => percent > 0);
+  expect(started.map(({ id, percent }) => [id, percent])).toEqual([
+    ['n5-greetings', 100],
+    ['n5-numbers', 35],
+  ]);
+  expect((await readLesson(app.databases, 'n5-numbers')).resumeAt).toBe(5);
+  expect(await getCard(app.databases.learner, wordItem(1289400))).toMatchObject({
+    headword: 'こんにちは',
+    state: 'review',
+    ease: 250,
+    intervalDays: 3,
+    reps: 2,
+    dueAt: local('2027-03-05 09:00'),
+    introducedAt: local('2027-03-01 09:00'),
+  });
+
+  expect(app.card).toMatchObject({ state: 'relearning', lapses: 1, ease: 215 });
+  expect([await app.grade(GOOD), app.counts.due]).toEqual([true, 0]);
+});

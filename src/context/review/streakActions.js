@@ -1,0 +1,49 @@
+import { extendStreak, isUncounted, streakOf } from '../../core/review/streak.js';
+import { getLastStudyAt, redateFutureReviews } from '../../data/learner/studyTimes.js';
+import { reportError } from '../host/errors.js';
+import { settingsRead } from '../settings/settingsSlice.js';
+import { changeStoredSettings } from '../settings/storedSettings.js';
+import { api } from '../store/api.js';
+
+/**
+ * @import { Streak } from '../../core/review/streak.js'
+ * @import { Thunk } from '../store/store.js'
+ */
+
+/**
+ * The study itself is saved by now, so a failure here is told but undoes nothing.
+ * @param {(stored: Streak) => Streak} change
+ * @returns {Thunk<Streak>} The streak as it was.
+ */
+export const changeStreak = (change) => async (dispatch, getState) => {
+  try {
+    const { before, after } = await changeStoredSettings(change);
+    dispatch(settingsRead({ values: after, source: 'stored' }));
+    return streakOf(before);
+  } catch (error) {
+    reportError('save your streak', error);
+    return streakOf(getState().settings.values);
+  }
+};
+
+/** @param {number} time */
+export const recordStudy = (time) => changeStreak((stored) => extendStreak(stored, time));
+
+/**
+ * Brings back study that a wrong clock put in the future. Then counts any that the streak lacks: it
+ * is stored apart from the grades, so the app can die between the two writes.
+ * @returns {Thunk}
+ */
+export const catchUpStudy =
+  () =>
+  async (dispatch, getState, { databases: { learner } }) => {
+    const now = Date.now();
+    if (await redateFutureReviews(learner, now)) {
+      dispatch(api.util.invalidateTags(['cards', 'reviews']));
+    }
+    const studiedAt = await getLastStudyAt(learner, now);
+    const { values, source } = getState().settings;
+    if (source !== 'unreadable' && isUncounted(values, studiedAt)) {
+      await dispatch(recordStudy(studiedAt));
+    }
+  };

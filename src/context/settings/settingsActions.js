@@ -1,0 +1,20 @@
+import { recount } from '../review/recount.js';
+import { saveChange } from '../store/saveChange.js';
+import { settingsRead } from './settingsSlice.js';
+import { changeStoredSettings } from './storedSettings.js';
+
+/**
+ * New values, or a way to get them from the stored ones, so that quick steps all count.
+ * @typedef {Partial<import('../../core/settings.js').Preferences>} Values
+ * @typedef {Values | ((stored: import('../../core/settings.js').Settings) => Values)} SettingsChange
+ */
+
+/** @param {SettingsChange} change */
+export const changeSettings = (change) =>
+  saveChange([], async (dispatch, getState) => {
+    const { after } = await changeStoredSettings(
+      typeof change === 'function' ? change : () => change,
+    );
+    dispatch(settingsRead({ values: after, source: 'stored' }));
+    if (after.newPerDay !== getState().review.counts?.newPerDay) await dispatch(recount());
+  });

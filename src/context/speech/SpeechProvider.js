@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { hasJapaneseVoice, speak, stopSpeaking } from '../../platform/speech';
+import { notify } from '../host/notices.js';
+import { useOnReturn } from '../host/useOnReturn.js';
+import { useAppSelector } from '../store/storeHooks.js';
+
+/**
+ * @typedef {object} Voice
+ * @property {boolean} hasVoice
+ * @property {(speakerId: string, text: string) => Promise<boolean>} sayFor
+ * @property {(speakerId: string) => void} stopFor
+ */
+
+const SpeechContext = createContext(/** @type {Voice} */ ({}));
+
+/**
+ * Speech that stops when the component goes or its screen is left. `say` resolves once it has ended:
+ * with true, unless it was stopped, cut off by other speech, or had no voice.
+ */
+export function useSpeech() {
+  const { hasVoice, sayFor, stopFor } = useContext(SpeechContext);
+  const id = useId();
+  const say = useCallback((/** @type {string} */ text) => sayFor(id, text), [id, sayFor]);
+  const stop = useCallback(() => stopFor(id), [id, stopFor]);
+  useFocusEffect(useCallback(() => stop, [stop]));
+  return { hasVoice, say, stop };
+}
+
+/** @param {{ children: React.ReactNode }} props */
+export function SpeechProvider({ children }) {
+  const rate = useAppSelector((state) => state.settings.values.speechRate);
+  const [hasVoice, setHasVoice] = useState(false);
+  const playing = useRef(/** @type {{ speakerId: string } | null} */ (null));
+
+  const lookForVoice = useCallback(
+    () =>
+      hasJapaneseVoice().then((found) => {
+        setHasVoice(found);
+        return found;
+      }),
+    [],
+  );
+  useEffect(() => {
+    lookForVoice();
+  }, [lookForVoice]);
+  useOnReturn(lookForVoice);
+
+  const stopFor = useCallback((/** @type {string} */ speakerId) => {
+    if (playing.current?.speakerId !== speakerId) return;
+    playing.current = null;
+    stopSpeaking();
+  }, []);
+
+  const voice = useMemo(() => {
+    /** @type {Voice['sayFor']} */
+    async function sayFor(speakerId, text) {
+      const speech = (playing.current = { speakerId });
+      if (!hasVoice && !(await lookForVoice())) {
+        notify('Install a Japanese voice in system settings');
+        return false;
+      }
+      if (playing.current === speech) await speak(text, rate);
+      return playing.current === speech;
+    }
+    return { hasVoice, sayFor, stopFor };
+  }, [hasVoice, lookForVoice, rate, stopFor]);
+
+  return <SpeechContext value={voice}>{children}</SpeechContext>;
+}

@@ -1,0 +1,49 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { launchReducer } from '../launch/launchSlice.js';
+import { reviewReducer } from '../review/reviewSlice.js';
+import { settingsReducer } from '../settings/settingsSlice.js';
+import { api } from './api.js';
+
+/**
+ * @import { Database } from '../../data/database.js'
+ *
+ * @typedef {{ content: Database, learner: Database }} Databases Filled in by the launch.
+ *
+ * @typedef {object} Services
+ * @property {Databases} databases
+ * @property {{ last: Promise<unknown> }} turns For `inTurn`.
+ * @property {boolean} hasTurn
+ *
+ * @typedef {{ [Slice in keyof typeof reducer]: ReturnType<(typeof reducer)[Slice]> }} AppState
+ * @typedef {import('@reduxjs/toolkit').ThunkDispatch<AppState, Services, import('@reduxjs/toolkit').UnknownAction>} AppDispatch
+ */
+
+/**
+ * @template [Result=void]
+ * @typedef {(dispatch: AppDispatch, getState: () => AppState, services: Services) => Promise<Result>} Thunk
+ */
+
+const reducer = {
+  launch: launchReducer,
+  settings: settingsReducer,
+  review: reviewReducer,
+  api: api.reducer,
+};
+
+/** @param {Databases} databases */
+export function createAppStore(databases) {
+  /** @type {Services} */
+  const services = { databases, turns: { last: Promise.resolve() }, hasTurn: false };
+  return configureStore({
+    reducer,
+    // In development these checks would walk every lesson of a level on each action.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    // By default an answer would wait for the next frame before React heard of it.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  });
+}

@@ -1,0 +1,92 @@
+/** @import { Level } from '../levels.js' */
+
+/**
+ * One way to write a word.
+ * @typedef {object} Spelling
+ * @property {string} text
+ * @property {string[]} tags JMdict codes, such as rK (rare) or sK (for search only).
+ *
+ * @typedef {object} Reading
+ * @property {string} text
+ * @property {string[]} tags
+ * @property {string[] | null} onlyFor The spellings it reads: null for all of them, empty for none.
+ *
+ * @typedef {object} Sense
+ * @property {string[]} glosses
+ * @property {string[]} pos Part-of-speech codes.
+ * @property {string[]} tags Usage, field and dialect codes.
+ * @property {string | null} note
+ * @property {string[]} onlyFor The spellings or readings it is limited to, if any.
+ *
+ * @typedef {object} Entry
+ * @property {number} id The JMdict sequence number, which outlives any build.
+ * @property {string} headword
+ * @property {string} reading Of the headword; the headword itself when that is kana.
+ * @property {Spelling[]} spellings
+ * @property {Reading[]} readings
+ * @property {Sense[]} senses
+ * @property {string | null} courseMeaning Our course's meaning, with "; " between glosses.
+ * @property {string | null} listMeaning A JLPT list's gloss: searched, not shown.
+ * @property {Level | null} level
+ * @property {boolean} common
+ * @property {number} freqRank 1 is the most useful word.
+ */
+
+/**
+ * A run of a sentence, with the furigana that stands above it. The word that the sentence teaches
+ * is marked.
+ * @typedef {{ text: string, reading?: string, marked?: boolean }} Segment
+ *
+ * @typedef {object} Example
+ * @property {Segment[]} segments One segment without a reading where the readings are in doubt.
+ * @property {string} translation
+ * @property {number | null} tatoebaId Null for a sentence of our own course.
+ * @property {string | null} romaji Only the course's sentences have it.
+ * @property {string} spoken What to hand the voice.
+ *
+ * What the course has for a word.
+ * @typedef {object} CourseDetails
+ * @property {string[]} pos Of the sense that it teaches.
+ * @property {Example} example
+ * @property {string | null} note On usage.
+ * @property {string | null} picture As SVG.
+ */
+
+/**
+ * An entry with all that its page and its flashcard show.
+ * @typedef {object} WordDetails
+ * @property {CourseDetails | null} course
+ * @property {Example[]} examples Tatoeba's, the best first.
+ * @property {string} spoken What to hand the voice: kanji only where this is their usual reading.
+ * @property {{ reading: string, meaning: string }[]} lookalikes Other words with this headword.
+ * @property {Record<string, string>} tagNames Plain English for each code in this entry.
+ *
+ * @typedef {Entry & WordDetails} Word
+ */
+
+const OFFENSIVE_TAGS = ['vulg', 'derog', 'X'];
+const GLOSSES_IN_A_SUMMARY = 3;
+
+/** @param {Sense} sense */
+export const isOffensive = (sense) => sense.tags.some((tag) => OFFENSIVE_TAGS.includes(tag));
+
+/**
+ * The senses that hold for the headword and its reading, inoffensive ones first.
+ * @param {Pick<Entry, 'headword' | 'reading' | 'senses'>} entry
+ */
+export function studySenses({ headword, reading, senses }) {
+  const fitting = senses.filter(
+    ({ onlyFor }) => !onlyFor.length || onlyFor.includes(headword) || onlyFor.includes(reading),
+  );
+  const shown = fitting.length ? fitting : senses;
+  return [...shown.filter((sense) => !isOffensive(sense)), ...shown.filter(isOffensive)];
+}
+
+/** @param {Pick<Sense, 'glosses'>} sense */
+export const summarizeSense = (sense) => sense.glosses.slice(0, GLOSSES_IN_A_SUMMARY).join('; ');
+
+/**
+ * The one line that rows and cards lead with.
+ * @param {Pick<Entry, 'headword' | 'reading' | 'senses' | 'courseMeaning'>} entry
+ */
+export const mainMeaning = (entry) => entry.courseMeaning ?? summarizeSense(studySenses(entry)[0]);

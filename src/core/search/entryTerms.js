@@ -1,0 +1,118 @@
+// What an entry can be found by, and how prominent each of those terms is.
+/** @import { Entry, Reading, Sense, Spelling } from '../dictionary/entry.js' */
+import { studySenses } from '../dictionary/entry.js';
+import { romanize } from '../text/romanize.js';
+import { americanSpellingsOf } from './english.js';
+import { englishTerms, fold } from './fold.js';
+import { readRomaji } from './romaji.js';
+import { LINE } from './terms.js';
+
+/**
+ * @typedef {Omit<Entry, 'freqRank' | 'readings'>
+ *   & { readings: (Reading & { priorities?: string[] })[] }} SourceEntry
+ * @typedef {[line: number, term: string]} PlacedTerm
+ */
+
+/** Senses that are not the plain word for a thing: くださる is "to give", and ね is "right?". */
+const MARKED_TAGS = ['hon', 'hum', 'sl', 'abbr', 'arch', 'obs', 'dated', 'form', 'chn', 'derog'];
+const MARKED_CLASSES = ['prt', 'suf', 'pref', 'n-suf', 'n-pref', 'ctr', 'adj-pn'];
+
+/** What English needs around a word and Japanese does not: "get tired", "search for". */
+const HELPING_WORDS = /^(?:be|get|become) (?=\w{4,}$)|(?<=^\w{4,}) (?:for|to|at)$/;
+
+/** @param {Pick<Entry, 'common' | 'level'>} entry */
+export const isEverydayWord = ({ common, level }) => common || level !== null;
+
+/** The kana that the shown romaji spells, if not the reading: こんにちわ. @param {SourceEntry} entry */
+function asSaid(entry) {
+  const spelled = readRomaji(fold(romanize(entry.reading, entry))).whole.map(({ kana }) => kana);
+  return spelled.includes(fold(entry.reading)) ? [] : spelled.slice(0, 1);
+}
+
+/** @param {SourceEntry} entry @returns {PlacedTerm[]} */
+function japaneseTerms(entry) {
+  const { headword, reading, spellings, readings } = entry;
+  /** @param {number} line @param {string[]} texts @returns {PlacedTerm[]} */
+  const onLine = (line, texts) => texts.map((text) => [line, fold(text)]);
+  /** @param {Spelling[]} forms */
+  const textsOf = (forms) => forms.map(({ text }) => text);
+  return [
+    ...onLine(LINE.lead, [headword, reading]),
+    // 林檎 is the main spelling of りんご, though the headword is kana.
+    ...onLine(LINE.second, headword === reading ? textsOf(spellings).slice(0, 1) : []),
+    // JMdict marks the readings in everyday use: あす as well as あした.
+    ...onLine(LINE.main, textsOf(readings.filter(({ priorities }) => priorities?.length))),
+    ...onLine(LINE.minor, [...textsOf(spellings), ...textsOf(readings), ...asSaid(entry)]),
+  ];
+}
+
+/** @param {string} gloss */
+const termsOf = (gloss) => englishTerms(fold(gloss));
+
+/** Splits outside parentheses. @param {string | null} meaning @param {string} separators */
+const glossesOf = (meaning, separators) =>
+  (meaning?.split(new RegExp(`[${separators}](?![^(]*\\))`)) ?? []).map(termsOf);
+
+/** A loanword is marked too: "soft" should give 柔らかい before ソフト. @param {SourceEntry} entry @param {Sense} sense */
+const isMarked = ({ headword }, { tags, pos }) =>
+  tags.some((tag) => MARKED_TAGS.includes(tag)) ||
+  MARKED_CLASSES.includes(pos[0]) ||
+  /^[ァ-ー]+$/.test(headword);
+
+/**
+ * The glosses of the main meaning, each with how many steps it stands from the lead.
+ * @param {SourceEntry} entry
+ * @param {Sense} firstSense
+ */
+function mainGlosses(entry, firstSense) {
+  const start = Number(isMarked(entry, firstSense));
+  const published = firstSense.glosses.map(termsOf);
+  // "flavor; flavour; taste" has taste second.
+  const distinct = published.filter(
+    ({ short }, at) => !americanSpellingsOf(short).includes(published[at - 1]?.short),
+  );
+  return [
+    ...glossesOf(entry.courseMeaning, ';').map((terms, steps) => ({ ...terms, steps })),
+    ...published.map((terms, at) => {
+      const position = distinct.filter((other) => published.indexOf(other) <= at).length - 1;
+      return { ...terms, steps: start + position };
+    }),
+    // A list's gloss leads only if JMdict bears it out: the lists have "the future" for 先.
+    ...glossesOf(entry.listMeaning, ',;').map((terms, position) => {
+      const agreed = published.some(({ short }) => short === terms.short);
+      return { ...terms, steps: start + position + Number(!agreed) };
+    }),
+  ];
+}
+
+/** @param {SourceEntry} entry @returns {PlacedTerm[]} */
+function englishGlossTerms(entry) {
+  const [firstSense] = studySenses(entry);
+  /** @param {number} steps */
+  const mainLine = (steps) => Math.min(LINE.lead + steps, LINE.main);
+  /**
+   * A rare word is found by its bare glosses alone. Its notes are mostly long explanations.
+   * @param {PlacedTerm} bare @param {PlacedTerm[]} others
+   */
+  const placed = (bare, ...others) => (isEverydayWord(entry) ? [bare, ...others] : [bare]);
+
+  return [
+    ...mainGlosses(entry, firstSense).flatMap(({ short, full, steps }) =>
+      placed(
+        [mainLine(steps), short],
+        [mainLine(steps + 1), short.replace(HELPING_WORDS, '')],
+        [LINE.minor, full],
+      ),
+    ),
+    ...entry.senses.flatMap((sense, index) =>
+      (sense === firstSense ? [] : sense.glosses)
+        .map(termsOf)
+        .flatMap(({ short, full }) =>
+          placed([LINE.senses + index, short], [LINE.senses + index, full]),
+        ),
+    ),
+  ];
+}
+
+/** @param {SourceEntry} entry */
+export const placedTermsOf = (entry) => [...japaneseTerms(entry), ...englishGlossTerms(entry)];

@@ -1,0 +1,31 @@
+/** @import { Segment } from '../dictionary/entry.js' */
+
+const CANNOT_START_A_LINE =
+  /^[、。，．・：；？！?!,.…‥」』）)】〉》”’ー〜ぁぃぅぇぉっゃゅょァィゥェォッャュョ\s]/;
+const CANNOT_END_A_LINE = /[「『（(【〈《“‘]$/;
+/** A number or a Latin word stays whole; anything else may break after any character. */
+const UNIT = /[0-9０-９A-Za-zＡ-Ｚａ-ｚ]+|[^]/gu;
+
+/**
+ * Groups a sentence into the pieces that a line may break between. Text under furigana stays
+ * whole, and punctuation stays with its word.
+ * @param {Segment[]} segments
+ * @returns {Segment[][]}
+ */
+export function unbreakableRuns(segments) {
+  const units = segments.flatMap((segment) =>
+    segment.reading
+      ? [segment]
+      : (segment.text.match(UNIT) ?? []).map((text) => ({ ...segment, text })),
+  );
+  /** @type {Segment[][]} */
+  const runs = [];
+  units.forEach((unit, index) => {
+    const joins =
+      index > 0 &&
+      (CANNOT_START_A_LINE.test(unit.text) || CANNOT_END_A_LINE.test(units[index - 1].text));
+    if (joins) runs[runs.length - 1].push(unit);
+    else runs.push([unit]);
+  });
+  return runs;
+}

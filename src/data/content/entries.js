@@ -1,0 +1,23 @@
+/** @import { Entry } from '../../core/dictionary/entry.js' */
+/** @import { Database } from '../database.js' */
+import { bucketOfId } from '../../core/search/indexKeys.js';
+import { postingsInBucket } from '../../core/search/postings.js';
+import { readLists, readRows } from './dictionaryTables.js';
+import { unpackEntry } from './packedEntry.js';
+
+/**
+ * @param {Database} db
+ * @param {readonly number[]} ids
+ * @returns {Promise<Entry[]>} In the order of `ids`, without those that the dictionary lacks.
+ */
+export async function getEntries(db, ids) {
+  const buckets = ids.map(bucketOfId);
+  const lists = await readLists(
+    db,
+    buckets.map(({ key }) => key),
+  );
+  const postings = buckets.flatMap(({ key, fingerprint }) =>
+    postingsInBucket(lists.get(key) ?? '', fingerprint),
+  );
+  return (await readRows(db, postings)).map((row) => unpackEntry(row));
+}

@@ -1,0 +1,50 @@
+/** @import { Lesson } from '../../core/lessons/lesson.js' */
+/** @import { Track } from '../../core/lessons/tracks.js' */
+/** @import { Database } from '../database.js' */
+import { LESSON_TYPES } from '../../core/lessons/lesson.js';
+
+const LESSONS = 'SELECT id, type, track, number, title, preview, keys FROM lesson';
+
+/** Parts the previews and the keys, neither of which can hold it. */
+export const LIST_BREAK = '\t';
+
+/** @param {Omit<Lesson, 'preview' | 'items'> & { preview: string, keys: string }} row @returns {Lesson} */
+function toLesson({ id, type, track, number, title, preview, keys }) {
+  const { kind } = LESSON_TYPES[type];
+  const items = keys.split(LIST_BREAK).map((key) => ({ kind, key }));
+  return { id, type, track, number, title, preview: preview.split(LIST_BREAK), items };
+}
+
+/**
+ * A track's lessons in order.
+ * @param {Database} db
+ * @param {Track} track
+ * @param {{ after: number, count: number }} [part] Only so many, after the lesson of this number.
+ */
+export async function getLessons(db, track, { after, count } = { after: 0, count: -1 }) {
+  const rows = await db.query(`${LESSONS} WHERE track = ? AND number > ? ORDER BY number LIMIT ?`, [
+    track,
+    after,
+    count,
+  ]);
+  return rows.map(toLesson);
+}
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ * @param {Track} [track] Where to take it from, if it stands in two.
+ */
+export async function getLesson(db, id, track = 'N5') {
+  const [row] = await db.query(
+    `${LESSONS} WHERE id = ? ORDER BY track <> ?, track = 'JFT' LIMIT 1`,
+    [id, track],
+  );
+  return row ? toLesson(row) : null;
+}
+
+/** @param {Database} db @param {Track} track @returns {Promise<string[]>} In order. */
+export async function getLessonIds(db, track) {
+  const rows = await db.query('SELECT id FROM lesson WHERE track = ? ORDER BY number', [track]);
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,55 @@
+/** @import { Candidate } from '../../core/search/candidates.js' */
+/** @import { EntryRow } from './dictionaryTables.js' */
+/** @import { Match } from '../../core/search/rank.js' */
+/** @import { SearchResult } from '../../core/search/result.js' */
+/** @import { Database } from '../database.js' */
+import { findCandidates, lookupFor, needlesFor } from '../../core/search/candidates.js';
+import { postingOf } from '../../core/search/postings.js';
+import { probesFor } from '../../core/search/probes.js';
+import { queryState } from '../../core/search/query.js';
+import { bestMatches, matchEntry, MAX_RESULTS, showBothSides } from '../../core/search/rank.js';
+import { senseShown, toResult } from '../../core/search/result.js';
+import { readLists, readRows } from './dictionaryTables.js';
+import { unpackGlance } from './packedEntry.js';
+
+/** A few more than are shown, since some candidates turn out not to match. */
+const READ_FIRST = MAX_RESULTS + 5;
+
+/** @param {Match<EntryRow>[]} matches */
+export const toResults = (matches) =>
+  showBothSides(bestMatches(matches)).map((match) =>
+    toResult(unpackGlance(match.entry, senseShown(match)), match),
+  );
+
+/**
+ * Looks up English, Japanese or romaji. docs/search.md has the rules and how the index works.
+ * @param {Database} db
+ * @param {string} text
+ * @returns {Promise<SearchResult[]>} The best 50 at most.
+ */
+export async function searchDictionary(db, text) {
+  if (queryState(text) !== 'ready') return [];
+  const lookups = probesFor(text).map(lookupFor);
+  const lists = await readLists(
+    db,
+    lookups.flatMap(({ keys }) => keys),
+  );
+  const byPosting = findCandidates(lookups, lists);
+  const candidates = [...byPosting.values()].sort((a, b) => a.bestPlace - b.bestPlace);
+
+  /** @param {Candidate[]} some @param {string[]} [needles] */
+  async function match(some, needles) {
+    const postings = some.map(({ posting }) => posting);
+    const rows = await readRows(db, postings, needles);
+    return rows
+      .map((row) => matchEntry(row, byPosting.get(postingOf(row))?.probes ?? []))
+      .filter((found) => found !== undefined);
+  }
+  const likeliest = await match(candidates.slice(0, READ_FIRST));
+
+  // Of the rest, only those that could still displace a result are read. Most do not match at all,
+  // and SQLite drops those.
+  const lastPlace = bestMatches(likeliest)[MAX_RESULTS - 1]?.place ?? Infinity;
+  const rest = candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace);
+  return toResults([...likeliest, ...(await match(rest, needlesFor(rest)))]);
+}

@@ -1,0 +1,28 @@
+/** @import { Item } from '../../core/item.js' */
+/** @import { Subject } from '../../core/subject.js' */
+/** @import { Database } from '../database.js' */
+import keyBy from 'lodash/keyBy.js';
+import { itemId } from '../../core/item.js';
+import { phraseSubject, wordSubject } from '../../core/subject.js';
+import { getPhrases } from './phrases.js';
+import { getWords } from './words.js';
+
+/** @type {Record<Subject['kind'], (db: Database, keys: string[]) => Promise<Subject[]>>} */
+const READERS = {
+  word: async (db, keys) => (await getWords(db, keys.map(Number))).map(wordSubject),
+  phrase: async (db, keys) => (await getPhrases(db, keys)).map(phraseSubject),
+};
+
+/**
+ * @param {Database} db
+ * @param {Item[]} items
+ * @returns {Promise<Subject[]>} In the same order, without own cards and what the dictionary lacks.
+ */
+export async function getSubjects(db, items) {
+  const reads = Object.entries(READERS).map(([kind, read]) => {
+    const keys = items.filter((item) => item.kind === kind).map(({ key }) => key);
+    return keys.length ? read(db, keys) : [];
+  });
+  const found = keyBy((await Promise.all(reads)).flat(), itemId);
+  return items.flatMap((item) => found[itemId(item)] ?? []);
+}

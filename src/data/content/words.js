@@ -1,0 +1,56 @@
+/** @import { Word } from '../../core/dictionary/entry.js' */
+/** @import { Database } from '../database.js' */
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
+import { tagCodes } from '../../core/dictionary/tagCodes.js';
+import { selectIn } from '../database.js';
+import { getEntries } from './entries.js';
+import { courseExample, tatoebaExample } from './examples.js';
+
+const EXAMPLES = `SELECT entry_id, position, segments, translation, spoken, tatoeba_id
+  FROM example JOIN sentence ON sentence.id = sentence_id WHERE entry_id`;
+const COURSE_ROWS = `SELECT entry_id, pos, markup, translation, spoken, note, svg
+  FROM course_word LEFT JOIN picture ON code = picture_code WHERE entry_id`;
+const HOMOGRAPHS = 'SELECT entry_id, spoken, lookalikes FROM homograph WHERE entry_id';
+
+/** @param {any} row @returns {Word['course']} */
+const toCourse = (row) => ({
+  pos: row.pos.split(' '),
+  example: courseExample(row),
+  note: row.note ?? null,
+  picture: row.svg ?? null,
+});
+
+/**
+ * Entries with all that their pages and cards show, in the order of `ids`. Numbers that the
+ * dictionary lacks are left out.
+ * @param {Database} db
+ * @param {number[]} ids
+ * @returns {Promise<Word[]>}
+ */
+export async function getWords(db, ids) {
+  const [entries, exampleRows, courseRows, homographRows] = await Promise.all([
+    getEntries(db, ids),
+    ...[EXAMPLES, COURSE_ROWS, HOMOGRAPHS].map((select) => selectIn(db, select, ids)),
+  ]);
+  const tags = await selectIn(db, 'SELECT code, name FROM tag WHERE code', tagCodes(entries));
+  const tagNames = Object.fromEntries(tags.map(({ code, name }) => [code, name]));
+  const examples = groupBy(exampleRows, 'entry_id');
+  const taught = keyBy(courseRows, 'entry_id');
+  const homographs = keyBy(homographRows, 'entry_id');
+
+  return entries.map((entry) => {
+    const homograph = homographs[entry.id];
+    return {
+      ...entry,
+      course: entry.id in taught ? toCourse(taught[entry.id]) : null,
+      examples: (examples[entry.id] ?? [])
+        .sort((a, b) => a.position - b.position)
+        .map(tatoebaExample),
+      spoken: homograph?.spoken ?? entry.headword,
+      lookalikes: homograph ? JSON.parse(homograph.lookalikes) : [],
+      tagNames: pick(tagNames, tagCodes([entry])),
+    };
+  });
+}

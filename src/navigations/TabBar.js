@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH, SPACE } from '../context/theme/theme.js';
+import { useTheme } from '../context/theme/ThemeProvider.js';
+import { AppText } from '../components/ui/AppText.js';
+import { Tappable } from '../components/ui/Tappable.js';
+
+/** "Dictionary" fits a quarter of a small phone up to here. */
+const MAX_LABEL_SCALE = 1.25;
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const { colors } = useTheme();
+  const look = {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <View role="navigation" style={[styles.bar, look]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name, params }, index) => {
+          const focused = index === state.index;
+          const color = focused ? 'primary' : 'muted';
+          function open() {
+            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            if (!focused) navigation.navigate(name, params);
+          }
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-selected={focused}
+              onPress={open}
+              style={[styles.tab, focused && { borderColor: colors.vermilion }]}
+            >
+              {descriptors[key].options.tabBarIcon?.({ focused, color: colors[color], size: 24 })}
+              <AppText variant="caption" color={color} bold={focused} maxScale={MAX_LABEL_SCALE}>
+                {name}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    marginTop: -1,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.xs / 2,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    borderTopWidth: 2,
+    borderColor: 'transparent',
+  },
+});

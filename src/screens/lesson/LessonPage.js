@@ -1,0 +1,25 @@
+import { CourseUsage } from '../../components/dictionary/CourseUsage.js';
+import { WordHeading } from '../../components/dictionary/WordHeading.js';
+import { PhrasePage } from '../../components/lessons/PhrasePage.js';
+import { Button } from '../../components/ui/Button.js';
+import { useOpenItem } from '../../context/host/useOpenItem.js';
+
+/**
+ * The body of a lesson's page, for each kind of item.
+ * @param {{ subject: import('../../core/subject.js').Subject }} props
+ */
+export function LessonPage({ subject }) {
+  const openItem = useOpenItem();
+  switch (subject.kind) {
+    case 'word':
+      return (
+        <>
+          <WordHeading word={subject.word} />
+          {subject.word.course && <CourseUsage course={subject.word.course} />}
+          <Button kind="plain" label="Open in the dictionary" onPress={() => openItem(subject)} />
+        </>
+      );
+    case 'phrase':
+      return <PhrasePage phrase={subject.phrase} />;
+  }
+}

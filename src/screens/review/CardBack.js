@@ -1,0 +1,55 @@
+import { WordHeading } from '../../components/dictionary/WordHeading.js';
+import { ExampleRow } from '../../components/japanese/ExampleRow.js';
+import { FacePanel } from '../../components/japanese/FacePanel.js';
+import { PhrasePage } from '../../components/lessons/PhrasePage.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { Section } from '../../components/ui/Section.js';
+import { useOpenItem } from '../../context/host/useOpenItem.js';
+import { ownExample } from '../../core/review/card.js';
+
+/** @import { ShownCard } from '../../context/review/reviewSlice.js' */
+
+/** The body of a card's back, for each kind of item. @param {ShownCard} props */
+function Answer({ card, subject }) {
+  switch (subject?.kind) {
+    case 'word': {
+      // The course's sentence shows the course's meaning, and so not a chosen one.
+      const course = card.sense === null ? subject.word.course : null;
+      return (
+        <>
+          <WordHeading word={subject.word} sense={card.sense} />
+          {course && <ExampleRow example={course.example} />}
+          {course?.note && <AppText color="muted">{course.note}</AppText>}
+        </>
+      );
+    }
+    case 'phrase':
+      return <PhrasePage phrase={subject.phrase} />;
+    default:
+      return <FacePanel face={{ ...card, meaning: card.sense ?? card.meaning }} />;
+  }
+}
+
+/** @param {ShownCard} props */
+export function CardBack({ card, subject }) {
+  const openItem = useOpenItem();
+  return (
+    <>
+      <Answer card={card} subject={subject} />
+      {card.sentence !== null && (
+        <Section title="Where you met it">
+          <ExampleRow example={ownExample(card.sentence)} />
+        </Section>
+      )}
+      {card.note !== null && (
+        <Section title="Your note">
+          <AppText>{card.note}</AppText>
+        </Section>
+      )}
+      {card.kind !== 'own' && (
+        <Button kind="plain" label={`Open the ${card.kind}`} onPress={() => openItem(card)} />
+      )}
+    </>
+  );
+}

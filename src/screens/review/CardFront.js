@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Headword } from '../../components/japanese/Headword.js';
+import { Picture } from '../../components/japanese/Picture.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { Panel } from '../../components/ui/Panel.js';
+import { useSettings } from '../../context/store/storeHooks.js';
+import { lookalikeHint } from '../../core/dictionary/lookalikeHint.js';
+import { romanize } from '../../core/text/romanize.js';
+
+/** @import { ShownCard } from '../../context/review/reviewSlice.js' */
+
+/** The lines of the hint for a beginner; none where it would give nothing. @param {ShownCard} shown */
+function readingHint({ card, subject }) {
+  if (card.kind === 'kanji' || card.reading === '') return [];
+  const { headword, reading } = subject ?? card;
+  const romaji =
+    subject?.kind === 'phrase'
+      ? subject.phrase.example.romaji
+      : romanize(reading, subject?.kind === 'word' ? subject.word : undefined);
+  return reading === headword ? [romaji] : [reading, romaji];
+}
+
+/** @param {ShownCard} props */
+export function CardFront({ card, subject }) {
+  const { showRomaji, pictureOnFront } = useSettings();
+  const [isHinted, setHinted] = useState(false);
+  const word = subject?.kind === 'word' ? subject.word : null;
+  const picture = pictureOnFront && card.sense === null && word?.course?.picture;
+  const hint = showRomaji ? readingHint({ card, subject }) : [];
+  const lines = [word && lookalikeHint(word), ...(isHinted ? hint : [])].filter(Boolean);
+  return (
+    <Panel style={styles.front}>
+      {picture && <Picture svg={picture} label="A picture of its meaning" />}
+      <Headword text={(subject ?? card).headword} />
+      {lines.map((line) => (
+        <AppText key={line} color="muted" centered>
+          {line}
+        </AppText>
+      ))}
+      {card.state === 'new' && (
+        <AppText variant="small" color="vermilion" bold centered>
+          New card
+        </AppText>
+      )}
+      {hint.length > 0 && !isHinted && (
+        <Button kind="plain" label="Hint: reading" onPress={() => setHinted(true)} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ front: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,102 @@
+import capitalize from 'lodash/capitalize.js';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useState } from 'react';
+import { Button } from '../../components/ui/Button.js';
+import { Choice } from '../../components/ui/Choice.js';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
+import { SettingRow } from '../../components/ui/SettingRow.js';
+import { Stepper } from '../../components/ui/Stepper.js';
+import { StudyPlanFields } from '../../components/lessons/StudyPlanFields.js';
+import { Toggle } from '../../components/ui/Toggle.js';
+import { resetProgress } from '../../context/deck/deckActions.js';
+import { notify } from '../../context/host/notices.js';
+import { changeSettings } from '../../context/settings/settingsActions.js';
+import { useSpeech } from '../../context/speech/SpeechProvider.js';
+import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
+import { SPEECH_RATE, THEMES } from '../../core/settings.js';
+
+const SPEECH_SAMPLE = 'こんにちは。日本語を勉強しましょう。';
+
+/** @param {import('../../navigations/routes.js').StackProps<'Settings'>} props */
+export function SettingsScreen({ navigation }) {
+  const dispatch = useAppDispatch();
+  const settings = useSettings();
+  const { say } = useSpeech();
+  const [isAsking, setAsking] = useState(false);
+
+  /** @param {Parameters<typeof changeSettings>[0]} preferences */
+  const change = (preferences) => dispatch(changeSettings(preferences));
+  async function reset() {
+    if (await dispatch(resetProgress())) notify('Your progress has been reset.');
+  }
+
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <Page>
+        <Section title="Study">
+          <StudyPlanFields plan={settings} onChange={change} />
+        </Section>
+        <Section title="Display">
+          <SettingRow stacked label="Theme">
+            <Choice
+              label="Theme"
+              options={THEMES}
+              nameOf={capitalize}
+              value={settings.theme}
+              onChange={(theme) => change({ theme })}
+            />
+          </SettingRow>
+          <SettingRow label="Show romaji" hint="taberu beside たべる">
+            <Toggle
+              label="Show romaji"
+              isOn={settings.showRomaji}
+              onChange={(showRomaji) => change({ showRomaji })}
+            />
+          </SettingRow>
+          <SettingRow label="Picture on a card’s front" hint="It gives the meaning away.">
+            <Toggle
+              label="Picture on a card’s front"
+              isOn={settings.pictureOnFront}
+              onChange={(pictureOnFront) => change({ pictureOnFront })}
+            />
+          </SettingRow>
+        </Section>
+        <Section title="Speech">
+          <SettingRow label="Speech rate">
+            <Stepper
+              label="Speech rate"
+              value={settings.speechRate}
+              range={SPEECH_RATE}
+              format={(rate) => `${rate.toFixed(1)}×`}
+              onChange={(step) => change(({ speechRate }) => ({ speechRate: step(speechRate) }))}
+            />
+          </SettingRow>
+          <Button
+            kind="secondary"
+            icon={Volume2}
+            label="Play a sample"
+            onPress={() => say(SPEECH_SAMPLE)}
+          />
+        </Section>
+        <Section title="App">
+          <Button
+            kind="secondary"
+            label="About and credits"
+            onPress={() => navigation.navigate('About')}
+          />
+          <Button kind="danger" label="Reset progress" onPress={() => setAsking(true)} />
+        </Section>
+      </Page>
+      <ConfirmDialog
+        isOpen={isAsking}
+        title="Reset progress?"
+        text="This deletes all your cards, reviews and lesson progress, and cannot be undone. Your settings and your streak stay."
+        confirmLabel="Reset"
+        onConfirm={reset}
+        onClose={() => setAsking(false)}
+      />
+    </Screen>
+  );
+}
