@@ -1,0 +1,38 @@
+import { device } from '../../testing/native/device.js';
+import { fileDialogs } from '../../testing/native/fileDialogs.js';
+import { openFile, saveFile } from './files';
+
+const BYTES = Uint8Array.of(0, 255, 128, 10, 13);
+const FILE = { name: '単語 100%.txt', type: 'text/plain', bytes: BYTES };
+
+describe.each(['android', 'ios'])('on %s', (os) => {
+  beforeEach(() => device.reset(os));
+
+  test('a chosen file is read byte for byte, whatever its name', async () => {
+    fileDialogs.choose(FILE.name, BYTES);
+    expect(await openFile(5)).toEqual({ name: FILE.name, size: 5, bytes: BYTES });
+  });
+
+  test.each([5, null])('a file over the limit gives no bytes (its size: %s)', async (size) => {
+    fileDialogs.choose(FILE.name, BYTES, { size });
+    expect(await openFile(4)).toEqual({ name: FILE.name, size: 5, bytes: null });
+  });
+
+  test('a file is saved under its name, and no copy stays behind', async () => {
+    expect(await saveFile(FILE)).toBe(true);
+    expect(fileDialogs.saved).toEqual([{ name: FILE.name, bytes: Buffer.from(BYTES) }]);
+    expect(fileDialogs.readable.size).toBe(0);
+  });
+
+  test('a cancelled dialog is no error', async () => {
+    fileDialogs.cancelsSave = true;
+    expect(await openFile(5)).toBeNull();
+    expect(await saveFile(FILE)).toBe(false);
+    expect(fileDialogs.readable.size).toBe(0);
+  });
+
+  test('a failed save is an error', async () => {
+    fileDialogs.full = true;
+    await expect(saveFile(FILE)).rejects.toThrow('No space left');
+  });
+});

@@ -1,0 +1,76 @@
+import { Platform } from 'react-native';
+import { rejection } from './bridge.js';
+
+const CACHE = '/app data/Caches';
+
+const fresh = () => ({
+  /** The file that the next "open" dialog chooses, as `{ name, bytes }`. Null cancels it. */
+  choice: null,
+  cancelsSave: false,
+  /** Whether the place that is chosen to save to has no room. */
+  full: false,
+  /** Every file saved through the dialog, as `{ name, bytes }`. */
+  saved: [],
+  /** The app's own files and what it was allowed to read, by path or content URI. */
+  readable: new Map(),
+});
+
+/** The learner's part in the system's file dialogs. Text is stored as UTF-8. */
+export const fileDialogs = {
+  ...fresh(),
+  reset: () => Object.assign(fileDialogs, fresh()),
+
+  choose(name, contents, { size = Buffer.byteLength(contents) } = {}) {
+    fileDialogs.choice = { name, size, bytes: Buffer.from(contents) };
+  },
+};
+
+const cancelled = () => rejection('OPERATION_CANCELED', 'user canceled the document picker');
+
+function read(path) {
+  const bytes = fileDialogs.readable.get(path);
+  if (!bytes) throw rejection('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
+  return bytes;
+}
+
+function copyOut(uri, name) {
+  if (fileDialogs.full) throw rejection('EUNSPECIFIED', 'ENOSPC (No space left on device)');
+  fileDialogs.saved.push({ name, bytes: read(decodeURI(new URL(uri).pathname)) });
+  return [{ uri: `content://documents/${fileDialogs.saved.length}`, name, error: null }];
+}
+
+let beingSaved;
+
+export const documentPickerModule = {
+  async pick() {
+    if (!fileDialogs.choice) throw cancelled();
+    const { name, size, bytes } = fileDialogs.choice;
+    fileDialogs.choice = null;
+    const ios = Platform.OS === 'ios';
+    const path = ios ? `/tmp/Inbox/${name}` : `content://documents/${encodeURIComponent(name)}`;
+    fileDialogs.readable.set(path, bytes);
+    const uri = ios ? `file:///tmp/Inbox/${encodeURIComponent(name)}` : path;
+    return [{ uri, name, size, nativeType: null, error: null }];
+  },
+
+  /** Android asks where, and then writes. */
+  async saveDocument(options) {
+    if (fileDialogs.cancelsSave) throw cancelled();
+    beingSaved = options;
+    return { uri: 'content://documents/new' };
+  },
+
+  /** iOS does both here, and names the file after its source. */
+  async writeDocuments({ sourceUris }) {
+    if (Platform.OS === 'android') return copyOut(beingSaved.sourceUris[0], beingSaved.fileName);
+    if (fileDialogs.cancelsSave) throw cancelled();
+    return copyOut(sourceUris[0], decodeURI(sourceUris[0].split('/').at(-1)));
+  },
+};
+
+export const fileSystemModule = {
+  getConstants: () => ({ CachesDirectoryPath: CACHE }),
+  readFile: async (path) => read(path).toString('base64'),
+  writeFile: async (path, data) => void fileDialogs.readable.set(path, Buffer.from(data, 'base64')),
+  unlink: async (path) => void (read(path) && fileDialogs.readable.delete(path)),
+};
