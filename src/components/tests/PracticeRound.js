@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeys } from '../../context/host/useKeys.js';
+import { useAppDispatch } from '../../context/store/storeHooks.js';
+import { recordAnswer } from '../../context/tests/roundActions.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { answerRound, roundResult, startRound } from '../../core/tests/round.js';
+import { AppText } from '../ui/AppText.js';
+import { Button } from '../ui/Button.js';
+import { ProgressBar } from '../ui/ProgressBar.js';
+import { Screen } from '../ui/Screen.js';
+import { QuestionView } from './QuestionView.js';
+
+/** @import { Chosen, Question } from '../../core/tests/question.js' */
+
+/**
+ * A whole screen that asks questions, shows each answer at once, and repeats what was missed. Only
+ * first answers are tallied, since a repeat follows a look at the answer.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {Question[]} props.questions At least one. Read once: a new `key` starts a new round.
+ * @param {() => void} props.onBack
+ * @param {(result: import('../../core/tests/round.js').RoundResult) => void} props.onDone
+ */
+export function PracticeRound({ title, questions, onBack, onDone }) {
+  const dispatch = useAppDispatch();
+  const [round, setRound] = useState(() => startRound(questions));
+  const [turn, setTurn] = useState(0);
+  const [chosen, setChosen] = useState(/** @type {Chosen | undefined} */ (undefined));
+  const [{ question, isRepeat }] = round.waiting;
+  const isRight = chosen === question.answer;
+  const left = round.waiting.length - Number(isRight);
+
+  /** @param {Chosen} place */
+  function choose(place) {
+    setChosen(place);
+    if (question.item && !isRepeat)
+      dispatch(recordAnswer(question.item, place === question.answer));
+  }
+  function goOn() {
+    if (chosen === undefined) return;
+    if (left === 0) return onDone(roundResult(round));
+    setRound(answerRound(round, chosen, Math.random));
+    setChosen(undefined);
+    setTurn(turn + 1);
+  }
+  useKeys(chosen === undefined ? {} : { ' ': goOn });
+
+  const footer = (
+    <>
+      <AppText
+        role="status"
+        variant="small"
+        bold
+        centered
+        maxScale={1.4}
+        color={chosen === undefined ? 'muted' : isRight ? 'green' : 'vermilion'}
+      >
+        {chosen === undefined && (isRepeat ? 'One more try' : ' ')}
+        {chosen !== undefined && (isRight ? 'Correct' : 'Not yet. It will come again.')}
+      </AppText>
+      {chosen === undefined ? (
+        <Button kind="plain" label="I don’t know" onPress={() => choose(null)} />
+      ) : (
+        <Button label="Continue" onPress={goOn} />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      onBack={onBack}
+      footer={footer}
+      action={
+        <AppText variant="small" color="muted" maxScale={1.5} style={styles.count}>
+          {left} left
+        </AppText>
+      }
+    >
+      <ProgressBar
+        label="Answered rightly"
+        percent={(100 * (round.total - left)) / round.total}
+        style={styles.progress}
+      />
+      <QuestionView key={turn} question={question} chosen={chosen} onChoose={choose} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { paddingHorizontal: SPACE.md },
+  progress: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+});

@@ -1,0 +1,73 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSpeech } from '../../context/speech/SpeechProvider.js';
+import { SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
+import { isSpokenOnly } from '../../core/tests/question.js';
+import { Headword } from '../japanese/Headword.js';
+import { Picture } from '../japanese/Picture.js';
+import { Sentence } from '../japanese/Sentence.js';
+import { SpeakerButton } from '../japanese/SpeakerButton.js';
+import { AppText } from '../ui/AppText.js';
+import { Button } from '../ui/Button.js';
+
+const PICTURE_SIZE = 112;
+
+/** @param {{ text: string }} props */
+function Listen({ text }) {
+  const { say } = useSpeech();
+  useEffect(() => void say(text), [say, text]);
+  return (
+    <Button
+      kind="secondary"
+      icon={Volume2}
+      label="Play again"
+      onPress={() => say(text)}
+      style={styles.listen}
+    />
+  );
+}
+
+/** @param {{ prompt: import('../../core/tests/question.js').Prompt }} props */
+export function PromptView({ prompt }) {
+  const { picture, word, reading, lines, english, note, speech } = prompt;
+  if (speech && isSpokenOnly(prompt)) return <Listen text={speech} />;
+  return (
+    <>
+      {picture && <Picture svg={picture} label="The picture" size={PICTURE_SIZE} />}
+      {word && <Headword text={word} />}
+      {(reading || lines || speech) && (
+        <View style={[styles.spoken, speech && !lines && styles.centeredOnText]}>
+          <View style={styles.japanese}>
+            {reading && (
+              <AppText variant="sentence" centered>
+                {reading}
+              </AppText>
+            )}
+            {lines?.map((segments, index) => (
+              <Sentence key={index} segments={segments} />
+            ))}
+          </View>
+          {speech && <SpeakerButton text={speech} label="Speak it" />}
+        </View>
+      )}
+      {english && (
+        <AppText variant={word || lines ? 'body' : 'heading'} centered>
+          {english}
+        </AppText>
+      )}
+      {note && (
+        <AppText variant="small" color="muted" centered>
+          {note}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  listen: { alignSelf: 'center', paddingVertical: SPACE.lg, paddingHorizontal: SPACE.xl },
+  spoken: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  centeredOnText: { paddingLeft: TOUCH_TARGET },
+  japanese: { flexShrink: 1, gap: SPACE.xs },
+});

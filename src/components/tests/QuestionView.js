@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useKeys } from '../../context/host/useKeys.js';
+import { RADIUS, SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { AppText } from '../ui/AppText.js';
+import { Panel } from '../ui/Panel.js';
+import { Page } from '../ui/Screen.js';
+import { Tappable } from '../ui/Tappable.js';
+import { OptionText } from './OptionText.js';
+import { PromptView } from './PromptView.js';
+
+const MARKS = /** @type {const} */ ({
+  right: { Icon: Check, color: 'green', label: 'The right answer' },
+  wrong: { Icon: X, color: 'vermilion', label: 'Your answer' },
+});
+
+/**
+ * A prompt above its options, which the keys 1 to 4 also choose.
+ * @param {object} props
+ * @param {import('../../core/tests/question.js').Question} props.question
+ * @param {(place: number) => void} props.onChoose
+ * @param {import('../../core/tests/question.js').Chosen} [props.chosen] Once given, the answer shows.
+ */
+export function QuestionView({ question, onChoose, chosen }) {
+  const { colors } = useTheme();
+  const { ask, prompt, solution = prompt, options, answer } = question;
+  const isOpen = chosen === undefined;
+  /** @param {number} place */
+  const choose = (place) => isOpen && onChoose(place);
+  useKeys(Object.fromEntries(options.map((_, place) => [place + 1, () => choose(place)])));
+
+  /** @param {number} place */
+  const markOf = (place) =>
+    (!isOpen && place === answer && MARKS.right) || (place === chosen && MARKS.wrong) || null;
+  return (
+    <Page contentContainerStyle={styles.page}>
+      <Panel style={styles.panel}>
+        {(isOpen || solution === prompt) && (
+          <AppText role="heading" aria-level={2} variant="small" color="muted" centered>
+            {ask}
+          </AppText>
+        )}
+        <PromptView prompt={isOpen ? prompt : solution} />
+      </Panel>
+      <View role="group" aria-label="Options" style={styles.options}>
+        {options.map((option, place) => {
+          const mark = markOf(place);
+          const borderColor = colors[mark?.color ?? (isOpen ? 'outline' : 'hairline')];
+          return (
+            <Tappable
+              key={option}
+              onPress={() => choose(place)}
+              style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+            >
+              <View style={styles.words}>
+                <OptionText question={question} place={place} />
+              </View>
+              <View style={styles.mark}>
+                {mark && (
+                  <View accessible role="img" aria-label={mark.label}>
+                    <mark.Icon size={SPACE.xl} color={borderColor} strokeWidth={3} aria-hidden />
+                  </View>
+                )}
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
+  panel: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm },
+  options: { gap: SPACE.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+  },
+  words: { flex: 1 },
+  mark: { width: SPACE.xl },
+});
