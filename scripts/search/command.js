@@ -1,8 +1,8 @@
 // Usage: npm run -s search < queries.txt. Prints one line of JSON for each line read.
-import { createInterface } from 'node:readline';
 import { MAX_QUERY_LENGTH, queryState } from '../../src/core/search/query.js';
 import { getEntries } from '../../src/data/content/entries.js';
 import { searchDictionary } from '../../src/data/content/search.js';
+import { answerLines } from './answerLines.js';
 import { openDictionary } from './openDictionary.js';
 
 const db = await openDictionary();
@@ -25,12 +25,4 @@ async function answer(query) {
   return { query, results };
 }
 
-// A reader that has seen enough, such as `head`, is no failure.
-process.stdout.on('error', (error) => {
-  if (error.code !== 'EPIPE') throw error;
-  process.exit(0);
-});
-
-for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-  console.log(JSON.stringify(await answer(line.replace(/^\uFEFF/, ''))));
-}
+await answerLines(answer);

@@ -4,17 +4,23 @@ import { isHiragana } from '../../../src/core/text/kana.js';
 import { hasJapanese } from '../../../src/core/search/fold.js';
 import {
   bestKey,
-  bucketOf,
   bucketOfId,
+  bucketOfSound,
   isListedStart,
   isLongestGram,
   mayExtend,
 } from '../../../src/core/search/indexKeys.js';
-import { postingOf, RANK_LIMIT, underFingerprint } from '../../../src/core/search/postings.js';
+import {
+  encodePostings,
+  postingOf,
+  RANK_LIMIT,
+  underFingerprint,
+} from '../../../src/core/search/postings.js';
 import { BAND } from '../../../src/core/search/probes.js';
 import { MAX_RESULTS, placeOf } from '../../../src/core/search/rank.js';
 import { EDGE, lineAt, splitTerms } from '../../../src/core/search/terms.js';
 import { shortenVowels } from '../../../src/core/search/vowelLength.js';
+import { encodeWordList, wordKey } from '../../../src/core/search/wordList.js';
 
 /**
  * A gram in more entries than this is frequent. Higher numbers make a smaller index and a slower
@@ -22,23 +28,19 @@ import { shortenVowels } from '../../../src/core/search/vowelLength.js';
  */
 const MOST_LISTED = { startOfTerm: 64, elsewhere: 192 };
 
-/** @typedef {Searchable & { id: number }} Indexed */
-/** @typedef {[key: string, numbers: number[]]} List */
+/** @typedef {Searchable & { id: number, words: string[] }} Indexed */
+/** @typedef {[key: string, list: string]} List */
 
 /** @param {number[]} numbers */
-const ascending = (numbers) => _.sortedUniq(Uint32Array.from(numbers).sort());
+const listOf = (numbers) => encodePostings(_.sortedUniq(Uint32Array.from(numbers).sort()));
 
 /** @param {Indexed} entry */
-function bucketsOf({ id, classes, terms }) {
+function bucketsOf({ id, terms }) {
   const japanese = splitTerms(terms).filter(hasJapanese);
   const withLongVowels = japanese.filter(
     (term) => isHiragana(term) && shortenVowels(term) !== term,
   );
-  return [
-    bucketOfId(id),
-    ...(classes ? japanese : []).map((term) => bucketOf('dictionary form', term)),
-    ...withLongVowels.map((term) => bucketOf('short vowels', shortenVowels(term))),
-  ];
+  return [bucketOfId(id), ...withLongVowels.map((term) => bucketOfSound(shortenVowels(term)))];
 }
 
 /** @param {Indexed[]} entries @returns {List[]} */
@@ -51,7 +53,16 @@ function bucketLists(entries) {
       if (!buckets.get(key)?.push(number)) buckets.set(key, [number]);
     }
   }
-  return [...buckets].map(([key, numbers]) => [key, ascending(numbers)]);
+  return [...buckets].map(([key, numbers]) => [key, listOf(numbers)]);
+}
+
+/** @param {Indexed[]} entries @returns {List[]} */
+function wordLists(entries) {
+  const words = entries.flatMap((entry) =>
+    entry.words.map((word) => ({ word, posting: postingOf(entry) })),
+  );
+  const byKey = Map.groupBy(_.sortBy(words, 'posting'), ({ word }) => wordKey(word));
+  return [...byKey].map(([key, listed]) => [key, encodeWordList(listed)]);
 }
 
 /** All terms as one text, with the entry at each position of it. @param {Indexed[]} entries */
@@ -97,7 +108,7 @@ function tailOf(gram) {
 function* gramLists(entries) {
   const { text, entryAt, placeAt } = asOneText(entries);
   /** @param {number[]} positions */
-  const postingsAt = (positions) => ascending(positions.map(entryAt).map(postingOf));
+  const postingsAt = (positions) => listOf(positions.map(entryAt).map(postingOf));
 
   const frequent = new Set(['']);
   /** @type {[gram: string, positions: Iterable<number>][]} */
@@ -140,5 +151,6 @@ function* gramLists(entries) {
 export function* indexLists(entries) {
   if (entries.length >= RANK_LIMIT) throw new Error('The dictionary has outgrown RANK_LIMIT.');
   yield* bucketLists(entries);
+  yield* wordLists(entries);
   yield* gramLists(entries);
 }

@@ -1,7 +1,6 @@
 /** @import { DatabaseSync } from 'node:sqlite' */
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
-import { encodePostings } from '../../../src/core/search/postings.js';
 import { searchTextOf } from '../../../src/core/search/searchText.js';
 import { recordOf } from '../../../src/data/content/dictionaryTables.js';
 import { packEntry } from '../../../src/data/content/packedEntry.js';
@@ -23,15 +22,14 @@ export function writeDictionary(db, entries, wordCounts) {
   const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?)');
   const searchables = sortByUsefulness(entries, wordCounts).map((entry, index) => {
     const { id, common } = entry;
-    const { classes, terms } = searchTextOf(entry);
+    const { classes, terms, words } = searchTextOf(entry);
     const freqRank = index + 1;
     insert.run(freqRank, id, recordOf({ classes, terms, packed: packEntry(entry, terms) }));
-    return { id, freqRank, common, classes, terms };
+    return { id, freqRank, common, classes, terms, words };
   });
 
   db.exec('CREATE TABLE posting (key TEXT PRIMARY KEY, list TEXT NOT NULL) WITHOUT ROWID');
   const insertList = db.prepare('INSERT INTO posting VALUES (?, ?)');
-  for (const [key, numbers] of indexLists(searchables))
-    insertList.run(key, encodePostings(numbers));
+  for (const [key, list] of indexLists(searchables)) insertList.run(key, list);
   return new Map(searchables.map(({ id, freqRank }) => [id, freqRank]));
 }

@@ -1,6 +1,11 @@
 /** @import { Token } from './tokenizer.js' */
 import { toHiragana } from '../../../src/core/text/kana.js';
-import { joinToCounter, numeralValue, readCount, readNumber } from './numbers.js';
+import {
+  joinToCounter,
+  numeralValue,
+  readCount,
+  readNumber,
+} from '../../../src/core/text/numbers.js';
 import { textOf } from './tokenizer.js';
 
 /** Counters that the tokenizer mistakes for other words, with their readings after a number. */

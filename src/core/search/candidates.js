@@ -1,42 +1,43 @@
-/** @import { Bucket } from './indexKeys.js' */
 /** @import { Probe } from './probes.js' */
 import { isHiragana } from '../text/kana.js';
-import { bestKey, bucketOf, gramsIn } from './indexKeys.js';
+import { bestKey, bucketOfSound, gramsIn, hashOf } from './indexKeys.js';
 import { decodePostings, isCommon, postingsInBucket, rankOf } from './postings.js';
 import { BAND } from './probes.js';
 import { placeOf } from './rank.js';
 import { LINE } from './terms.js';
 import { shortenVowels } from './vowelLength.js';
+import { postingsOfWord, wordKey } from './wordList.js';
 
 /** Each further list costs more to read than the few entries that it would rule out. */
 const LISTS_INTERSECTED = 4;
 
 /**
- * Where the index has a probe's entries: in a bucket, or else under its grams.
- * @typedef {{ probe: Probe, keys: string[], fingerprint: number | null }} Lookup
+ * Where the index has a probe's entries: among others in one list, from which `pick` takes them,
+ * or else under its grams.
+ * @typedef {{ probe: Probe, keys: string[], pick: ((list: string) => number[]) | null }} Lookup
  *
  * An entry, the probes that may match it, and the place that it cannot beat.
  * @typedef {{ posting: number, probes: Probe[], bestPlace: number }} Candidate
  */
 
-/** @param {Probe} probe @param {Bucket} bucket @returns {Lookup} */
-const inBucket = (probe, { key, fingerprint }) => ({ probe, keys: [key], fingerprint });
-
 /** @param {Probe} probe @returns {Lookup} */
 export function lookupFor(probe) {
   const { band, text, form, romaji, pattern } = probe;
   const term = text.slice(1, -1);
-  if (form && !pattern) return inBucket(probe, bucketOf('dictionary form', term));
+  if (form && !pattern) {
+    return { probe, keys: [wordKey(term)], pick: (list) => postingsOfWord(list, hashOf(term)) };
+  }
   if (romaji && band < BAND.prefix) {
     // One bucket serves all the ways to write the long vowels of "kōkō".
     const short = shortenVowels(term);
     if (pattern || (short !== term && isHiragana(term))) {
-      return inBucket(probe, bucketOf('short vowels', short));
+      const { key, fingerprint } = bucketOfSound(short);
+      return { probe, keys: [key], pick: (list) => postingsInBucket(list, fingerprint) };
     }
   }
   const keys = gramsIn(text);
   if (band >= BAND.prefix) keys.push(bestKey(text));
-  return { probe, keys, fingerprint: null };
+  return { probe, keys, pick: null };
 }
 
 /** @param {number[]} a @param {number[]} b Both ascending. */
@@ -58,8 +59,8 @@ function postingsFrom(lists) {
     list,
     postings: /** @type {number[] | null} */ (null),
   })).sort((a, b) => a.list.length - b.list.length);
-  return ({ probe, keys, fingerprint }) => {
-    if (fingerprint !== null) return postingsInBucket(lists.get(keys[0]) ?? '', fingerprint);
+  return ({ probe, keys, pick }) => {
+    if (pick) return pick(lists.get(keys[0]) ?? '');
     const finished = lists.get(bestKey(probe.text));
     if (finished) return decodePostings(finished);
     if (!keys.some((key) => lists.has(key))) return [];

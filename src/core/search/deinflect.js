@@ -51,7 +51,7 @@ function rulesFor(wordClass, word) {
  * always comes first.
  * @param {Rule[]} chain From the dictionary form outwards.
  */
-function nameOf(chain) {
+export function nameOf(chain) {
   let name = '';
   for (const rule of chain) {
     if (rule.base.endsWith('te')) name = name.replace(/ ?te form$/, '');
@@ -63,12 +63,14 @@ function nameOf(chain) {
   return chain[0].base === 'vs' ? 'with する' : 'other form';
 }
 
+/** した is all ending, and is する. But った is not る: a regular ending needs a stem. @param {Rule} rule */
+export const needsStem = ({ from, base }) => from.length <= 1 && base !== 'cop';
+
 /**
  * Takes endings off in every way that the rules allow, the shortest chain first.
  * @param {string} text Folded.
- * @returns {Guess[]}
  */
-export function deinflect(text) {
+export function chainsOf(text) {
   const found = [{ word: text, wordClass: ANY_CLASS, chain: /** @type {Rule[]} */ ([]) }];
   const seen = new Set();
   for (let step = 0; step < found.length && step < MAX_STEPS; step++) {
@@ -77,14 +79,14 @@ export function deinflect(text) {
       if (!word.endsWith(rule.to)) continue;
       const stem = word.slice(0, word.length - rule.to.length);
       const key = `${rule.base}:${stem}${rule.from}`;
-      // した is all ending, and is する. But った is not る: a regular ending needs a stem.
-      const isWord = stem || rule.from.length > 1 || rule.base === 'cop';
-      if (!isWord || seen.has(key)) continue;
+      if ((!stem && needsStem(rule)) || seen.has(key)) continue;
       seen.add(key);
       found.push({ word: stem + rule.from, wordClass: rule.base, chain: [rule, ...chain] });
     }
   }
-  return found
-    .filter(({ word, wordClass }) => word !== text && WORD_CLASSES.includes(wordClass))
-    .map(({ word, wordClass, chain }) => ({ word, wordClass, form: nameOf(chain) }));
+  return found.filter(({ word, wordClass }) => word !== text && WORD_CLASSES.includes(wordClass));
 }
+
+/** @param {string} text Folded. @returns {Guess[]} */
+export const deinflect = (text) =>
+  chainsOf(text).map(({ word, wordClass, chain }) => ({ word, wordClass, form: nameOf(chain) }));

@@ -68,18 +68,21 @@ const BUCKETS = 2 ** 13;
 const FINGERPRINTS = 2 ** 8;
 const IDS_IN_A_BUCKET = 500;
 
-/**
- * Where a guessed word is listed. Most guesses are wrong, and a hash (FNV-1a) tells so at once.
- * @param {'dictionary form' | 'short vowels'} kind
- * @param {string} term
- * @returns {Bucket}
- */
-export function bucketOf(kind, term) {
-  const text = kind[0] + term;
-  let hash = 0x811c9dc5;
+/** FNV-1a. @param {string} text @param {number} [hash] Of what comes before the text. */
+export function hashOf(text, hash = 0x811c9dc5) {
   for (let at = 0; at < text.length; at++) {
     hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193) >>> 0;
   }
+  return hash;
+}
+
+/**
+ * Where the words with long vowels are listed that sound like this once those are made short.
+ * @param {string} shortened
+ * @returns {Bucket}
+ */
+export function bucketOfSound(shortened) {
+  const hash = hashOf(shortened);
   return {
     key: `H${Math.floor(hash / FINGERPRINTS) % BUCKETS}`,
     fingerprint: hash % FINGERPRINTS,

@@ -35,12 +35,12 @@ export function encodePostings(numbers) {
   return text;
 }
 
-/** @param {string} text */
-export function decodePostings(text) {
+/** @param {string} text @param {number} [most] How many are wanted. */
+export function decodePostings(text, most = Infinity) {
   const numbers = [];
   let number = 0;
   let weight = 1;
-  for (let at = 0; at < text.length; at++) {
+  for (let at = 0; at < text.length && numbers.length < most; at++) {
     const digit = text.charCodeAt(at) - FIRST_CHARACTER;
     number += (digit % BASE) * weight;
     weight = digit < BASE ? 1 : weight * BASE;

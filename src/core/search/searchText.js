@@ -2,12 +2,14 @@
 /** @import { Searchable } from './terms.js' */
 import { placedTermsOf, isEverydayWord } from './entryTerms.js';
 import { WORD_CLASSES } from './conjugations.js';
-import { joinTerms } from './terms.js';
+import { fold, hasJapanese } from './fold.js';
+import { joinTerms, splitTerms } from './terms.js';
 
 /**
  * What the content build stores of an entry for the search to read.
  * @param {SourceEntry} entry
- * @returns {Pick<Searchable, 'classes' | 'terms'>}
+ * @returns {Pick<Searchable, 'classes' | 'terms'> & { words: string[] }} `words` are the terms
+ *   that the word lists hold.
  */
 export function searchTextOf(entry) {
   const codes = entry.senses.flatMap(({ pos }) => pos);
@@ -15,5 +17,11 @@ export function searchTextOf(entry) {
   const classes = WORD_CLASSES.filter(
     (code) => codes.includes(code) && (code !== 'n' || isEverydayWord(entry)),
   );
-  return { classes: classes.join(' '), terms: joinTerms(placedTermsOf(entry)) };
+  const terms = joinTerms(placedTermsOf(entry));
+  // A rare noun is not met in a text as its reading.
+  const written = [entry.headword, ...entry.spellings.map(({ text }) => text)].map(fold);
+  const words = splitTerms(terms)
+    .filter(hasJapanese)
+    .filter((term) => classes.length || isEverydayWord(entry) || written.includes(term));
+  return { classes: classes.join(' '), terms, words };
 }

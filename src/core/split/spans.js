@@ -1,0 +1,124 @@
+// Every stretch of a passage that the index says may be a word.
+/** @import { Rule } from '../search/conjugations.js' */
+/** @import { Passage } from './passage.js' */
+import { chainsOf, needsStem } from '../search/deinflect.js';
+import { hashOf } from '../search/indexKeys.js';
+import { KEY_LENGTH, postingsOfWord, wordKey } from '../search/wordList.js';
+import { SCRIPT } from './passage.js';
+
+const LONGEST_WORD = 16;
+const LONGEST_STEM = 8;
+const LONGEST_ENDING = 18;
+
+/**
+ * One way in which the text up to `end` is a conjugation.
+ * @typedef {{ end: number, wordClass: string, chain: Rule[] }} Inflection
+ *
+ * What may stand after a stem: each dictionary ending, with the conjugations that the text has of it.
+ * @typedef {Map<string, Inflection[]>} Endings
+ *
+ * @typedef {object} Span
+ * @property {number} start
+ * @property {number} end
+ * @property {string} term As the dictionary would have it.
+ * @property {Inflection | null} inflection
+ * @property {number[]} postings
+ */
+
+/**
+ * Undoes the conjugations once for each place where a word may end, whatever its start.
+ * @param {Passage} passage
+ * @returns {(Endings | undefined)[]} By where the stem ends.
+ */
+export function findEndings({ folded, scripts }) {
+  /** @type {(Endings | undefined)[]} */
+  const endings = new Array(folded.length + 1);
+  for (let end = 1; end <= folded.length; end++) {
+    const script = scripts[end - 1];
+    if (script !== SCRIPT.hiragana && script !== SCRIPT.kanji) continue;
+    const start = Math.max(0, end - LONGEST_ENDING);
+    const text = folded.slice(start, end);
+    for (const { word, wordClass, chain } of chainsOf(text)) {
+      // です after a noun is a word of its own.
+      if (wordClass === 'n') continue;
+      let stem = word.length - chain[0].from.length;
+      while (stem && !text.startsWith(word.slice(0, stem))) stem--;
+      const known = (endings[start + stem] ??= new Map());
+      const ending = word.slice(stem);
+      const inflection = { end, wordClass, chain };
+      if (!known.get(ending)?.push(inflection)) known.set(ending, [inflection]);
+    }
+  }
+  return endings;
+}
+
+/** @param {Passage} passage @param {number} at */
+const mayStartWord = ({ folded, scripts }, at) =>
+  scripts[at] !== SCRIPT.other && !'ゃゅょぁぃぅぇぉー々'.includes(folded[at]);
+
+/**
+ * The word lists that `findSpans` will ask for.
+ * @param {Passage} passage
+ * @param {(Endings | undefined)[]} endings
+ */
+export function keysFor(passage, endings) {
+  const { folded } = passage;
+  const starts = new Set();
+  for (let start = 0; start < folded.length; start++) {
+    if (!mayStartWord(passage, start)) continue;
+    for (let length = 0; length <= KEY_LENGTH; length++) {
+      const stem = folded.slice(start, start + length);
+      if (stem) starts.add(stem);
+      if (length === KEY_LENGTH) break;
+      for (const ending of endings[start + length]?.keys() ?? []) starts.add(stem + ending);
+    }
+  }
+  return Array.from(starts, wordKey);
+}
+
+/**
+ * @param {Passage} passage
+ * @param {(Endings | undefined)[]} endings
+ * @param {Map<string, string>} lists
+ * @returns {Span[]} By their start.
+ */
+export function findSpans(passage, endings, lists) {
+  const { folded, scripts } = passage;
+  /** @param {string} word */
+  const listOf = (word) => lists.get(wordKey(word)) ?? '';
+  /** @type {Span[]} */
+  const spans = [];
+  for (let start = 0; start < folded.length; start++) {
+    if (!mayStartWord(passage, start)) continue;
+    let hash = hashOf('');
+    let list = '';
+    for (let end = start; end <= start + LONGEST_WORD; end++) {
+      const length = end - start;
+      if (length) {
+        if (end > folded.length) break;
+        if (folded[end - 1] === '・') continue;
+        if (scripts[end - 1] === SCRIPT.other) break;
+        hash = hashOf(folded[end - 1], hash);
+        if (length <= KEY_LENGTH) list = listOf(folded.slice(start, end));
+        const postings = postingsOfWord(list, hash);
+        if (postings.length) {
+          const term = folded.slice(start, end).replace(/・/g, '');
+          spans.push({ start, end, term, inflection: null, postings });
+        }
+      }
+      if (length > LONGEST_STEM) continue;
+      endings[end]?.forEach((inflections, ending) => {
+        const own = length < KEY_LENGTH ? listOf(folded.slice(start, end) + ending) : list;
+        const postings = postingsOfWord(own, hashOf(ending, hash));
+        if (!postings.length) return;
+        const term = folded.slice(start, end) + ending;
+        for (const inflection of inflections) {
+          if (length || !needsStem(inflection.chain[0])) {
+            spans.push({ start, end: inflection.end, term, inflection, postings });
+          }
+        }
+      });
+    }
+  }
+  return spans;
+}

@@ -1,0 +1,22 @@
+/** @import { Segment } from '../../core/dictionary/entry.js' */
+/** @import { TextWord } from '../../core/split/splitWords.js' */
+/** @import { Database } from '../database.js' */
+import { postingOf } from '../../core/search/postings.js';
+import { toPassage } from '../../core/split/passage.js';
+import { findEndings, findSpans, keysFor } from '../../core/split/spans.js';
+import { splitWords } from '../../core/split/splitWords.js';
+import { readLists, readRows } from './dictionaryTables.js';
+
+/**
+ * The dictionary's words in a Japanese text, in order. Names and unknown runs are left out.
+ * @param {Database} db
+ * @param {Segment[]} segments Their furigana are taken as hints.
+ * @returns {Promise<TextWord[]>}
+ */
+export async function splitText(db, segments) {
+  const passage = toPassage(segments);
+  const endings = findEndings(passage);
+  const spans = findSpans(passage, endings, await readLists(db, keysFor(passage, endings)));
+  const rows = await readRows(db, [...new Set(spans.flatMap(({ postings }) => postings))]);
+  return splitWords(passage, spans, new Map(rows.map((row) => [postingOf(row), row])));
+}
