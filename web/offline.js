@@ -1,10 +1,9 @@
 import { notify } from '../src/context/host/notices.js';
 
-/** Asks the browser to keep the app and the learner's data, and moves on to new versions. */
+/** Asks the browser to keep the app, and moves on to new versions. */
 export function keepForOffline() {
   // The launch screen explains an insecure address, where none of this exists.
   if (!('serviceWorker' in navigator)) return;
-  navigator.storage.persist();
 
   if (navigator.serviceWorker.controller) {
     navigator.serviceWorker.addEventListener('controllerchange', () => {

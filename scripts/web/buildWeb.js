@@ -1,14 +1,19 @@
 import { join, resolve } from 'node:path';
 import { build } from 'vite';
+import { newsPlugin } from '../news/newsPlugin.js';
 import { offlinePlugin } from './offlinePlugin.js';
 
-export const APP = { contentFolder: 'build', outFolder: 'build/web' };
+export const APP = {
+  contentFolder: 'build',
+  outFolder: 'build/web',
+  newsUrl: process.env.NEWS_URL,
+};
 
 /**
  * Writes the browser app as a static folder.
- * @param {{ contentFolder: string, outFolder: string }} folders
+ * @param {{ contentFolder: string, outFolder: string, newsUrl?: string }} options
  */
-export async function buildWeb({ contentFolder, outFolder }) {
+export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
   await build({
     configFile: false,
     root: 'web',
@@ -40,6 +45,6 @@ export async function buildWeb({ contentFolder, outFolder }) {
         checks: { pluginTimings: false },
       },
     },
-    plugins: [offlinePlugin(contentFolder)],
+    plugins: [newsPlugin(newsUrl), offlinePlugin(contentFolder)],
   });
 }
