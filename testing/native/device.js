@@ -8,6 +8,7 @@ import { AndroidTts } from './AndroidTts.js';
 import { asyncStorageModule, keyValueStore } from './asyncStorage.js';
 import { clipboard } from './clipboard.js';
 import { Disk } from './Disk.js';
+import { documentPickerModule, fileDialogs, fileSystemModule } from './fileDialogs.js';
 import { IosSqlite } from './IosSqlite.js';
 import { IosTts } from './IosTts.js';
 import { Speaker } from './Speaker.js';
@@ -31,6 +32,7 @@ export const device = {
     device.erase();
     Platform.OS = os;
     keyValueStore.reset();
+    fileDialogs.reset();
     disk = new Disk(mkdtempSync(join(tmpdir(), 'kotoba-device-')));
     speaker = new Speaker([ENGLISH_VOICE, JAPANESE_VOICE]);
     for (const folder of Object.values(device.folders)) mkdirSync(folder, { recursive: true });
@@ -99,8 +101,10 @@ const standingFor = (current) =>
   new Proxy({}, { get: (_, method) => current()?.[method]?.bind(current()) });
 
 export const nativeModules = {
+  ReactNativeFs: fileSystemModule,
   RNCAsyncStorage: asyncStorageModule,
   RNCClipboard: clipboard,
+  RNDocumentPicker: documentPickerModule,
   SQLite: standingFor(() => sqlite),
   TextToSpeech: standingFor(() => tts),
 };
