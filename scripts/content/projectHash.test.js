@@ -4,7 +4,7 @@ import { codeBehind } from './projectHash.js';
 test('follows imports into the app and the libraries, and no further', () => {
   const code = [...codeBehind(join('scripts/content/build.js'))];
   const expected = [
-    'scripts/content/furigana/numbers.js',
+    'src/core/text/numbers.js',
     'scripts/content/dictionary/writeDictionary.js',
     'src/core/text/segments.js',
     'node_modules/csv-parse/package.json',

@@ -3,7 +3,12 @@ import _ from 'lodash';
 import { toHiragana } from '../../../../src/core/text/kana.js';
 import { deinflect } from '../../../../src/core/search/deinflect.js';
 import { hasKanji } from '../../../../src/core/text/markup.js';
-import { joinToCounter, numeralValue, readCount, readNumber } from '../../furigana/numbers.js';
+import {
+  joinToCounter,
+  numeralValue,
+  readCount,
+  readNumber,
+} from '../../../../src/core/text/numbers.js';
 import { reads } from '../../headword.js';
 
 /** JMdict has no surnames, so the course keeps to these. */
