@@ -31,6 +31,7 @@ export function splitWords(passage, spans, rows) {
   );
   options.sort((a, b) => a.end - b.end || a.cost - b.cost);
   const costs = [0];
+  /** @type {typeof options} */
   const last = [];
   for (let end = 1, next = 0; end <= passage.folded.length; end++) {
     costs[end] = costs[end - 1] + 20;
