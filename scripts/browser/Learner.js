@@ -25,7 +25,7 @@ export class Learner {
    * @param {import('@playwright/test').Locator} control
    */
   async tap(control) {
-    await control.scrollIntoViewIfNeeded();
+    await control.hover();
     const box = await control.boundingBox();
     const [x, y] = box ? [box.x + box.width / 2, box.y + box.height / 2] : [0, 0];
     const last = this.#lastTap;

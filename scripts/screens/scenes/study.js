@@ -1,5 +1,5 @@
 /** @type {import('../capture.js').Scene} */
-export default async function study({ page, learner, picture }) {
+export default async function study({ page, learner, picture, url }) {
   await picture('home', 'Continue lesson');
   await learner.press('Continue lesson');
   await picture('lesson', 'Example');
@@ -7,11 +7,17 @@ export default async function study({ page, learner, picture }) {
   await learner.openTab('Learn');
   await picture('learn', 'Greetings');
 
+  await page.goto(`${url}?lesson/phrases-restaurants`);
+  await picture('lesson-phrase', 'When');
+  await page.goto(`${url}?phrase/where-is-the-toilet`);
+  await picture('phrase', 'When');
+  await page.goto(url);
+
   await learner.openTab('Dictionary');
   await picture('dictionary-idle', 'Any conjugated form');
   await learner.search('morning');
   await picture('dictionary', '今朝');
-  await learner.search('taberu');
+  await learner.search('neko');
   await learner.tap(learner.results.first());
   await picture('word', 'Meanings');
   await learner.press('Back');

@@ -94,3 +94,12 @@ describe('after any grades', () => {
       return 1 <= hard && hard <= good && good <= easy;
     }));
 });
+
+test('Hard, day after day, still makes a short interval grow', () => {
+  let card = newSchedule(0);
+  const intervals = Array.from(
+    { length: 5 },
+    () => (card = applyGrade(card, HARD, 0)).intervalDays,
+  );
+  expect(intervals).toEqual([1, 2, 3, 4, 5]);
+});
