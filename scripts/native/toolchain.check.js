@@ -1,12 +1,10 @@
 // The steps of a phone build that need neither Gradle nor Xcode, called as those tools call them.
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
+import { nativeLibraries, REACT_NATIVE, read, readJson, run, scratchFolder } from './checkTools.js';
 
-const REACT_NATIVE = 'node_modules/react-native';
 /** @type {Record<string, string>} */
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
@@ -23,27 +21,10 @@ const BUNDLERS = {
   ],
 };
 
-const out = mkdtempSync(join(tmpdir(), 'kotoba-native-'));
-after(() => rmSync(out, { recursive: true }));
-
-/** @param {string} program @param {string[]} args */
-function run(program, args) {
-  const { status, stdout, stderr, error } = spawnSync(program, args, { encoding: 'utf8' });
-  assert.equal(status, 0, `${program} ${args.join(' ')}\n${error ?? stdout + stderr}`);
-  return { stdout, stderr };
-}
-
-/** @param {string} path */
-const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
+const out = scratchFolder();
 
 /** @param {string} name */
 const packageOf = (name) => readJson(`node_modules/${name}/package.json`);
-
-const nativeLibraries = Object.keys(readJson('package.json').dependencies).filter((name) =>
-  readdirSync(`node_modules/${name}`).some(
-    (file) => file.endsWith('.podspec') && name !== 'react-native',
-  ),
-);
 
 for (const [platform, bundler] of Object.entries(BUNDLERS)) {
   test(`the ${platform} release bundle holds only phone code, and hermesc compiles it`, (t) => {
@@ -63,7 +44,7 @@ for (const [platform, bundler] of Object.entries(BUNDLERS)) {
       sources.filter((source) => forBrowsers.test(source)),
       [],
     );
-    assert.ok(readFileSync(bundle, 'utf8').includes(readJson('build/content.json').version));
+    assert.ok(read(bundle).includes(readJson('build/content.json').version));
 
     const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`;
     run(hermesc, ['-w', '-O', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
@@ -79,7 +60,7 @@ test('autolinking links every native library on both systems', () => {
   assert.deepEqual(Object.keys(dependencies).sort(), nativeLibraries.toSorted());
   for (const { name, platforms } of Object.values(dependencies)) {
     assert.ok(existsSync(platforms.ios?.podspecPath), `${name} has no podspec`);
-    const gradle = readFileSync(join(platforms.android.sourceDir, 'build.gradle'), 'utf8');
+    const gradle = read(join(platforms.android.sourceDir, 'build.gradle'));
     assert.doesNotMatch(gradle, /jcenter\(/, `${name} uses a repository that Gradle 9 removed`);
     assert.match(gradle, /namespace/, `${name} has no namespace`);
   }
