@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 import Tts from 'react-native-tts';
+import { logError } from './log.js';
+import { mostNatural } from './speechVoices.js';
 
 const LANGUAGE = 'ja-JP';
 const IOS_NORMAL_RATE = 0.5;
@@ -21,11 +23,14 @@ for (const event of ['tts-finish', 'tts-cancel', 'tts-error']) {
   });
 }
 
+const japaneseVoices = async () =>
+  (await Tts.voices()).filter(({ language }) => /^ja($|[-_])/.test(language));
+
 /** Whether the phone can speak Japanese with no network. */
 export async function hasJapaneseVoice() {
   try {
     await Tts.getInitStatus();
-    const japanese = (await Tts.voices()).filter(({ language }) => /^ja($|[-_])/.test(language));
+    const japanese = await japaneseVoices();
     if (japanese.length > 0) {
       return japanese.some((voice) => !voice.notInstalled && !voice.networkConnectionRequired);
     }
@@ -47,7 +52,10 @@ export function speak(text, rate) {
   stopSpeaking();
   return new Promise((end) => {
     current = { end };
-    start(current, text, rate).catch(() => end());
+    start(current, text, rate).catch((error) => {
+      logError('speaking', error);
+      end();
+    });
   });
 }
 
@@ -58,6 +66,12 @@ export function stopSpeaking() {
   Tts.stop(false).catch(() => {});
 }
 
+async function chooseVoice() {
+  // Android's engine has one voice a language, which the learner picks in the system's settings.
+  const voice = Platform.OS === 'ios' && mostNatural(await japaneseVoices(), ({ id }) => id);
+  await (voice ? Tts.setDefaultVoice(voice.id) : Tts.setDefaultLanguage(LANGUAGE));
+}
+
 /**
  * @param {Utterance} utterance
  * @param {string} text
@@ -66,7 +80,7 @@ export function stopSpeaking() {
 async function start(utterance, text, rate) {
   await Tts.getInitStatus();
   await Promise.all([
-    Tts.setDefaultLanguage(LANGUAGE),
+    chooseVoice(),
     Tts.setDefaultRate(Platform.OS === 'ios' ? rate * IOS_NORMAL_RATE : rate, true),
     Tts.setIgnoreSilentSwitch('ignore'),
   ]);

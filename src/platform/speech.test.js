@@ -108,3 +108,17 @@ describe('only on Android', () => {
     expect(device.spoken).toEqual([]);
   });
 });
+
+test('on iOS the natural voice speaks, though robotic ones are listed first', async () => {
+  device.reset('ios');
+  const kyoko = 'com.apple.voice.compact.ja-JP.Kyoko';
+  const ids = ['com.apple.eloquence.ja-JP.Eddy', 'com.apple.eloquence.ja-JP.Flo', kyoko];
+  device.setVoices([
+    { id: 'com.apple.voice.premium.en-US.Ava', language: 'en-US' },
+    ...ids.map((id) => ({ id, language: 'ja-JP' })),
+  ]);
+  const setVoice = jest.spyOn(Tts, 'setDefaultVoice');
+  await say('ねこ');
+  expect(setVoice.mock.calls).toEqual([[kyoko]]);
+  expect(device.spoken).toEqual([{ text: 'ねこ', language: 'ja-JP', speed: 1 }]);
+});

@@ -1,10 +1,16 @@
+import { mostNatural } from './speechVoices.js';
+
 const VOICE_LIST_WAIT_MS = 1000;
 
 const synthesis = /** @type {SpeechSynthesis | undefined} */ (window.speechSynthesis);
 
 /** Remote voices are left out: they need the network, and send the text to another host. */
-const findVoice = () =>
-  synthesis?.getVoices().find(({ lang, localService }) => localService && /^ja\b|^ja_/i.test(lang));
+function findVoice() {
+  const japanese = (synthesis?.getVoices() ?? []).filter(
+    ({ lang, localService }) => localService && /^ja\b|^ja_/i.test(lang),
+  );
+  return mostNatural(japanese, ({ name, voiceURI }) => `${name} ${voiceURI}`);
+}
 
 export async function hasJapaneseVoice() {
   // The list is empty until the browser has loaded it, and stays so where there are no voices.

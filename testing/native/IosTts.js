@@ -28,6 +28,13 @@ export class IosTts {
     return 'success';
   }
 
+  async setDefaultVoice(id) {
+    const voice = this.#speaker.voices.find((installed) => installed.id === id);
+    if (!voice) throw rejection('not_found', 'Voice not found');
+    this.#language = voice.language;
+    return 'success';
+  }
+
   async setDefaultRate(rate) {
     if (!(rate > 0 && rate < 1)) throw rejection('bad_rate', 'Wrong rate value');
     this.#rate = rate;
