@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, SPACE } from '../context/theme/theme.js';
 import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AppText } from '../components/ui/AppText.js';
@@ -7,6 +7,10 @@ import { Tappable } from '../components/ui/Tappable.js';
 /** "Dictionary" fits a quarter of a small phone up to here. */
 const MAX_LABEL_SCALE = 1.25;
 
+/** iOS has no role for a tab, so VoiceOver is told in words. @param {number} index @param {number} count */
+const spokenPlace = (index, count) =>
+  Platform.OS === 'ios' ? `tab, ${index + 1} of ${count}` : undefined;
+
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
@@ -14,6 +18,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     backgroundColor: colors.surface,
     borderColor: colors.hairline,
     paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
   return (
     <View role="navigation" style={[styles.bar, look]}>
@@ -30,6 +36,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               key={key}
               role="tab"
               aria-selected={focused}
+              aria-valuetext={spokenPlace(index, state.routes.length)}
               onPress={open}
               style={[styles.tab, focused && { borderColor: colors.vermilion }]}
             >

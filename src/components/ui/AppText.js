@@ -1,7 +1,8 @@
 import { Children } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { JAPANESE_FONT, TYPE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { LiveText } from './LiveText.js';
 
 const JAPANESE_CHARACTER = /[\u3000-\u9fff\uf900-\ufaff\uff00-\uffef]/;
 const SPOKEN_AS_JAPANESE = { lang: 'ja', accessibilityLanguage: 'ja-JP' };
@@ -11,6 +12,19 @@ const quotesJapanese = (children) =>
   Children.toArray(children).some(
     (child) => typeof child === 'string' && JAPANESE_CHARACTER.test(child),
   );
+
+/**
+ * Android 7 and 8 draw anything under 700 as regular. From 700, though, Android looks for a bold file
+ * of a bundled font, and without one uses the system's, which has Chinese shapes.
+ * @param {boolean} [bold] @param {boolean} [inJapaneseFont]
+ * @returns {import('react-native').TextStyle | null}
+ */
+function weightOf(bold, inJapaneseFont) {
+  if (Platform.OS !== 'android') return bold ? { fontWeight: '600' } : null;
+  // Stated, since nested text inherits its parent's weight.
+  if (inJapaneseFont) return { fontWeight: '400' };
+  return bold ? { fontWeight: '700' } : null;
+}
 
 /**
  * @typedef {object} AppTextProps
@@ -38,8 +52,10 @@ export function AppText({
   /** @type {import('../../context/theme/theme.js').TypeStyle} */
   const type = TYPE[variant];
   const zoom = Math.min(textZoom, maxScale ?? Infinity);
+  const inJapaneseFont = type.japanese || quotesJapanese(rest.children);
+  const Base = Platform.OS === 'ios' && 'aria-live' in rest ? LiveText : Text;
   return (
-    <Text
+    <Base
       maxFontSizeMultiplier={maxScale}
       style={[
         {
@@ -47,11 +63,8 @@ export function AppText({
           fontSize: type.fontSize * zoom,
           lineHeight: type.lineHeight * zoom,
         },
-        (bold ?? type.bold) && { fontWeight: '600' },
-        (type.japanese || quotesJapanese(rest.children)) && {
-          fontFamily: JAPANESE_FONT,
-          includeFontPadding: false,
-        },
+        weightOf(bold ?? type.bold, inJapaneseFont),
+        inJapaneseFont && { fontFamily: JAPANESE_FONT, includeFontPadding: false },
         centered && { textAlign: 'center' },
         style,
       ]}

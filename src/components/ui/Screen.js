@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
@@ -12,7 +12,8 @@ const MAX_TITLE_SCALE = 1.5;
 const ASIDE_WIDTH = 288;
 
 /**
- * A screen's frame: title, body and pinned footer, inside the safe area and the column.
+ * A screen's frame: title, body and pinned footer, inside the safe area and the column, and above the
+ * keyboard. Neither system makes room for that: Android's `adjustResize` is off in an edge-to-edge app.
  * @param {object} props
  * @param {string} props.title
  * @param {() => void} [props.onBack] Given by the screens that cover the tab bar.
@@ -32,7 +33,11 @@ export function Screen({ title, onBack, action, footer, children }) {
   };
   return (
     <View role="main" style={[styles.fill, frame]}>
-      <View style={[styles.column, isShort && footer ? styles.wide : null]}>
+      <KeyboardAvoidingView
+        testID="screen"
+        behavior="padding"
+        style={[styles.column, isShort && footer ? styles.wide : null]}
+      >
         <View style={styles.header}>
           {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
           <AppText
@@ -55,7 +60,7 @@ export function Screen({ title, onBack, action, footer, children }) {
             </View>
           )}
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }
@@ -65,7 +70,12 @@ export function Screen({ title, onBack, action, footer, children }) {
  * @param {import('react-native').ScrollViewProps} props
  */
 export const Page = (props) => (
-  <ScrollView tabIndex={0} contentContainerStyle={styles.page} {...props} />
+  <ScrollView
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.page}
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({
