@@ -16,6 +16,7 @@ const PICTURES = [
   [`${ANDROID}/drawable-xxxhdpi/icon_foreground.png`, 'foreground', 432],
   [`${ANDROID}/drawable-xxxhdpi/icon_monochrome.png`, 'monochrome', 432],
   [`${ANDROID}/drawable-xxxhdpi/launch_mark.png`, 'rounded', 384],
+  [`${ANDROID}/drawable-xxxhdpi/ic_reminder.png`, 'notification', 96],
   [`${IOS}/AppIcon.appiconset/icon.png`, 'fullBleed', 1024],
   [`${IOS}/LaunchMark.imageset/mark@2x.png`, 'rounded', 192],
   [`${IOS}/LaunchMark.imageset/mark@3x.png`, 'rounded', 288],

@@ -47,4 +47,5 @@ export const ICON_ART = {
   maskable: picture(cover(0), IN_COLOUR, 0.55),
   foreground: picture('', IN_COLOUR, 0.44),
   monochrome: picture('', CUT_OUT, 0.44),
+  notification: picture('', writing('none', 'white', 'white'), 1.08),
 };
