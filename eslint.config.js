@@ -51,6 +51,10 @@ export default [
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: 'JSXOpeningElement[name.name!="AppText"] > JSXAttribute[name.name="aria-live"]',
+          message: 'iOS has no live regions. Put aria-live on an AppText, which announces itself.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
         {
           selector: '[callee.name="RegExp"][arguments.1.value=/v/]',

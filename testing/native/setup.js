@@ -6,6 +6,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Jest resolves files as iOS does, whose BackHandler does nothing. Android's only waits for an event.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android.js'),
+);
+
 Object.assign(NativeModules, nativeModules);
 device.reset(Platform.OS);
 afterAll(device.erase);

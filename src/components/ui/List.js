@@ -17,4 +17,6 @@ const renderScroller = ({ onScroll, ...props }) => (
  * @template Row
  * @param {import('react-native').FlatListProps<Row> & { ref?: React.Ref<FlatList<Row>> }} props
  */
-export const List = (props) => <FlatList renderScrollComponent={renderScroller} {...props} />;
+export const List = (props) => (
+  <FlatList keyboardShouldPersistTaps="handled" renderScrollComponent={renderScroller} {...props} />
+);
