@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { TappableText } from '../reading/TappableText.js';
 import { AppText } from '../ui/AppText.js';
 import { ExternalLink } from '../ui/ExternalLink.js';
-import { Sentence } from './Sentence.js';
 import { SpeakerButton } from './SpeakerButton.js';
 
 /**
@@ -17,7 +17,7 @@ export function ExampleRow({ example, isLead }) {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Sentence segments={segments} variant={isLead ? 'listWord' : 'sentence'} />
+        <TappableText segments={segments} variant={isLead ? 'listWord' : 'sentence'} />
         {showRomaji && romaji !== null && (
           <AppText variant={isLead ? 'body' : 'small'} color="muted">
             {romaji}

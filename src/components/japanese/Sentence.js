@@ -1,48 +1,133 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { TYPE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { overlaps } from '../../core/reading/ranges.js';
 import { unbreakableRuns } from '../../core/text/lineBreaks.js';
 import { plainText } from '../../core/text/markup.js';
-import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { AppText } from '../ui/AppText.js';
+import { isSecondTap } from '../ui/secondTap.js';
+
+/** @import { Segment } from '../../core/dictionary/entry.js' */
+/** @import { Range } from '../../core/reading/ranges.js' */
+
+const UNDERLINE = 2;
+/** Appended to a colour, as its opacity. */
+const WASH = '2E';
+
+/** The runs that a line may break between, with each piece's place in the text. @param {Segment[]} segments */
+function placedRuns(segments) {
+  let end = 0;
+  return unbreakableRuns(segments).map((run) =>
+    run.map((piece) => ({ ...piece, start: end, end: (end += piece.text.length) })),
+  );
+}
 
 /**
- * A Japanese sentence with its furigana, which a screen reader meets as one piece.
- * @param {{ segments: import('../../core/dictionary/entry.js').Segment[], variant?: 'sentence' | 'listWord' }} props
+ * Japanese text with its furigana, which a screen reader meets as one piece.
+ * @param {object} props
+ * @param {Segment[]} props.segments
+ * @param {'sentence' | 'listWord'} [props.variant]
+ * @param {boolean} [props.isSpaced] Every line has room for furigana, whether it has any or not.
+ * @param {Range} [props.highlight]
+ * @param {(piece: Range) => void} [props.onPressAt] A keyboard or a screen reader presses it all.
  */
-export function Sentence({ segments, variant = 'sentence' }) {
-  const { colors } = useTheme();
+export function Sentence({ segments, variant = 'sentence', isSpaced, highlight, onPressAt }) {
+  const { colors, textZoom } = useTheme();
   const sentence = plainText(segments);
-  if (!segments.some(({ reading, marked }) => reading || marked))
-    return <AppText variant={variant}>{sentence}</AppText>;
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={sentence}
-      accessibilityLanguage="ja-JP"
-      style={styles.lines}
-    >
-      {unbreakableRuns(segments).map((run, runIndex) => (
-        <View key={runIndex} style={styles.run}>
-          {run.map(({ text, reading, marked }, index) => (
-            <View key={index} style={[styles.segment, marked && { borderColor: colors.vermilion }]}>
-              {reading ? (
-                <AppText variant="furigana" color="muted" centered>
-                  {reading}
-                </AppText>
-              ) : null}
-              <AppText variant={variant} centered>
-                {text}
-              </AppText>
-            </View>
-          ))}
+  const hasLayers = segments.some(({ reading, marked }) => reading || marked);
+  if (!hasLayers && !onPressAt) return <AppText variant={variant}>{sentence}</AppText>;
+
+  const spacedLine = (TYPE[variant].lineHeight + TYPE.furigana.lineHeight) * textZoom + UNDERLINE;
+  /** @param {Range} piece */
+  const pieceProps = ({ start, end }) => ({
+    style: highlight &&
+      overlaps({ start, end }, highlight) && { backgroundColor: colors.primary + WASH },
+    ...(onPressAt && {
+      accessibilityRole: /** @type {const} */ ('none'),
+      onPress: (/** @type {import('react-native').GestureResponderEvent} */ event) =>
+        isSecondTap(event) || onPressAt({ start, end }),
+    }),
+  });
+
+  /** @param {Segment & Range} piece */
+  function drawPiece(piece) {
+    const { text, reading, marked, start } = piece;
+    const { style, ...press } = pieceProps(piece);
+    const isBare = !reading && !marked;
+    const letters = (
+      <AppText
+        key={start}
+        variant={variant}
+        centered
+        style={[style, isBare && styles.bare]}
+        {...press}
+      >
+        {text}
+      </AppText>
+    );
+    if (isBare) return letters;
+    return (
+      <View key={start} style={[styles.layers, marked && { borderColor: colors.vermilion }]}>
+        {reading ? (
+          <AppText variant="furigana" color="muted" centered {...press}>
+            {reading}
+          </AppText>
+        ) : null}
+        {letters}
+      </View>
+    );
+  }
+
+  const runs = placedRuns(segments);
+  const drawn = hasLayers ? (
+    runs.map((run) =>
+      run.length === 1 && !isSpaced ? (
+        drawPiece(run[0])
+      ) : (
+        <View key={run[0].start} style={[styles.run, isSpaced && { minHeight: spacedLine }]}>
+          {run.map(drawPiece)}
         </View>
+      ),
+    )
+  ) : (
+    <AppText variant={variant} style={[styles.bare, isSpaced && { lineHeight: spacedLine }]}>
+      {runs.flat().map((piece) => (
+        <Text key={piece.start} {...pieceProps(piece)}>
+          {piece.text}
+        </Text>
       ))}
-    </View>
+    </AppText>
+  );
+  const whole = /** @type {const} */ ({
+    accessible: true,
+    role: 'img',
+    'aria-label': sentence,
+    accessibilityLanguage: 'ja-JP',
+    style: styles.lines,
+  });
+  if (!onPressAt) return <View {...whole}>{drawn}</View>;
+  return (
+    <Pressable
+      {...whole}
+      accessibilityHint="Looks up its words"
+      // A press with a place fell between the words. A browser's key press has no nativeEvent.
+      onPress={({ nativeEvent }) =>
+        nativeEvent?.pageX || onPressAt({ start: 0, end: sentence.length })
+      }
+    >
+      {drawn}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   run: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
-  segment: { flexShrink: 1, borderBottomWidth: 2, borderColor: 'transparent' },
+  layers: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    borderBottomWidth: UNDERLINE,
+    borderColor: 'transparent',
+  },
+  bare: { flexShrink: 1, maxWidth: '100%', marginBottom: UNDERLINE },
 });

@@ -1,0 +1,70 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { mainMeaning, studySenses, summarizeSense } from '../../core/dictionary/entry.js';
+import { romanize } from '../../core/text/romanize.js';
+import { Badges } from '../dictionary/Badges.js';
+import { SpeakerButton } from '../japanese/SpeakerButton.js';
+import { AppText } from '../ui/AppText.js';
+import { IconButton } from '../ui/IconButton.js';
+import { WordLine } from './WordLine.js';
+
+/** The word's own screen has the rest. */
+const MOST_SENSES = 4;
+
+/**
+ * As much of an entry as a reader needs to go on.
+ * @param {{ word: import('../../core/dictionary/entry.js').Word, form?: string | null, onOpen: () => void }} props
+ */
+export function SheetEntry({ word, form, onOpen }) {
+  const { showRomaji } = useSettings();
+  const meaning = mainMeaning(word);
+  const senses = studySenses(word);
+  const others = senses
+    .map(summarizeSense)
+    .filter((sense) => sense !== meaning)
+    .slice(0, MOST_SENSES);
+  const classes = (word.course?.pos ?? senses[0].pos).map((code) => word.tagNames[code] ?? code);
+  return (
+    <>
+      <View style={styles.top}>
+        <View style={styles.fill}>
+          <WordLine word={word} variant="listWord">
+            {showRomaji && (
+              <AppText variant="small" color="muted" style={styles.wraps}>
+                {romanize(word.reading, word)}
+              </AppText>
+            )}
+          </WordLine>
+          {form ? (
+            <AppText variant="small" color="vermilion">
+              Here: {form}
+            </AppText>
+          ) : null}
+        </View>
+        <SpeakerButton text={word.spoken} label="Speak the word" />
+        <IconButton label="Open the word" icon={BookOpen} onPress={onOpen} />
+      </View>
+      <AppText variant="lead">{meaning}</AppText>
+      <View style={styles.facts}>
+        <Badges level={word.level} common={word.common} />
+        <AppText variant="small" color="green" style={styles.wraps}>
+          {classes.join(', ')}
+        </AppText>
+      </View>
+      {others.length > 0 && (
+        <AppText variant="small" color="muted">
+          {others.join(' · ')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.md },
+  fill: { flex: 1, paddingTop: SPACE.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  wraps: { flexShrink: 1 },
+});

@@ -1,0 +1,158 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenItem } from '../../context/host/useOpenItem.js';
+import { useCandidates } from '../../context/reading/readingQueries.js';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { sentenceAround } from '../../core/reading/lookups.js';
+import { wordFace } from '../../core/subject.js';
+import { parseMarkup, plainText } from '../../core/text/markup.js';
+import { DeckToggle } from '../deck/DeckToggle.js';
+import { StarterNotice } from '../dictionary/StarterNotice.js';
+import { AppText } from '../ui/AppText.js';
+import { IconButton } from '../ui/IconButton.js';
+import { Message } from '../ui/Message.js';
+import { isSecondTap } from '../ui/secondTap.js';
+import { OtherMatches } from './OtherMatches.js';
+import { SheetEntry } from './SheetEntry.js';
+
+/** @import { Segment, Word } from '../../core/dictionary/entry.js' */
+
+const SLIDE_MS = 150;
+
+/**
+ * A word's card, with the sentence that it was met in unless its back shows that anyway.
+ * @param {Word} word @param {string} sentence
+ */
+function cardFor(word, sentence) {
+  const taughtWith = plainText(word.course?.example.segments ?? []);
+  const isShownAnyway = plainText(parseMarkup(sentence).flat()) === taughtWith;
+  return { ...wordFace(word), sentence: isShownAnyway ? null : sentence };
+}
+
+/**
+ * A tapped word's entry. Its arrows step through the text, since a word is a small thing to hit.
+ * @param {object} props
+ * @param {Segment[]} props.segments
+ * @param {import('../../core/reading/lookups.js').Lookup[]} props.lookups
+ * @param {number} props.place
+ * @param {(place: number) => void} props.onMove
+ * @param {() => void} props.onClose
+ */
+export function WordSheet({ segments, lookups, place, onMove, onClose }) {
+  const { colors, isShort, largeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const openItem = useOpenItem();
+  const { lookup = lookups[place], words } = useCandidates(lookups[place]) ?? {};
+  const [chosen, setChosen] = useState({ start: -1, id: 0 });
+  const word =
+    words?.find(({ id }) => chosen.start === lookup.start && chosen.id === id) ?? words?.[0];
+  const written = plainText(segments).slice(lookup.start, lookup.end);
+  const look = {
+    // One height for every word keeps the arrows under the thumb.
+    height: /** @type {`${number}%`} */ (isShort || largeText ? '90%' : '62%'),
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    paddingBottom: insets.bottom,
+  };
+  /** @param {-1 | 1} step @param {string} label @param {typeof X} icon */
+  const arrow = (step, label, icon) => (
+    <IconButton
+      label={label}
+      icon={icon}
+      repeats={label}
+      disabled={!lookups[place + step]}
+      onPress={() => onMove(place + step)}
+    />
+  );
+  return (
+    <Modal
+      isVisible
+      aria-label={`Look up ${written}`}
+      style={[styles.modal, { marginLeft: insets.left, marginRight: insets.right }]}
+      animationInTiming={SLIDE_MS}
+      backdropTransitionInTiming={SLIDE_MS}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.25}
+      onBackdropPress={(/** @type {any} */ event = undefined) => isSecondTap(event) || onClose()}
+      onBackButtonPress={onClose}
+    >
+      <View style={[styles.sheet, look]}>
+        <View style={[styles.header, { borderColor: colors.hairline }]}>
+          <IconButton label="Close" icon={X} color="muted" onPress={onClose} />
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant="inline"
+            maxScale={1.4}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {written}
+          </AppText>
+          {arrow(-1, 'Previous word', ChevronLeft)}
+          {arrow(1, 'Next word', ChevronRight)}
+        </View>
+        <ScrollView
+          key={`${lookup.start} ${word?.id}`}
+          tabIndex={0}
+          contentContainerStyle={styles.body}
+        >
+          {words && word && (
+            <>
+              <SheetEntry
+                word={word}
+                form={lookup.candidates.find(({ id }) => id === word.id)?.form}
+                onOpen={() => {
+                  onClose();
+                  openItem(wordFace(word));
+                }}
+              />
+              <OtherMatches
+                words={words.filter((other) => other !== word)}
+                onChoose={({ id }) => setChosen({ start: lookup.start, id })}
+              />
+            </>
+          )}
+          {words?.length === 0 && (
+            <>
+              <Message title="Not in the dictionary" text="It may be a name, or a rare spelling." />
+              <StarterNotice />
+            </>
+          )}
+        </ScrollView>
+        {word && (
+          <View style={[styles.footer, { borderColor: colors.hairline }]}>
+            <DeckToggle key={word.id} newCard={cardFor(word, sentenceAround(segments, lookup))} />
+          </View>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  modal: { justifyContent: 'flex-end', margin: 0 },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderBottomWidth: 1,
+  },
+  body: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },
+});

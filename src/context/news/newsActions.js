@@ -1,0 +1,25 @@
+/** @import { ArticleKey } from '../../core/news/article.js' */
+import { addOwnText, markRead, mergeFeed, removeArticle } from '../../data/learner/articles.js';
+import { saveChange } from '../store/saveChange.js';
+
+/** @template Result @param {(learner: import('../../data/database.js').Database) => Promise<Result>} change */
+const changeArticles = (change) =>
+  saveChange(['articles'], (_dispatch, _getState, { databases }) => change(databases.learner));
+
+/** @param {import('../../core/news/article.js').StoredArticle[]} articles */
+export const keepNews = (articles) => changeArticles((db) => mergeFeed(db, articles, Date.now()));
+
+/** Resolves with its key. @param {{ title: string, body: string }} text */
+export const keepOwnText = ({ title, body }) =>
+  changeArticles(async (db) => {
+    const publishedAt = Date.now();
+    const id = `${publishedAt}-${Math.random().toString(36).slice(2, 8)}`;
+    await addOwnText(db, { id, title, body, bodyRuby: null, level: null, publishedAt });
+    return /** @type {ArticleKey} */ ({ source: 'own', id });
+  });
+
+/** @param {ArticleKey} key */
+export const deleteArticle = (key) => changeArticles((db) => removeArticle(db, key));
+
+/** @param {ArticleKey} key */
+export const noteRead = (key) => changeArticles((db) => markRead(db, key, Date.now()));

@@ -1,0 +1,31 @@
+/** @import { Segment } from '../../core/dictionary/entry.js' */
+/** @import { Thunk } from '../store/store.js' */
+import { getWords } from '../../data/content/words.js';
+import { defineQuery } from '../store/defineQuery.js';
+import { readFurigana, readLookups, readSpoken } from './readingReads.js';
+
+export const useFurigana = defineQuery('furigana', readFurigana, ['cards']);
+
+/** The entries of a tapped word. The answer says which word it is for, as it outlasts the question. */
+export const useCandidates = defineQuery(
+  'candidates',
+  async ({ content }, /** @type {import('../../core/reading/lookups.js').Lookup} */ lookup) => ({
+    lookup,
+    words: await getWords(
+      content,
+      lookup.candidates.map(({ id }) => id),
+    ),
+  }),
+);
+
+/** Read at a tap, so that a sentence that is only looked at costs nothing. @param {Segment[]} segments @returns {Thunk<import('../../core/reading/lookups.js').Lookup[]>} */
+export const findLookups =
+  (segments) =>
+  (_dispatch, _getState, { databases }) =>
+    readLookups(databases, segments);
+
+/** @param {Segment[]} segments @returns {Thunk<string>} */
+export const findSpoken =
+  (segments) =>
+  (_dispatch, _getState, { databases }) =>
+    readSpoken(databases, segments);

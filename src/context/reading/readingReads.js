@@ -1,0 +1,32 @@
+/** @import { Segment } from '../../core/dictionary/entry.js' */
+/** @import { Databases } from '../store/store.js' */
+import { addFurigana, hasFurigana, hideFurigana, spokenText } from '../../core/reading/furigana.js';
+import { lookupsOf } from '../../core/reading/lookups.js';
+import { plainText } from '../../core/text/markup.js';
+import { splitText } from '../../data/content/splitText.js';
+import { findLearnt } from '../../data/learner/learntWords.js';
+
+/** @param {Databases} databases @param {Segment[]} segments */
+export const readLookups = async ({ content }, segments) =>
+  lookupsOf(plainText(segments), await splitText(content, segments));
+
+/**
+ * A text with its furigana, which are the dictionary's where it came with none; and the same with
+ * only those of words not yet learnt.
+ * @param {Databases} databases @param {Segment[]} given
+ */
+export async function readFurigana({ content, learner }, given) {
+  const words = await splitText(content, given);
+  const all = hasFurigana(given) ? given : addFurigana(plainText(given), words);
+  const ids = words.flatMap(({ candidates }) => candidates[0]?.id ?? []);
+  const learnt = await findLearnt(learner, ids);
+  const learntWords = words.filter(({ candidates }) => learnt.has(candidates[0]?.id));
+  return { all, unlearnt: hideFurigana(all, learntWords) };
+}
+
+/** What to hand the voice. @param {Databases} databases @param {Segment[]} segments */
+export async function readSpoken({ content }, segments) {
+  const text = plainText(segments);
+  if (!hasFurigana(segments)) return text;
+  return spokenText(segments, addFurigana(text, await splitText(content, [{ text }])));
+}

@@ -1,0 +1,59 @@
+/** @import { Segment } from '../dictionary/entry.js' */
+/** @import { Range } from './ranges.js' */
+import { KANJI, plainText } from '../text/markup.js';
+import { overlaps, placed, sliceSegments } from './ranges.js';
+import { sentencesOf } from './sentences.js';
+
+/**
+ * What a tap can open: a word, or with no candidates a run that the dictionary lacks.
+ * @typedef {import('../split/splitWords.js').TextWord} Lookup
+ */
+
+const JAPANESE_RUN = new RegExp(`[${KANJI}ぁ-ゖァ-ヺーｦ-ﾟ]+`, 'gu');
+const MARKUP_FURIGANA = new RegExp(`^[${KANJI}]+ [ぁ-ゖァ-ヺー]+$`, 'u');
+/** The signs of the markup, and what stands for each in a card's sentence. @type {Record<string, string>} */
+const LOOKALIKES = { '[': '［', ']': '］', '{': '｛', '}': '｝', ' ': '\u00A0' };
+
+/** @param {string} text */
+export const hasJapanese = (text) => text.search(JAPANESE_RUN) >= 0;
+
+/**
+ * @param {string} text @param {Lookup[]} words In order.
+ * @returns {Lookup[]} The words, and the Japanese between them.
+ */
+export function lookupsOf(text, words) {
+  const unknown = [...words, { start: text.length }].flatMap(({ start: gapEnd }, place) => {
+    const gapStart = words[place - 1]?.end ?? 0;
+    return [...text.slice(gapStart, gapEnd).matchAll(JAPANESE_RUN)].map(({ 0: run, index }) => {
+      const start = gapStart + index;
+      return { start, end: start + run.length, candidates: [], reading: null };
+    });
+  });
+  return [...words, ...unknown].sort((a, b) => a.start - b.start);
+}
+
+/** Spaces, which the markup hides, keep one segment's kanji from another's furigana. @param {Segment[]} segments */
+const toMarkup = (segments) =>
+  segments
+    .map(({ text, reading }) =>
+      MARKUP_FURIGANA.test(`${text} ${reading}`)
+        ? `${text}[${reading}]`
+        : text.replace(/[[\]{} ]/g, (sign) => LOOKALIKES[sign]),
+    )
+    .join(' ');
+
+/**
+ * The sentence around a word, as a card keeps it: in the course's markup, with the word marked.
+ * @param {Segment[]} segments @param {Range} word
+ */
+export function sentenceAround(segments, word) {
+  const around = sentencesOf(plainText(segments)).filter((sentence) => overlaps(sentence, word));
+  const ruby = placed(segments).find((place) => place.segment.reading && overlaps(place, word));
+  const cuts = [around[0].start, Math.min(word.start, ruby?.start ?? Infinity), word.end];
+  const [before, marked, after] = cuts.map((start, index) =>
+    toMarkup(
+      sliceSegments(segments, { start, end: cuts[index + 1] ?? around[around.length - 1].end }),
+    ),
+  );
+  return `${before}{${marked}}${after}`.trim();
+}

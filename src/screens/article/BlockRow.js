@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TappableText } from '../../components/reading/TappableText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { useFurigana } from '../../context/reading/readingQueries.js';
+import { useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { plainText } from '../../core/text/markup.js';
+
+/**
+ * @param {object} props
+ * @param {import('../../core/reading/blocks.js').Block} props.block
+ * @param {number} props.index
+ * @param {Map<number, number>} props.heights Where it notes the height of its Japanese.
+ * @param {boolean} props.isTranslated
+ * @param {import('../../core/reading/ranges.js').Range} [props.spoken]
+ * @param {() => void} props.onLookUp
+ */
+function Row({ block, index, heights, isTranslated, spoken, onLookUp }) {
+  const { furigana } = useSettings();
+  const bare = [{ text: plainText(block.segments) }];
+  const { all = block.segments, unlearnt = bare } = useFurigana(block.segments) ?? {};
+  return (
+    <View style={block.endsParagraph && styles.paragraphEnd}>
+      <View onLayout={({ nativeEvent }) => heights.set(index, nativeEvent.layout.height)}>
+        <TappableText
+          segments={all}
+          shown={{ on: all, unlearnt, off: bare }[furigana]}
+          variant={block.isTitle ? 'listWord' : 'sentence'}
+          isSpaced
+          highlight={spoken}
+          onOpen={onLookUp}
+        />
+      </View>
+      {isTranslated && block.translation ? (
+        <AppText color="muted" style={styles.translation}>
+          {block.translation}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export const BlockRow = memo(Row);
+
+const styles = StyleSheet.create({
+  paragraphEnd: { paddingBottom: SPACE.lg },
+  translation: { paddingTop: SPACE.sm },
+});

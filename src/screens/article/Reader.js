@@ -1,0 +1,101 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/ui/Button.js';
+import { List } from '../../components/ui/List.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { useReadAloud } from '../../context/reading/useReadAloud.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { plainText } from '../../core/text/markup.js';
+import { countOf } from '../../core/text/wording.js';
+import { ArticleHeader } from './ArticleHeader.js';
+import { BlockRow } from './BlockRow.js';
+import { DeleteText } from './DeleteText.js';
+import { SpeakControls } from './SpeakControls.js';
+
+/** @import { Block } from '../../core/reading/blocks.js' */
+
+const TITLES = { feed: 'Article', practice: 'Practice text', own: 'Your text' };
+/** What stays in sight above the sentence being spoken. */
+const LEAD_IN = 96;
+
+/**
+ * @param {object} props
+ * @param {import('../../core/news/article.js').Article} props.article
+ * @param {() => void} props.onBack
+ * @param {() => void} props.onQuestions
+ */
+export function Reader({ article, onBack, onQuestions }) {
+  const { source, id, questions } = article;
+  // The article is read again on each return to it, and its rows need not be drawn again for that.
+  const [blocks] = useState(article.blocks);
+  const [isTranslated, setTranslated] = useState(false);
+  const aloud = useReadAloud(blocks);
+  const { sentence, isSpeaking } = aloud;
+  const list = useRef(/** @type {import('react-native').FlatList<Block> | null} */ (null));
+  const [heights] = useState(() => new Map());
+
+  useEffect(() => {
+    if (!isSpeaking || !sentence) return;
+    const { block, start } = sentence;
+    const depth = ((heights.get(block) ?? 0) * start) / plainText(blocks[block].segments).length;
+    list.current?.scrollToIndex({ index: block, viewOffset: LEAD_IN - depth });
+  }, [blocks, heights, isSpeaking, sentence]);
+
+  const actions = {
+    feed: null,
+    own: <DeleteText id={id} onDeleted={onBack} />,
+    practice: (
+      <Button
+        kind="plain"
+        label={isTranslated ? 'Hide English' : 'Show English'}
+        onPress={() => setTranslated(!isTranslated)}
+        style={styles.translate}
+      />
+    ),
+  };
+  return (
+    <Screen
+      title={TITLES[source]}
+      onBack={onBack}
+      action={actions[source]}
+      footer={<SpeakControls aloud={aloud} />}
+    >
+      <List
+        ref={list}
+        data={blocks}
+        renderItem={({ item, index }) => (
+          <BlockRow
+            block={item}
+            index={index}
+            heights={heights}
+            isTranslated={isTranslated}
+            spoken={sentence?.block === index ? sentence : undefined}
+            onLookUp={aloud.stop}
+          />
+        )}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
+        windowSize={5}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
+        contentContainerStyle={styles.text}
+        ListHeaderComponent={<ArticleHeader article={article} />}
+        ListFooterComponent={
+          questions.length > 0 ? (
+            <Button
+              kind="secondary"
+              label={`Answer ${countOf(questions.length, 'question')}`}
+              onPress={onQuestions}
+            />
+          ) : undefined
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  translate: { maxWidth: '45%', paddingHorizontal: SPACE.md, paddingVertical: 0 },
+  text: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});
