@@ -1,14 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useKeys } from '../../context/host/useKeys.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { recordAnswer } from '../../context/tests/roundActions.js';
-import { SPACE } from '../../context/theme/theme.js';
 import { answerRound, roundResult, startRound } from '../../core/tests/round.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
-import { ProgressBar } from '../ui/ProgressBar.js';
-import { Screen } from '../ui/Screen.js';
+import { QuestionScreen } from './QuestionScreen.js';
 import { QuestionView } from './QuestionView.js';
 
 /** @import { Chosen, Question } from '../../core/tests/question.js' */
@@ -67,27 +64,14 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
     </>
   );
   return (
-    <Screen
+    <QuestionScreen
       title={title}
       onBack={onBack}
       footer={footer}
-      action={
-        <AppText variant="small" color="muted" maxScale={1.5} style={styles.count}>
-          {left} left
-        </AppText>
-      }
+      place={`${left} to go`}
+      percent={(100 * (round.total - left)) / round.total}
     >
-      <ProgressBar
-        label="Answered rightly"
-        percent={(100 * (round.total - left)) / round.total}
-        style={styles.progress}
-      />
       <QuestionView key={turn} question={question} chosen={chosen} onChoose={choose} />
-    </Screen>
+    </QuestionScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { paddingHorizontal: SPACE.md },
-  progress: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
-});

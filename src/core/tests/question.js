@@ -29,20 +29,25 @@
  */
 
 export const OPTION_COUNT = 4;
+/** A foil is what a wrong option is made from. */
+export const FOIL_COUNT = OPTION_COUNT - 1;
 
 /**
- * lodash's own shuffle cannot be given a seed.
+ * The list, or so many of it, in a random order. lodash's shuffle and sampleSize take no seed.
  * @template T
  * @param {readonly T[]} list @param {Random} random
  */
-export function shuffled(list, random) {
+export function shuffled(list, random, count = list.length) {
   const copy = [...list];
-  for (let last = copy.length - 1; last > 0; last -= 1) {
-    const other = Math.floor(random() * (last + 1));
-    [copy[last], copy[other]] = [copy[other], copy[last]];
+  for (let place = 0; place < Math.min(count, copy.length); place += 1) {
+    const other = place + Math.floor(random() * (copy.length - place));
+    [copy[place], copy[other]] = [copy[other], copy[place]];
   }
-  return copy;
+  return copy.slice(0, count);
 }
+
+/** @template T @param {readonly T[]} list Not empty. @param {Random} random */
+export const anyOf = (list, random) => list[Math.floor(random() * list.length)];
 
 /**
  * A question's options in a random order, and where the right one stands.

@@ -1,0 +1,113 @@
+/** @import { Random } from '../../../src/core/tests/question.js' */
+/** @import { BuildEntry } from '../mergeEntries.js' */
+/** @import { TestWord } from './testWords.js' */
+import _ from 'lodash';
+import { anyOf, FOIL_COUNT, shuffled } from '../../../src/core/tests/question.js';
+import { isHiragana, toHiragana } from '../../../src/core/text/kana.js';
+import { hasKanji, KANJI } from '../../../src/core/text/markup.js';
+
+/** The shape of one kanji's on reading. */
+const ON_READING = '([^ゃゅょっんー][ゃゅょ]?[ういんくきつちっ]?)';
+const COMPOUND = new RegExp(`^[${KANJI}]{2,}$`, 'u');
+const KANJI_RUN = new RegExp(`[${KANJI}]+`, 'gu');
+const UNSAYABLE = /っ(?![か-こさ-そた-とぱぴぷぺぽ])|っ[がぎぐげござじずぜぞだで]|(?<![っん])[ぱぴぷぺぽ]|[ぢづ]/;
+const LIKEST = 7;
+const TRIES = 12;
+
+/** @param {string} kana */
+const unvoiced = (kana) => kana.normalize('NFD').replace(/[゙゚]/g, '');
+
+/** On readings that one of these makes the same are near in sound: こ and こう, しょう and しゅう. */
+const BLURS = [
+  (/** @type {string} */ sound) => sound.replace(/(?<=.)[うい]$/, ''),
+  (/** @type {string} */ sound) => sound.replace(/[ゅょ]/, 'ょ'),
+  (/** @type {string} */ sound) => sound.replace(/(?<=.)[ういん]$/, 'ん'),
+  (/** @type {string} */ sound) => sound.replace(/(?<=.)[くきつちっ]$/, 'く'),
+];
+
+/** A compound's reading kanji by kanji, if it is made of on readings. @param {TestWord} word */
+const onReadingsOf = ({ writing, reading }) =>
+  COMPOUND.test(writing)
+    ? reading.match(`^${ON_READING.repeat([...writing].length)}$`)?.slice(1)
+    : undefined;
+
+/** How many kana two readings share in place, less their difference in length. @param {string} a @param {string} b */
+const likeness = (a, b) =>
+  _.sum([...a].map((kana, at) => Number(unvoiced(kana) === unvoiced(b[at] ?? '')))) -
+  2 * Math.abs(a.length - b.length);
+
+/**
+ * Makes a chooser of three wrong readings for a word that is shown in kanji.
+ * @param {TestWord[]} words
+ * @param {object} rules
+ * @param {BuildEntry[]} rules.entries
+ * @param {(a: number, b: number) => boolean} rules.areSynonyms
+ * @param {boolean} rules.isCautious Leave voicing and a kanji's other readings alone: those are how
+ *   a word's second reading differs from its first (研究所, 発足).
+ * @param {Random} rules.random
+ * @returns {(word: TestWord) => string[] | null}
+ */
+export function readingFoilChooser(words, { entries, areSynonyms, isCautious, random }) {
+  const written = words.filter(({ writing, reading }) => hasKanji(writing) && isHiragana(reading));
+  const readingsOf = new Map(written.map(({ writing }) => [writing, new Set()]));
+  for (const { spellings, readings } of entries) {
+    for (const { text } of spellings) {
+      readings.forEach((reading) => readingsOf.get(text)?.add(toHiragana(reading.text)));
+    }
+  }
+  const onReadings = new Map(written.map((word) => [word, onReadingsOf(word)]));
+  const uses = written.flatMap((word) =>
+    (onReadings.get(word) ?? []).map((sound, at) => ({ kanji: [...word.writing][at], sound })),
+  );
+  const usesOfKanji = Map.groupBy(uses, ({ kanji }) => kanji);
+  const usualSounds = _.keys(_.pickBy(_.countBy(uses, 'sound'), (count) => count > 3));
+  const blurs = isCautious ? BLURS : [unvoiced, ...BLURS];
+  const soundsNear = _.memoize((/** @type {string} */ sound) =>
+    blurs.flatMap((blur) => usualSounds.filter((other) => blur(other) === blur(sound))),
+  );
+
+  /**
+   * Misreads two kanji, each alone and then both, so that no option is nearer the rest than another.
+   * @param {TestWord} word @param {string[]} sounds
+   */
+  function misreadings({ writing }, sounds) {
+    const slips = shuffled(_.range(sounds.length), random, 2).map((at) => {
+      const own = isCautious ? [] : _.uniq(_.map(usesOfKanji.get([...writing][at]), 'sound'));
+      const others = _.without([...own, ...own, ...soundsNear(sounds[at])], sounds[at]);
+      return { [at]: others.length ? anyOf(others, random) : sounds[at] };
+    });
+    return [...slips, { ...slips[0], ...slips[1] }].map((slip) =>
+      sounds.map((sound, at) => slip[at] ?? sound).join(''),
+    );
+  }
+
+  /** @param {TestWord} word */
+  const kindOf = (word) => `${word.group} ${Boolean(onReadings.get(word))}`;
+  const byKind = Map.groupBy(written, kindOf);
+
+  /** The readings of other words, which fit the kana that this one shows. @param {TestWord} word */
+  function otherWordsReadings(word) {
+    const frame = new RegExp(`^${toHiragana(word.writing).replace(KANJI_RUN, '.+')}$`);
+    const fitting = (byKind.get(kindOf(word)) ?? []).filter(({ reading }) => frame.test(reading));
+    const likest = _.sortBy(fitting, ({ reading }) => -likeness(word.reading, reading))
+      .slice(0, LIKEST + 1)
+      // A synonym's reading is at times given to the same kanji, in names and in novels.
+      .filter(({ id }) => !areSynonyms(word.id, id));
+    return shuffled(_.uniq(_.map(likest, 'reading')), random, FOIL_COUNT);
+  }
+
+  return (word) => {
+    const valid = readingsOf.get(word.writing);
+    if (!valid || !isHiragana(word.reading)) return null;
+    /** @param {string[]} foils */
+    const areFair = (foils) =>
+      new Set(foils).size === FOIL_COUNT && !foils.some((foil) => valid.has(foil));
+    const sounds = onReadings.get(word);
+    for (let tries = 0; sounds && tries < TRIES; tries += 1) {
+      const foils = misreadings(word, sounds);
+      if (areFair(foils) && !foils.some((foil) => UNSAYABLE.test(foil))) return foils;
+    }
+    const foils = otherWordsReadings(word);
+    return areFair(foils) ? foils : null;
+  };
+}

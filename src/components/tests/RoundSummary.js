@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../context/theme/theme.js';
+import { Figures } from '../ui/Figures.js';
+import { Message } from '../ui/Message.js';
+import { Panel } from '../ui/Panel.js';
+import { Page, Screen } from '../ui/Screen.js';
+import { Section } from '../ui/Section.js';
+import { SolutionLine } from './SolutionLine.js';
+
+/**
+ * The screen that follows a round.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {import('../../core/tests/round.js').RoundResult} props.result
+ * @param {() => void} props.onBack
+ * @param {React.ReactNode} props.children The buttons that lead on.
+ */
+export function RoundSummary({ title, result: { total, right, missed }, onBack, children }) {
+  return (
+    <Screen title={title} onBack={onBack} footer={children}>
+      <Page>
+        <Message title={missed.length ? 'Round finished' : 'Right every time'}>
+          <Panel>
+            <Figures
+              figures={[
+                { label: 'Right first time', value: `${right} of ${total}`, color: 'green' },
+                { label: 'Took another try', value: missed.length },
+              ]}
+            />
+          </Panel>
+        </Message>
+        {missed.length > 0 && (
+          <Section title="Worth another look">
+            <View style={styles.lines}>
+              {missed.map((question, index) => (
+                <SolutionLine key={index} question={question} />
+              ))}
+            </View>
+          </Section>
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: SPACE.md } });

@@ -1,0 +1,54 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { SECONDS_A_QUESTION } from '../../core/tests/mockTest.js';
+
+/**
+ * @import { PayloadAction } from '@reduxjs/toolkit'
+ * @import { TestSetup } from '../../core/tests/mockTest.js'
+ * @import { Chosen, Question } from '../../core/tests/question.js'
+ *
+ * @typedef {object} TestInProgress
+ * @property {number} attemptId
+ * @property {TestSetup} setup
+ * @property {Question[]} questions
+ * @property {Chosen[]} chosen One for each question that is over.
+ * @property {number | null} deadline Of the present question, in a timed test.
+ * @property {number | null} timedOutAt When the question before it ran out, if it did.
+ */
+
+/** A tap this soon after a time-out was meant for the question that has gone. */
+export const LATE_TAP_MS = 700;
+
+/** @param {TestSetup} setup @param {number} now */
+const deadlineFrom = ({ isTimed }, now) => (isTimed ? now + 1000 * SECONDS_A_QUESTION : null);
+
+const slice = createSlice({
+  name: 'mockTest',
+  initialState: /** @type {TestInProgress | null} */ (null),
+  reducers: {
+    /** @param {PayloadAction<Pick<TestInProgress, 'attemptId' | 'setup' | 'questions'> & { now: number }>} action */
+    testBegun: (_, { payload: { now, ...test } }) => ({
+      ...test,
+      chosen: [],
+      deadline: deadlineFrom(test.setup, now),
+      timedOutAt: null,
+    }),
+
+    /**
+     * Ends the question at `position`, if it is still the present one. Null is a time-out.
+     * @param {PayloadAction<{ position: number, chosen: Chosen, now: number }>} action
+     */
+    questionEnded(test, { payload: { position, chosen, now } }) {
+      if (!test || position !== test.chosen.length || position === test.questions.length) return;
+      if (test.timedOutAt !== null && Math.abs(now - test.timedOutAt) < LATE_TAP_MS) return;
+      const isLate = chosen === null || (test.deadline !== null && now >= test.deadline);
+      test.chosen.push(isLate ? null : chosen);
+      test.timedOutAt = isLate ? now : null;
+      test.deadline = deadlineFrom(test.setup, now);
+    },
+
+    testClosed: () => null,
+  },
+});
+
+export const { testBegun, questionEnded, testClosed } = slice.actions;
+export const mockTestReducer = slice.reducer;

@@ -1,0 +1,106 @@
+import keyBy from 'lodash/keyBy.js';
+import { dayOf, startOfDay, startOfTomorrow } from '../../core/days.js';
+import { itemId } from '../../core/item.js';
+import { firstFoils } from '../../core/tests/foils.js';
+import { askedSubject, itemQuestion, withReading } from '../../core/tests/itemQuestions.js';
+import { practiceType, ROUND_SIZE } from '../../core/tests/practice.js';
+import { shuffled } from '../../core/tests/question.js';
+import { getLesson } from '../../data/content/lessons.js';
+import { getSubjects } from '../../data/content/subjects.js';
+import { getLatestCards, getWeakCards } from '../../data/learner/weakCards.js';
+import { phraseQuestions, wordQuestions } from './courseQuestions.js';
+
+/**
+ * @import { Face, Item } from '../../core/item.js'
+ * @import { Subject } from '../../core/subject.js'
+ * @import { Random } from '../../core/tests/question.js'
+ * @import { Databases } from '../store/store.js'
+ *
+ * An item to be asked. Without a subject, its face is all that is known of it.
+ * @typedef {{ face: Item & Face, subject?: Subject }} Entrant
+ */
+
+const PEERS_FROM_THE_DECK = 100;
+
+/** @param {Item} item */
+const isKanji = ({ kind }) => kind === 'kanji';
+
+/**
+ * A question on each item. Where the course has no wrong options for one, its peers supply them.
+ * @param {Databases['content']} content
+ * @param {Entrant[]} entrants
+ * @param {{ peers: (Item & Face)[], canListen: boolean, random: Random }} round
+ */
+async function questionsOn(content, entrants, { peers, canListen, random }) {
+  const wanted = shuffled(entrants, random).map(({ face, subject }, turn) => ({
+    key: face.key,
+    source: subject?.kind,
+    type: practiceType(subject, turn, canListen),
+    asked: subject ? askedSubject(subject) : face,
+  }));
+  /** @param {Item['kind']} kind */
+  const ofKind = (kind) => wanted.filter(({ source }) => source === kind);
+  const fromCourse = keyBy(
+    [
+      ...(await wordQuestions(content, ofKind('word'), random)),
+      ...(await phraseQuestions(content, ofKind('phrase'), random)),
+    ],
+    ({ item }) => (item ? itemId(item) : ''),
+  );
+  return wanted.flatMap(({ type, asked }) => {
+    if (itemId(asked) in fromCourse) return { asked, question: fromCourse[itemId(asked)] };
+    const alike = peers.filter((peer) => isKanji(peer) === isKanji(asked));
+    const foils = firstFoils(asked, shuffled(alike, random));
+    if (!foils) return [];
+    return { asked, question: itemQuestion(isKanji(asked) ? type : 'meaning', asked, foils, random) };
+  });
+}
+
+/**
+ * A round on a lesson's items. They have only just been met, so a word comes with its reading.
+ * @param {Databases} databases
+ * @param {{ lessonId: string, canListen: boolean }} round
+ * @param {Random} random
+ */
+export async function readLessonRound({ content }, { lessonId, canListen }, random = Math.random) {
+  const lesson = await getLesson(content, lessonId);
+  if (!lesson) return null;
+  const peers = await getSubjects(content, lesson.items);
+  const entrants = peers.map((subject) => ({ face: subject, subject }));
+  const drawn = await questionsOn(content, entrants, { peers, canListen, random });
+  const questions = drawn
+    .slice(0, ROUND_SIZE)
+    .map(({ asked, question }) =>
+      question.type === 'meaning' && !isKanji(asked)
+        ? { ...question, prompt: withReading(asked) }
+        : question,
+    );
+  return { lesson, questions };
+}
+
+/** @param {Databases} databases @param {string} today */
+export function readWeakCards({ learner }, today) {
+  const from = startOfDay(today);
+  return getWeakCards(learner, { from, to: startOfTomorrow(from) - 1 }, ROUND_SIZE);
+}
+
+/**
+ * A round on the weakest cards.
+ * @param {Databases} databases @param {boolean} canListen @param {Random} random
+ */
+export async function readRevision(databases, canListen, random = Math.random) {
+  const { content, learner } = databases;
+  const [cards, peers] = await Promise.all([
+    readWeakCards(databases, dayOf(Date.now())),
+    getLatestCards(learner, PEERS_FROM_THE_DECK),
+  ]);
+  const subjects = keyBy(await getSubjects(content, cards), itemId);
+  // A card that teaches a lesser sense is asked for that one, not for the course's.
+  const entrants = cards.map((card) =>
+    card.sense
+      ? { face: { ...card, meaning: card.sense } }
+      : { face: card, subject: subjects[itemId(card)] },
+  );
+  const drawn = await questionsOn(content, entrants, { peers, canListen, random });
+  return drawn.map(({ question }) => question);
+}

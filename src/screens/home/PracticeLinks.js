@@ -1,0 +1,27 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button.js';
+import { useWeakCards } from '../../context/tests/testQueries.js';
+import { SPACE } from '../../context/theme/theme.js';
+
+/**
+ * One quiet row: the mock tests, and revision while there are weak cards.
+ * @param {Pick<import('../../navigations/routes.js').TabProps<'Home'>, 'navigation'>} props
+ */
+export function PracticeLinks({ navigation }) {
+  const weakCards = useWeakCards();
+  return (
+    <View style={styles.row}>
+      <Button kind="plain" icon={ClipboardCheck} label="Mock test" onPress={() => navigation.navigate('Tests')} style={styles.link} />
+      {Boolean(weakCards?.length) && (
+        <Button kind="plain" icon={Repeat} label="Daily revision" onPress={() => navigation.navigate('Revision')} style={styles.link} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -SPACE.sm },
+  link: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.xs },
+});

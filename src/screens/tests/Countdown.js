@@ -1,0 +1,46 @@
+import clamp from 'lodash/clamp.js';
+import Timer from 'lucide-react-native/icons/timer';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText.js';
+import { useOnReturn } from '../../context/host/useOnReturn.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { SECONDS_A_QUESTION } from '../../core/tests/mockTest.js';
+
+const HURRY_SECONDS = 5;
+
+/**
+ * Shows the seconds to a deadline, by the clock and not by counting. It reports the end only while
+ * the learner can see the question, so that the next one never runs out unseen.
+ * @param {{ deadline: number, isCovered: boolean, onEnd: () => void }} props
+ */
+export function Countdown({ deadline, isCovered, onEnd }) {
+  const { colors } = useTheme();
+  const [{ now }, setClock] = useState(() => ({ now: Date.now() }));
+  const readClock = useCallback(() => setClock({ now: Date.now() }), []);
+  useOnReturn(readClock);
+
+  const left = deadline - now;
+  useEffect(() => {
+    if (left <= 0 && !isCovered && AppState.currentState !== 'background') return void onEnd();
+    const timer = setTimeout(readClock, (left > 0 && left % 1000) || 1000);
+    return () => clearTimeout(timer);
+  });
+
+  const seconds = clamp(Math.ceil(left / 1000), 0, SECONDS_A_QUESTION);
+  const color = seconds > HURRY_SECONDS ? 'text' : 'vermilion';
+  return (
+    <View accessible role="timer" aria-label={`${seconds} seconds left`} style={styles.row}>
+      <Timer size={18} color={colors[color]} aria-hidden />
+      <AppText bold color={color} maxScale={1.5} style={styles.seconds}>
+        {seconds}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  seconds: { minWidth: SPACE.xl, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { PracticeRound } from '../../components/tests/PracticeRound.js';
+import { RoundSummary } from '../../components/tests/RoundSummary.js';
+import { Button } from '../../components/ui/Button.js';
+import { Message } from '../../components/ui/Message.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+
+/** @import { RoundResult } from '../../core/tests/round.js' */
+
+/**
+ * A round, and then its summary.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {import('../../core/tests/question.js').Question[] | undefined} props.questions The first to
+ *   arrive are kept, so that a later read cannot change a round under way.
+ * @param {string} props.whenEmpty What to say if there are none.
+ * @param {() => void} props.onLeave
+ */
+export function RoundFlow({ title, questions, whenEmpty, onLeave }) {
+  const [kept, keep] = useState(questions);
+  const [result, setResult] = useState(/** @type {RoundResult | null} */ (null));
+  if (questions && !kept) keep(questions);
+
+  const done = <Button label="Done" onPress={onLeave} />;
+  if (result) {
+    return (
+      <RoundSummary title={title} result={result} onBack={onLeave}>
+        {done}
+      </RoundSummary>
+    );
+  }
+  if (kept?.length) {
+    return <PracticeRound title={title} questions={kept} onBack={onLeave} onDone={setResult} />;
+  }
+  return (
+    <Screen title={title} onBack={onLeave} footer={kept && done}>
+      {kept && (
+        <Page>
+          <Message title="Nothing to ask" text={whenEmpty} />
+        </Page>
+      )}
+    </Screen>
+  );
+}
