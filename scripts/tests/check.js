@@ -28,7 +28,9 @@ for (const [seed, track] of TRACKS.entries()) {
     ),
   ];
   const figures = scores.map(([name, percent]) => `${name} ${percent.toFixed(1)}%`).join(', ');
-  console.log(`${faults.length ? 'FAIL' : 'ok  '} ${track}: ${tests.flat().length} questions; ${figures}`);
+  console.log(
+    `${faults.length ? 'FAIL' : 'ok  '} ${track}: ${tests.flat().length} questions; ${figures}`,
+  );
   for (const fault of faults) console.log(`       ${fault}`);
   if (faults.length) process.exitCode = 1;
 }

@@ -1,10 +1,11 @@
 import _ from 'lodash';
-import { parseMarkup, plainText } from '../../src/core/text/markup.js';
+import { optionText } from '../../src/core/tests/question.js';
 
 /** @import { Question } from '../../src/core/tests/question.js' */
 
 /** @param {string} a @param {string} b */
-const sharedLetters = (a, b) => _.intersection([...a], [...b]).length / _.union([...a], [...b]).length;
+const sharedLetters = (a, b) =>
+  _.intersection([...a], [...b]).length / _.union([...a], [...b]).length;
 
 /**
  * Ways to answer without knowing any Japanese. Each rates an option, and picks the highest.
@@ -18,7 +19,10 @@ const RATINGS = {
   longest: (option) => option.length,
   shortest: (option) => -option.length,
   'most like the rest': (option, _place, options) =>
-    _.round(_.sumBy(options, (other) => sharedLetters(option, other)), 6),
+    _.round(
+      _.sumBy(options, (other) => sharedLetters(option, other)),
+      6,
+    ),
 };
 
 /**
@@ -26,9 +30,9 @@ const RATINGS = {
  * @param {Question[]} questions
  */
 export function guessersScores(questions) {
-  const shown = questions.map(({ options, optionsIn, answer }) => ({
-    answer,
-    options: optionsIn === 'english' ? options : options.map((o) => plainText(parseMarkup(o).flat())),
+  const shown = questions.map((question) => ({
+    answer: question.answer,
+    options: question.options.map((_option, place) => optionText(question, place)),
   }));
   return _.mapValues(RATINGS, (rate) =>
     _.meanBy(shown, ({ options, answer }) => {

@@ -10,7 +10,12 @@ import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
 const [name = '', ...numbers] = process.argv.slice(2);
 const track = TRACKS.find((known) => known === name.toUpperCase());
 const [count, seed] = numbers.map(Number);
-if (!track || !QUESTION_COUNTS.includes(count) || !Number.isSafeInteger(seed) || numbers.length > 2) {
+if (
+  !track ||
+  !QUESTION_COUNTS.includes(count) ||
+  !Number.isSafeInteger(seed) ||
+  numbers.length > 2
+) {
   console.error(
     `Usage: npm run -s quiz -- LEVEL COUNT SEED\nLEVEL is one of ${TRACKS.join(', ')}; COUNT is one of ${QUESTION_COUNTS.join(', ')}; SEED is a whole number.`,
   );

@@ -9,8 +9,8 @@ const formsOf = (entry) => _.map([...entry.spellings, ...entry.readings], 'text'
 
 /** @param {Entry} entry */
 const glossesOf = (entry) =>
-  [..._.flatMap(entry.senses, 'glosses'), ...(entry.courseMeaning?.split('; ') ?? [])].map((gloss) =>
-    gloss.toLowerCase(),
+  [..._.flatMap(entry.senses, 'glosses'), ...(entry.courseMeaning?.split('; ') ?? [])].map(
+    (gloss) => gloss.toLowerCase(),
   );
 
 /**
@@ -35,7 +35,9 @@ export function faultFinder(entries) {
       const readings = _.flatMap(bySpelling.get(entry.headword), 'readings');
       return readings.some(({ text }) => toHiragana(text) === option) && 'is a reading of it too';
     }
-    const words = (optionsIn === 'english' ? byMeaning : byHeadword).get(`${entry.level} ${option}`);
+    const words = (optionsIn === 'english' ? byMeaning : byHeadword).get(
+      `${entry.level} ${option}`,
+    );
     if (!words) return 'is of another level';
     const isFair = (/** @type {Entry} */ word) =>
       [formsOf, glossesOf].some((list) => _.intersection(list(word), list(entry)).length);
@@ -45,7 +47,8 @@ export function faultFinder(entries) {
   /** @param {Question} question */
   function questionFaults(question) {
     const { type, item, options, answer } = question;
-    if (new Set(options).size !== OPTION_COUNT) return [`${options} are not four different options`];
+    if (new Set(options).size !== OPTION_COUNT)
+      return [`${options} are not four different options`];
     if (item?.kind !== 'word') return [];
     const entry = byId[item.key];
     const japanese = type === 'reading' ? entry.reading : entry.headword;

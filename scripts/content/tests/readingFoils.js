@@ -10,7 +10,8 @@ import { hasKanji, KANJI } from '../../../src/core/text/markup.js';
 const ON_READING = '([^ゃゅょっんー][ゃゅょ]?[ういんくきつちっ]?)';
 const COMPOUND = new RegExp(`^[${KANJI}]{2,}$`, 'u');
 const KANJI_RUN = new RegExp(`[${KANJI}]+`, 'gu');
-const UNSAYABLE = /っ(?![か-こさ-そた-とぱぴぷぺぽ])|っ[がぎぐげござじずぜぞだで]|(?<![っん])[ぱぴぷぺぽ]|[ぢづ]/;
+const UNSAYABLE =
+  /っ(?![か-こさ-そた-とぱぴぷぺぽ])|っ[がぎぐげござじずぜぞだで]|(?<![っん])[ぱぴぷぺぽ]|[ぢづ]/;
 const LIKEST = 7;
 const TRIES = 12;
 
@@ -19,7 +20,8 @@ const unvoiced = (kana) => kana.normalize('NFD').replace(/[゙゚]/g, '');
 
 /** On readings that one of these makes the same are near in sound: こ and こう, しょう and しゅう. */
 const BLURS = [
-  (/** @type {string} */ sound) => sound.replace(/(?<=.)[うい]$/, ''),
+  (/** @type {string} */ sound) =>
+    sound.replace(/(?<=.)う$|(?<=[えけげせぜてでねへべめれ])い$/, ''),
   (/** @type {string} */ sound) => sound.replace(/[ゅょ]/, 'ょ'),
   (/** @type {string} */ sound) => sound.replace(/(?<=.)[ういん]$/, 'ん'),
   (/** @type {string} */ sound) => sound.replace(/(?<=.)[くきつちっ]$/, 'く'),
@@ -30,6 +32,10 @@ const onReadingsOf = ({ writing, reading }) =>
   COMPOUND.test(writing)
     ? reading.match(`^${ON_READING.repeat([...writing].length)}$`)?.slice(1)
     : undefined;
+
+/** Rare ones are mostly slips of the split, such as へ for the 部 of 部屋. @param {{ sound: string }[] | undefined} uses @param {number} fewest */
+const soundsIn = (uses, fewest) =>
+  _.keys(_.pickBy(_.countBy(uses, 'sound'), (count) => count >= fewest));
 
 /** How many kana two readings share in place, less their difference in length. @param {string} a @param {string} b */
 const likeness = (a, b) =>
@@ -60,7 +66,7 @@ export function readingFoilChooser(words, { entries, areSynonyms, isCautious, ra
     (onReadings.get(word) ?? []).map((sound, at) => ({ kanji: [...word.writing][at], sound })),
   );
   const usesOfKanji = Map.groupBy(uses, ({ kanji }) => kanji);
-  const usualSounds = _.keys(_.pickBy(_.countBy(uses, 'sound'), (count) => count > 3));
+  const usualSounds = soundsIn(uses, 4);
   const blurs = isCautious ? BLURS : [unvoiced, ...BLURS];
   const soundsNear = _.memoize((/** @type {string} */ sound) =>
     blurs.flatMap((blur) => usualSounds.filter((other) => blur(other) === blur(sound))),
@@ -72,7 +78,7 @@ export function readingFoilChooser(words, { entries, areSynonyms, isCautious, ra
    */
   function misreadings({ writing }, sounds) {
     const slips = shuffled(_.range(sounds.length), random, 2).map((at) => {
-      const own = isCautious ? [] : _.uniq(_.map(usesOfKanji.get([...writing][at]), 'sound'));
+      const own = isCautious ? [] : soundsIn(usesOfKanji.get([...writing][at]), 2);
       const others = _.without([...own, ...own, ...soundsNear(sounds[at])], sounds[at]);
       return { [at]: others.length ? anyOf(others, random) : sounds[at] };
     });

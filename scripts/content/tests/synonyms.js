@@ -3,6 +3,10 @@ import _ from 'lodash';
 import { stemsOf } from '../../../src/core/tests/foils.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 
+/** Dates and counts share most of their words, and yet make the best wrong options for each other. */
+const NUMBER =
+  /^(?:one|two|three|four|five|six|seven|eight|nine|ten|first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|twentieth)(?= of the month| \(things)/;
+
 /** @param {string} gloss */
 const bare = (gloss) =>
   gloss
@@ -51,6 +55,7 @@ export function synonymJudge(entries) {
       glosses: new Set(_.compact(glosses)),
       leading: [...courseGlosses(entry), ...firstSense],
       related: new Set(courseGlosses(entry).flatMap((gloss) => [...(related.get(gloss) ?? [])])),
+      number: entry.courseMeaning?.match(NUMBER)?.[0],
       stems: stemsOf(`${entry.courseMeaning}`),
       leadingStems: new Set([`${entry.courseMeaning}`, ...firstSense].flatMap(stemsOf)),
     };
@@ -60,6 +65,7 @@ export function synonymJudge(entries) {
   const reaches = (a, b) => meet(a.stems, b.leadingStems) || meet(a.leading, b.related);
   return (...ids) => {
     const [a, b] = ids.map((id) => profileOf(id));
-    return meet(a.forms, b.forms) || meet(a.glosses, b.glosses) || reaches(a, b) || reaches(b, a);
+    if (meet(a.forms, b.forms) || meet(a.glosses, b.glosses)) return true;
+    return a.number && b.number ? a.number === b.number : reaches(a, b) || reaches(b, a);
   };
 }

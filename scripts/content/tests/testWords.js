@@ -30,3 +30,10 @@ export const testWords = ({ wordLessons }) =>
   );
 
 /** @typedef {ReturnType<typeof testWords>[number]} TestWord */
+
+/**
+ * Particles and endings are grammar. Past N4, katakana are easy, and a loanword answers itself.
+ * @param {TestWord} word
+ */
+export const isWorthTesting = ({ wordClass, level, writing }) =>
+  wordClass !== 'particle' && (level === 'N5' || level === 'N4' || !/^[ァ-ー]+$/.test(writing));

@@ -8,7 +8,7 @@ import { pictureFoilChooser } from '../tests/pictureFoils.js';
 import { readingFoilChooser } from '../tests/readingFoils.js';
 import { readTestContent } from '../tests/readTestContent.js';
 import { synonymJudge } from '../tests/synonyms.js';
-import { testWords } from '../tests/testWords.js';
+import { isWorthTesting, testWords } from '../tests/testWords.js';
 import { wordFoilChooser } from '../tests/wordFoils.js';
 import { writeTable } from './writeTable.js';
 
@@ -79,12 +79,11 @@ export function writeTests(db, { kind, contentDir, course, entries }) {
     }),
   );
 
+  // Seen alone, 体 is からだ, so only the first word with a spelling is tested.
+  const testable = _.uniqBy(asked, 'writing').filter(isWorthTesting);
   /** @param {string} track @param {(word: TestWord) => boolean} isInTrack */
   function wordPools(track, isInTrack) {
-    // Particles and endings are grammar. Of two words that look the same, one is enough.
-    const pool = _.uniqBy(asked.filter(isInTrack), 'writing').filter(
-      ({ wordClass }) => wordClass !== 'particle',
-    );
+    const pool = testable.filter(isInTrack);
     return [
       [track, 'word', idsOf(pool)],
       [track, 'reading', idsOf(_.filter(pool, 'reads'))],

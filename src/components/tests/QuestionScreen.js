@@ -14,7 +14,13 @@ export const QuestionScreen = ({ place, percent, action, children, ...screen }) 
     action={
       <>
         {action}
-        <AppText variant="small" color="muted" maxScale={1.5} aria-live="polite" style={styles.place}>
+        <AppText
+          variant="small"
+          color="muted"
+          maxScale={1.5}
+          aria-live="polite"
+          style={styles.place}
+        >
           {place}
         </AppText>
       </>

@@ -20,10 +20,11 @@ const MARKS = /** @type {const} */ ({
  * A prompt above its options, which the keys 1 to 4 also choose.
  * @param {object} props
  * @param {import('../../core/tests/question.js').Question} props.question
+ * @param {string} [props.lead] A line above the question, such as the name of its section.
  * @param {(place: number) => void} props.onChoose
  * @param {import('../../core/tests/question.js').Chosen} [props.chosen] Once given, the answer shows.
  */
-export function QuestionView({ question, onChoose, chosen }) {
+export function QuestionView({ question, lead, onChoose, chosen }) {
   const { colors } = useTheme();
   const { ask, prompt, solution = prompt, options, answer } = question;
   const isOpen = chosen === undefined;
@@ -36,15 +37,22 @@ export function QuestionView({ question, onChoose, chosen }) {
     (!isOpen && place === answer && MARKS.right) || (place === chosen && MARKS.wrong) || null;
   return (
     <Page contentContainerStyle={styles.page}>
+      {lead && (
+        <AppText role="status" variant="small" color="muted" bold centered>
+          {lead}
+        </AppText>
+      )}
       <Panel style={styles.panel}>
         {(isOpen || solution === prompt) && (
           <AppText role="heading" aria-level={2} variant="small" color="muted" centered>
             {ask}
           </AppText>
         )}
-        <PromptView prompt={isOpen ? prompt : solution} />
+        <View testID="prompt" style={styles.stack}>
+          <PromptView prompt={isOpen ? prompt : solution} />
+        </View>
       </Panel>
-      <View role="group" aria-label="Options" style={styles.options}>
+      <View role="group" aria-label="Options" style={styles.stack}>
         {options.map((option, place) => {
           const mark = markOf(place);
           const borderColor = colors[mark?.color ?? (isOpen ? 'outline' : 'hairline')];
@@ -75,7 +83,7 @@ export function QuestionView({ question, onChoose, chosen }) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
   panel: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm },
-  options: { gap: SPACE.sm },
+  stack: { gap: SPACE.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,11 +4,7 @@ import { askedSubject, itemQuestion } from '../../core/tests/itemQuestions.js';
 import { anyOf } from '../../core/tests/question.js';
 import { getEntries } from '../../data/content/entries.js';
 import { getPhrases } from '../../data/content/phrases.js';
-import {
-  getPhraseFoils,
-  getPictures,
-  getWordMaterial,
-} from '../../data/content/testMaterial.js';
+import { getPhraseFoils, getPictures, getWordMaterial } from '../../data/content/testMaterial.js';
 
 /**
  * @import { Database } from '../../data/database.js'
@@ -37,7 +33,10 @@ export async function wordQuestions(content, wanted, random) {
     .map((word) => {
       const { foilSets, pictureFoils } = material[word.key];
       if (word.type === 'reading') return { ...word, foilKeys: [] };
-      return { ...word, foilKeys: word.type === 'picture' ? pictureFoils : anyOf(foilSets, random) };
+      return {
+        ...word,
+        foilKeys: word.type === 'picture' ? pictureFoils : anyOf(foilSets, random),
+      };
     });
   const keys = drawn.flatMap(({ key, foilKeys }) => [key, ...foilKeys]);
   const entries = await getEntries(content, [...new Set(keys)].map(Number));

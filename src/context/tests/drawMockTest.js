@@ -14,7 +14,8 @@ import { phraseQuestions, wordQuestions } from './courseQuestions.js';
 export async function drawMockTest(content, setup, random) {
   const plan = planTest(setup, await getPools(content, setup.track), random);
   /** @param {string[]} pools */
-  const from = (...pools) => /** @type {Wanted[]} */ (plan.filter(({ pool }) => pools.includes(pool)));
+  const from = (...pools) =>
+    /** @type {Wanted[]} */ (plan.filter(({ pool }) => pools.includes(pool)));
   const onItems = keyBy(
     [
       ...(await wordQuestions(content, from('word', 'reading', 'picture'), random)),
@@ -22,7 +23,10 @@ export async function drawMockTest(content, setup, random) {
     ],
     'item.key',
   );
-  const notices = await getNotices(content, from('notice').map(({ key }) => key));
+  const notices = await getNotices(
+    content,
+    from('notice').map(({ key }) => key),
+  );
   const questions = plan.map(({ type, key }) =>
     type === 'notice' ? noticeQuestion(notices[key], random) : onItems[key],
   );

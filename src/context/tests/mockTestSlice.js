@@ -16,7 +16,7 @@ import { SECONDS_A_QUESTION } from '../../core/tests/mockTest.js';
  */
 
 /** A tap this soon after a time-out was meant for the question that has gone. */
-export const LATE_TAP_MS = 700;
+const LATE_TAP_MS = 500;
 
 /** @param {TestSetup} setup @param {number} now */
 const deadlineFrom = ({ isTimed }, now) => (isTimed ? now + 1000 * SECONDS_A_QUESTION : null);
@@ -25,7 +25,7 @@ const slice = createSlice({
   name: 'mockTest',
   initialState: /** @type {TestInProgress | null} */ (null),
   reducers: {
-    /** @param {PayloadAction<Pick<TestInProgress, 'attemptId' | 'setup' | 'questions'> & { now: number }>} action */
+    /** @param {unknown} _ @param {PayloadAction<Pick<TestInProgress, 'attemptId' | 'setup' | 'questions'> & { now: number }>} action */
     testBegun: (_, { payload: { now, ...test } }) => ({
       ...test,
       chosen: [],
@@ -35,6 +35,7 @@ const slice = createSlice({
 
     /**
      * Ends the question at `position`, if it is still the present one. Null is a time-out.
+     * @param {TestInProgress | null} test
      * @param {PayloadAction<{ position: number, chosen: Chosen, now: number }>} action
      */
     questionEnded(test, { payload: { position, chosen, now } }) {

@@ -52,7 +52,10 @@ async function questionsOn(content, entrants, { peers, canListen, random }) {
     const alike = peers.filter((peer) => isKanji(peer) === isKanji(asked));
     const foils = firstFoils(asked, shuffled(alike, random));
     if (!foils) return [];
-    return { asked, question: itemQuestion(isKanji(asked) ? type : 'meaning', asked, foils, random) };
+    return {
+      asked,
+      question: itemQuestion(isKanji(asked) ? type : 'meaning', asked, foils, random),
+    };
   });
 }
 
@@ -64,18 +67,17 @@ async function questionsOn(content, entrants, { peers, canListen, random }) {
  */
 export async function readLessonRound({ content }, { lessonId, canListen }, random = Math.random) {
   const lesson = await getLesson(content, lessonId);
-  if (!lesson) return null;
+  if (!lesson) return [];
   const peers = await getSubjects(content, lesson.items);
   const entrants = peers.map((subject) => ({ face: subject, subject }));
   const drawn = await questionsOn(content, entrants, { peers, canListen, random });
-  const questions = drawn
+  return drawn
     .slice(0, ROUND_SIZE)
     .map(({ asked, question }) =>
       question.type === 'meaning' && !isKanji(asked)
         ? { ...question, prompt: withReading(asked) }
         : question,
     );
-  return { lesson, questions };
 }
 
 /** @param {Databases} databases @param {string} today */

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { hasJapaneseVoice } from '../../platform/speech';
 import { notify } from '../host/notices.js';
 import { changeSettings } from '../settings/settingsActions.js';
+import { useSpeech } from '../speech/SpeechProvider.js';
 import { useAppDispatch } from '../store/storeHooks.js';
 
 /**
@@ -17,10 +18,9 @@ export const checkListening = () => async (dispatch, getState) => {
   return false;
 };
 
-/** The same for a component. Undefined until it is known. */
+/** The same for a component. */
 export function useListening() {
   const dispatch = useAppDispatch();
-  const [canListen, setCanListen] = useState(/** @type {boolean | undefined} */ (undefined));
-  useEffect(() => void dispatch(checkListening()).then(setCanListen), [dispatch]);
-  return canListen;
+  useEffect(() => void dispatch(checkListening()), [dispatch]);
+  return useSpeech().hasVoice;
 }

@@ -35,7 +35,9 @@ export const withReading = (asked) => ({
 
 /** @param {Segment[]} segments */
 const withGap = (segments) =>
-  segments.flatMap((segment, at) => (segment.marked ? (segments[at - 1]?.marked ? [] : GAP) : segment));
+  segments.flatMap((segment, at) =>
+    segment.marked ? (segments[at - 1]?.marked ? [] : GAP) : segment,
+  );
 
 /** @type {Record<string, (face: Foil) => string>} */
 const AS = {
@@ -74,7 +76,9 @@ const TYPES = {
   },
   situation: {
     ask: 'Choose the phrase',
-    prompt: ({ when = '' }) => ({ english: when.replace(/^You say this(.*)\.$/, 'What do you say$1?') }),
+    prompt: ({ when = '' }) => ({
+      english: when.replace(/^You say this(.*)\.$/, 'What do you say$1?'),
+    }),
     optionOf: AS.markup,
   },
 };
@@ -82,7 +86,8 @@ const TYPES = {
 /** @param {ItemQuestionType} type @param {Asked} asked @returns {Prompt} */
 function solutionOf(type, asked) {
   const { example, meaning, spoken } = asked;
-  if (type !== 'gap' || !example) return { ...withReading(asked), english: meaning, speech: spoken };
+  if (type !== 'gap' || !example)
+    return { ...withReading(asked), english: meaning, speech: spoken };
   return {
     lines: [example.segments],
     english: example.translation,

@@ -1,4 +1,4 @@
-import { percentOf } from '../text/wording.js';
+import { countOf, percentOf } from '../text/wording.js';
 import { OPTION_COUNT, shuffled } from './question.js';
 
 /**
@@ -135,3 +135,11 @@ export const scoresByPart = (track, answers) =>
     const score = asked.filter(isRight).length;
     return asked.length ? [{ name: part.name, score, count: asked.length }] : [];
   });
+
+/** What "Add wrong to flashcards" did. @param {number} added @param {number} wrong */
+export function addedReport(added, wrong) {
+  const already = wrong - added;
+  const inDeck = `${already} ${already === 1 ? 'was' : 'were'} already in your deck.`;
+  if (added === 0) return `No cards added: ${inDeck}`;
+  return `${countOf(added, 'card')} added to your flashcards.${already ? ` ${inDeck}` : ''}`;
+}

@@ -1,3 +1,5 @@
+import { parseMarkup, plainText } from '../text/markup.js';
+
 /**
  * @import { Segment } from '../dictionary/entry.js'
  * @import { Item } from '../item.js'
@@ -69,6 +71,10 @@ export function remixed(question, random) {
   const wrong = options.filter((_, place) => place !== answer);
   return { ...question, ...mixOptions(options[answer], wrong, random) };
 }
+
+/** An option as it reads, without furigana. @param {Question} question @param {number} place */
+export const optionText = ({ options, optionsIn }, place) =>
+  optionsIn === 'english' ? options[place] : plainText(parseMarkup(options[place]).flat());
 
 /** Whether there is nothing to read or look at. @param {Prompt} prompt */
 export const isSpokenOnly = ({ speech, ...shown }) =>

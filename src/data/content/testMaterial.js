@@ -51,7 +51,8 @@ export async function getWordMaterial(db, keys) {
 
 /** @param {Database} db @param {string[]} keys @returns {Promise<Record<string, string>>} SVG by key. */
 export async function getPictures(db, keys) {
-  const select = 'SELECT entry_id, svg FROM course_word JOIN picture ON code = picture_code WHERE entry_id';
+  const select =
+    'SELECT entry_id, svg FROM course_word JOIN picture ON code = picture_code WHERE entry_id';
   const rows = await selectIn(db, select, keys.map(Number));
   return Object.fromEntries(rows.map((row) => [row.entry_id, row.svg]));
 }

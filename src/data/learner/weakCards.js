@@ -29,7 +29,7 @@ const MOST_MISTAKEN = `SELECT ${COLUMNS} FROM answer_tally CROSS JOIN card USING
  */
 export async function getWeakCards(db, { from, to }, most) {
   const reads = [MOST_LAPSED, MOST_MISTAKEN].map((sql) => db.query(sql, [from, to, most]));
-  const cards = uniqBy((await Promise.all(reads)).flat(), itemId);
+  const cards = uniqBy((await Promise.all(reads)).flat(), (card) => itemId(card));
   return orderBy(cards, 'weakness', 'desc').slice(0, most);
 }
 

@@ -13,9 +13,21 @@ export function PracticeLinks({ navigation }) {
   const weakCards = useWeakCards();
   return (
     <View style={styles.row}>
-      <Button kind="plain" icon={ClipboardCheck} label="Mock test" onPress={() => navigation.navigate('Tests')} style={styles.link} />
+      <Button
+        kind="plain"
+        icon={ClipboardCheck}
+        label="Mock test"
+        onPress={() => navigation.navigate('Tests')}
+        style={styles.link}
+      />
       {Boolean(weakCards?.length) && (
-        <Button kind="plain" icon={Repeat} label="Daily revision" onPress={() => navigation.navigate('Revision')} style={styles.link} />
+        <Button
+          kind="plain"
+          icon={Repeat}
+          label="Daily revision"
+          onPress={() => navigation.navigate('Revision')}
+          style={styles.link}
+        />
       )}
     </View>
   );

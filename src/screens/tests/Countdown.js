@@ -1,9 +1,8 @@
 import clamp from 'lodash/clamp.js';
 import Timer from 'lucide-react-native/icons/timer';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
-import { useOnReturn } from '../../context/host/useOnReturn.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { SECONDS_A_QUESTION } from '../../core/tests/mockTest.js';
@@ -17,18 +16,27 @@ const HURRY_SECONDS = 5;
  */
 export function Countdown({ deadline, isCovered, onEnd }) {
   const { colors } = useTheme();
-  const [{ now }, setClock] = useState(() => ({ now: Date.now() }));
-  const readClock = useCallback(() => setClock({ now: Date.now() }), []);
-  useOnReturn(readClock);
+  const [seconds, setSeconds] = useState(SECONDS_A_QUESTION);
+  const end = useEffectEvent(onEnd);
 
-  const left = deadline - now;
   useEffect(() => {
-    if (left <= 0 && !isCovered && AppState.currentState !== 'background') return void onEnd();
-    const timer = setTimeout(readClock, (left > 0 && left % 1000) || 1000);
-    return () => clearTimeout(timer);
-  });
+    /** @type {ReturnType<typeof setTimeout>} */
+    let timer;
+    function readClock() {
+      const left = deadline - Date.now();
+      setSeconds(clamp(Math.ceil(left / 1000), 0, SECONDS_A_QUESTION));
+      clearTimeout(timer);
+      if (left > 0) timer = setTimeout(readClock, left % 1000 || 1000);
+      else if (!isCovered && AppState.currentState !== 'background') end();
+    }
+    readClock();
+    const subscription = AppState.addEventListener('change', readClock);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [deadline, isCovered]);
 
-  const seconds = clamp(Math.ceil(left / 1000), 0, SECONDS_A_QUESTION);
   const color = seconds > HURRY_SECONDS ? 'text' : 'vermilion';
   return (
     <View accessible role="timer" aria-label={`${seconds} seconds left`} style={styles.row}>

@@ -17,7 +17,11 @@ export function MistakeRow({ mistake: { question, chosen, subject } }) {
   return (
     <View style={[styles.mistake, { borderColor: colors.hairline }]}>
       {subject ? (
-        <Tappable aria-label={`Open ${subject.headword}`} onPress={() => openItem(subject)} style={styles.link}>
+        <Tappable
+          aria-label={`Open ${subject.headword}`}
+          onPress={() => openItem(subject)}
+          style={styles.link}
+        >
           <View style={styles.fill}>
             <SolutionLine question={question} />
           </View>

@@ -96,14 +96,16 @@ function Sitting({ test, navigation }) {
 export function MockTestScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const test = useAppSelector((state) => state.mockTest);
-  const { id } = route.params;
-  useEffect(() => () => void dispatch(testClosed(id)), [dispatch, id]);
+  useEffect(() => () => void dispatch(testClosed()), [dispatch]);
 
-  if (test?.attemptId === id) return <Sitting test={test} navigation={navigation} />;
+  if (test?.attemptId === route.params.id) return <Sitting test={test} navigation={navigation} />;
   return (
     <Screen title="Mock test" onBack={navigation.goBack}>
       <Page>
-        <Message title="This test was not finished" text="It does not count. A new one is quick to start.">
+        <Message
+          title="This test was not finished"
+          text="It does not count. A new one is quick to start."
+        >
           <Button label="Set up a new test" onPress={() => navigation.popTo('Tests')} />
         </Message>
       </Page>

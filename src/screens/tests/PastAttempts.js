@@ -27,7 +27,12 @@ function ScoreChart({ attempts }) {
   const passLine = HEIGHT * (1 - PASS_PERCENT / 100);
   const scores = attempts.map((attempt) => `${percentScored(attempt)}%`).join(', ');
   return (
-    <View accessible role="img" aria-label={`Scores, earliest first: ${scores}`} style={styles.chart}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Scores, earliest first: ${scores}`}
+      style={styles.chart}
+    >
       <Svg width="100%" height={HEIGHT}>
         <Line x1="0" x2="100%" y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={colors.hairline} />
         {attempts.map((attempt, index) => {
@@ -44,7 +49,14 @@ function ScoreChart({ attempts }) {
             />
           );
         })}
-        <Line x1="0" x2="100%" y1={passLine} y2={passLine} stroke={colors.text} strokeDasharray="3 3" />
+        <Line
+          x1="0"
+          x2="100%"
+          y1={passLine}
+          y2={passLine}
+          stroke={colors.text}
+          strokeDasharray="3 3"
+        />
       </Svg>
       <AppText variant="caption" color="muted">
         Earliest first. The dashed line is the pass mark.

@@ -6,7 +6,6 @@ import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { useLessonRound } from '../../context/tests/testQueries.js';
 import { useListening } from '../../context/tests/useListening.js';
-import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { RoundFlow } from './RoundFlow.js';
 

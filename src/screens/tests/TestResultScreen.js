@@ -26,7 +26,13 @@ function Scores({ attempt, parts, mistakes }) {
   return (
     <View style={styles.scores}>
       <Panel>
-        <AppText role="heading" aria-level={2} variant="title" centered color={isPass ? 'green' : 'text'}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          centered
+          color={isPass ? 'green' : 'text'}
+        >
           {isPass ? 'Passed' : 'Not passed yet'}
         </AppText>
         <Figures
@@ -89,7 +95,11 @@ export function TestResultScreen({ navigation, route: { params } }) {
   const footer = mistakes.length ? (
     <>
       {cards.length > 0 && <Button label="Add wrong to flashcards" onPress={addWrong} />}
-      <Button kind="secondary" label="Try these again" onPress={() => navigation.navigate('Retry', params)} />
+      <Button
+        kind="secondary"
+        label="Try these again"
+        onPress={() => navigation.navigate('Retry', params)}
+      />
     </>
   ) : (
     <Button label="Done" onPress={navigation.goBack} />
