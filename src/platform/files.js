@@ -1,4 +1,4 @@
-import { CachesDirectoryPath, readFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
 
@@ -9,10 +9,40 @@ import { fromByteArray, toByteArray } from 'base64-js';
  * @property {Uint8Array | null} bytes Null for a file that is larger than was allowed.
  */
 
+/** A large file in one piece would hold up the screen, and could exhaust Android's memory. */
+const PIECE_BYTES = 512 * 1024;
+
 /** @param {unknown} error */
 function nullIfCancelled(error) {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
   throw error;
+}
+
+/** @param {string} path @param {number} size */
+async function readPieces(path, size) {
+  const bytes = new Uint8Array(size);
+  for (let at = 0; at < size; at += PIECE_BYTES) {
+    bytes.set(toByteArray(await fs.read(path, PIECE_BYTES, at, 'base64')), at);
+  }
+  return bytes;
+}
+
+/** @param {string} path @param {Uint8Array} bytes */
+async function appendPieces(path, bytes) {
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+    await fs.appendFile(path, fromByteArray(bytes.subarray(at, at + PIECE_BYTES)), 'base64');
+  }
+}
+
+/**
+ * iOS hands over a copy already. Android gives a stream, which may have no size and no way to seek.
+ * @param {string} uri
+ */
+async function pathOfCopy(uri) {
+  if (uri.startsWith('file://')) return decodeURIComponent(uri.slice('file://'.length));
+  const path = `${fs.CachesDirectoryPath}/opened`;
+  await fs.copyFile(uri, path);
+  return path;
 }
 
 /**
@@ -23,14 +53,15 @@ function nullIfCancelled(error) {
 export async function openFile(maxBytes) {
   const [picked] = (await pick().catch(nullIfCancelled)) ?? [];
   if (!picked) return null;
-  const { uri, size } = picked;
   const name = picked.name ?? '';
-  // Some of Android's providers give no size.
-  if (size !== null && size > maxBytes) return { name, size, bytes: null };
-  // iOS gives the URL of a copy, which is read by its path. Android's content URI is read as it is.
-  const path = uri.startsWith('file://') ? decodeURIComponent(uri) : uri;
-  const bytes = toByteArray(await readFile(path, 'base64'));
-  return { name, size: bytes.length, bytes: bytes.length > maxBytes ? null : bytes };
+  if (picked.size && picked.size > maxBytes) return { name, size: picked.size, bytes: null };
+  const path = await pathOfCopy(picked.uri);
+  try {
+    const { size } = await fs.stat(path);
+    return { name, size, bytes: size > maxBytes ? null : await readPieces(path, size) };
+  } finally {
+    await fs.unlink(path);
+  }
 }
 
 /**
@@ -39,15 +70,16 @@ export async function openFile(maxBytes) {
  * @returns {Promise<boolean>} False if the dialog was cancelled.
  */
 export async function saveFile({ name, type, bytes }) {
-  const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, fromByteArray(bytes), 'base64');
+  const path = `${fs.CachesDirectoryPath}/${name}`;
+  await fs.writeFile(path, '');
   try {
+    await appendPieces(path, bytes);
     const sourceUris = [`file://${encodeURI(path)}`];
     const options = { sourceUris, fileName: name, mimeType: type, copy: true };
     const [saved] = (await saveDocuments(options).catch(nullIfCancelled)) ?? [];
     if (saved?.error) throw new Error(saved.error);
     return Boolean(saved);
   } finally {
-    await unlink(path);
+    await fs.unlink(path);
   }
 }

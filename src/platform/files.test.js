@@ -24,6 +24,13 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(fileDialogs.readable.size).toBe(0);
   });
 
+  test.each([0, 1_300_000])('a file of %d bytes is saved and opened whole', async (length) => {
+    const bytes = Uint8Array.from({ length }, (_, index) => index % 251);
+    await saveFile({ ...FILE, bytes });
+    fileDialogs.choose(FILE.name, fileDialogs.saved[0].bytes);
+    expect(Buffer.compare((await openFile(length)).bytes, bytes)).toBe(0);
+  });
+
   test('a cancelled dialog is no error', async () => {
     fileDialogs.cancelsSave = true;
     expect(await openFile(5)).toBeNull();

@@ -68,9 +68,14 @@ export const documentPickerModule = {
   },
 };
 
+const write = (path, ...parts) => void fileDialogs.readable.set(path, Buffer.concat(parts));
+
 export const fileSystemModule = {
   getConstants: () => ({ CachesDirectoryPath: CACHE }),
-  readFile: async (path) => read(path).toString('base64'),
-  writeFile: async (path, data) => void fileDialogs.readable.set(path, Buffer.from(data, 'base64')),
+  stat: async (path) => ({ size: read(path).length }),
+  read: async (path, length, at) => read(path).toString('base64', at, at + length),
+  copyFile: async (from, to) => write(to, read(from)),
+  writeFile: async (path, data) => write(path, Buffer.from(data, 'base64')),
+  appendFile: async (path, data) => write(path, read(path), Buffer.from(data, 'base64')),
   unlink: async (path) => void (read(path) && fileDialogs.readable.delete(path)),
 };
