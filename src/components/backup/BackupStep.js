@@ -1,0 +1,69 @@
+import { dismissBackup } from '../../context/backup/openBackup.js';
+import { restoreBackup } from '../../context/backup/restoreActions.js';
+import { useAppDispatch, useAppSelector } from '../../context/store/storeHooks.js';
+import { dateAndTime } from '../../core/backup/wording.js';
+import { AppText } from '../ui/AppText.js';
+import { Button } from '../ui/Button.js';
+import { Panel } from '../ui/Panel.js';
+import { ProgressBar } from '../ui/ProgressBar.js';
+import { HoldingsTable } from './HoldingsTable.js';
+
+/**
+ * @import { Offer } from '../../context/backup/backupSlice.js'
+ * @typedef {{ holdings: Offer['holdings'], replaced?: { at: number } }} StoredData
+ */
+
+const DOING = { saving: 'Saving the backup', reading: 'Checking the backup' };
+
+/** @param {StoredData | undefined} stored */
+function consequence(stored) {
+  if (!stored)
+    return 'It brings its settings and streak too. The damaged file stays on this device.';
+  const kept = 'It replaces your progress, settings and streak here. You can bring them back';
+  return stored.replaced
+    ? `${kept}, but no longer the data set aside on ${dateAndTime(stored.replaced.at)}.`
+    : `${kept} afterwards.`;
+}
+
+/** @param {{ offer: Offer, stored?: StoredData }} props */
+function Question({ offer, stored }) {
+  const dispatch = useAppDispatch();
+  return (
+    <Panel>
+      <AppText role="heading" aria-level={2} aria-live="polite" variant="heading">
+        Restore this backup?
+      </AppText>
+      <AppText color="muted">Saved {dateAndTime(offer.savedAt)}</AppText>
+      <HoldingsTable backup={offer.holdings} current={stored?.holdings} />
+      <AppText variant="small">{consequence(stored)}</AppText>
+      <Button label="Restore" onPress={() => dispatch(restoreBackup())} />
+      <Button kind="secondary" label="Cancel" onPress={() => dispatch(dismissBackup())} />
+    </Panel>
+  );
+}
+
+/**
+ * Where a save or a restore has got to, if one has begun.
+ * @param {{ stored?: StoredData }} props Left out where the learner's file cannot be read.
+ */
+export function BackupStep({ stored }) {
+  const backup = useAppSelector((state) => state.backup);
+  if (backup.step === 'idle') return null;
+  if (backup.step === 'asking') return <Question offer={backup.offer} stored={stored} />;
+  if (backup.step === 'refused') {
+    return (
+      <Panel role="alert">
+        <AppText bold color="vermilion">
+          Couldn’t restore {backup.fileName}
+        </AppText>
+        <AppText>{backup.reason} Nothing has been changed.</AppText>
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      <AppText role="status">{DOING[backup.step]}…</AppText>
+      <ProgressBar label={DOING[backup.step]} percent={100 * backup.progress} />
+    </Panel>
+  );
+}

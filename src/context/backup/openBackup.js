@@ -1,0 +1,69 @@
+import { BackupError } from '../../core/backup/BackupError.js';
+import { MAX_BACKUP_BYTES, MAX_BACKUP_MB, readBackup } from '../../core/backup/backupFile.js';
+import { countHoldings, fillTables } from '../../data/learner/backupTables.js';
+import { LEARNER_FORMAT } from '../../data/learner/migrations.js';
+import { openFile } from '../../platform/files';
+import { logError } from '../../platform/log.js';
+import { reportError } from '../host/errors.js';
+import { clearNextPlace, discardFileAt, openFileAt } from '../launch/learnerDatabase.js';
+import { readPlaces } from '../launch/learnerPlaces.js';
+import { inTurn } from '../store/inTurn.js';
+import { backupMoved, isFree } from './backupSlice.js';
+
+/** @import { Thunk } from '../store/store.js' */
+
+/**
+ * Reads a backup into a new file. The learner's own is not touched, and may even be damaged.
+ * @param {Uint8Array | null} bytes @param {(progress: number) => void} onProgress
+ * @returns {Promise<import('./backupSlice.js').Offer>}
+ */
+async function prepareOffer(bytes, onProgress) {
+  if (!bytes) throw new BackupError('large', `the limit is ${MAX_BACKUP_MB} MB`);
+  const { header, pages } = readBackup(bytes, LEARNER_FORMAT);
+  const place = await clearNextPlace(await readPlaces());
+  try {
+    const db = await openFileAt(place);
+    const holdings = await fillTables(db, pages, onProgress)
+      .then(() => countHoldings(db))
+      .finally(db.close);
+    return { savedAt: header.savedAt, settings: header.settings, holdings, place };
+  } catch (error) {
+    await discardFileAt(place);
+    throw error;
+  }
+}
+
+/** Has the learner choose a file, and checks all of it. @returns {Thunk} */
+export const openBackup = () => async (dispatch, getState) => {
+  /** @param {number} progress */
+  const onProgress = (progress) => dispatch(backupMoved({ step: 'reading', progress }));
+  const file = await openFile(MAX_BACKUP_BYTES).catch((error) =>
+    reportError('open the file', error),
+  );
+  if (!file || !isFree(getState().backup)) return;
+  onProgress(0);
+  try {
+    dispatch(backupMoved({ step: 'asking', offer: await prepareOffer(file.bytes, onProgress) }));
+  } catch (error) {
+    if (error instanceof BackupError) {
+      logError('reading a backup', error);
+      dispatch(backupMoved({ step: 'refused', fileName: file.name, reason: error.message }));
+    } else {
+      reportError('read the backup', error);
+      dispatch(backupMoved({ step: 'idle' }));
+    }
+  }
+};
+
+/** Forgets a file that was refused or is not wanted. In turn, or it could delete one being restored. */
+export const dismissBackup = () =>
+  inTurn(async (dispatch, getState) => {
+    const { backup } = getState();
+    if (backup.step === 'asking') await discardIfPossible(backup.offer.place);
+    else if (backup.step !== 'refused') return;
+    dispatch(backupMoved({ step: 'idle' }));
+  });
+
+/** A file that stays only takes up room. @param {import('../launch/learnerPlaces.js').Place} place */
+export const discardIfPossible = (place) =>
+  discardFileAt(place).catch((error) => logError('deleting a learner file', error));

@@ -1,0 +1,35 @@
+import { writeBackup } from '../../data/learner/backupTables.js';
+import { saveFile } from '../../platform/files';
+import { reportError } from '../host/errors.js';
+import { notify } from '../host/notices.js';
+import { changeSettings } from '../settings/settingsActions.js';
+import { inTurn } from '../store/inTurn.js';
+import { backupMoved, isFree } from './backupSlice.js';
+
+/** In one turn, so that no grade falls between two tables. @param {number} savedAt */
+const makeFile = (savedAt) =>
+  inTurn((dispatch, getState, { databases }) => {
+    const settings = { ...getState().settings.values, lastBackupAt: savedAt };
+    return writeBackup(databases.learner, { savedAt, settings }, (progress) =>
+      dispatch(backupMoved({ step: 'saving', progress })),
+    );
+  });
+
+/** @returns {import('../store/store.js').Thunk} */
+export const saveBackup = () => async (dispatch, getState) => {
+  if (!isFree(getState().backup)) return;
+  dispatch(backupMoved({ step: 'saving', progress: 0 }));
+  try {
+    const savedAt = Date.now();
+    if (await saveFile(await dispatch(makeFile(savedAt)))) {
+      notify('Backup saved. Keep a copy away from this device.');
+      // Stored settings would pass for an answer to Welcome.
+      if (getState().settings.source === 'stored') {
+        await dispatch(changeSettings({ lastBackupAt: savedAt }));
+      }
+    }
+  } catch (error) {
+    reportError('save the backup', error);
+  }
+  dispatch(backupMoved({ step: 'idle' }));
+};

@@ -1,0 +1,9 @@
+import moment from 'moment';
+import { countOf } from '../text/wording.js';
+
+/** @param {number} time */
+export const dateAndTime = (time) => moment(time).format('D MMMM YYYY, HH:mm');
+
+/** @param {{ cards: number, reviews: number }} holdings */
+export const cardsAndReviews = ({ cards, reviews }) =>
+  `${countOf(cards, 'card')} and ${countOf(reviews, 'review')}`;

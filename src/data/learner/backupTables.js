@@ -1,0 +1,164 @@
+// Copies every learner table out and in. Names in SQL come from our own schema, never from a file.
+import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
+import truncate from 'lodash/truncate.js';
+import { BackupError } from '../../core/backup/BackupError.js';
+import { backupFile, encodeLine } from '../../core/backup/backupFile.js';
+import { ruleFor } from '../../core/backup/valueRules.js';
+import { messageOf } from '../../core/faults.js';
+import { marksFor, MAX_PARAMETERS } from '../database.js';
+import { LEARNER_FORMAT } from './migrations.js';
+import { SLOT_MS } from './queue.js';
+import { LEARNER_TABLES } from './tables.js';
+
+/**
+ * @import { Database, SqlValue, Statement } from '../database.js'
+ * @import { Header, Page } from '../../core/backup/backupFile.js'
+ * @typedef {{ name: string, columns: import('../../core/backup/valueRules.js').Column[], key: string[] }} Table
+ *
+ * What a learner file holds, in a learner's terms.
+ * @typedef {{ cards: number, reviews: number, lessons: number, tests: number }} Holdings
+ */
+
+const PAGE_ROWS = 2000;
+
+/** Due counts follow from the cards. `day_tally` does not follow from the logs, and is copied. */
+const COPIED_TABLES = LEARNER_TABLES.filter((name) => name !== 'due_tally');
+
+/** @type {Statement} */
+const COUNT_DUE_CARDS = [
+  `INSERT INTO due_tally SELECT due_at / ${SLOT_MS}, count(*) FROM card
+    WHERE interval_days > 0 AND suspended = 0 GROUP BY 1`,
+];
+
+/** @param {Database} db @param {string} name @returns {Promise<Table>} */
+async function describe(db, name) {
+  const info = await db.query(`PRAGMA table_info(${name})`);
+  const columns = info.map((column) => ({
+    name: column.name,
+    isText: column.type === 'TEXT',
+    isRequired: Boolean(column.notnull || column.pk),
+  }));
+  const key = sortBy(info, 'pk').flatMap((column) => (column.pk ? [column.name] : []));
+  return { name, columns, key };
+}
+
+/** @param {Database} db */
+const describeAll = (db) => Promise.all(COPIED_TABLES.map((name) => describe(db, name)));
+
+/**
+ * Each page starts from the last key read, since skipping a million rows again and again is slow.
+ * SQLite 3.9.2 cannot compare a key of two columns, so only the rows that share its first are skipped.
+ * @param {Database} db @param {Table} table @param {(page: Page) => void} onPage
+ */
+async function readTable(db, table, onPage) {
+  const columns = table.columns.map(({ name }) => name);
+  const [first] = table.key;
+  /** @type {SqlValue[]} */
+  let from = [];
+  let skipped = 0;
+  for (;;) {
+    const where = from.length ? `WHERE ${first} >= ?` : '';
+    const rows = await db.query(
+      `SELECT * FROM ${table.name} ${where} ORDER BY ${table.key} LIMIT ${PAGE_ROWS} OFFSET ${skipped}`,
+      from,
+    );
+    if (rows.length === 0) return;
+    onPage({ table: table.name, columns, rows: rows.map((row) => columns.map((c) => row[c])) });
+    const last = rows[rows.length - 1][first];
+    const sharing = takeRightWhile(rows, (row) => row[first] === last).length;
+    skipped = last === from[0] ? skipped + sharing : sharing;
+    from = [last];
+  }
+}
+
+/**
+ * Nothing may be written meanwhile.
+ * @param {Database} db
+ * @param {Pick<Header, 'savedAt' | 'settings'>} about
+ * @param {(progress: number) => void} onProgress
+ */
+export async function writeBackup(db, about, onProgress) {
+  const counts = COPIED_TABLES.map((name) => `(SELECT count(*) FROM ${name})`);
+  const [{ rowCount }] = await db.query(`SELECT ${counts.join(' + ')} AS rowCount`);
+  /** @type {Uint8Array[]} */
+  const pages = [];
+  let done = 0;
+  for (const table of await describeAll(db)) {
+    await readTable(db, table, (page) => {
+      pages.push(encodeLine(page));
+      done += page.rows.length;
+      onProgress(done / rowCount);
+    });
+  }
+  if (done !== rowCount) throw new Error(`Only ${done} of ${rowCount} rows could be read.`);
+  return backupFile({ format: LEARNER_FORMAT, rowCount, ...about }, pages);
+}
+
+/** @param {unknown} value */
+const quoted = (value) => truncate(JSON.stringify(value), { length: 40 });
+
+/** Checks a page, and gives the statements that store it. @param {Table[]} tables @param {Page} page */
+function insertsFor(tables, page) {
+  const table = tables.find(({ name }) => name === page.table);
+  if (!table) throw new BackupError('damaged', `it has an unknown table, ${quoted(page.table)}`);
+  const names = page.columns.map((given, index) => {
+    const column = table.columns.find(({ name }) => name === given);
+    if (!column || page.columns.indexOf(given) < index) {
+      throw new BackupError('damaged', `${table.name} has a stray column, ${quoted(given)}`);
+    }
+    const isAllowed = ruleFor(table.name, column);
+    const wrong = page.rows.find((row) => !isAllowed(row[index]));
+    if (wrong) {
+      const where = `${table.name}.${column.name}`;
+      throw new BackupError('damaged', `${quoted(wrong[index])} is out of range for ${where}`);
+    }
+    return column.name;
+  });
+  const lacking = table.columns.find(({ name, isRequired }) => isRequired && !names.includes(name));
+  if (lacking) throw new BackupError('damaged', `${table.name} lacks the column ${lacking.name}`);
+
+  const marks = `(${marksFor(names)})`;
+  return chunk(page.rows, Math.floor(MAX_PARAMETERS / names.length)).map(
+    (rows) =>
+      /** @type {Statement} */ ([
+        `INSERT INTO ${table.name} (${names}) VALUES ${rows.map(() => marks)}`,
+        rows.flat(),
+      ]),
+  );
+}
+
+/**
+ * Fills a new, empty file, which is of no use if this fails. Its indexes and triggers are put back at
+ * the end: triggers would count each review twice, and indexes would be rewritten for every page.
+ * @param {Database} db
+ * @param {Iterable<{ page: Page, progress: number }>} pages
+ * @param {(progress: number) => void} onProgress
+ */
+export async function fillTables(db, pages, onProgress) {
+  const tables = await describeAll(db);
+  const upkeep = await db.query(
+    "SELECT type, name, sql FROM sqlite_master WHERE type IN ('index', 'trigger') AND sql NOTNULL",
+  );
+  await db.batch(upkeep.map(({ type, name }) => [`DROP ${type} ${name}`]));
+  for (const { page, progress } of pages) {
+    await db.batch(insertsFor(tables, page)).catch((error) => {
+      if (!/UNIQUE/i.test(messageOf(error))) throw error;
+      throw new BackupError('damaged', `${page.table} holds the same row twice`);
+    });
+    onProgress(progress);
+  }
+  await db.batch([COUNT_DUE_CARDS, ...upkeep.map(({ sql }) => /** @type {Statement} */ ([sql]))]);
+}
+
+/** @param {Database} db @returns {Promise<Holdings>} */
+export async function countHoldings(db) {
+  const [holdings] = await db.query(
+    `SELECT (SELECT count(*) FROM card) AS cards,
+      (SELECT coalesce(sum(reviews), 0) FROM day_tally) AS reviews,
+      (SELECT count(completed_at) FROM lesson_progress) AS lessons,
+      (SELECT count(finished_at) FROM test_attempt) AS tests`,
+  );
+  return holdings;
+}
