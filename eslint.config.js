@@ -40,7 +40,13 @@ export default [
     files: ['index.js', 'src/**/*.js'],
     ignores: ['**/*.web.js', '**/*.test.js'],
     languageOptions: {
-      globals: { console: 'readonly', setTimeout: 'readonly', clearTimeout: 'readonly' },
+      globals: {
+        console: 'readonly',
+        setTimeout: 'readonly',
+        clearTimeout: 'readonly',
+        TextDecoder: 'readonly',
+        TextEncoder: 'readonly',
+      },
     },
     // Other gaps (crypto, Array.fromAsync, RegExp.escape) fall to no-undef and tsconfig's lib.
     rules: {

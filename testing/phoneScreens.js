@@ -16,6 +16,9 @@ export const press = async (name, role = 'button') =>
 export const sees = async (text) =>
   expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeOnTheScreen();
 
+/** A notice that is still sliding in when its test ends would leave a timer to fire in the next file. */
+export const letNoticeArrive = () => new Promise((resolve) => setTimeout(resolve, 100));
+
 export const openApp = () => render(<App />);
 
 /** A fresh install, with Welcome's defaults accepted. */

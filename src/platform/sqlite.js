@@ -32,6 +32,12 @@ export async function discardContent() {
  */
 export const openLearner = (fileName) => open({ name: fileName, location: 'Library' });
 
+/** No error where there is no such file. @param {string} fileName */
+export const discardLearner = (fileName) =>
+  called((done, fail) =>
+    SQLite.deleteDatabase({ name: fileName, location: 'Library' }, done, fail),
+  ).catch(() => {});
+
 /**
  * @param {DatabaseParams} options
  * @returns {Promise<Database>}

@@ -72,3 +72,6 @@ export async function openLearner(fileName) {
   await call('openLearner', { file });
   return databaseFor(file);
 }
+
+/** @param {string} fileName */
+export const discardLearner = (fileName) => call('discard', { file: `/${fileName}` });

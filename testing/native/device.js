@@ -11,6 +11,7 @@ import { Disk } from './Disk.js';
 import { documentPickerModule, fileDialogs, fileSystemModule } from './fileDialogs.js';
 import { IosSqlite } from './IosSqlite.js';
 import { IosTts } from './IosTts.js';
+import { notifeeModule, notifications } from './notifications.js';
 import { Speaker } from './Speaker.js';
 
 const STARTER = 'build/test/content.db';
@@ -33,6 +34,7 @@ export const device = {
     Platform.OS = os;
     keyValueStore.reset();
     fileDialogs.reset();
+    notifications.reset();
     disk = new Disk(mkdtempSync(join(tmpdir(), 'kotoba-device-')));
     speaker = new Speaker([ENGLISH_VOICE, JAPANESE_VOICE]);
     for (const folder of Object.values(device.folders)) mkdirSync(folder, { recursive: true });
@@ -101,6 +103,7 @@ const standingFor = (current) =>
   new Proxy({}, { get: (_, method) => current()?.[method]?.bind(current()) });
 
 export const nativeModules = {
+  NotifeeApiModule: notifeeModule,
   ReactNativeFs: fileSystemModule,
   RNCAsyncStorage: asyncStorageModule,
   RNCClipboard: clipboard,

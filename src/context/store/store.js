@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { backupReducer } from '../backup/backupSlice.js';
 import { launchReducer } from '../launch/launchSlice.js';
 import { reviewReducer } from '../review/reviewSlice.js';
 import { settingsReducer } from '../settings/settingsSlice.js';
@@ -27,6 +28,7 @@ const reducer = {
   launch: launchReducer,
   settings: settingsReducer,
   review: reviewReducer,
+  backup: backupReducer,
   api: api.reducer,
 };
 

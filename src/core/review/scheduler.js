@@ -23,13 +23,13 @@ export const RELEARN_MINUTES = 10;
 export const RELEARN_MS = RELEARN_MINUTES * 60_000;
 
 const START_EASE = 250;
-const MIN_EASE = 130;
-const MAX_EASE = 300;
+export const MIN_EASE = 130;
+export const MAX_EASE = 300;
 const EASE_CHANGE = { [AGAIN]: -20, [HARD]: -15, [GOOD]: 0, [EASY]: 15 };
 const HARD_PERCENT = 120;
 const EASY_PERCENT = 130;
 const SECOND_INTERVAL = 3;
-const MAX_INTERVAL = 365;
+export const MAX_INTERVAL = 365;
 
 /** @param {number} now @returns {Schedule} */
 export const newSchedule = (now) => ({
