@@ -1,3 +1,6 @@
+/** htmlparser2 and what it imports, which are ES modules only. */
+const HTML_PARSER = 'htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities';
+
 const shared = {
   // Tests run on the starter dictionary, whatever build/content.db holds.
   moduleNameMapper: { '/build/content\\.json$': '<rootDir>/build/test/content.json' },
@@ -13,6 +16,7 @@ module.exports = {
       displayName: 'rules',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src/core,src/data,scripts}/**/*.test.js'],
+      transformIgnorePatterns: [`node_modules/(?!${HTML_PARSER})`],
     },
     {
       ...shared,
@@ -23,7 +27,7 @@ module.exports = {
       testPathIgnorePatterns: ['/src/core/', '/src/data/'],
       transform: { '\\.m?js$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@react-native|@react-navigation|@reduxjs|@notifee|@dr.pogodin|(lucide-)?react-native|react-redux|react-error-boundary|immer|standard-navigation))',
+        `node_modules/(?!(${HTML_PARSER}|@react-native|@react-navigation|@reduxjs|@notifee|@dr.pogodin|(lucide-)?react-native|react-redux|react-error-boundary|immer|standard-navigation))`,
       ],
     },
   ],

@@ -15,6 +15,7 @@ import { wordGrader } from './checks/course/gradeWords.js';
 import { measureFurigana } from './checks/measureFurigana.js';
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
+import { checkReadings } from './readings/checkReadings.js';
 import { SOURCES } from './sources/catalogue.js';
 import { chooseSources } from './sources/chooseSources.js';
 import { readJmdict } from './sources/readJmdict.js';
@@ -74,6 +75,8 @@ for (const level of LEVELS) {
     [!(percent >= LEAST_PERCENT.atLevel) && `${LEAST_PERCENT.atLevel}% must be`],
   );
 }
+
+report(...checkReadings(CONTENT_DIR, jmdict.entries, grade));
 
 /** @type {{ jp: string, reading: string }[]} */
 const reference = parse(gunzipSync(readFileSync(join(checksDir, 'example-readings.tsv.gz'))), {

@@ -8,6 +8,7 @@ import { writeHomographs } from './writers/writeHomographs.js';
 import { writeLessons } from './writers/writeLessons.js';
 import { writePhrases } from './writers/writePhrases.js';
 import { writePictures } from './writers/writePictures.js';
+import { writeReadings } from './writers/writeReadings.js';
 import { writeTable } from './writers/writeTable.js';
 import { writeTagNames } from './writers/writeTagNames.js';
 
@@ -20,6 +21,7 @@ const WRITERS = [
   writeCourseWords,
   writePhrases,
   writePictures,
+  writeReadings,
   writeLessons,
 ];
 

@@ -5,8 +5,11 @@ import { trailBeforeReload } from '../context/host/address.js';
 import { useAppSelector } from '../context/store/storeHooks.js';
 import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AboutScreen } from '../screens/about/AboutScreen.js';
+import { ArticleScreen } from '../screens/article/ArticleScreen.js';
+import { QuestionsScreen } from '../screens/article/QuestionsScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
+import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
 import { PhraseScreen } from '../screens/PhraseScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { WordScreen } from '../screens/word/WordScreen.js';
@@ -45,6 +48,9 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Word" component={WordScreen} />
         <Stack.Screen name="Phrase" component={PhraseScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="Questions" component={QuestionsScreen} />
+        <Stack.Screen name="OwnText" component={OwnTextScreen} />
         {/* A swipe across a lesson turns its page, so on iOS only the edge goes back. */}
         <Stack.Screen
           name="Lesson"

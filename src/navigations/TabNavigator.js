@@ -2,11 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import Search from 'lucide-react-native/icons/search';
 import { TabBar } from './TabBar.js';
 import { DictionaryScreen } from '../screens/dictionary/DictionaryScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { LearnScreen } from '../screens/learn/LearnScreen.js';
+import { NewsScreen } from '../screens/news/NewsScreen.js';
 import { ReviewScreen } from '../screens/review/ReviewScreen.js';
 import { guardScreen } from './guardScreen.js';
 
@@ -33,6 +35,7 @@ export function TabNavigator() {
       <Tab.Screen name="Dictionary" component={DictionaryScreen} options={withIcon(Search)} />
       <Tab.Screen name="Learn" component={LearnScreen} options={withIcon(GraduationCap)} />
       <Tab.Screen name="Review" component={ReviewScreen} options={withIcon(Layers)} />
+      <Tab.Screen name="News" component={NewsScreen} options={withIcon(Newspaper)} />
     </Tab.Navigator>
   );
 }

@@ -4,11 +4,15 @@
  * @property {{ q?: string } | undefined} Dictionary
  * @property {{ level?: string } | undefined} Learn
  * @property {undefined} Review
+ * @property {{ shelf?: string } | undefined} News
  *
  * @typedef {object} StackParams
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabParams> | undefined} Tabs
  * @property {{ id: number, sense?: number }} Word
  * @property {{ id: string }} Phrase
+ * @property {import('../core/news/article.js').ArticleKey} Article
+ * @property {{ id: string }} Questions
+ * @property {undefined} OwnText
  * @property {{ id: string }} Lesson
  * @property {undefined} Settings
  * @property {undefined} About
@@ -31,9 +35,20 @@
 export const PATHS = {
   initialRouteName: 'Tabs',
   screens: {
-    Tabs: { screens: { Home: '', Dictionary: 'dictionary', Learn: 'learn', Review: 'review' } },
+    Tabs: {
+      screens: {
+        Home: '',
+        Dictionary: 'dictionary',
+        Learn: 'learn',
+        Review: 'review',
+        News: 'news',
+      },
+    },
     Word: { path: 'word/:id', parse: { id: Number, sense: Number } },
     Phrase: 'phrase/:id',
+    Article: 'read/:source',
+    Questions: 'questions/:id',
+    OwnText: 'own-text',
     Lesson: 'lesson/:id',
     Settings: 'settings',
     About: 'about',

@@ -12,6 +12,7 @@ import { documentPickerModule, fileDialogs, fileSystemModule } from './fileDialo
 import { IosSqlite } from './IosSqlite.js';
 import { IosTts } from './IosTts.js';
 import { notifeeModule, notifications } from './notifications.js';
+import { netInfoModule } from './network.js';
 import { Speaker } from './Speaker.js';
 
 const STARTER = 'build/test/content.db';
@@ -107,6 +108,7 @@ export const nativeModules = {
   ReactNativeFs: fileSystemModule,
   RNCAsyncStorage: asyncStorageModule,
   RNCClipboard: clipboard,
+  RNCNetInfo: netInfoModule,
   RNDocumentPicker: documentPickerModule,
   SQLite: standingFor(() => sqlite),
   TextToSpeech: standingFor(() => tts),

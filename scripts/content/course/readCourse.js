@@ -21,7 +21,7 @@ const LESSON_FILE = /^\d+-([a-z0-9-]+)\.tsv$/;
  * @param {string} folder
  * @param {(path: string) => Lesson} read
  */
-function readLessons(dir, folder, read) {
+export function readLessons(dir, folder, read) {
   const names = existsSync(join(dir, folder)) ? readdirSync(join(dir, folder)) : [];
   return names
     .filter((name) => name.endsWith('.tsv') && !name.startsWith('.'))
