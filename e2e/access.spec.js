@@ -33,6 +33,7 @@ testAccess('the daily screens are', async ({ page, site, learner, check, textPer
   await learner.readToTheEnd();
   await check('Finish');
   await learner.press('Finish');
+  await learner.press('Skip to Home');
   await check('Review 10 cards');
   await learner.press('Review 10 cards');
   await check('Show');

@@ -228,6 +228,7 @@ test.describe('on the full dictionary', () => {
     await learner.press(/^Lesson 2:/);
     await learner.readToTheEnd();
     await learner.press('Finish');
+    await learner.press('Skip to Home');
     await learner.seesFigure('New cards', 10);
     await learner.openTab('Learn');
     await expect(learner.button(/^Lesson 2:/)).toHaveAccessibleName(/100%$/);

@@ -87,6 +87,7 @@ export class Learner {
     await this.press(/^(Start|Continue) lesson$/);
     await this.readToTheEnd();
     await this.press('Finish');
+    await this.press('Skip to Home');
     await expect(this.tab('Home')).toBeVisible();
     // The address follows a moment later, and a reload before that would reopen the lesson.
     await expect(this.page).toHaveURL((url) => url.search === '');

@@ -10,6 +10,7 @@ import { getContentInfo } from '../../src/data/content/contentInfo.js';
 import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
 import { buildPaths, readBuildInputs } from './buildFolder.js';
 import { checkCourse } from './checks/course/checkCourse.js';
+import { checkTestContent } from './checks/course/checkTestContent.js';
 import { checkDepartures } from './checks/course/checkDepartures.js';
 import { wordGrader } from './checks/course/gradeWords.js';
 import { measureFurigana } from './checks/measureFurigana.js';
@@ -56,6 +57,11 @@ const course = readCourse(CONTENT_DIR);
 report(
   `course: ${course.words.length} words, ${course.phrases.length} phrases, ${course.pictures.size} pictures`,
   [...checkCourse(course, jmdict.entries), ...checkDepartures(CONTENT_DIR, course, listed)],
+);
+
+report(
+  'tests: notices, and phrases that are close',
+  checkTestContent(CONTENT_DIR, course, jmdict.entries),
 );
 
 const entriesById = new Map(jmdict.entries.map((entry) => [entry.id, entry]));

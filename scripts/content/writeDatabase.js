@@ -11,6 +11,7 @@ import { writePictures } from './writers/writePictures.js';
 import { writeReadings } from './writers/writeReadings.js';
 import { writeTable } from './writers/writeTable.js';
 import { writeTagNames } from './writers/writeTagNames.js';
+import { writeTests } from './writers/writeTests.js';
 
 const VERSION_LENGTH = 12;
 
@@ -23,6 +24,7 @@ const WRITERS = [
   writePictures,
   writeReadings,
   writeLessons,
+  writeTests,
 ];
 
 /**

@@ -12,6 +12,12 @@ import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
 import { PhraseScreen } from '../screens/PhraseScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+import { MockTestScreen } from '../screens/tests/MockTestScreen.js';
+import { PracticeScreen } from '../screens/tests/PracticeScreen.js';
+import { RetryScreen } from '../screens/tests/RetryScreen.js';
+import { RevisionScreen } from '../screens/tests/RevisionScreen.js';
+import { TestResultScreen } from '../screens/tests/TestResultScreen.js';
+import { TestSetupScreen } from '../screens/tests/TestSetupScreen.js';
 import { WordScreen } from '../screens/word/WordScreen.js';
 import { guardScreen } from './guardScreen.js';
 import { keepScreens, linking } from './linking.js';
@@ -57,6 +63,12 @@ export function RootNavigator() {
           component={LessonScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Practice" component={PracticeScreen} />
+        <Stack.Screen name="Revision" component={RevisionScreen} />
+        <Stack.Screen name="Tests" component={TestSetupScreen} />
+        <Stack.Screen name="Test" component={MockTestScreen} />
+        <Stack.Screen name="Result" component={TestResultScreen} />
+        <Stack.Screen name="Retry" component={RetryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

@@ -14,6 +14,12 @@
  * @property {{ id: string }} Questions
  * @property {undefined} OwnText
  * @property {{ id: string }} Lesson
+ * @property {{ id: string }} Practice On the lesson of that id.
+ * @property {undefined} Revision
+ * @property {{ level?: string } | undefined} Tests
+ * @property {{ id: number }} Test
+ * @property {{ id: number }} Result
+ * @property {{ id: number }} Retry
  * @property {undefined} Settings
  * @property {undefined} About
  */
@@ -50,6 +56,12 @@ export const PATHS = {
     Questions: 'questions/:id',
     OwnText: 'own-text',
     Lesson: 'lesson/:id',
+    Practice: 'practice/:id',
+    Revision: 'revision',
+    Tests: 'tests',
+    Test: { path: 'test/:id', parse: { id: Number } },
+    Result: { path: 'result/:id', parse: { id: Number } },
+    Retry: { path: 'retry/:id', parse: { id: Number } },
     Settings: 'settings',
     About: 'about',
   },

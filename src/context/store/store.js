@@ -3,6 +3,7 @@ import { backupReducer } from '../backup/backupSlice.js';
 import { launchReducer } from '../launch/launchSlice.js';
 import { reviewReducer } from '../review/reviewSlice.js';
 import { settingsReducer } from '../settings/settingsSlice.js';
+import { mockTestReducer } from '../tests/mockTestSlice.js';
 import { api } from './api.js';
 
 /**
@@ -29,6 +30,7 @@ const reducer = {
   settings: settingsReducer,
   review: reviewReducer,
   backup: backupReducer,
+  mockTest: mockTestReducer,
   api: api.reducer,
 };
 

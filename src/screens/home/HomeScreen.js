@@ -14,6 +14,7 @@ import { cardsReady } from '../../core/review/queue.js';
 import { countOf, longDate } from '../../core/text/wording.js';
 import { CardsPanel } from './CardsPanel.js';
 import { NextLessonPanel } from './NextLessonPanel.js';
+import { PracticeLinks } from './PracticeLinks.js';
 import { Welcome } from './Welcome.js';
 
 /** @typedef {import('../../navigations/routes.js').TabProps<'Home'>} Props */
@@ -62,6 +63,7 @@ function Today({ navigation }) {
           {longDate(dayOf(counts.now))} · Target {trackName(targetLevel)}
         </AppText>
         <CardsPanel />
+        <PracticeLinks navigation={navigation} />
         {lesson && <NextLessonPanel lesson={lesson}>{reviewButton && studyButton}</NextLessonPanel>}
         {lesson === null && (
           <Message

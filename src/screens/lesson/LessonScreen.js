@@ -24,7 +24,7 @@ export function LessonScreen({ navigation, route }) {
     isFinishing.current = false;
     if (!finished) return;
     notify(finished.report);
-    navigation.popTo('Tabs', { screen: 'Home' });
+    navigation.replace('Practice', { id: found.lesson.id });
   }
 
   if (found) {

@@ -99,6 +99,7 @@ export const FORMAT_2 = [
     answered_at INTEGER NOT NULL,
     PRIMARY KEY (kind, key)
   ) WITHOUT ROWID`,
+  'CREATE INDEX answer_tally_weak ON answer_tally (mistakes) WHERE mistakes > right_in_a_row',
 
   `CREATE TABLE article (
     source TEXT NOT NULL,
