@@ -1,7 +1,8 @@
 import { copyFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const FONT = 'node_modules/@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf';
+export const FONT =
+  'node_modules/@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf';
 // Android finds a font by its file name and iOS by its PostScript name, so the two are made equal.
 export const FONT_FILE = 'NotoSansJP-Regular.ttf';
 const FONT_FOLDERS = { android: 'fonts', ios: '.' };

@@ -23,7 +23,7 @@ export function defineQuery(name, read, topics = []) {
             (data) => ({ data }),
             (error) => ({ error }),
           ),
-        providesTags: topics,
+        providesTags: [...topics, 'content'],
       }),
     }),
   }).endpoints[name];

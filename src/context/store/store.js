@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { backupReducer } from '../backup/backupSlice.js';
+import { downloadReducer } from '../launch/downloadSlice.js';
 import { launchReducer } from '../launch/launchSlice.js';
 import { reviewReducer } from '../review/reviewSlice.js';
 import { settingsReducer } from '../settings/settingsSlice.js';
@@ -27,6 +28,7 @@ import { api } from './api.js';
 
 const reducer = {
   launch: launchReducer,
+  download: downloadReducer,
   settings: settingsReducer,
   review: reviewReducer,
   backup: backupReducer,
