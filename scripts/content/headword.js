@@ -1,11 +1,8 @@
-/** @import { Reading, Spelling } from '../../src/core/dictionary/entry.js' */
+/** @import { Reading } from '../../src/core/dictionary/entry.js' */
 /** @import { JmdictEntry } from './sources/readJmdict.js' */
+import { isUsualForm } from '../../src/core/dictionary/entry.js';
 
-/** Search-only, rare, outdated and irregular forms. */
-const UNUSUAL_FORM_TAGS = ['sK', 'rK', 'oK', 'iK', 'io', 'sk', 'rk', 'ok', 'ik'];
-
-/** @param {Spelling | Reading} form */
-export const isUsualForm = ({ tags }) => !tags.some((tag) => UNUSUAL_FORM_TAGS.includes(tag));
+export { isUsualForm };
 
 /** @param {Reading} reading @param {string} spelling */
 export const reads = ({ onlyFor }, spelling) => onlyFor?.includes(spelling) ?? true;

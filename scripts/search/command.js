@@ -1,28 +1,38 @@
 // Usage: npm run -s search < queries.txt. Prints one line of JSON for each line read.
+import { withPhrases } from '../../src/core/search/answer.js';
+import { findPhrases } from '../../src/core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../src/core/search/query.js';
 import { getEntries } from '../../src/data/content/entries.js';
-import { searchDictionary } from '../../src/data/content/search.js';
+import { readPhraseIndex } from '../../src/data/content/phrases.js';
+import { searchAnything } from '../../src/data/content/searchAnything.js';
 import { answerLines } from './answerLines.js';
 import { openDictionary } from './openDictionary.js';
 
 const db = await openDictionary();
+const phraseIndex = await readPhraseIndex(db);
 
 /** @param {string} query */
 async function answer(query) {
   if (queryState(query) === 'tooLong') {
     return { query, results: [], error: `A query has at most ${MAX_QUERY_LENGTH} characters.` };
   }
-  const found = await searchDictionary(db, query);
+  const found = await searchAnything(db, query);
   const entries = await getEntries(
     db,
-    found.map(({ id }) => id),
+    found.results.map(({ id }) => id),
   );
-  const results = found.map(({ id, headword, level, common, meaning, form }, index) => {
-    const kanji = entries[index].spellings.map(({ text }) => text);
-    const kana = entries[index].readings.map(({ text }) => text);
+  const results = withPhrases(query, found, findPhrases(phraseIndex, query)).map((row) => {
+    if ('text' in row) {
+      const { id, text, reading, meaning } = row;
+      const asWord = { headword: text, kanji: [], kana: [reading], level: null, common: false };
+      return { id: null, phrase: id, ...asWord, meaning, form: null };
+    }
+    const { id, headword, level, common, meaning, form } = row;
+    const { spellings, readings } = entries[found.results.indexOf(row)];
+    const [kanji, kana] = [spellings, readings].map((forms) => forms.map(({ text }) => text));
     return { id, headword, kanji, kana, level, common, meaning, form };
   });
-  return { query, results };
+  return { query, results, ...(found.respelled && { respelled: found.respelled }) };
 }
 
 await answerLines(answer);

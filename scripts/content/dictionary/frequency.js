@@ -1,9 +1,9 @@
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
 import _ from 'lodash';
+import { cautionOf, isUsualForm, studySenses } from '../../../src/core/dictionary/entry.js';
 import { LEVELS } from '../../../src/core/levels.js';
 import { fold } from '../../../src/core/search/fold.js';
-import { isUsualForm } from '../headword.js';
 import { isCommonForm } from '../mergeEntries.js';
 
 /** Each JLPT level counts a word as this many times more frequent than the next harder one does. */
@@ -99,6 +99,8 @@ export function sortByUsefulness(entries, wordCounts) {
     const counted = (spoken + entry.tatoebaCount / millionsInExamples) / 2;
     const standing = entry.level ?? (entry.common ? 'common' : null);
     if (standing) return (counted + ASSUMED_USES[standing]) * WEIGHT_OF_A_LEVEL ** easeOf(entry);
+    // Slang and the like is there for whoever types all of it, but is put in nobody's way.
+    if (cautionOf(studySenses(entry)[0])) return -1;
     // Small counts are mostly chance, so they are only told apart roughly.
     return RARE_WORD_STEP ** Math.floor(Math.log(counted) / Math.log(RARE_WORD_STEP));
   }

@@ -10,6 +10,8 @@ import {
   isLongestGram,
   mayExtend,
 } from '../../../src/core/search/indexKeys.js';
+import { encodeVocabulary, vocabularyKey } from '../../../src/core/search/nearestSpelling.js';
+import { kanjiKey } from '../../../src/core/search/partKana.js';
 import {
   encodePostings,
   postingOf,
@@ -28,7 +30,7 @@ import { encodeWordList, wordKey } from '../../../src/core/search/wordList.js';
  */
 const MOST_LISTED = { startOfTerm: 64, elsewhere: 192 };
 
-/** @typedef {Searchable & { id: number, words: string[] }} Indexed */
+/** @typedef {Searchable & { id: number, words: string[], english: string[], kanji: string[] }} Indexed */
 /** @typedef {[key: string, list: string]} List */
 
 /** @param {number[]} numbers */
@@ -65,6 +67,28 @@ function wordLists(entries) {
   return [...byKey].map(([key, listed]) => [key, encodeWordList(listed)]);
 }
 
+/** @param {Indexed[]} entries The most useful first. @returns {List[]} */
+function vocabularyLists(entries) {
+  const words = entries.flatMap(({ english, freqRank }) =>
+    english.map((word) => ({ word, freqRank })),
+  );
+  const byKey = Map.groupBy(_.uniqBy(words, 'word'), ({ word }) =>
+    vocabularyKey(word[0], word.length),
+  );
+  return [...byKey].map(([key, listed]) => [key, encodeVocabulary(listed)]);
+}
+
+/** @param {Indexed[]} entries @returns {List[]} */
+function kanjiLists(entries) {
+  const uses = entries.flatMap((entry) =>
+    entry.kanji.map((kanji) => ({ kanji, posting: postingOf(entry) })),
+  );
+  return [...Map.groupBy(uses, ({ kanji }) => kanjiKey(kanji))].map(([key, listed]) => [
+    key,
+    listOf(_.map(listed, 'posting')),
+  ]);
+}
+
 /** All terms as one text, with the entry at each position of it. @param {Indexed[]} entries */
 function asOneText(entries) {
   const text = entries.map(({ terms }) => `${terms}\n`).join('');
@@ -80,7 +104,7 @@ function asOneText(entries) {
   function placeAt(position) {
     const line = lineAt(entryAt(position).terms, position - starts[owners[position]]);
     return placeOf(
-      { band: BAND.substring, lesser: false, indirect: false },
+      { band: BAND.substring, lesser: false, distance: 0, rivalsExact: false },
       entryAt(position),
       line,
     );
@@ -152,5 +176,7 @@ export function* indexLists(entries) {
   if (entries.length >= RANK_LIMIT) throw new Error('The dictionary has outgrown RANK_LIMIT.');
   yield* bucketLists(entries);
   yield* wordLists(entries);
+  yield* vocabularyLists(entries);
+  yield* kanjiLists(entries);
   yield* gramLists(entries);
 }

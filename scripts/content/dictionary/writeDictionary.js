@@ -22,10 +22,11 @@ export function writeDictionary(db, entries, wordCounts) {
   const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?)');
   const searchables = sortByUsefulness(entries, wordCounts).map((entry, index) => {
     const { id, common } = entry;
-    const { classes, terms, words } = searchTextOf(entry);
+    const text = searchTextOf(entry);
+    const { classes, terms } = text;
     const freqRank = index + 1;
     insert.run(freqRank, id, recordOf({ classes, terms, packed: packEntry(entry, terms) }));
-    return { id, freqRank, common, classes, terms, words };
+    return { id, freqRank, common, ...text };
   });
 
   db.exec('CREATE TABLE posting (key TEXT PRIMARY KEY, list TEXT NOT NULL) WITHOUT ROWID');

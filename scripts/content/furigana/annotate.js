@@ -1,7 +1,7 @@
 /** @import { Segment } from '../../../src/core/dictionary/entry.js' */
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { Token, Tokenize } from './tokenizer.js' */
-import { applyContextRules } from './contextRules.js';
+import { readByContext } from '../../../src/core/split/contextRules.js';
 import { correctWithJmdict } from './correctWithJmdict.js';
 import { fitReading, needsReading } from './fitReading.js';
 import { buildLexicon } from './lexicon.js';
@@ -23,6 +23,15 @@ function toSegments(tokens) {
   return segments;
 }
 
+/** Settles by the surrounding text what JMdict has left open. @param {string} text @param {Token[]} tokens */
+function applyContextRules(text, tokens) {
+  let end = 0;
+  return tokens.map((token) => {
+    const reading = readByContext(text, end, (end += token.text.length));
+    return reading === undefined || token.settled ? token : { ...token, reading };
+  });
+}
+
 /**
  * Gives example sentences their furigana.
  * @param {BuildEntry[]} entries
@@ -39,6 +48,6 @@ export function sentenceAnnotator(entries, tokenize) {
   );
   return (text) => {
     const tokens = correctWithJmdict(readCounts(tokenize(text)), lexicon, links.get(text) ?? []);
-    return toSegments(applyContextRules(tokens));
+    return toSegments(applyContextRules(text, tokens));
   };
 }

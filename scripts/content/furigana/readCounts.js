@@ -1,42 +1,5 @@
-/** @import { Token } from './tokenizer.js' */
-import { toHiragana } from '../../../src/core/text/kana.js';
-import {
-  joinToCounter,
-  numeralValue,
-  readCount,
-  readNumber,
-} from '../../../src/core/text/numbers.js';
+/** @import { counterReading, readNumeral } from '../../../src/core/text/counts.js';
 import { textOf } from './tokenizer.js';
-
-/** Counters that the tokenizer mistakes for other words, with their readings after a number. */
-const COUNTERS = new Map(
-  Object.entries({
-    つ: 'つ',
-    人: 'にん',
-    日: 'にち',
-    月: 'がつ',
-    年: 'ねん',
-    時: 'じ',
-    分: 'ふん',
-    本: 'ほん',
-    杯: 'はい',
-    匹: 'ひき',
-    頭: 'とう',
-    歩: 'ほ',
-    足: 'そく',
-    通: 'つう',
-    着: 'ちゃく',
-    度: 'ど',
-    分間: 'ふんかん',
-    時間: 'じかん',
-    年間: 'ねんかん',
-    週間: 'しゅうかん',
-    世紀: 'せいき',
-    学期: 'がっき',
-    種類: 'しゅるい',
-    年生: 'ねんせい',
-  }),
-);
 
 const NUMERAL = /^[0-9０-９〇一二三四五六七八九十百千万億兆]+$/;
 const NUMBER_PUNCTUATION = /^[,.，．、・:：/／]$/;
@@ -55,7 +18,7 @@ function splitCount(token) {
     .map((text) => ({
       text,
       base: text,
-      reading: text === '間' ? 'かん' : (COUNTERS.get(text) ?? null),
+      reading: text === '間' ? 'かん' : counterReading(text, ''),
       pos: '名詞,接尾',
     }));
 }
@@ -75,25 +38,9 @@ function endOfNumeral(tokens, start) {
 function asCounter(token, following) {
   if (!token) return null;
   const { text, pos } = token;
-  // ３分の１ is a fraction, not three minutes.
-  if (text === '分' && /^の[0-9０-９一二三四五六七八九]/.test(following))
-    return { text, reading: 'ぶん' };
-  if (/^[ァ-ヺー]+$/.test(text)) return { text, reading: toHiragana(text) };
-  const reading = COUNTERS.get(text) ?? (pos.includes('助数詞') ? token.reading : null);
+  const reading =
+    counterReading(text, following) ?? (pos.includes('助数詞') ? token.reading : null);
   return reading ? { text, reading } : null;
-}
-
-/**
- * @param {string} numeral
- * @param {{ text: string, reading: string } | null} counter
- * @param {string} preceding
- */
-function readNumeral(numeral, counter, preceding) {
-  const value = numeralValue(numeral);
-  // In 数万 and 何百 the numeral is only a part of the number.
-  if (!value || /[数何]$/.test(preceding)) return null;
-  if (value === 1 && counter?.text === '日' && preceding.endsWith('月')) return 'ついたち';
-  return counter ? readCount(value, counter) : readNumber(value);
 }
 
 /**
@@ -117,10 +64,7 @@ export function readCounts(sentence) {
     }
     const numeral = textOf(tokens.slice(start, end));
     const text = numeral + (counter?.text ?? '');
-    const reading =
-      isHowMany && counter
-        ? joinToCounter('なん', counter)
-        : readNumeral(numeral, counter, textOf(read));
+    const reading = readNumeral(numeral, counter, textOf(read));
     read.push({ text, base: text, reading, pos: '名詞,数' });
     if (counter) end += 1;
   }

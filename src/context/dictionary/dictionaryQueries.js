@@ -1,11 +1,15 @@
-import { searchDictionary } from '../../data/content/search.js';
+import { readPhraseIndex } from '../../data/content/phrases.js';
+import { searchAnything } from '../../data/content/searchAnything.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { defineQuery } from '../store/defineQuery.js';
 
 export const useSearch = defineQuery('search', async ({ content }, /** @type {string} */ text) => ({
   text,
-  results: await searchDictionary(content, text),
+  ...(await searchAnything(content, text)),
 }));
+
+/** Read once, so that finding phrases costs a search no statement. */
+export const usePhraseIndex = defineQuery('phraseIndex', ({ content }) => readPhraseIndex(content));
 
 /** Null for an own card, and for what the dictionary lacks. */
 export const useSubject = defineQuery(

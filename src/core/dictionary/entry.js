@@ -1,4 +1,5 @@
 /** @import { Level } from '../levels.js' */
+import sortBy from 'lodash/sortBy.js';
 
 /**
  * One way to write a word.
@@ -65,25 +66,55 @@
  */
 
 const OFFENSIVE_TAGS = ['vulg', 'derog', 'X'];
+
+/**
+ * What a learner must be told before using a sense, the gravest first.
+ * @type {[label: string, tags: string[]][]}
+ */
+const CAUTIONS = [
+  ['vulgar', ['vulg', 'X']],
+  ['derogatory', ['derog']],
+  ['slang', ['sl', 'net-sl', 'm-sl']],
+  ['dated', ['dated', 'obs', 'arch']],
+  ['rare', ['rare']],
+];
+
 const GLOSSES_IN_A_SUMMARY = 3;
+
+/** Search-only, rare, outdated and irregular forms. */
+const UNUSUAL_FORM_TAGS = ['sK', 'rK', 'oK', 'iK', 'io', 'sk', 'rk', 'ok', 'ik'];
+
+/** @param {Pick<Spelling, 'tags'>} form */
+export const isUsualForm = ({ tags }) => !tags.some((tag) => UNUSUAL_FORM_TAGS.includes(tag));
 
 /** @param {Sense} sense */
 export const isOffensive = (sense) => sense.tags.some((tag) => OFFENSIVE_TAGS.includes(tag));
 
+/** @param {Pick<Sense, 'tags'>} sense */
+export const cautionOf = ({ tags }) =>
+  CAUTIONS.find(([, codes]) => codes.some((code) => tags.includes(code)))?.[0];
+
 /**
- * The senses that hold for the headword and its reading, inoffensive ones first.
+ * The senses that hold for the headword and its reading: the plain ones, then slang and the like,
+ * and the offensive ones last.
  * @param {Pick<Entry, 'headword' | 'reading' | 'senses'>} entry
  */
 export function studySenses({ headword, reading, senses }) {
   const fitting = senses.filter(
     ({ onlyFor }) => !onlyFor.length || onlyFor.includes(headword) || onlyFor.includes(reading),
   );
-  const shown = fitting.length ? fitting : senses;
-  return [...shown.filter((sense) => !isOffensive(sense)), ...shown.filter(isOffensive)];
+  return sortBy(fitting.length ? fitting : senses, [
+    isOffensive,
+    (sense) => Boolean(cautionOf(sense)),
+  ]);
 }
 
-/** @param {Pick<Sense, 'glosses'>} sense */
-export const summarizeSense = (sense) => sense.glosses.slice(0, GLOSSES_IN_A_SUMMARY).join('; ');
+/** The label is part of the text, so that it goes wherever the meaning does. @param {Pick<Sense, 'glosses' | 'tags'>} sense */
+export function summarizeSense(sense) {
+  const summary = sense.glosses.slice(0, GLOSSES_IN_A_SUMMARY).join('; ');
+  const caution = cautionOf(sense);
+  return caution ? `(${caution}) ${summary}` : summary;
+}
 
 /**
  * The one line that rows and cards lead with.

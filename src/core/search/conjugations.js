@@ -219,7 +219,8 @@ export const conjugationRules = () => [
 
   ...rules(NAI_STEM, '', [
     ['negative', 'ない', 'adj-i'],
-    ['negative', 'ず ずに ぬ ん'],
+    ['negative', 'ず ずに ぬ ん へん'],
+    ['negative past', 'んかった へんかった', 'ta'],
     ['negative te form', 'ないで', 'te'],
     ['"must"', 'なきゃ なくちゃ ないと なくては ねば'],
     ['', 'なければ なくては なきゃ なくちゃ ないと', 'unless'],
@@ -307,6 +308,9 @@ export const conjugationRules = () => [
     ['polite', 'いです', 'polite'],
     ['', 'い', 'plain'],
   ]),
+  ...['ない', '無い'].flatMap((nai) =>
+    rules('adj-i', nai, [['polite', 'ありません ございません', 'masen']]),
+  ), // 問題ありません
   // いい takes its endings from its older form, よい.
   ...rules('adj-ix', 'いい', [['', 'よい 良い', 'adj-i']]),
   ...rules('adj-ix', 'よい', [['', 'よい', 'adj-i']]),

@@ -3,7 +3,7 @@ import { conjugationRules, MASU_STEM, WORD_CLASSES } from './conjugations.js';
 
 /**
  * A word that the text may be a form of. Only the dictionary can tell whether there is one.
- * @typedef {{ word: string, wordClass: string, form: string }} Guess
+ * @typedef {{ word: string, wordClass: string, form: string, distance: number }} Guess
  */
 
 /** The form of 食べ and 飲み, which is as often a word half typed. */
@@ -87,6 +87,50 @@ export function chainsOf(text) {
   return found.filter(({ word, wordClass }) => word !== text && WORD_CLASSES.includes(wordClass));
 }
 
+/** The forms that a beginner meets first. */
+const PLAIN_FORM = /^(?:|te form|past|negative|polite|polite negative|progressive|request|desire)$/;
+const LITERARY_ENDING = /^(?:ずに?|ぬ|へ?ん)$/;
+
+/** Forms that make a new verb, and so look like other words: つかれる is seldom 着く. */
+const NEW_VERB = /potential|passive|causative|"make"/;
+
+/** 0 for a plain conjugation, 2 for one that makes a new verb, and 1 for the rest. @param {Rule[]} chain */
+function distanceOf(chain) {
+  if (chain.some(({ name }) => NEW_VERB.test(name))) return 2;
+  const isPlain =
+    !['n', 'adj-na'].includes(chain[0].base) &&
+    chain.every(({ name, to }) => PLAIN_FORM.test(name) && !LITERARY_ENDING.test(to));
+  return isPlain ? 0 : 1;
+}
+
+/** お and ご before a verb's stem or a する noun, with what then follows. @type {[RegExp, string][]} */
+const COURTESIES = [
+  [/^[おご御](.+?)(?:ください|下さい)(?:ませ)?$/, 'honorific request'],
+  [/^[おご御](.+?)にな(?:る|った|って|りま.+)$/, 'honorific'],
+  [/^[おご御](.+?)(?:する|(?:いた|致)?しま.+|して(?:おり|い)ま.+)$/, 'humble'],
+];
+
+/** お待ちください, ご連絡いたします. @param {string} text @returns {Guess[]} */
+const courtesies = (text) =>
+  COURTESIES.flatMap(([pattern, form]) => {
+    const stem = pattern.exec(text)?.[1];
+    if (!stem) return [];
+    const verbs = chainsOf(stem).filter(({ chain }) => nameOf(chain) === BARE_STEM);
+    return [...verbs, { word: stem, wordClass: 'vs' }].map(({ word, wordClass }) => ({
+      word,
+      wordClass,
+      form,
+      distance: 1,
+    }));
+  });
+
 /** @param {string} text Folded. @returns {Guess[]} */
-export const deinflect = (text) =>
-  chainsOf(text).map(({ word, wordClass, chain }) => ({ word, wordClass, form: nameOf(chain) }));
+export const deinflect = (text) => [
+  ...courtesies(text),
+  ...chainsOf(text).map(({ word, wordClass, chain }) => ({
+    word,
+    wordClass,
+    form: nameOf(chain),
+    distance: distanceOf(chain),
+  })),
+];

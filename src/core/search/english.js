@@ -88,3 +88,31 @@ export const nounsOf = (term) => rewrite(term, NOUN_ENDINGS);
 
 /** @param {string} term */
 export const americanSpellingsOf = (term) => rewrite(term, BRITISH_SPELLINGS);
+
+/** @param {string} term */
+export const isIrregularForm = (term) => VERB_BY_IRREGULAR_FORM.has(term);
+
+/** Casual English, with the word that the glosses use for it. */
+const PLAIN_WORDS = new Map(
+  Object.entries({
+    hi: 'hello',
+    bye: 'goodbye',
+    thanks: 'thank you',
+    mom: 'mother',
+    mum: 'mother',
+    dad: 'father',
+    grandma: 'grandmother',
+    grandpa: 'grandfather',
+    kid: 'child',
+    bike: 'bicycle',
+    fridge: 'refrigerator',
+    phone: 'telephone',
+    photo: 'photograph',
+    plane: 'airplane',
+    tv: 'television',
+    yeah: 'yes',
+  }),
+);
+
+/** @param {string} term */
+export const plainWordsFor = (term) => [PLAIN_WORDS.get(term) ?? []].flat();

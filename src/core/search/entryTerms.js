@@ -17,8 +17,9 @@ import { LINE } from './terms.js';
 const MARKED_TAGS = ['hon', 'hum', 'sl', 'abbr', 'arch', 'obs', 'dated', 'form', 'chn', 'derog'];
 const MARKED_CLASSES = ['prt', 'suf', 'pref', 'n-suf', 'n-pref', 'ctr', 'adj-pn'];
 
-/** What English needs around a word and Japanese does not: "get tired", "search for". */
-const HELPING_WORDS = /^(?:be|get|become) (?=\w{4,}$)|(?<=^\w{4,}) (?:for|to|at)$/;
+/** What English needs around a word and Japanese does not: "get tired", "older sister". */
+const HELPING_WORDS =
+  /^(?:be|get|become|older|elder|younger) (?=\w{4,}$)|(?<=^\w{4,}) (?:for|to|at)$/;
 
 /** @param {Pick<Entry, 'common' | 'level'>} entry */
 export const isEverydayWord = ({ common, level }) => common || level !== null;
@@ -53,11 +54,23 @@ const termsOf = (gloss) => englishTerms(fold(gloss));
 const glossesOf = (meaning, separators) =>
   (meaning?.split(new RegExp(`[${separators}](?![^(]*\\))`)) ?? []).map(termsOf);
 
-/** A loanword is marked too: "soft" should give 柔らかい before ソフト. @param {SourceEntry} entry @param {Sense} sense */
-const isMarked = ({ headword }, { tags, pos }) =>
-  tags.some((tag) => MARKED_TAGS.includes(tag)) ||
-  MARKED_CLASSES.includes(pos[0]) ||
-  /^[ァ-ー]+$/.test(headword);
+/**
+ * The sense that rows, pages and cards lead with. For a word of the course it is the first that
+ * shares a gloss with the course's meaning: と is taught as "and", though JMdict starts with "if".
+ * @param {Pick<Entry, 'headword' | 'reading' | 'senses' | 'courseMeaning'>} entry
+ */
+export function mainSenseOf(entry) {
+  const senses = studySenses(entry);
+  const taught = glossesOf(entry.courseMeaning, ';').map(({ short }) => short);
+  const shared =
+    taught.length &&
+    senses.find(({ glosses }) => glosses.some((gloss) => taught.includes(termsOf(gloss).short)));
+  return shared || senses[0];
+}
+
+/** @param {Sense} sense */
+const isMarked = ({ tags, pos }) =>
+  tags.some((tag) => MARKED_TAGS.includes(tag)) || MARKED_CLASSES.includes(pos[0]);
 
 /**
  * The glosses of the main meaning, each with how many steps it stands from the lead.
@@ -65,14 +78,16 @@ const isMarked = ({ headword }, { tags, pos }) =>
  * @param {Sense} firstSense
  */
 function mainGlosses(entry, firstSense) {
-  const start = Number(isMarked(entry, firstSense));
+  const marked = Number(isMarked(firstSense));
+  // "soft" should give 柔らかい before ソフト. A loanword of the course is the usual word, though.
+  const start = marked || Number(/^[ァ-ー]+$/.test(entry.headword));
   const published = firstSense.glosses.map(termsOf);
   // "flavor; flavour; taste" has taste second.
   const distinct = published.filter(
     ({ short }, at) => !americanSpellingsOf(short).includes(published[at - 1]?.short),
   );
   return [
-    ...glossesOf(entry.courseMeaning, ';').map((terms, steps) => ({ ...terms, steps })),
+    ...glossesOf(entry.courseMeaning, ';').map((terms, at) => ({ ...terms, steps: marked + at })),
     ...published.map((terms, at) => {
       const position = distinct.filter((other) => published.indexOf(other) <= at).length - 1;
       return { ...terms, steps: start + position };
@@ -87,7 +102,7 @@ function mainGlosses(entry, firstSense) {
 
 /** @param {SourceEntry} entry @returns {PlacedTerm[]} */
 function englishGlossTerms(entry) {
-  const [firstSense] = studySenses(entry);
+  const firstSense = mainSenseOf(entry);
   /** @param {number} steps */
   const mainLine = (steps) => Math.min(LINE.lead + steps, LINE.main);
   /**

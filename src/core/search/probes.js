@@ -1,9 +1,18 @@
 import { isHiragana } from '../text/kana.js';
 import { VERB_CLASSES } from './conjugations.js';
 import { BARE_STEM, deinflect } from './deinflect.js';
-import { adjectivesOf, americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
+import {
+  adjectivesOf,
+  americanSpellingsOf,
+  isIrregularForm,
+  nounsOf,
+  plainWordsFor,
+  singularsOf,
+  verbsOf,
+} from './english.js';
 import { englishTerms, fold, hasJapanese } from './fold.js';
 import { readRomaji } from './romaji.js';
+import { plainSpellingsOf, withoutNotation } from './spellings.js';
 import { EDGE } from './terms.js';
 import { withAnyLength } from './vowelLength.js';
 
@@ -18,7 +27,8 @@ export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4,
  * @property {RegExp | null} pattern Finds the terms that `text` is the short-vowel form of.
  * @property {boolean} romaji Reads Latin letters as Japanese.
  * @property {boolean} lesser Reads the query in a less likely way.
- * @property {boolean} indirect Is as good as exact, but gives way to words about as frequent.
+ * @property {number} distance Gives way to rarer words of its band, the more the higher this is.
+ * @property {boolean} rivalsExact Puts a common word before an exact match that is far rarer.
  * @property {string[] | null} classes The entry must have one of them.
  * @property {string | null} form The conjugation that it undoes.
  */
@@ -35,7 +45,8 @@ const probe = (band, text, details) => ({
   pattern: null,
   romaji: false,
   lesser: false,
-  indirect: false,
+  distance: 0,
+  rivalsExact: false,
   classes: null,
   form: null,
   ...details,
@@ -55,15 +66,23 @@ const partsOfTerms = (text, details) => [
 function unmarkedLength(kana, details) {
   if (!isHiragana(kana)) return [];
   const pattern = new RegExp(EDGE + withAnyLength(kana) + EDGE);
-  return [wholeTerm(BAND.near, kana, { ...details, pattern })];
+  return [wholeTerm(BAND.near, kana, { ...details, pattern, rivalsExact: true })];
 }
 
 /** @param {string} text @param {Partial<Probe>} [source] */
 function conjugationProbes(text, { romaji = false, lesser = false } = {}) {
   return deinflect(text)
     .slice(0, MAX_GUESSES)
-    .flatMap(({ word, wordClass, form }) => {
-      const details = { romaji, lesser, classes: [wordClass], form };
+    .flatMap(({ word, wordClass, form, distance }) => {
+      const rivalsExact = distance === 0 && form !== BARE_STEM;
+      const details = {
+        romaji,
+        lesser,
+        classes: [wordClass],
+        form,
+        distance: distance > 1 ? distance : 0,
+        rivalsExact,
+      };
       return [
         wholeTerm(form === BARE_STEM ? BAND.near : BAND.conjugated, word, details),
         // The noun before する is where long vowels are: "benkyo shimasu".
@@ -101,7 +120,7 @@ const SURU_NOUNS = { classes: ['vs'] };
 /** "to work" asks for 働く first, then for 仕事 with する, and only then for a noun. @param {string} term */
 const verbProbes = (term) => [
   wholeTerm(BAND.exact, term, VERBS),
-  wholeTerm(BAND.exact, term, { ...SURU_NOUNS, indirect: true }),
+  wholeTerm(BAND.exact, term, { ...SURU_NOUNS, distance: 1 }),
   wholeTerm(BAND.exact, term, { lesser: true }),
 ];
 
@@ -116,9 +135,13 @@ function englishProbes(folded) {
     ...(folded.startsWith('to ') ? verbProbes(full) : [wholeTerm(BAND.exact, full)]),
     ...each(BAND.exact, short === full ? [] : [short], { lesser: true }),
     // Japanese nouns have no plural, so "books" is 本. But "news" is not 新しい.
-    ...each(BAND.exact, singulars, { classes: ['n'], indirect: true }),
+    ...each(BAND.exact, singulars, { classes: ['n'], distance: 1 }),
     ...each(BAND.conjugated, [...singulars, ...respelled]),
-    ...each(BAND.conjugated, verbsOf(full), VERBS),
+    ...each(BAND.exact, plainWordsFor(full), { distance: 1 }),
+    ...each(BAND.conjugated, verbsOf(full), {
+      ...VERBS,
+      ...(isIrregularForm(full) && { rivalsExact: true, distance: 1 }),
+    }),
     ...each(BAND.conjugated, adjectivesOf(full), ADJECTIVES),
     ...each(BAND.conjugated, nounsOf(full), SURU_NOUNS),
     probe(BAND.wordStart, ` ${full}`),
@@ -126,10 +149,14 @@ function englishProbes(folded) {
   ];
 }
 
-/** @param {string} folded */
-const japaneseProbes = (folded) => [
+/** @param {string} folded @param {string[]} spellings Other ways to write it. */
+const japaneseProbes = (folded, spellings) => [
   wholeTerm(BAND.exact, folded),
   ...conjugationProbes(folded),
+  ...spellings.flatMap((spelling) => [
+    wholeTerm(BAND.near, spelling, { rivalsExact: true }),
+    ...conjugationProbes(spelling, { lesser: true }),
+  ]),
   ...partsOfTerms(folded),
 ];
 
@@ -139,8 +166,11 @@ const japaneseProbes = (folded) => [
  */
 export function probesFor(query) {
   const folded = fold(query);
+  const bare = withoutNotation(folded);
   return [
-    ...(hasJapanese(folded) ? japaneseProbes(folded) : englishProbes(folded)),
-    ...(/[a-zà-ū]/.test(folded) ? romajiProbes(folded) : []),
+    ...(hasJapanese(folded)
+      ? japaneseProbes(bare, plainSpellingsOf(query))
+      : englishProbes(folded)),
+    ...(/[a-zà-ū]/.test(bare) ? romajiProbes(bare) : []),
   ].sort((a, b) => a.band - b.band);
 }

@@ -8,17 +8,20 @@ export const MAX_RESULTS = 50;
 
 /**
  * When a whole gloss matches, the word counts as this many times rarer, by the gloss's line. So
- * "watch" gives 腕時計, which means that first of all, before 見る, which means it in passing. An
- * indirect match counts as one line further down.
+ * "watch" gives 腕時計, which means that first of all, before 見る, which means it in passing. Each
+ * step of a probe's distance counts as one line further down.
  */
 const RARER_BY_LINE = [1, 2.5, 5, 10];
+
+/** How much rarer than a plain conjugation or a long vowel an exact match must be to follow it. */
+const FAR_RARER = 2.5;
 
 /** The commonest words are all about as basic, so ranks are compared as if this many came first. */
 const BASIC_WORDS = 1000;
 
 /** Common or not, the likelier reading of the query or not, a main term or not. */
 const GROUPS_IN_A_BAND = 2 * 2 * 2;
-const PLACES_IN_A_GROUP = (BASIC_WORDS + RANK_LIMIT) * Math.max(...RARER_BY_LINE);
+const PLACES_IN_A_GROUP = (BASIC_WORDS + RANK_LIMIT) * Math.max(...RARER_BY_LINE) * FAR_RARER;
 
 /** Where a word that is both English and romaji shows its other side, at the latest. */
 const OTHER_SIDE_BY = 3;
@@ -36,19 +39,21 @@ const OTHER_SIDE_BY = 3;
 /**
  * The order of the results as one number, the lowest first: band, then common before uncommon,
  * then a main match before a lesser one, then frequency.
- * @param {Pick<Probe, 'band' | 'lesser' | 'indirect'>} probe
+ * @param {Pick<Probe, 'band' | 'lesser' | 'distance' | 'rivalsExact'>} probe
  * @param {Pick<Searchable, 'common' | 'freqRank'>} entry
  * @param {number} line Of the term that matched.
  */
-export function placeOf({ band, lesser, indirect }, { common, freqRank }, line) {
-  let half = 2 * band + (common ? 0 : 1);
+export function placeOf({ band, lesser, distance, rivalsExact }, { common, freqRank }, line) {
+  const isMain = line < LINE.minor;
+  const isRival = rivalsExact && common && isMain;
+  let half = isRival ? 0 : 2 * band + (common ? 0 : 1);
   // A common word's conjugation goes before a rare exact match: きて is 来る before it is 来手.
   if (band === BAND.exact && !common) half += 1;
-  if (band === BAND.conjugated && common) half -= 1;
-  const group = (half * GROUPS_IN_A_BAND) / 2 + (lesser ? 2 : 0) + (line >= LINE.minor ? 1 : 0);
+  if (band === BAND.conjugated && common && !isRival) half -= 1;
+  const group = (half * GROUPS_IN_A_BAND) / 2 + (lesser ? 2 : 0) + (isMain ? 0 : 1);
   const rarer =
-    band < BAND.prefix && line < LINE.minor ? RARER_BY_LINE[line + Number(indirect)] : 1;
-  return group * PLACES_IN_A_GROUP + (BASIC_WORDS + freqRank) * rarer;
+    band < BAND.prefix && isMain ? RARER_BY_LINE[Math.min(line + distance, LINE.minor)] : 1;
+  return group * PLACES_IN_A_GROUP + (BASIC_WORDS + freqRank) * rarer * (isRival ? FAR_RARER : 1);
 }
 
 /**
@@ -62,7 +67,7 @@ export function matchEntry(entry, probes) {
   /** @type {Match<T> | undefined} */
   let best;
   for (const probe of probes) {
-    if (best && probe.band > best.probe.band) break;
+    if (best && probe.band > Math.max(best.probe.band, BAND.near)) break;
     const position = probe.pattern ? terms.search(probe.pattern) : terms.indexOf(probe.text);
     if (position < 0) continue;
     if (probe.classes && !classes.split(' ').some((code) => probe.classes?.includes(code)))

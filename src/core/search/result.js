@@ -1,8 +1,9 @@
 /** @import { Entry } from '../dictionary/entry.js' */
 /** @import { Level } from '../levels.js' */
 /** @import { Match } from './rank.js' */
-import { summarizeSense } from '../dictionary/entry.js';
+import { mainMeaning, summarizeSense } from '../dictionary/entry.js';
 import { fold, hasJapanese } from './fold.js';
+import { BAND } from './probes.js';
 import { LINE, termAt } from './terms.js';
 
 /**
@@ -17,6 +18,8 @@ import { LINE, termAt } from './terms.js';
  * @property {Level | null} level
  * @property {boolean} common
  * @property {string | null} form The conjugation that was typed, such as "polite past".
+ * @property {boolean} romaji Whether Latin letters were read as Japanese.
+ * @property {boolean} whole Whether the query is all of a term, and not just a part of one.
  * @property {string | null} matchedAs The other spelling or reading that matched.
  */
 
@@ -24,7 +27,7 @@ import { LINE, termAt } from './terms.js';
  * As much of an entry as a row needs: the glosses of the sense that it shows, and on demand all its
  * spellings and readings.
  * @typedef {Pick<Entry, 'id' | 'headword' | 'reading' | 'level' | 'common' | 'courseMeaning'>
- *   & { glosses: string[], pos: string[], forms: () => string[] }} Glance
+ *   & { glosses: string[], tags: string[], pos: string[], forms: () => string[] }} Glance
  */
 
 /** Which sense the row shows. @param {Match} match */
@@ -61,6 +64,21 @@ export function toResult(glance, match) {
     level,
     common,
     form: match.probe.form,
+    romaji: match.probe.romaji,
+    whole: match.probe.band < BAND.prefix,
     matchedAs,
   };
+}
+
+/**
+ * The row of a word that was found in some other way than by a probe.
+ * @param {Entry} entry
+ * @param {string | null} form
+ * @returns {SearchResult}
+ */
+export function entryResult(entry, form) {
+  const { id, headword, reading, level, common, senses } = entry;
+  const meaning = mainMeaning(entry);
+  const how = { form, romaji: false, whole: true, matchedAs: null };
+  return { id, headword, reading, meaning, sense: null, pos: senses[0].pos, level, common, ...how };
 }

@@ -3,13 +3,17 @@
 import { placedTermsOf, isEverydayWord } from './entryTerms.js';
 import { WORD_CLASSES } from './conjugations.js';
 import { fold, hasJapanese } from './fold.js';
+import { kanjiIn } from './partKana.js';
 import { joinTerms, splitTerms } from './terms.js';
+
+/** Shared by the many rare words, to spare the build's memory. @type {string[]} */
+const NONE = [];
 
 /**
  * What the content build stores of an entry for the search to read.
  * @param {SourceEntry} entry
- * @returns {Pick<Searchable, 'classes' | 'terms'> & { words: string[] }} `words` are the terms
- *   that the word lists hold.
+ * @returns {Pick<Searchable, 'classes' | 'terms'> & Record<'words' | 'english' | 'kanji', string[]>}
+ *   The last three are what it is listed under in the word, vocabulary and kanji lists.
  */
 export function searchTextOf(entry) {
   const codes = entry.senses.flatMap(({ pos }) => pos);
@@ -23,5 +27,14 @@ export function searchTextOf(entry) {
   const words = splitTerms(terms)
     .filter(hasJapanese)
     .filter((term) => classes.length || isEverydayWord(entry) || written.includes(term));
-  return { classes: classes.join(' '), terms, words };
+  const isEveryday = isEverydayWord(entry);
+  const english = isEveryday ? (terms.match(/\b[a-z]{4,}\b/g) ?? NONE) : NONE;
+  const kanji = isEveryday ? kanjiIn(entry.headword) : NONE;
+  return {
+    classes: classes.join(' '),
+    terms,
+    words,
+    english,
+    kanji: kanji.length > 1 ? kanji : NONE,
+  };
 }

@@ -4,7 +4,7 @@ import { hepburnOf } from '../text/kana.js';
 const LENGTHENERS = { a: 'あー', i: 'いー', u: 'うー', e: 'えー', o: 'うおー' };
 
 /** @param {string} kana */
-const lengthenersOf = (kana) => LENGTHENERS[hepburnOf(kana)?.slice(-1) ?? ''] ?? '';
+export const lengthenersOf = (kana) => LENGTHENERS[hepburnOf(kana)?.slice(-1) ?? ''] ?? '';
 
 /**
  * Splits hiragana into kana, each with whatever lengthens it: とう, き, ょう.

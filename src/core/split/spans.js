@@ -4,6 +4,7 @@
 import { chainsOf, needsStem } from '../search/deinflect.js';
 import { hashOf } from '../search/indexKeys.js';
 import { KEY_LENGTH, postingsOfWord, wordKey } from '../search/wordList.js';
+import { endingCost } from './grammar.js';
 import { SCRIPT } from './passage.js';
 
 const LONGEST_WORD = 16;
@@ -12,7 +13,7 @@ const LONGEST_ENDING = 18;
 
 /**
  * One way in which the text up to `end` is a conjugation.
- * @typedef {{ end: number, wordClass: string, chain: Rule[] }} Inflection
+ * @typedef {{ end: number, wordClass: string, chain: Rule[], cost: number }} Inflection
  *
  * What may stand after a stem: each dictionary ending, with the conjugations that the text has of it.
  * @typedef {Map<string, Inflection[]>} Endings
@@ -39,13 +40,13 @@ export function findEndings({ folded, scripts }) {
     const start = Math.max(0, end - LONGEST_ENDING);
     const text = folded.slice(start, end);
     for (const { word, wordClass, chain } of chainsOf(text)) {
-      // です after a noun is a word of its own.
-      if (wordClass === 'n') continue;
+      const cost = endingCost(chain);
+      if (cost === Infinity) continue;
       let stem = word.length - chain[0].from.length;
       while (stem && !text.startsWith(word.slice(0, stem))) stem--;
       const known = (endings[start + stem] ??= new Map());
       const ending = word.slice(stem);
-      const inflection = { end, wordClass, chain };
+      const inflection = { end, wordClass, chain, cost };
       if (!known.get(ending)?.push(inflection)) known.set(ending, [inflection]);
     }
   }

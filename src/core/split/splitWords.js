@@ -1,9 +1,16 @@
-/** @import { Searchable } from '../search/terms.js' */
 /** @import { Passage } from './passage.js' */
+/** @import { Known, Piece } from './pieces.js' */
 /** @import { Span } from './spans.js' */
+import uniqBy from 'lodash/uniqBy.js';
 import { nameOf } from '../search/deinflect.js';
-import { EDGE } from '../search/terms.js';
-import { readByFurigana } from './passage.js';
+import { counterReading, readNumeral } from '../text/counts.js';
+import { isHiragana } from '../text/kana.js';
+import { bestPath } from './bestPath.js';
+import { readByContext } from './contextRules.js';
+import { joinCost } from './grammar.js';
+import { readByFurigana, SCRIPT } from './passage.js';
+import { findPieces, NUMERAL } from './pieces.js';
+import { isReadAs, usualReading } from './readings.js';
 
 /**
  * @typedef {object} TextWord
@@ -13,43 +20,152 @@ import { readByFurigana } from './passage.js';
  * @property {string | null} reading Of the whole word as it stands, in hiragana, where it is sure.
  */
 
+const MOST_CANDIDATES = 5;
+
+/** How much dearer than the best a word may be, and still be offered, or put its reading in doubt. */
+const MARGIN = { offered: 9, doubt: 1.5 };
+
+/** Two kanji side by side are seldom two words, unless one is an affix. */
+const LONE_KANJI = 2;
+const KNOWN_COUNTER = -5;
+
+const NATIVE_COUNT = /^(?:ひと|ふた|ついたち|はたち)|[かつ]$(?<!がつ|さつ)/;
+const COUNT = new RegExp(`^(${NUMERAL}|何)(.*)$`);
+
+/** @param {Passage} passage @param {Piece} piece */
+function isCounter({ written, folded }, { start, end, word }) {
+  const reading = counterReading(written.slice(start, end), written.slice(end, end + 2));
+  return Boolean(word && reading && isReadAs(word, folded.slice(start, end), reading));
+}
+
+/** @param {Passage} passage @returns {(before: Piece | null, piece: Piece | null) => number} */
+function joinCostIn(passage) {
+  const { scripts } = passage;
+  /** @param {Piece} piece */
+  const isLone = ({ start, end, role, word }) =>
+    word && end - start === 1 && (role === 'noun' || role === 'stem');
+  return (before, piece) => {
+    const cost = joinCost(before?.role ?? 'break', piece?.role ?? 'break');
+    if (!before || !piece) return cost;
+    if (before.role === 'number') return isCounter(passage, piece) ? KNOWN_COUNTER : cost;
+    if (scripts[piece.start] !== SCRIPT.kanji || scripts[piece.start - 1] !== SCRIPT.kanji) {
+      return cost;
+    }
+    return cost + (isLone(before) ? LONE_KANJI : 0) + (isLone(piece) ? LONE_KANJI : 0);
+  };
+}
+
+/**
+ * 6本 is ろっぽん. Undefined for what is no count.
+ * @param {Passage} passage @param {number} start @param {Piece} last
+ */
+function readCount({ written, folded }, start, { end, role, word }) {
+  const [, numeral, text] = COUNT.exec(written.slice(start, end)) ?? [];
+  if (!numeral) return undefined;
+  const preceding = written.slice(Math.max(0, start - 1), start);
+  if (!text) return readNumeral(numeral, null, preceding) ?? undefined;
+  const reading =
+    counterReading(text, written.slice(end, end + 2)) ??
+    (role === 'counter' && word && usualReading(word, folded.slice(end - text.length, end)));
+  return reading ? readNumeral(numeral, { text, reading }, preceding) : undefined;
+}
+
 /**
  * @param {Passage} passage
+ * @param {number} start Before the pieces' own, if a number comes first.
+ * @param {Piece[]} likely The best piece, and those that are nearly as good.
+ */
+function sureReading(passage, start, likely) {
+  const [{ end }] = likely;
+  const text = passage.folded.slice(start, end);
+  if (isHiragana(text)) return text;
+  const given = readByFurigana(passage, start, end) ?? readByContext(passage.written, start, end);
+  if (given !== undefined) return given;
+  const isCount = start < likely[0].start;
+  if (isCount || /^\d|日$/.test(text)) {
+    const counted = readCount(passage, start, likely[0]);
+    if (counted !== undefined || isCount) return counted ?? null;
+  }
+  const [best, ...rivals] = likely.map(({ word }) => word && usualReading(word, text));
+  return rivals.every((reading) => reading === best) ? best : null;
+}
+
+/** Each entry once. @param {Piece[]} pieces @returns {TextWord['candidates']} */
+const toCandidates = (pieces) =>
+  uniqBy(
+    pieces.flatMap(({ word }) => word ?? []),
+    ({ known }) => known.id,
+  )
+    .slice(0, MOST_CANDIDATES)
+    .map(({ known, inflection }) => ({
+      id: known.id,
+      form: inflection && nameOf(inflection.chain),
+    }));
+
+/**
+ * Chooses the likeliest words of a whole passage. docs/search.md says how.
+ * @param {Passage} passage
  * @param {Span[]} spans
- * @param {Map<number, Searchable & { id: number }>} rows By posting.
+ * @param {(posting: number) => Known | undefined} knownAt
  * @returns {TextWord[]}
  */
-export function splitWords(passage, spans, rows) {
-  const options = spans.flatMap((span) =>
-    span.postings.flatMap((posting) => {
-      const row = rows.get(posting);
-      if (!row?.terms.includes(EDGE + span.term + EDGE)) return [];
-      if (span.inflection && !row.classes.split(' ').includes(span.inflection.wordClass)) return [];
-      const cost = 3 + Math.log(row.freqRank + 20) + (span.inflection?.chain.length ?? 0) / 2;
-      return [{ ...span, id: row.id, cost }];
-    }),
+export function splitWords(passage, spans, knownAt) {
+  const pieces = findPieces(passage, spans, knownAt);
+  const join = joinCostIn(passage);
+  const path = bestPath(pieces, passage.folded.length, join);
+  /** @type {Piece[][]} */
+  const wordsAt = [];
+  for (const piece of pieces) if (piece.word) (wordsAt[piece.start] ??= []).push(piece);
+
+  /** @param {number} start @param {number} end */
+  const wordsOver = (start, end) => wordsAt[start]?.filter((piece) => piece.end === end) ?? [];
+  /** @param {Piece | null} number @param {Piece | null} piece */
+  const isCount = (number, piece) =>
+    number?.role === 'number' && piece && (piece.role === 'counter' || isCounter(passage, piece));
+
+  /** Set phrases that are made of several words of the path: 腕を組む. */
+  const ends = new Set(path.map(({ end }) => end));
+  const idioms = path.flatMap(({ start, end }) =>
+    (wordsAt[start] ?? []).filter(
+      (piece) => piece.end > end + 1 && ends.has(piece.end) && piece.word?.known.pos[0] === 'exp',
+    ),
   );
-  options.sort((a, b) => a.end - b.end || a.cost - b.cost);
-  const costs = [0];
-  /** @type {typeof options} */
-  const last = [];
-  for (let end = 1, next = 0; end <= passage.folded.length; end++) {
-    costs[end] = costs[end - 1] + 20;
-    for (; options[next]?.end === end; next++) {
-      const cost = costs[options[next].start] + options[next].cost;
-      if (cost < costs[end]) [costs[end], last[end]] = [cost, options[next]];
-    }
-  }
-  const words = [];
-  for (let end = passage.folded.length; end > 0; end = last[end]?.start ?? end - 1) {
-    if (!last[end]) continue;
-    const { start, id, inflection } = last[end];
-    words.push({
-      start: passage.offsets[start],
-      end: passage.offsets[end],
-      candidates: [{ id, form: inflection && nameOf(inflection.chain) }],
-      reading: readByFurigana(passage, start, end),
-    });
-  }
-  return words.reverse();
+
+  return path.flatMap((best, index) => {
+    const [before = null, after = null] = [path[index - 1], path[index + 1]];
+    if (!best.word || isCount(best, after)) return [];
+    const { end } = best;
+    const start = before && isCount(before, best) ? before.start : best.start;
+
+    /** @param {Piece} piece */
+    const costHere = (piece) => join(before, piece) + piece.cost + join(piece, after);
+    const rivals = wordsOver(best.start, end)
+      .filter((piece) => piece !== best)
+      .sort((a, b) => costHere(a) - costHere(b));
+    /** @param {number} margin */
+    const within = (margin) => [
+      best,
+      ...rivals.filter((piece) => costHere(piece) < costHere(best) + margin),
+    ];
+    const reading = sureReading(passage, start, within(MARGIN.doubt));
+
+    const text = passage.folded.slice(start, end);
+    const counts =
+      start === best.start
+        ? []
+        : wordsOver(start, end).filter(
+            ({ word }) => word && reading && isReadAs(word, text, reading),
+          );
+    // 三月 and 1人 are words of their own, but 3月 is a number and a counter like any other.
+    const isOwnWord = !/^\d/.test(text) || NATIVE_COUNT.test(reading ?? '');
+    const [first, ...others] = within(MARGIN.offered);
+    const candidates = toCandidates([
+      ...(isOwnWord ? [...counts, first] : [first, ...counts]),
+      ...idioms.filter(
+        (idiom) => best.role !== 'particle' && idiom.start <= start && end <= idiom.end,
+      ),
+      ...others,
+    ]);
+    return { start: passage.offsets[start], end: passage.offsets[end], candidates, reading };
+  });
 }

@@ -8,6 +8,10 @@ const PHRASE_CLASSES = ['exp', 'int', 'conj', 'adv', 'prt', 'cop', 'aux'];
 /** は that ends a greeting or follows another particle: こんにちは, それでは, 実は. */
 const FINAL_WA = /(?<=にち|ばん|[でてにと]|じつ|また|あるい|しく)は$/;
 
+/** は between two words, which makes a phrase whatever JMdict files it as: 寄せては返す. */
+const PHRASE_IN_WRITING =
+  /(?:\p{Script=Han}|[てでにと])は[\p{Script=Han}ァ-ヶ]|[てで]は(?:い[けら]|な[いら])/u;
+
 /** Inside a phrase, as it is written. */
 const PARTICLES_IN_WRITING = new RegExp(
   [
@@ -17,7 +21,9 @@ const PARTICLES_IN_WRITING = new RegExp(
     '(?<!^[おご]?)[はへ](?=[\\p{Script=Han}ァ-ヶ、])',
     // After a word in kanji or another particle, unless it starts a word such as はず or はまる.
     '(?<=[\\p{Script=Han}ァ-ヶーでてにと]|こと|もの|わけ|[こそあ]れ|より|から|なく|はず)' +
-      'は(?![ずまめっんらりるれ]|さ[まみむ]|ばか|から|じ[めま]|がき)',
+      'は(?![ずめっんらりるれ]|ま(?![ただずち])|さ[まみむ]|ばか|から|じ[めま]|がき)',
+    // では and それでは as an opening, whatever follows: ではまた.
+    '(?<=^(?:それ)?で)は',
     '(?<=\\p{Script=Han}|こ)へ(?=[のとも])',
   ].join('|'),
   'gu',
@@ -32,7 +38,8 @@ const PARTICLES_IN_WRITING = new RegExp(
 function sayParticles(reading, word) {
   if (!/[はへ]/.test(reading)) return reading;
   if (!word) return reading.replace(FINAL_WA, 'わ');
-  if (!word.senses[0].pos.some((code) => PHRASE_CLASSES.includes(code))) return reading;
+  const isPhrase = word.senses[0].pos.some((code) => PHRASE_CLASSES.includes(code));
+  if (!isPhrase && !PHRASE_IN_WRITING.test(word.headword)) return reading;
 
   const said = word.headword.replace(PARTICLES_IN_WRITING, (kana) => (kana === 'は' ? 'わ' : 'え'));
   if (word.headword === reading) return said;

@@ -1,9 +1,11 @@
 /** @import { Entry, Reading, Sense, Spelling } from '../../core/dictionary/entry.js' */
 /** @import { Glance } from '../../core/search/result.js' */
+/** @import { Known } from '../../core/split/pieces.js' */
 /** @import { EntryRow } from './dictionaryTables.js' */
-import { studySenses } from '../../core/dictionary/entry.js';
-import { toKatakana } from '../../core/text/kana.js';
+import { isUsualForm } from '../../core/dictionary/entry.js';
+import { toHiragana, toKatakana } from '../../core/text/kana.js';
 import { LEVELS } from '../../core/levels.js';
+import { mainSenseOf } from '../../core/search/entryTerms.js';
 import { nthTerm, splitTerms } from '../../core/search/terms.js';
 
 // An entry is packed as JSON arrays: one line for its forms, then one for each sense. Empty fields
@@ -57,7 +59,7 @@ export function packEntry(entry, terms) {
     readings.map(packForm),
     placeAmong([...spellings, ...readings], entry.headword),
     placeAmong(readings, entry.reading),
-    senses.indexOf(studySenses(entry)[0]),
+    senses.indexOf(mainSenseOf(entry)),
     entry.level ? LEVELS.indexOf(entry.level) + 1 : 0,
     entry.listMeaning,
     entry.courseMeaning,
@@ -162,7 +164,34 @@ export function unpackGlance(row, shown) {
     common: row.common,
     courseMeaning,
     glosses: unpackTexts(row.terms, sense[0]),
+    tags: unpackCodes(sense[2]),
     pos: unpackCodes((index === 0 ? sense : JSON.parse(senseLines[0]))[1]),
     forms: () => [...spellings, ...readings].map((form) => formText(row.terms, form)),
+  };
+}
+
+/** What splitting a text reads of each of its many candidates. @param {EntryRow} row @returns {Known} */
+export function unpackKnown(row) {
+  const { id, freqRank, common, classes, terms } = row;
+  const { headword, reading, level, mainSense, spellings, readings, senseLines } = openRow(row);
+  return {
+    id,
+    freqRank,
+    common,
+    classes,
+    terms,
+    headword,
+    reading,
+    level,
+    pos: unpackCodes(JSON.parse(senseLines[mainSense])[1]),
+    isRareForm: (term) =>
+      [...spellings, ...readings].some(
+        (form) =>
+          Array.isArray(form) &&
+          !isUsualForm({ tags: unpackCodes(form[1]) }) &&
+          toHiragana(formText(terms, form)) === term,
+      ),
+    hasKanaSense: () => senseLines.some((line) => unpackCodes(JSON.parse(line)[2]).includes('uk')),
+    whole: () => unpackEntry(row),
   };
 }

@@ -6,6 +6,7 @@ import { toPassage } from '../../core/split/passage.js';
 import { findEndings, findSpans, keysFor } from '../../core/split/spans.js';
 import { splitWords } from '../../core/split/splitWords.js';
 import { readLists, readRows } from './dictionaryTables.js';
+import { unpackKnown } from './packedEntry.js';
 
 /**
  * The dictionary's words in a Japanese text, in order. Names and unknown runs are left out.
@@ -18,5 +19,6 @@ export async function splitText(db, segments) {
   const endings = findEndings(passage);
   const spans = findSpans(passage, endings, await readLists(db, keysFor(passage, endings)));
   const rows = await readRows(db, [...new Set(spans.flatMap(({ postings }) => postings))]);
-  return splitWords(passage, spans, new Map(rows.map((row) => [postingOf(row), row])));
+  const known = new Map(rows.map((row) => [postingOf(row), unpackKnown(row)]));
+  return splitWords(passage, spans, (posting) => known.get(posting));
 }

@@ -2,14 +2,18 @@ import debounce from 'lodash/debounce.js';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Message } from '../../components/ui/Message.js';
+import { AnswerNote } from './AnswerNote.js';
+import { PhraseRow } from './PhraseRow.js';
 import { ResultRow } from './ResultRow.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SearchBox } from '../../components/ui/SearchBox.js';
 import { StarterNotice } from '../../components/dictionary/StarterNotice.js';
-import { useSearch } from '../../context/dictionary/dictionaryQueries.js';
+import { usePhraseIndex, useSearch } from '../../context/dictionary/dictionaryQueries.js';
 import { List } from '../../components/ui/List.js';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { withPhrases } from '../../core/search/answer.js';
+import { findPhrases } from '../../core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../core/search/query.js';
 import { SampleSearches } from './SampleSearches.js';
 
@@ -17,11 +21,7 @@ const TYPING_PAUSE_MS = 150;
 const ROWS_ON_A_TALL_PHONE = 10;
 
 // Not keyboardDismissMode: in a browser that takes the focus away on any scroll, even the app's own.
-const KEYBOARD_BEHAVIOUR = /** @type {const} */ ({
-  onScrollBeginDrag: Keyboard.dismiss,
-  keyboardShouldPersistTaps: 'handled',
-  automaticallyAdjustKeyboardInsets: true,
-});
+const KEYBOARD_BEHAVIOUR = { onScrollBeginDrag: Keyboard.dismiss };
 
 /** @param {{ children: React.ReactNode }} props */
 const NoResults = ({ children }) => (
@@ -37,6 +37,12 @@ export function DictionaryScreen({ navigation, route }) {
   const [text, setText] = useState(String(route.params?.q ?? ''));
   const [query, setQuery] = useState(text);
   const answer = useSearch(query);
+  const phraseIndex = usePhraseIndex(undefined);
+  const rows = useMemo(
+    () =>
+      answer ? withPhrases(answer.text, answer, findPhrases(phraseIndex ?? [], answer.text)) : [],
+    [answer, phraseIndex],
+  );
   const list = useRef(/** @type {import('react-native').FlatList | null} */ (null));
 
   const searchAfterPause = useMemo(() => debounce(setQuery, TYPING_PAUSE_MS), []);
@@ -64,11 +70,21 @@ export function DictionaryScreen({ navigation, route }) {
     },
     [navigation],
   );
+  const openPhrase = useCallback(
+    (/** @type {string} */ id) => {
+      Keyboard.dismiss();
+      navigation.navigate('Phrase', { id });
+    },
+    [navigation],
+  );
   const renderRow = useCallback(
-    (/** @type {{ item: import('../../core/search/result.js').SearchResult }} */ { item }) => (
-      <ResultRow result={item} showRomaji={showRomaji} onOpen={openWord} />
-    ),
-    [showRomaji, openWord],
+    (/** @type {{ item: (typeof rows)[number] }} */ { item }) =>
+      'text' in item ? (
+        <PhraseRow phrase={item} showRomaji={showRomaji} onOpen={openPhrase} />
+      ) : (
+        <ResultRow result={item} showRomaji={showRomaji} onOpen={openWord} />
+      ),
+    [showRomaji, openWord, openPhrase],
   );
 
   function body() {
@@ -89,7 +105,7 @@ export function DictionaryScreen({ navigation, route }) {
         </NoResults>
       );
     }
-    if (answer.results.length === 0) {
+    if (rows.length === 0) {
       return (
         <NoResults>
           <Message title="No matches — try kana or a shorter word." />
@@ -100,12 +116,13 @@ export function DictionaryScreen({ navigation, route }) {
       <List
         ref={list}
         testID="results"
-        data={answer.results}
+        data={rows}
         renderItem={renderRow}
         keyExtractor={rowKey}
         initialNumToRender={ROWS_ON_A_TALL_PHONE}
         windowSize={3}
         {...KEYBOARD_BEHAVIOUR}
+        ListHeaderComponent={<AnswerNote answer={answer} />}
         ListFooterComponent={Footer}
       />
     );

@@ -1,26 +1,28 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
-import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { romanize } from '../../core/text/romanize.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Badges } from '../../components/dictionary/Badges.js';
-import { Tappable } from '../../components/ui/Tappable.js';
+import { RuledRow } from './RuledRow.js';
 
 /**
  * @param {object} props
- * @param {import('../../core/search/result.js').SearchResult} props.result
+ * @param {import('../../core/search/answer.js').Answer['results'][number]} props.result
  * @param {boolean} props.showRomaji
  * @param {(result: import('../../core/search/result.js').SearchResult) => void} props.onOpen
  */
 function Row({ result, showRomaji, onOpen }) {
-  const { colors } = useTheme();
-  const { headword, reading, meaning, pos, level, common, form, matchedAs } = result;
-  const howMatched = [matchedAs && `also ${matchedAs}`, form && `conjugated: ${form}`]
+  const { headword, reading, meaning, pos, level, common, form, matchedAs, asTyped } = result;
+  const howMatched = [
+    asTyped !== headword && asTyped,
+    matchedAs && `also ${matchedAs}`,
+    form && `conjugated: ${form}`,
+  ]
     .filter(Boolean)
     .join(' · ');
   return (
-    <Tappable onPress={() => onOpen(result)} style={[styles.row, { borderColor: colors.hairline }]}>
+    <RuledRow onPress={() => onOpen(result)}>
       <View style={styles.top}>
         <View style={styles.writing}>
           <AppText variant="listWord" style={styles.wraps}>
@@ -45,19 +47,13 @@ function Row({ result, showRomaji, onOpen }) {
           {howMatched}
         </AppText>
       ) : null}
-    </Tappable>
+    </RuledRow>
   );
 }
 
 export const ResultRow = memo(Row);
 
 const styles = StyleSheet.create({
-  row: {
-    marginHorizontal: SPACE.lg,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
-    borderBottomWidth: 1,
-  },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   writing: {
     flexGrow: 1,

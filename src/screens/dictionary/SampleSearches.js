@@ -11,6 +11,7 @@ const SAMPLES = [
   { kind: 'Romaji', text: 'arigatou' },
   { kind: 'Kana or kanji', text: 'ねこ' },
   { kind: 'Any conjugated form', text: '飲みました' },
+  { kind: 'A whole sentence', text: '電車が遅れています' },
 ];
 
 /**

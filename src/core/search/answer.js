@@ -1,0 +1,29 @@
+/** @import { PhraseResult } from './phrases.js' */
+/** @import { SearchResult } from './result.js' */
+
+/**
+ * @typedef {object} Answer
+ * @property {(SearchResult & { asTyped?: string })[]} results The words of a sentence come first,
+ *   in its order, each with its text there.
+ * @property {string | null} respelled The English that was searched for in place of a typo.
+ * @property {boolean} byWord Whether the query was taken word by word.
+ */
+
+/** How many words stand above the phrases, when the query is a word. */
+const WORDS_FIRST = 8;
+
+/**
+ * One list of both. Phrases lead only for English or romaji of several words that is no entry.
+ * @param {string} query
+ * @param {Answer} answer
+ * @param {PhraseResult[]} phrases
+ * @returns {(Answer['results'][number] | PhraseResult)[]}
+ */
+export function withPhrases(query, { results, byWord }, phrases) {
+  const isTakenApart = results.some(({ asTyped }) => asTyped);
+  const isEnglish = /[a-z] +[a-z]/i.test(query) && !isTakenApart;
+  let at = WORDS_FIRST;
+  if (isTakenApart) at = results.filter(({ asTyped }) => asTyped).length;
+  else if (isEnglish && (byWord || !results[0]?.whole)) at = 0;
+  return [...results.slice(0, at), ...phrases, ...results.slice(at)];
+}

@@ -1,0 +1,92 @@
+// Phrases are few, so they are searched in memory.
+/** @import { Phrase } from '../subject.js' */
+import { kanaText, plainText } from '../text/markup.js';
+import { singularsOf } from './english.js';
+import { fold, hasJapanese } from './fold.js';
+import { queryState } from './query.js';
+import { readRomaji } from './romaji.js';
+import { shortenVowels } from './vowelLength.js';
+
+/**
+ * @typedef {{ id: string, text: string, reading: string, romaji: string, meaning: string }} PhraseResult
+ * @typedef {{ result: PhraseResult, written: string, sound: string, english: string[] }} IndexedPhrase
+ */
+
+const MOST_PHRASES = 3;
+
+/** A shorter piece of kana is in too many phrases by chance. */
+const LEAST_KANA = 4;
+
+const FILLERS = new Set(
+  'a an the is are am be do does did i you it to of for please s m re ll d can could would may my your this that there have'.split(
+    ' ',
+  ),
+);
+
+/** The words that carry the meaning, in the singular. @param {string} text */
+export const keyWordsOf = (text) =>
+  (
+    fold(text)
+      .replace(/(?:can)?n?'t\b|\bcannot\b/g, ' not')
+      .match(/[a-z0-9]+/g) ?? []
+  ).filter((word) => !FILLERS.has(word));
+
+/** @param {string} text */
+const withoutSigns = (text) => fold(text).replace(/[ ,.!?。、「」〜~…]/g, '');
+
+/** Particles and long vowels are spelt in several ways, which all come out the same. @param {string} kana */
+const soundOf = (kana) =>
+  shortenVowels(
+    kana.replace(/[はへをづぢ]/g, (letter) => 'わえおずじ'['はへをづぢ'.indexOf(letter)]),
+  );
+
+/** @param {Phrase[]} phrases @returns {IndexedPhrase[]} */
+export const indexPhrases = (phrases) =>
+  phrases.map(({ id, example: { segments, translation, romaji } }) => {
+    const [text, reading] = [plainText(segments), kanaText(segments)];
+    return {
+      result: { id, text, reading, romaji: romaji ?? '', meaning: translation },
+      written: withoutSigns(text),
+      sound: soundOf(withoutSigns(reading)),
+      english: keyWordsOf(translation),
+    };
+  });
+
+/** How much of the text the piece is, or 0 if it is not in it. @param {string} piece @param {string} text */
+const shareOf = (piece, text) => (piece && text.includes(piece) ? piece.length / text.length : 0);
+
+/**
+ * The phrases that hold the query, those that it says most of first.
+ * @param {IndexedPhrase[]} index
+ * @param {string} query
+ */
+export function findPhrases(index, query) {
+  if (queryState(query) !== 'ready') return [];
+  const folded = fold(query).replace(/[,.!?]/g, '');
+  const isJapanese = hasJapanese(folded);
+  const written = /[^ぁ-ー]/.test(withoutSigns(folded)) && isJapanese ? withoutSigns(folded) : '';
+  const kana = isJapanese ? withoutSigns(folded) : (readRomaji(folded).whole[0]?.kana ?? '');
+  const sound = kana.length < LEAST_KANA ? '' : soundOf(kana);
+  const wanted = isJapanese
+    ? []
+    : keyWordsOf(folded).map((word) => [word, `${word}s`, ...singularsOf(word)]);
+
+  /** @param {string[]} english */
+  const inEnglish = (english) =>
+    wanted.every((forms) => forms.some((form) => english.includes(form)))
+      ? wanted.length / english.length
+      : 0;
+  return index
+    .map((phrase) => ({
+      phrase,
+      share: Math.max(
+        shareOf(written, phrase.written),
+        shareOf(sound, phrase.sound),
+        inEnglish(phrase.english) || 0,
+      ),
+    }))
+    .filter(({ share }) => share > 0)
+    .sort((a, b) => b.share - a.share)
+    .slice(0, MOST_PHRASES)
+    .map(({ phrase }) => phrase.result);
+}

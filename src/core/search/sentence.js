@@ -1,0 +1,45 @@
+// Telling a sentence in the search box from a word that is half typed, and from nonsense.
+/** @import { TextWord } from '../split/splitWords.js' */
+import { readRomaji } from './romaji.js';
+
+const PARTICLE_AFTER_KANJI = /\p{Script=Han}(?:[はがにでともへのか]|から|まで|です.*)$|.を/u;
+const ENDS_IN_PARTICLE = /..(?:[はがにでともへの]|から|まで|です.?)$/;
+const ROMAJI_PARTICLE = / (?:wa|ha|ga|w?o|ni|de|to|mo|h?e|no|ka|kara|made|desu)(?: |$)/;
+
+/**
+ * Whether a query that starts some entries is still likelier to be several words: 水を, "eki de".
+ * @param {string} folded
+ * @param {{ common: boolean }[]} started
+ */
+export const looksLikeSentence = (folded, started) =>
+  PARTICLE_AFTER_KANJI.test(folded) ||
+  ROMAJI_PARTICLE.test(folded) ||
+  (ENDS_IN_PARTICLE.test(folded) && started.length > 0 && !started.some(({ common }) => common));
+
+/** @type {Record<string, string>} */
+const PARTICLES = { wa: 'は', e: 'へ', o: 'を', dewa: 'では', niwa: 'には' };
+
+/** Each word with its likeliest kana, or nothing unless all are romaji. @param {string} folded */
+export function romajiWords(folded) {
+  const words = folded.split(/[ ,.!?]+/).map((letters, at) => ({
+    letters,
+    kana:
+      (at > 0 && PARTICLES[letters]) ||
+      (/^\d+$/.test(letters) ? letters : readRomaji(letters).whole[0]?.kana),
+  }));
+  return words.every(({ kana }) => kana) ? words : [];
+}
+
+/** Any run of kana can be cut into words of one syllable. A real sentence has longer ones. */
+const LEAST_IN_LONGER_WORDS = 0.5;
+
+/** @param {string} text @param {TextWord[]} words */
+export function isWellSplit(text, words) {
+  const texts = words.map(({ start, end }) => text.slice(start, end));
+  if (texts.some((word) => /[^ぁ-ゖー]/.test(word))) return true;
+  const inLongerWords = texts.filter((word) => word.length > 1).join('').length;
+  return (
+    inLongerWords > 0 &&
+    inLongerWords >= LEAST_IN_LONGER_WORDS * text.replace(/[^ぁ-ー]/g, '').length
+  );
+}

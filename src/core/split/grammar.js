@@ -1,0 +1,96 @@
+// Which kinds of word follow one another, as far as splitting needs to know.
+/** @import { Rule } from '../search/conjugations.js' */
+/** @import { Known } from './pieces.js' */
+/** @import { Inflection } from './spans.js' */
+import { MASU_STEM } from '../search/conjugations.js';
+
+/**
+ * `break` is punctuation, and either end of the text. `stem` is 書き with no ending.
+ * @typedef {'break' | 'noun' | 'number' | 'counter' | 'suffix' | 'prefix' | 'particle' | 'verb'
+ *   | 'stem' | 'other' | 'opening' | 'exclamation'} Role
+ */
+
+/** @type {Record<string, Role>} */
+const ROLE_BY_CLASS = {
+  prt: 'particle',
+  cop: 'particle',
+  aux: 'particle',
+  'aux-v': 'particle',
+  'aux-adj': 'particle',
+  suf: 'suffix',
+  'n-suf': 'suffix',
+  ctr: 'counter',
+  pref: 'prefix',
+  'n-pref': 'prefix',
+  num: 'number',
+  n: 'noun',
+  pn: 'noun',
+  'adj-na': 'noun',
+  'adj-no': 'noun',
+  int: 'exclamation',
+  conj: 'opening',
+};
+
+/** @param {Known} known @param {Inflection | null} inflection @returns {Role} */
+export function roleOf({ pos }, inflection) {
+  if (pos.includes('prt') || pos.includes('cop')) return 'particle';
+  if (inflection) return inflection.chain.at(-1)?.becomes === MASU_STEM ? 'stem' : 'verb';
+  return ROLE_BY_CLASS[pos[0]] ?? (/^(?:v|adj-i)/.test(pos[0]) ? 'verb' : 'other');
+}
+
+/**
+ * The cost of a role after another, with `rest` for those not named.
+ * @type {Partial<Record<Role, Partial<Record<Role | 'rest', number>>>>}
+ */
+const AFTER = {
+  particle: { break: 5, opening: 2, particle: 1, prefix: 6, stem: 2.5, exclamation: 2 },
+  suffix: { noun: -1.5, suffix: -1, counter: -1.5, number: -1, stem: -1, rest: 5 },
+  counter: { number: -4, noun: 1, rest: 5 },
+  opening: { break: -0.5, rest: 3 },
+  exclamation: { break: -0.5, rest: 5 },
+  noun: { noun: 0.7, prefix: -1, stem: 0.5, exclamation: 7 },
+  stem: { particle: 0, rest: 2.5 },
+  verb: { noun: 1, prefix: 1, exclamation: 7 },
+  other: { exclamation: 7 },
+  number: { exclamation: 7 },
+  break: { prefix: 6, stem: -1 },
+  prefix: { noun: 2, exclamation: 7, rest: 1 },
+};
+
+/** @param {Role} before @param {Role} role */
+export const joinCost = (before, role) => AFTER[role]?.[before] ?? AFTER[role]?.rest ?? 0;
+
+/**
+ * Forms that look like words of their own, which are then likelier: 進め, 多く, なくす.
+ * @type {Record<string, number>}
+ */
+const RARER_FORMS = {
+  imperative: 4,
+  'negative imperative': 4,
+  potential: 2.5,
+  'passive/potential': 1,
+  passive: 1.5,
+  causative: 3.5,
+  '"make"': 4,
+  '"become"': 1.5,
+  adverb: 2,
+  'noun form': 1.5,
+  'before a noun': 1.5,
+};
+const ANY_ENDING = 0.5;
+
+/** です and でしょう have entries of their own, which say more than "a form of だ". */
+const FORM_OF_COPULA = 3;
+
+/**
+ * Infinite where the ending is a word of its own: です after a noun, か, and the を of 勉強をする.
+ * @param {Rule[]} chain
+ */
+export function endingCost(chain) {
+  let cost = 0;
+  for (const { name, base, to } of chain) {
+    if (base === 'n' || name === 'question' || to === 'をする') return Infinity;
+    cost += base === 'cop' ? FORM_OF_COPULA : (RARER_FORMS[name] ?? ANY_ENDING);
+  }
+  return cost;
+}
