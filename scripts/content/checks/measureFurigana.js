@@ -1,5 +1,5 @@
 /** @import { Segment } from '../../../src/core/dictionary/entry.js' */
-import { needsReading } from '../furigana/fitReading.js';
+import { needsReading } from '../../../src/core/text/fitReading.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 
 /**

@@ -3,7 +3,7 @@
 /** @import { Token, Tokenize } from './tokenizer.js' */
 import { readByContext } from '../../../src/core/split/contextRules.js';
 import { correctWithJmdict } from './correctWithJmdict.js';
-import { fitReading, needsReading } from './fitReading.js';
+import { fitReading, needsReading } from '../../../src/core/text/fitReading.js';
 import { buildLexicon } from './lexicon.js';
 import { readCounts } from './readCounts.js';
 

@@ -1,7 +1,7 @@
 /** @import { Lexicon, Option } from './lexicon.js' */
 /** @import { Token } from './tokenizer.js' */
 import _ from 'lodash';
-import { needsReading } from './fitReading.js';
+import { needsReading } from '../../../src/core/text/fitReading.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 import { optionsFor } from './lexicon.js';
 import { hasKanji } from '../../../src/core/text/markup.js';

@@ -1,4 +1,5 @@
-/** @import { counterReading, readNumeral } from '../../../src/core/text/counts.js';
+/** @import { Token } from './tokenizer.js' */
+import { counterReading, readNumeral } from '../../../src/core/text/counts.js';
 import { textOf } from './tokenizer.js';
 
 const NUMERAL = /^[0-9０-９〇一二三四五六七八九十百千万億兆]+$/;

@@ -66,7 +66,7 @@ export function findPhrases(index, query) {
   const isJapanese = hasJapanese(folded);
   const written = /[^ぁ-ー]/.test(withoutSigns(folded)) && isJapanese ? withoutSigns(folded) : '';
   const kana = isJapanese ? withoutSigns(folded) : (readRomaji(folded).whole[0]?.kana ?? '');
-  const sound = kana.length < LEAST_KANA ? '' : soundOf(kana);
+  const sound = soundOf(kana);
   const wanted = isJapanese
     ? []
     : keyWordsOf(folded).map((word) => [word, `${word}s`, ...singularsOf(word)]);
@@ -81,7 +81,7 @@ export function findPhrases(index, query) {
       phrase,
       share: Math.max(
         shareOf(written, phrase.written),
-        shareOf(sound, phrase.sound),
+        kana.length >= LEAST_KANA || sound === phrase.sound ? shareOf(sound, phrase.sound) : 0,
         inEnglish(phrase.english) || 0,
       ),
     }))

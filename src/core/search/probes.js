@@ -66,7 +66,7 @@ const partsOfTerms = (text, details) => [
 function unmarkedLength(kana, details) {
   if (!isHiragana(kana)) return [];
   const pattern = new RegExp(EDGE + withAnyLength(kana) + EDGE);
-  return [wholeTerm(BAND.near, kana, { ...details, pattern, rivalsExact: true })];
+  return [wholeTerm(BAND.near, kana, { rivalsExact: true, ...details, pattern })];
 }
 
 /** @param {string} text @param {Partial<Probe>} [source] */

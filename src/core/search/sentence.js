@@ -2,7 +2,8 @@
 /** @import { TextWord } from '../split/splitWords.js' */
 import { readRomaji } from './romaji.js';
 
-const PARTICLE_AFTER_KANJI = /\p{Script=Han}(?:[はがにでともへのか]|から|まで|です.*)$|.を/u;
+const PARTICLE_OR_COUNT =
+  /\p{Script=Han}(?:[はがにでともへのか]|から|まで|です.*)$|.を|^\d+[^ -~]/u;
 const ENDS_IN_PARTICLE = /..(?:[はがにでともへの]|から|まで|です.?)$/;
 const ROMAJI_PARTICLE = / (?:wa|ha|ga|w?o|ni|de|to|mo|h?e|no|ka|kara|made|desu)(?: |$)/;
 
@@ -12,7 +13,7 @@ const ROMAJI_PARTICLE = / (?:wa|ha|ga|w?o|ni|de|to|mo|h?e|no|ka|kara|made|desu)(
  * @param {{ common: boolean }[]} started
  */
 export const looksLikeSentence = (folded, started) =>
-  PARTICLE_AFTER_KANJI.test(folded) ||
+  PARTICLE_OR_COUNT.test(folded) ||
   ROMAJI_PARTICLE.test(folded) ||
   (ENDS_IN_PARTICLE.test(folded) && started.length > 0 && !started.some(({ common }) => common));
 

@@ -48,7 +48,7 @@ export function toPassage(segments) {
       const kept = regular.length <= character.length ? regular : character;
       written += kept;
       scripts += scriptOf(kept).repeat(kept.length);
-      while (offsets.length < written.length) offsets.push(length + index);
+      for (let unit = 0; unit < kept.length; unit++) offsets.push(length + index + unit);
     }
     length += text.length;
     const kana = reading && toHiragana(reading.normalize('NFKC'));

@@ -33,9 +33,14 @@ const NATIVE_COUNT = /^(?:ひと|ふた|ついたち|はたち)|[かつ]$(?<!が
 const COUNT = new RegExp(`^(${NUMERAL}|何)(.*)$`);
 
 /** @param {Passage} passage @param {Piece} piece */
-function isCounter({ written, folded }, { start, end, word }) {
-  const reading = counterReading(written.slice(start, end), written.slice(end, end + 2));
-  return Boolean(word && reading && isReadAs(word, folded.slice(start, end), reading));
+const readAsCounter = ({ written }, { start, end }) =>
+  counterReading(written.slice(start, end), written.slice(end, end + 2));
+
+/** Whether this is the entry for that reading: にん, and not ひと. @param {Passage} passage @param {Piece} piece */
+function isCounter(passage, piece) {
+  const { start, end, word } = piece;
+  const reading = word && readAsCounter(passage, piece);
+  return reading && isReadAs(word, passage.folded.slice(start, end), reading);
 }
 
 /** @param {Passage} passage @returns {(before: Piece | null, piece: Piece | null) => number} */
@@ -121,7 +126,9 @@ export function splitWords(passage, spans, knownAt) {
   const wordsOver = (start, end) => wordsAt[start]?.filter((piece) => piece.end === end) ?? [];
   /** @param {Piece | null} number @param {Piece | null} piece */
   const isCount = (number, piece) =>
-    number?.role === 'number' && piece && (piece.role === 'counter' || isCounter(passage, piece));
+    number?.role === 'number' &&
+    piece?.word &&
+    (piece.role === 'counter' || readAsCounter(passage, piece));
 
   /** Set phrases that are made of several words of the path: 腕を組む. */
   const ends = new Set(path.map(({ end }) => end));

@@ -72,7 +72,7 @@ describe('order', () => {
       'a true length before an unmarked one',
       'tori',
       ['通り とおり', 'street'],
-      ['鳥 とり', 'bird', RARE],
+      ['鳥 とり', 'bird'],
     ],
     [
       'an unmarked length before a prefix',
@@ -97,6 +97,18 @@ describe('order', () => {
       'glasses',
       ['硝子 がらす', 'glass'],
       ['眼鏡 めがね', 'glasses'],
+    ],
+    [
+      'an everyday word with its length unmarked before a rare word',
+      'gakko',
+      ['がっこ', 'pickles', RARE],
+      ['学校 がっこう', 'school'],
+    ],
+    [
+      'the shorter chain',
+      'つかれました',
+      ['着く つく', 'to arrive', { pos: 'v5k' }],
+      ['疲れる つかれる', 'to get tired', { pos: 'v1' }],
     ],
     ['a singular before a longer word', 'cats', ['醤 ひしお', 'catsup'], ['猫 ねこ', 'cat']],
   ])('%s', async (_, text, frequent, wanted) => {
@@ -167,6 +179,27 @@ describe('what is found', () => {
   });
 });
 
+describe('which sense leads', () => {
+  const takeout = modelEntry('お持ち帰り おもちかえり', 'one-night stand / takeout');
+  takeout.senses[0] = { ...takeout.senses[0], tags: ['sl'] };
+  const db = modelDictionary([
+    takeout,
+    modelEntry('ブス', 'ugly woman', { tags: ['sl', 'derog'] }),
+    modelEntry('と', 'if; when / and / with / quoting', { courseMeaning: 'and; with' }),
+  ]);
+
+  test.each([
+    ['お持ち帰り', 'takeout', null],
+    ['one-night stand', '(slang) one-night stand', 0],
+    ['ブス', '(derogatory) ugly woman', null],
+    ['with', 'and; with', null],
+    ['if', 'if; when', 0],
+    ['quoting', 'quoting', 3],
+  ])('%s shows "%s"', async (text, meaning, sense) => {
+    expect((await searchDictionary(db, text))[0]).toMatchObject({ meaning, sense });
+  });
+});
+
 describe('the starter dictionary', () => {
   const db = openNodeDatabase('build/test/content.db', { readOnly: true });
   afterAll(() => db.close());
@@ -189,6 +222,18 @@ describe('the starter dictionary', () => {
     ['tabemasu', '食べる'],
     ['よかった', 'いい'],
     ['勉強しました', '勉強'],
+    ['して', 'する'],
+    ['sister', '姉'],
+    ['静か（な）', '静か'],
+    ['genki (na)', '元気'],
+    ['食（た）べる', '食べる'],
+    ['經濟', '経済'],
+    ['おーきい', '大きい'],
+    ['せんせー', '先生'],
+    ['歩いたぁ', '歩く'],
+    ['行かんかった', '行く'],
+    ['ご確認ください', '確認'],
+    ['お読みになります', '読む'],
   ])('%s gives %s first', async (text, first) => {
     expect((await headwords(db, text))[0]).toBe(first);
   });

@@ -49,8 +49,10 @@ async function wordsOfRomaji(db, folded) {
   for (const { letters, kana } of romajiWords(folded)) {
     const found = letters.length > 3 ? await searchDictionary(db, letters) : [];
     const word = found.find(({ whole, romaji }) => whole && romaji);
-    const text = word && !word.form && !word.matchedAs ? word.reading : kana;
-    segments.push({ text, reading: text });
+    const isRespelt = word && !word.form && !word.matchedAs && word.reading !== kana;
+    segments.push(
+      isRespelt ? { text: word.headword, reading: word.reading } : { text: kana, reading: kana },
+    );
   }
   return segments.length ? wordsOfSentence(db, segments) : [];
 }
@@ -104,14 +106,15 @@ const followedBy = (first, rest) => [
 async function answerJapanese(db, text, partial) {
   const folded = fold(text);
   const inKana = await wordsPartlyInKana(db, folded);
-  const isWord = inKana.length && !looksLikeSentence(folded, []);
+  const isWord = (inKana.length || partial.length) && !looksLikeSentence(folded, partial);
   const words = isWord ? [] : await wordsOfSentence(db, [{ text }]);
   return answerOf(followedBy(words, [...inKana, ...partial]));
 }
 
 /** @param {Database} db @param {string} folded @param {SearchResult[]} partial */
 async function answerLatin(db, folded, partial) {
-  const spaced = folded.includes(' ') ? await wordsOfRomaji(db, folded) : [];
+  const isSpaced = partial.length ? looksLikeSentence(folded, partial) : folded.includes(' ');
+  const spaced = isSpaced ? await wordsOfRomaji(db, folded) : [];
   if (spaced.length || partial.length) return answerOf(followedBy(spaced, partial));
 
   const respelled = await respell(db, folded);
@@ -131,8 +134,7 @@ async function answerLatin(db, folded, partial) {
 export async function searchAnything(db, text) {
   const results = await searchDictionary(db, text);
   const folded = queryState(text) === 'ready' ? fold(text) : '';
-  const isAnswered =
-    results.some(({ whole }) => whole) || (results.length && !looksLikeSentence(folded, results));
-  if (!folded || isAnswered) return answerOf(results);
+  const isHalfTyped = results.some(({ common }) => common) && !looksLikeSentence(folded, results);
+  if (!folded || isHalfTyped || results.some(({ whole }) => whole)) return answerOf(results);
   return hasJapanese(folded) ? answerJapanese(db, text, results) : answerLatin(db, folded, results);
 }

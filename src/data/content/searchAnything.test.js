@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
+import { withPhrases } from '../../core/search/answer.js';
+import { findPhrases } from '../../core/search/phrases.js';
+import { readPhraseIndex } from './phrases.js';
+import { searchAnything } from './searchAnything.js';
+
+const db = openNodeDatabase('build/test/content.db', { readOnly: true });
+afterAll(() => db.close());
+
+const headwords = async (text) => (await searchAnything(db, text)).results.map((r) => r.headword);
+
+test.each([
+  ['私は', ['私', 'は']],
+  ['電車が遅れています。', ['電車', 'が', '遅れる']],
+  ['きのうえいがをみました', ['昨日', '映画', 'を', '見る']],
+  ['Watashi wa gakusei desu.', ['私', 'は', '学生', 'です']],
+  ['gakko e ikimasu', ['学校', 'へ', '行く']],
+  ['koohii o nomimasu', ['コーヒー', 'を', '飲む']],
+  ['1500円', ['円']],
+])('%s is listed word by word', async (text, words) => {
+  expect((await headwords(text)).slice(0, words.length)).toEqual(words);
+  expect((await searchAnything(db, text)).byWord).toBe(true);
+});
+
+test('a word of a sentence has its form, and a count has its reading', async () => {
+  const { results } = await searchAnything(db, '6本飲みました');
+  expect(results).toMatchObject([
+    { asTyped: '6本（ろっぽん）' },
+    { headword: '飲む', asTyped: '飲みました', form: 'polite past' },
+  ]);
+});
+
+test.each([
+  ['日よう日', '日曜日'],
+  ['たべ物', '食べ物'],
+  ['勉きょうしました', '勉強'],
+])('%s, partly in kana, is %s', async (text, word) => {
+  expect((await headwords(text))[0]).toBe(word);
+});
+
+test.each([
+  ['hosptial', 'hospital'],
+  ['libary', 'library'],
+  ['tommorow', 'tomorrow'],
+  ['post ofice', 'post office'],
+  ['hospital', null],
+  ['hospit', null],
+  ['zzzzqq', null],
+])('%s is respelled as %s', async (text, respelled) => {
+  expect((await searchAnything(db, text)).respelled).toBe(respelled);
+});
+
+test.each(['ぬぺぽ', 'xqzv wq', '😀', ' '])('%j is not made into words', async (text) => {
+  expect(await headwords(text)).toEqual([]);
+});
+
+test.each(['eat', 'tabem', 'たべも', '食べました', 'gakko'])(
+  'the word %s takes at most three statements',
+  async (text) => {
+    const query = jest.fn(db.query);
+    expect((await searchAnything({ query }, text)).results).not.toEqual([]);
+    expect(query.mock.calls.length).toBeLessThanOrEqual(3);
+  },
+);
+
+describe('phrases', () => {
+  let index;
+  beforeAll(async () => (index = await readPhraseIndex(db)));
+  const rowsFor = async (text) =>
+    withPhrases(text, await searchAnything(db, text), findPhrases(index, text));
+
+  test('each is found by its English, its Japanese and its romaji', () => {
+    for (const { result } of index) {
+      for (const text of [result.meaning, result.text, result.romaji]) {
+        expect([text, findPhrases(index, text)]).toEqual([text, expect.arrayContaining([result])]);
+      }
+    }
+  });
+
+  test.each(['where is the toilet', "Where's the toilet?"])('%s leads with one', async (text) => {
+    expect((await rowsFor(text))[0].text).toMatch(/トイレ|手洗い/);
+  });
+
+  test('a word comes before the phrases that have it', async () => {
+    const rows = await rowsFor('station');
+    expect(rows[0].headword).toBe('駅');
+    expect(rows.filter((row) => row.text).length).toBeLessThanOrEqual(3);
+  });
+
+  test('any text is answered', async () => {
+    const pieces = [...'私はをの()（）ーぁ1日\\$[a '].concat('wa ', 'desu', '𠮟', 'constructor');
+    const text = fc.string({ unit: fc.constantFrom(...pieces), maxLength: 12 });
+    await fc.assert(
+      fc.asyncProperty(text, async (typed) => {
+        expect((await rowsFor(typed)).length).toBeLessThanOrEqual(53);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});

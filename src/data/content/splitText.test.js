@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
+import { modelDictionary, modelEntry } from '../../../testing/content/modelDictionary.js';
+import { parseMarkup, plainText } from '../../core/text/markup.js';
+import { getEntries } from './entries.js';
+import { splitText } from './splitText.js';
+
+const starter = openNodeDatabase('build/test/content.db', { readOnly: true });
+afterAll(() => starter.close());
+
+async function split(markup, db = starter) {
+  const segments = parseMarkup(markup).flat();
+  const words = await splitText(db, segments);
+  return Promise.all(
+    words.map(async ({ start, end, candidates, reading }) => ({
+      text: plainText(segments).slice(start, end),
+      entries: await getEntries(
+        db,
+        candidates.map(({ id }) => id),
+      ),
+      form: candidates[0].form,
+      reading,
+    })),
+  );
+}
+const texts = async (markup, db) => (await split(markup, db)).map(({ text }) => text).join(' ');
+
+test.each([
+  '電車 が 遅れています',
+  'きのう えいが を みました',
+  '今日 は 学校 へ 行きたくなかった',
+  'ﾃﾚﾋﾞ を 見る',
+  'ことは\u3099 を 勉強する',
+  '4月 1日 の 9時 半',
+])('splits %s', async (words) => expect(await texts(words)).toBe(words));
+
+test.each([
+  ['山田さんが来た', 'さん が 来た'],
+  ['ロドリゲスは学生だ', 'は 学生 だ'],
+  ['𩸽😀を食べる', 'を 食べる'],
+])('leaves the name or unknown run of %s plain', async (text, words) => {
+  expect(await texts(text)).toBe(words);
+});
+
+test.each([
+  ['6本', 'ろっぽん'],
+  ['４月１日', 'しがつ ついたち'],
+  ['9時半', 'くじ はん'],
+  ['二人', 'ふたり'],
+  ['1,500円', 'せんごひゃくえん'],
+  ['何時に来ない', 'なんじ に こない'],
+  ['持って来ます', 'もってきます'],
+  ['雨の日', 'あめ の ひ'],
+  ['1.5倍', '?'],
+])('reads %s as %s', async (text, readings) => {
+  expect((await split(text)).map(({ reading }) => reading ?? '?').join(' ')).toBe(readings);
+});
+
+describe('with homographs', () => {
+  const db = modelDictionary([
+    modelEntry('市場 いちば', 'market', { tatoebaCount: 2 }),
+    modelEntry('市場 しじょう', 'the market', { tatoebaCount: 1 }),
+    modelEntry('腕 うで', 'arm'),
+    modelEntry('を', 'object', { pos: 'prt' }),
+    modelEntry('組む くむ', 'to cross', { pos: 'v5m' }),
+    modelEntry('腕を組む うでをくむ', "to fold one's arms", { pos: 'exp v5m', common: false }),
+    ...Array.from({ length: 300 }, () => modelEntry('龘 ん', 'filler')),
+  ]);
+  const readingsOf = ({ entries }) => entries.map(({ reading }) => reading);
+
+  test('both are offered, and no reading is given', async () => {
+    const [word] = await split('市場', db);
+    expect([readingsOf(word), word.reading]).toEqual([['いちば', 'しじょう'], null]);
+  });
+
+  test('furigana choose between them', async () => {
+    const [word] = await split('市場[しじょう]', db);
+    expect([readingsOf(word)[0], word.reading]).toEqual(['しじょう', 'しじょう']);
+  });
+
+  test('an uncommon idiom is offered with each of its words', async () => {
+    expect((await split('腕を組んだ', db)).map(readingsOf)).toEqual([
+      ['うで', 'うでをくむ'],
+      ['を'],
+      ['くむ', 'うでをくむ'],
+    ]);
+  });
+});
+
+test('any text gives words in order that lie within it, in a handful of statements', async () => {
+  const unit = fc.constantFrom(...'私は食べたいですテレビー々1、・ \n㈱ｶﾞ𠮟\u200B\u3099');
+  const text = fc.oneof(fc.string({ unit, maxLength: 200 }), fc.string({ unit: 'binary' }));
+  await fc.assert(
+    fc.asyncProperty(text, async (given) => {
+      const query = jest.fn(starter.query);
+      let last = 0;
+      for (const { start, end } of await splitText({ query }, [{ text: given }])) {
+        expect(last <= start && start < end && end <= given.length).toBe(true);
+        last = end;
+      }
+      expect(query.mock.calls.length).toBeLessThanOrEqual(3);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
