@@ -1,9 +1,3 @@
-@font-face {
-  font-family: 'NotoSansJP-Regular';
-  src: url('@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf');
-  font-display: swap;
-}
-
 /* These colours show only until the app has loaded and applied its theme. */
 html {
   color-scheme: light dark;

@@ -1,7 +1,12 @@
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { build } from 'vite';
+import buildStarter from '../content/buildStarter.cjs';
 import { newsPlugin } from '../news/newsPlugin.js';
+import { fontPlugin } from './fontPlugin.js';
 import { offlinePlugin } from './offlinePlugin.js';
+
+/** Where `buildStarter` writes. */
+export const STARTER_FOLDER = 'build/test';
 
 export const APP = {
   contentFolder: 'build',
@@ -14,6 +19,8 @@ export const APP = {
  * @param {{ contentFolder: string, outFolder: string, newsUrl?: string }} options
  */
 export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
+  // A first visit runs on the starter until the full dictionary has come.
+  if (contentFolder !== STARTER_FOLDER) buildStarter();
   await build({
     configFile: false,
     root: 'web',
@@ -22,13 +29,7 @@ export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
     logLevel: 'warn',
     define: { global: 'globalThis', __DEV__: 'false' },
     resolve: {
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        {
-          find: /^.*\/build\/content\.json$/,
-          replacement: resolve(join(contentFolder, 'content.json')),
-        },
-      ],
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: ['.web.js', '.mjs', '.js', '.json'],
     },
     worker: { format: 'es' },
@@ -45,6 +46,10 @@ export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
         checks: { pluginTimings: false },
       },
     },
-    plugins: [newsPlugin(newsUrl), offlinePlugin(contentFolder)],
+    plugins: [
+      newsPlugin(newsUrl),
+      fontPlugin(),
+      offlinePlugin({ contentFolder, starterFolder: STARTER_FOLDER }),
+    ],
   });
 }

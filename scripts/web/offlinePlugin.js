@@ -1,41 +1,79 @@
-import { createHash } from 'node:crypto';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { readFile } from 'node:fs/promises';
+import { globSync } from 'node:fs';
+import { join, sep } from 'node:path';
+import { build } from 'vite';
+import { buildPaths } from '../content/buildFolder.js';
+import { packFile, PARTS_FOLDER, sha256 } from './packFile.js';
 
-/** @param {string} folder */
-async function listFiles(folder) {
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  return entries
-    .filter((entry) => entry.isFile())
-    .map((entry) => relative(folder, join(entry.parentPath, entry.name)).replaceAll(sep, '/'))
+const ENGINE = 'node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm';
+
+/** Every file but the parts, as Workbox lists them. @param {string} folder */
+function listFiles(folder) {
+  const urls = globSync('**/*.*', { cwd: folder, exclude: (name) => name === PARTS_FOLDER })
+    .map((name) => name.replaceAll(sep, '/'))
     .sort();
+  return Promise.all(
+    urls.map(async (url) => {
+      const bytes = await readFile(join(folder, url));
+      // A revision also makes Workbox pass by the HTTP cache, which may hold a wrong reply.
+      return {
+        url,
+        revision: sha256(bytes, 'hex'),
+        integrity: `sha256-${sha256(bytes, 'base64')}`,
+      };
+    }),
+  );
 }
 
 /**
- * Adds the packed dictionary to a finished build, and the service worker that lists the build.
- * @param {string} contentFolder
- * @returns {import('vite').Plugin}
+ * Adds SQLite and the dictionaries to the build in parts, tells the app of them as PACKS, and
+ * writes the service worker.
+ * @param {{ contentFolder: string, starterFolder: string }} folders The same one twice for a build
+ *   on the starter alone.
+ * @returns {Promise<import('vite').Plugin>}
  */
-export function offlinePlugin(contentFolder) {
+export async function offlinePlugin({ contentFolder, starterFolder }) {
+  /** @type {Map<string, Buffer>} */
+  const files = new Map();
+  /** @param {string} path */
+  const pack = async (path) =>
+    (await packFile(path)).map(({ part, packed }) => {
+      files.set(part.file, packed);
+      return part;
+    });
+  /** @param {string} folder */
+  async function packDictionary(folder) {
+    const { manifest, database } = buildPaths(folder);
+    return { ...JSON.parse(await readFile(manifest, 'utf8')), parts: await pack(database) };
+  }
+
+  const content = await packDictionary(contentFolder);
+  const starter = content.kind === 'starter' ? content : await packDictionary(starterFolder);
+  const PACKS = JSON.stringify({ engine: await pack(ENGINE), starter, content });
+
   return {
     name: 'offline',
+    config: () => ({ define: { PACKS } }),
+    generateBundle(_, bundle) {
+      for (const name of Object.keys(bundle)) if (name.endsWith('.wasm')) delete bundle[name];
+      for (const [fileName, source] of files) this.emitFile({ type: 'asset', fileName, source });
+    },
     async writeBundle({ dir = '' }) {
-      const manifest = JSON.parse(await readFile(join(contentFolder, 'content.json'), 'utf8'));
-      const content = `content-${manifest.version}.bin`;
-      const files = await listFiles(dir);
-      const hash = createHash('sha256');
-      for (const file of files) hash.update(await readFile(join(dir, file)));
-      const release = { version: hash.digest('hex').slice(0, 12), files, content };
-
-      const database = await readFile(join(contentFolder, 'content.db'));
-      await writeFile(join(dir, content), await promisify(gzip)(database));
-      const worker = await readFile('web/serviceWorker.js', 'utf8');
-      await writeFile(
-        join(dir, 'serviceWorker.js'),
-        `const RELEASE = ${JSON.stringify(release)};\n${worker}`,
-      );
+      const FILES = JSON.stringify(await listFiles(dir));
+      await build({
+        configFile: false,
+        logLevel: 'warn',
+        define: { PACKS, FILES },
+        build: {
+          outDir: dir,
+          emptyOutDir: false,
+          rolldownOptions: {
+            input: 'web/serviceWorker.js',
+            // Installed apps look for new versions under this name, so it can never change.
+            output: { format: 'iife', entryFileNames: 'serviceWorker.js' },
+          },
+        },
+      });
     },
   };
 }

@@ -3,8 +3,22 @@ import manifest from '../../build/content.json';
 
 /** @import { DatabaseParams, SQLiteDatabase } from 'react-native-sqlite-storage' */
 /** @import { Database, SqlValue, Statement } from '../data/database.js' */
+/** @import { Download } from './download.js' */
 
-export const contentVersion = manifest.version;
+export const contentVersions = [manifest.version];
+
+/**
+ * Fetches what the databases need to open, which on a phone is all in the app package.
+ * @type {(report: (download: Download) => void) => Promise<void>}
+ */
+export const prepareDatabases = async () => {};
+
+/**
+ * Null where there is no more to get than the app started on. After it, `openContent` gives the
+ * full dictionary.
+ */
+export const downloadFullContent =
+  /** @type {((report: (download: Download) => void) => Promise<void>) | null} */ (null);
 
 // Every version's copy has this one name: no old copy can be left behind, and Android's backup
 // rules, which take no wildcard, can exclude it.
@@ -13,18 +27,17 @@ const CONTENT_FILE = 'content.db';
 /**
  * Android copies the packaged file where no copy exists, and iOS reads it in place. Neither reports
  * progress. The caller checks the version, and discards a copy that is outdated or damaged.
- * @type {(onProgress: (fraction: number) => void) => Promise<Database>}
+ * A browser may have two versions, and opens the better unless one is named.
+ * @type {(onProgress: (fraction: number) => void, version?: string) => Promise<Database>}
  */
 export const openContent = () =>
   open({ name: CONTENT_FILE, createFromLocation: `~${CONTENT_FILE}`, readOnly: true });
 
-/** Removes the working copy, so that the next `openContent` makes a new one. */
-export async function discardContent() {
-  // The library fails when there is no copy. One that could not be removed fails the next check.
-  await called((done, fail) => SQLite.deleteDatabase({ name: CONTENT_FILE }, done, fail)).catch(
-    () => {},
-  );
-}
+/**
+ * Removes the working copy, so that the next `openContent` makes a new one.
+ * @type {(version?: string) => Promise<void>}
+ */
+export const discardContent = () => discard({ name: CONTENT_FILE });
 
 /**
  * Opens or creates a learner file where the system's backup includes it.
@@ -32,11 +45,17 @@ export async function discardContent() {
  */
 export const openLearner = (fileName) => open({ name: fileName, location: 'Library' });
 
-/** No error where there is no such file. @param {string} fileName */
-export const discardLearner = (fileName) =>
-  called((done, fail) =>
-    SQLite.deleteDatabase({ name: fileName, location: 'Library' }, done, fail),
-  ).catch(() => {});
+/** @param {string} fileName */
+export const discardLearner = (fileName) => discard({ name: fileName, location: 'Library' });
+
+/** Opens, in memory, a copy of the learner file that was last asked for. Only a browser can. */
+export const openLearnerCopy = /** @type {(() => Promise<Database>) | null} */ (null);
+
+/** @param {DatabaseParams} options */
+async function discard(options) {
+  // The library fails when there is no such file. One that could not be removed fails its next use.
+  await called((done, fail) => SQLite.deleteDatabase(options, done, fail)).catch(() => {});
+}
 
 /**
  * @param {DatabaseParams} options

@@ -1,48 +1,21 @@
-import manifest from '../../build/content.json';
+/* global PACKS */
+import { areKept, dropParts, fetchParts } from './contentDownload.web.js';
+import { freeTheLine, keepTrying, lineIsFree } from './download.web.js';
+import { logError } from './log.js';
+import { call, startSqlite } from './sqliteCalls.web.js';
 
 /**
  * @import { Database } from '../data/database.js'
- * @import { Commands } from './sqliteWorker.web.js'
+ * @import { Download } from './download.js'
  */
 
-export const contentVersion = manifest.version;
+/** The better one first. */
+const DICTIONARIES = [PACKS.content, PACKS.starter];
 
-// Started at once, so that SQLite compiles while the first screen draws.
-const worker = new Worker(new URL('./sqliteWorker.web.js', import.meta.url), { type: 'module' });
+export const contentVersions = DICTIONARIES.map(({ version }) => version);
 
-/** @type {Map<number, { resolve(value: any): void, reject(error: Error): void, onProgress?(fraction: number): void }>} */
-const calls = new Map();
-let lastCallId = 0;
-
-/** @type {Error | undefined} */
-let workerError;
-worker.onerror = () => {
-  workerError = new Error('Part of the app did not load. Reload the page.');
-  for (const { reject } of calls.values()) reject(workerError);
-};
-
-/** @param {MessageEvent<{ id: number, progress?: number, error?: string, result?: unknown }>} event */
-worker.onmessage = ({ data: { id, progress, error, result } }) => {
-  const pending = calls.get(id);
-  if (progress !== undefined) return pending?.onProgress?.(progress);
-  calls.delete(id);
-  if (error === undefined) pending?.resolve(result);
-  else pending?.reject(new Error(error));
-};
-
-/**
- * @template {keyof Commands} Name
- * @param {Name} command
- * @param {Parameters<Commands[Name]>[0]} args
- * @param {(fraction: number) => void} [onProgress]
- * @returns {Promise<Awaited<ReturnType<Commands[Name]>>>}
- */
-const call = (command, args, onProgress) =>
-  new Promise((resolve, reject) => {
-    if (workerError) throw workerError;
-    calls.set(++lastCallId, { resolve, reject, onProgress });
-    worker.postMessage({ id: lastCallId, command, args });
-  });
+/** @param {PackedDictionary} dictionary */
+const fileOf = ({ version }) => `/content-${version}.db`;
 
 /** @param {string} file @returns {Database} */
 const databaseFor = (file) => ({
@@ -51,27 +24,98 @@ const databaseFor = (file) => ({
   close: () => call('close', { file }),
 });
 
-const content = {
-  file: `/content-${manifest.version}.db`,
-  // Gzipped, under an ending that no server takes as a cue to unpack it on the way.
-  url: new URL(`content-${manifest.version}.bin`, location.href).href,
-  bytes: manifest.bytes,
-};
+/** @param {PackedDictionary} dictionary */
+const isStored = (dictionary) => call('isStored', { file: fileOf(dictionary) });
 
-/** @param {(fraction: number) => void} onProgress */
-export async function openContent(onProgress) {
-  await call('openContent', content, onProgress);
-  return databaseFor(content.file);
+/** The full dictionary if it can be opened without the network, and otherwise the starter. */
+async function bestAtHand() {
+  const { content, starter } = PACKS;
+  return (await isStored(content)) || (await areKept(content.parts)) ? content : starter;
 }
 
-export const discardContent = () => call('discard', content);
+/**
+ * Held from the download until it is opened, since storage may have had no room for it.
+ * @type {Blob[] | undefined}
+ */
+let starterParts;
+
+/** @param {(download: Download) => void} report Only called if something has to be downloaded. */
+export async function prepareDatabases(report) {
+  await keepTrying(async (onProgress) => {
+    await startSqlite();
+    const dictionary = await bestAtHand();
+    await call('dropOtherContent', { file: fileOf(dictionary) });
+    if (dictionary.kind === 'starter' && !(await isStored(dictionary))) {
+      starterParts = await fetchParts(dictionary.parts, { onProgress, mustKeep: false });
+    }
+  }, report);
+  freeTheLine();
+}
+
+/** @type {typeof import('./sqlite.js').downloadFullContent} */
+export const downloadFullContent =
+  PACKS.content.kind === 'starter'
+    ? null
+    : async (report) => {
+        const { parts } = PACKS.content;
+        await lineIsFree;
+        await keepTrying(
+          (onProgress) =>
+            fetchParts(parts, { onProgress }).catch(async (error) => {
+              // The last of the room is for the learner's cards.
+              if (error.trouble === 'noRoom') await dropParts(parts);
+              throw error;
+            }),
+          report,
+        );
+      };
+
+/** @param {string | undefined} version */
+const dictionaryOf = async (version) =>
+  DICTIONARIES.find((dictionary) => dictionary.version === version) ?? bestAtHand();
+
+/** @type {typeof import('./sqlite.js').openContent} */
+export async function openContent(onProgress, version) {
+  const dictionary = await dictionaryOf(version);
+  const { kind } = dictionary;
+  const file = fileOf(dictionary);
+  const held = kind === 'starter' ? starterParts : undefined;
+  starterParts = undefined;
+  const parts = (await isStored(dictionary))
+    ? []
+    : (held ?? (await fetchParts(dictionary.parts, { mustKeep: false })));
+  try {
+    // The starter is unpacked too soon for a bar to be read.
+    const showProgress = kind === 'full' ? onProgress : undefined;
+    const refusal = await call('openContent', { file, parts }, showProgress);
+    if (refusal) logError('storing the dictionary', refusal);
+  } catch (error) {
+    // They have been damaged since their download, and would fail in the same way each time.
+    if (parts.length) await dropParts(dictionary.parts);
+    throw error;
+  }
+  return databaseFor(file);
+}
+
+/** @type {typeof import('./sqlite.js').discardContent} */
+export const discardContent = async (version) =>
+  call('discard', { file: fileOf(await dictionaryOf(version)) });
+
+let lastLearnerFile = '';
 
 /** @param {string} fileName */
 export async function openLearner(fileName) {
-  const file = `/${fileName}`;
+  const file = (lastLearnerFile = `/${fileName}`);
   await call('openLearner', { file });
   return databaseFor(file);
 }
 
 /** @param {string} fileName */
 export const discardLearner = (fileName) => call('discard', { file: `/${fileName}` });
+
+/** @type {typeof import('./sqlite.js').openLearnerCopy} */
+export const openLearnerCopy = async () => {
+  const copy = `${lastLearnerFile} in memory`;
+  await call('openCopy', { file: lastLearnerFile, copy });
+  return databaseFor(copy);
+};

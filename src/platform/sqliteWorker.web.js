@@ -1,22 +1,25 @@
 // SQLite runs here because only a worker may hold files in the browser's private file system.
 import initSqlite from '@sqlite.org/sqlite-wasm';
-import { unpackContent } from './contentDownload.web.js';
 
 /**
- * @import { Database as Connection, SAHPoolUtil } from '@sqlite.org/sqlite-wasm'
+ * @import { Database as Connection, SAHPoolUtil, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
  * @import { SqlValue, Statement } from '../data/database.js'
  * @typedef {typeof commands} Commands
  */
 
 const POOL_ATTEMPTS = 20;
 const POOL_RETRY_MS = 100;
-/** For the dictionary, a learner file and its journal, and SQLite's temporary files. */
-const SPARE_FILES = 5;
+/** For both dictionaries, a learner file and its journal, and SQLite's temporary files. */
+const SPARE_FILES = 6;
 
-const sqlite = initSqlite();
+/** @type {Sqlite3Static} */
+let sqlite;
 
 /** @type {Map<string, Connection>} */
 const connections = new Map();
+
+/** @param {unknown} error */
+const isOverQuota = (error) => error instanceof DOMException && error.name === 'QuotaExceededError';
 
 /**
  * A page that was just closed holds its files for a moment longer, hence the retries.
@@ -30,19 +33,18 @@ async function getPool(attemptsLeft = POOL_ATTEMPTS) {
     forceReinitIfPreviouslyFailed: true,
   };
   try {
-    return await (await sqlite).installOpfsSAHPoolVfs(options);
+    return await sqlite.installOpfsSAHPoolVfs(options);
   } catch (error) {
-    if (attemptsLeft === 1) throw error;
+    if (attemptsLeft === 1 || isOverQuota(error)) throw error;
     await new Promise((resolve) => setTimeout(resolve, POOL_RETRY_MS));
     return getPool(attemptsLeft - 1);
   }
 }
 
 /** @param {SAHPoolUtil} pool @param {string} file @param {'r' | 'c'} flags Read only, or create. */
-async function connect(pool, file, flags) {
+function connect(pool, file, flags) {
   connections.get(file)?.close();
-  const { oo1 } = await sqlite;
-  const connection = new oo1.DB({ filename: file, flags, vfs: pool.vfsName });
+  const connection = new sqlite.oo1.DB({ filename: file, flags, vfs: pool.vfsName });
   connections.set(file, connection);
   // No one else can open the file, so SQLite need not look for changes before each statement.
   connection.exec('PRAGMA locking_mode = EXCLUSIVE');
@@ -58,21 +60,105 @@ function connectionTo(file) {
 /** @param {SqlValue[] | undefined} params The library refuses an empty list. */
 const bindable = (params) => (params?.length ? params : undefined);
 
+/** @param {Blob} part */
+async function unpack(part) {
+  const stream = part.stream().pipeThrough(new DecompressionStream('gzip'));
+  return new Uint8Array(await new Response(stream).arrayBuffer());
+}
+
+/** @param {Blob[]} parts */
+const unpackAll = async (parts) =>
+  new Uint8Array(await new Blob(await Promise.all(parts.map(unpack))).arrayBuffer());
+
+/** @param {string} file @param {Uint8Array | undefined} bytes None for an empty database. */
+function connectInMemory(file, bytes) {
+  const { oo1, capi, wasm } = sqlite;
+  commands.close({ file });
+  const connection = new oo1.DB();
+  connections.set(file, connection);
+  if (!bytes?.length) return;
+  const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+  const address = wasm.allocFromTypedArray(bytes);
+  connection.checkRc(
+    capi.sqlite3_deserialize(connection, 'main', address, bytes.length, bytes.length, flags),
+  );
+}
+
+/** @param {string} file @param {Blob[]} parts @param {(fraction: number) => void} onProgress */
+async function store(file, parts, onProgress) {
+  const pool = await getPool();
+  if (pool.getFileNames().includes(file)) return;
+  // An import does not reserve its place in the pool, so a grade's journal could be given the same.
+  new sqlite.oo1.DB({ filename: file, flags: 'c', vfs: pool.vfsName }).close();
+  let done = 0;
+  async function nextPart() {
+    onProgress(done / parts.length);
+    return done < parts.length ? unpack(parts[done++]) : undefined;
+  }
+  // On disk the file gets its name only after its last byte, so a copy cut short is simply absent.
+  await pool.importDb(file, nextPart).catch((error) => {
+    pool.unlink(file);
+    throw error;
+  });
+}
+
+/** Where storage is too full for there to be a pool, there are none. */
+async function storedFiles() {
+  try {
+    return (await getPool()).getFileNames();
+  } catch (error) {
+    if (isOverQuota(error)) return [];
+    throw error;
+  }
+}
+
 const commands = {
-  /**
-   * @param {{ file: string, url: string, bytes: number }} content
-   * @param {(fraction: number) => void} onProgress
-   */
-  async openContent(content, onProgress) {
-    const pool = await getPool();
-    const copies = pool.getFileNames().filter((name) => name.startsWith('/content-'));
-    copies.filter((name) => name !== content.file).forEach((name) => pool.unlink(name));
-    if (!copies.includes(content.file)) {
-      onProgress(0);
-      // The pool names the file only after its last byte, so a copy cut short is simply absent.
-      await unpackContent(content, (next) => pool.importDb(content.file, next), onProgress);
+  /** @param {{ parts: Blob[] }} engine */
+  async start({ parts }) {
+    if (sqlite) return;
+    const module = await WebAssembly.compile(await unpackAll(parts));
+    /** @param {WebAssembly.Imports} imports @param {Function} done */
+    const instantiateWasm = async (imports, done) =>
+      done(await WebAssembly.instantiate(module, imports), module);
+    // @ts-expect-error The library leaves Emscripten's options out of its types.
+    sqlite = await initSqlite({ instantiateWasm });
+  },
+
+  /** @param {{ file: string }} args */
+  isStored: async ({ file }) => (await storedFiles()).includes(file),
+
+  /** @param {{ file: string }} args */
+  async dropOtherContent({ file }) {
+    for (const name of await storedFiles()) {
+      if (name.startsWith('/content-') && name !== file) await commands.discard({ file: name });
     }
-    await connect(pool, content.file, 'r');
+  },
+
+  /**
+   * A dictionary that cannot be stored is read from memory.
+   * @param {{ file: string, parts: Blob[] }} content A stored one needs no parts.
+   * @param {(fraction: number) => void} onProgress
+   * @returns {Promise<string | undefined>} Why it could not be stored.
+   */
+  async openContent({ file, parts }, onProgress) {
+    try {
+      await store(file, parts, onProgress);
+    } catch (error) {
+      connectInMemory(file, await unpackAll(parts));
+      return String(error);
+    }
+    connect(await getPool(), file, 'r');
+    return undefined;
+  },
+
+  /** @param {{ file: string, copy: string }} args */
+  async openCopy({ file, copy }) {
+    if (!(await commands.isStored({ file }))) return connectInMemory(copy, undefined);
+    connect(await getPool(), file, 'c');
+    // The first read rolls back a write that was cut short.
+    connectionTo(file).exec('PRAGMA user_version');
+    commands.close({ file });
+    connectInMemory(copy, await (await getPool()).exportFile(file));
   },
 
   /** @param {{ file: string }} args */
@@ -82,7 +168,7 @@ const commands = {
       .getFileNames()
       .filter((name) => name.startsWith('/learner') && !name.startsWith(file));
     await pool.reserveMinimumCapacity(setAside.length + SPARE_FILES);
-    await connect(pool, file, 'c');
+    connect(pool, file, 'c');
   },
 
   /** @param {{ file: string }} args */
@@ -94,7 +180,8 @@ const commands = {
   /** @param {{ file: string }} args */
   async discard({ file }) {
     commands.close({ file });
-    (await getPool()).unlink(file);
+    const pool = await getPool();
+    for (const name of [file, `${file}-journal`]) pool.unlink(name);
   },
 
   /** @param {{ file: string, sql: string, params: SqlValue[] }} args */
@@ -124,6 +211,7 @@ self.onmessage = async ({ data: { id, command, args } }) => {
     const result = await commands[command](args, (progress) => postMessage({ id, progress }));
     postMessage({ id, result });
   } catch (error) {
-    postMessage({ id, error: /** @type {Error} */ (error).message });
+    const { name, message } = /** @type {Error} */ (error);
+    postMessage({ id, error: isOverQuota(error) ? `${name}: ${message}` : message });
   }
 };

@@ -2,7 +2,7 @@ import { getContentInfo } from '../../data/content/contentInfo.js';
 import { isDamage } from '../../core/faults.js';
 import { logError } from '../../platform/log.js';
 import { tuneForReading } from '../../data/content/dictionaryTables.js';
-import { contentVersion, discardContent, openContent } from '../../platform/sqlite';
+import { contentVersions, discardContent, openContent } from '../../platform/sqlite';
 
 /** @import { Database } from '../../data/database.js' */
 
@@ -10,7 +10,9 @@ import { contentVersion, discardContent, openContent } from '../../platform/sqli
 async function check(db) {
   try {
     const info = await getContentInfo(db);
-    if (info.version !== contentVersion) throw new Error('The dictionary is of another version.');
+    if (!contentVersions.includes(info.version)) {
+      throw new Error('The dictionary is of another version.');
+    }
     await tuneForReading(db);
     return { db, info };
   } catch (error) {
@@ -19,10 +21,10 @@ async function check(db) {
   }
 }
 
-/** @param {(fraction: number) => void} onProgress */
-async function replaceContent(onProgress) {
-  await discardContent();
-  return check(await openContent(onProgress));
+/** @param {(fraction: number) => void} onProgress @param {string} [version] */
+async function replaceContent(onProgress, version) {
+  await discardContent(version);
+  return check(await openContent(onProgress, version));
 }
 
 /**
@@ -40,7 +42,7 @@ export async function openContentDatabase(onProgress) {
     });
 
   let working = Promise.resolve(db);
-  const reopen = async () => (await replaceContent(() => {})).db;
+  const reopen = async () => (await replaceContent(() => {}, info.version)).db;
 
   /** @type {Database['query']} */
   async function query(sql, params) {

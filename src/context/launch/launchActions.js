@@ -3,9 +3,13 @@ import { logError } from '../../platform/log.js';
 import { inTurn } from '../store/inTurn.js';
 import { NewerFormatError } from '../../data/learner/migrations.js';
 import { becomeSoleInstance } from '../../platform/soleInstance';
+import { prepareDatabases } from '../../platform/sqlite';
 import { openContentDatabase } from './contentDatabase.js';
+import { bringFullContent } from './downloadActions.js';
+import { downloadMoved } from './downloadSlice.js';
 import { launchMoved } from './launchSlice.js';
-import { openLearnerDatabase, setLearnerFileAside } from './learnerDatabase.js';
+import { setLearnerFileAside } from './learnerDatabase.js';
+import { openLearnerEvenIfFull } from './learnerWhenFull.js';
 import { notify } from '../host/notices.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted } from '../review/reviewSlice.js';
@@ -34,7 +38,7 @@ const catchUpStudyIfPossible = () => (dispatch) =>
   dispatch(catchUpStudy()).catch((error) => logError('catching up with the clock', error));
 
 /** @returns {Thunk} */
-export const launch = () =>
+const openEverything = () =>
   inTurn(async (dispatch, getState, { databases }) => {
     /** @type {Problem} */
     let step = 'storage';
@@ -45,9 +49,14 @@ export const launch = () =>
       await becomeSoleInstance(() => dispatch(launchMoved({ phase: 'openElsewhere' })));
       dispatch(settingsRead(await readSettings()));
       await Promise.allSettled(Object.values(databases).map((db) => db.close()));
+      await prepareDatabases((download) => {
+        dispatch(downloadMoved(download));
+        dispatch(launchMoved({ phase: 'downloading' }));
+      });
 
       step = 'learner';
-      databases.learner = await openLearnerDatabase((error) => dispatch(failure('learner', error)));
+      const learner = await openLearnerEvenIfFull((error) => dispatch(failure('learner', error)));
+      databases.learner = learner.db;
       await dispatch(catchUpStudyIfPossible());
 
       step = 'content';
@@ -60,13 +69,21 @@ export const launch = () =>
       await dispatch(recount());
       if (getState().launch.phase === 'failed') return;
       dispatch(launchMoved({ phase: 'ready', content: info }));
-      if (getState().settings.source === 'unreadable') {
+      if (learner.isFull) {
+        notify('Storage is full. You can look things up, but saving needs free space.');
+      } else if (getState().settings.source === 'unreadable') {
         notify('Your settings could not be read, so the defaults apply. Your cards are safe.');
       }
     } catch (error) {
       dispatch(failure(step, error));
     }
   });
+
+/** @returns {Thunk} */
+export const launch = () => async (dispatch) => {
+  await dispatch(openEverything());
+  dispatch(bringFullContent());
+};
 
 /** @returns {Thunk} */
 export const startWithEmptyDeck = () => async (dispatch) => {

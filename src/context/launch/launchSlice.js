@@ -4,7 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {Awaited<ReturnType<typeof import('../../data/content/contentInfo.js').getContentInfo>>} ContentInfo
  * @typedef {'storage' | 'content' | 'learner' | 'learnerFault' | 'learnerDamaged' | 'learnerNewer'} Problem
  *
- * @typedef {{ phase: 'opening' | 'openElsewhere' }
+ * @typedef {{ phase: 'opening' | 'openElsewhere' | 'downloading' }
  *   | { phase: 'copying', progress: number }
  *   | { phase: 'failed', problem: Problem, detail: string }
  *   | { phase: 'ready', content: ContentInfo }} LaunchState

@@ -1,0 +1,52 @@
+/* global PACKS */
+import { connectionError, fetchParts } from './contentDownload.web.js';
+
+/** @import { Commands } from './sqliteWorker.web.js' */
+
+/** @type {Worker | undefined} */
+let worker;
+
+/** @type {Map<number, { resolve(value: any): void, reject(error: Error): void, onProgress?(fraction: number): void }>} */
+const calls = new Map();
+let lastCallId = 0;
+
+/**
+ * @template {keyof Commands} Name
+ * @param {Name} command
+ * @param {Parameters<Commands[Name]>[0]} args
+ * @param {(fraction: number) => void} [onProgress]
+ * @returns {Promise<Awaited<ReturnType<Commands[Name]>>>}
+ */
+export const call = (command, args, onProgress) =>
+  new Promise((resolve, reject) => {
+    if (!worker) throw connectionError('SQLite’s worker did not load.');
+    calls.set(++lastCallId, { resolve, reject, onProgress });
+    worker.postMessage({ id: lastCallId, command, args });
+  });
+
+/** @param {MessageEvent<{ id: number, progress?: number, error?: string, result?: unknown }>} event */
+function onMessage({ data: { id, progress, error, result } }) {
+  const pending = calls.get(id);
+  if (progress !== undefined) return pending?.onProgress?.(progress);
+  calls.delete(id);
+  if (error === undefined) pending?.resolve(result);
+  else pending?.reject(new Error(error));
+}
+
+function onLoadFailure() {
+  worker = undefined;
+  for (const { reject } of calls.values()) reject(connectionError('SQLite’s worker did not load.'));
+  calls.clear();
+}
+
+/** After a failure it can be called again. */
+export async function startSqlite() {
+  worker ??= Object.assign(
+    new Worker(new URL('./sqliteWorker.web.js', import.meta.url), { type: 'module' }),
+    { onmessage: onMessage, onerror: onLoadFailure },
+  );
+  await call('start', { parts: await fetchParts(PACKS.engine, { mustKeep: false }) });
+}
+
+// A page in the back/forward cache would hold on to the files, and shut every other tab out.
+addEventListener('pagehide', ({ persisted }) => persisted && worker?.terminate());
