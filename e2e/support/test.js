@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { Learner } from '../../scripts/browser/Learner.js';
+import { preloadDictionary } from '../../scripts/browser/preloadDictionary.js';
 import { closeApp, readStoredFile, writeStoredFile } from '../../scripts/browser/storedFiles.js';
 import { DatabaseSync } from '../../scripts/sqlite/nodeDatabase.js';
 import { STARTER } from '../../scripts/web/buildStarterWeb.js';
@@ -17,6 +18,8 @@ export const test = base.extend({
 
   async site({ appFolder, context }, use) {
     const site = await startFileServer(appFolder);
+    // Tests of the first visit itself set `site.folder` instead.
+    if (appFolder === FULL_APP) await preloadDictionary(context, site.url, appFolder);
     const strays = [];
     context.on(
       'request',

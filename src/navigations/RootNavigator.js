@@ -7,6 +7,7 @@ import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AboutScreen } from '../screens/about/AboutScreen.js';
 import { ArticleScreen } from '../screens/article/ArticleScreen.js';
 import { QuestionsScreen } from '../screens/article/QuestionsScreen.js';
+import { FirstVisitScreen } from '../screens/FirstVisitScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
@@ -40,6 +41,7 @@ export function RootNavigator() {
     }),
     [dark, colors],
   );
+  if (launch.phase === 'downloading') return <FirstVisitScreen />;
   if (launch.phase !== 'ready') return <LaunchScreen launch={launch} />;
 
   return (
