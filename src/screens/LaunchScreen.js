@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { BackupStep } from '../components/backup/BackupStep.js';
 import { ErrorDetails } from '../components/ui/ErrorDetails.js';
 import { Button } from '../components/ui/Button.js';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog.js';
@@ -6,8 +7,10 @@ import { FullPage } from '../components/ui/FullPage.js';
 import { Headword } from '../components/japanese/Headword.js';
 import { Message } from '../components/ui/Message.js';
 import { ProgressBar } from '../components/ui/ProgressBar.js';
+import { isFree } from '../context/backup/backupSlice.js';
+import { openBackup } from '../context/backup/openBackup.js';
 import { launch as launchAgain, startWithEmptyDeck } from '../context/launch/launchActions.js';
-import { useAppDispatch } from '../context/store/storeHooks.js';
+import { useAppDispatch, useAppSelector } from '../context/store/storeHooks.js';
 
 /** @import { LaunchState, Problem } from '../context/launch/launchSlice.js' */
 
@@ -31,7 +34,7 @@ const PROBLEMS = {
   },
   learnerDamaged: {
     title: 'The file with your cards is damaged',
-    text: 'It has been kept as it is. You can restore this device from a backup, or go on with an empty deck.',
+    text: 'It has been kept as it is. You can restore a backup, or go on with an empty deck.',
   },
   learnerNewer: {
     title: 'Your cards were saved by a newer version',
@@ -43,10 +46,19 @@ const PROBLEMS = {
 function Failure({ problem, detail }) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
+  const isRestoring = useAppSelector(({ backup }) => !isFree(backup));
+  const isDamaged = problem === 'learnerDamaged';
+  if (isDamaged && isRestoring) return <BackupStep />;
   return (
     <Message {...PROBLEMS[problem]}>
-      <Button label="Try again" onPress={() => dispatch(launchAgain())} />
-      {problem === 'learnerDamaged' && (
+      {isDamaged && <BackupStep />}
+      {isDamaged && <Button label="Restore a backup" onPress={() => dispatch(openBackup())} />}
+      <Button
+        kind={isDamaged ? 'secondary' : 'primary'}
+        label="Try again"
+        onPress={() => dispatch(launchAgain())}
+      />
+      {isDamaged && (
         <Button kind="danger" label="Start with an empty deck" onPress={() => setAsking(true)} />
       )}
       <ErrorDetails message={detail} />

@@ -1,33 +1,53 @@
 import { isDamage } from '../../core/faults.js';
 import { logError } from '../../platform/log.js';
 import { migrate } from '../../data/learner/migrations.js';
-import { openLearner } from '../../platform/sqlite';
-import { readValue, writeValue } from '../../platform/storage';
+import { discardLearner, openLearner } from '../../platform/sqlite';
+import { FIRST_PLACE, nextPlace, readPlaces, writePlaces } from './learnerPlaces.js';
 
-/** Counts fresh starts. A damaged file is never deleted: the app moves on to the next name. */
-const FILE_NUMBER_KEY = 'learnerFile';
+/** @import { Place, Places } from './learnerPlaces.js' */
 
-const readFileNumber = async () => Number(await readValue(FILE_NUMBER_KEY)) || 1;
+/** @param {Place} place */
+const fileAt = ({ fileNumber }) => (fileNumber === 1 ? 'learner.db' : `learner-${fileNumber}.db`);
 
-export const setLearnerFileAside = async () =>
-  writeValue(FILE_NUMBER_KEY, String((await readFileNumber()) + 1));
+/** @param {Place} place */
+export const discardFileAt = (place) => discardLearner(fileAt(place));
 
-/**
- * @param {(error: Error) => void} onDamage Called whenever a statement runs into damage.
- * @returns {Promise<import('../../data/database.js').Database>}
- */
-export async function openLearnerDatabase(onDamage) {
-  const number = await readFileNumber().catch((error) => {
-    logError('finding the learner file', error);
-    return 1;
-  });
-  const db = await openLearner(number === 1 ? 'learner.db' : `learner-${number}.db`);
+/** Opens or creates a learner file, in the present format. @param {Place} place */
+export async function openFileAt(place) {
+  const db = await openLearner(fileAt(place));
   try {
     await migrate(db);
   } catch (error) {
     await db.close();
     throw error;
   }
+  return db;
+}
+
+/** A restore that was never finished may have left a file there. @param {Places} places */
+export async function clearNextPlace(places) {
+  const place = nextPlace(places);
+  await discardFileAt(place);
+  return place;
+}
+
+/** A damaged file is never deleted: the app moves on to the next name, with the same settings. */
+export async function setLearnerFileAside() {
+  const places = await readPlaces();
+  const { fileNumber } = await clearNextPlace(places);
+  await writePlaces({ ...places, current: { ...places.current, fileNumber } });
+}
+
+/**
+ * @param {(error: Error) => void} onDamage Called whenever a statement runs into damage.
+ * @returns {Promise<import('../../data/database.js').Database>}
+ */
+export async function openLearnerDatabase(onDamage) {
+  const { current } = await readPlaces().catch((error) => {
+    logError('finding the learner file', error);
+    return { current: FIRST_PLACE };
+  });
+  const db = await openFileAt(current);
 
   /** @param {Error} error @returns {never} */
   function report(error) {

@@ -2,10 +2,10 @@ import isPlainObject from 'lodash/isPlainObject.js';
 import { checkSettings, DEFAULT_SETTINGS } from '../../core/settings.js';
 import { logError } from '../../platform/log.js';
 import { readValue, writeValue } from '../../platform/storage';
+import { readPlaces } from '../launch/learnerPlaces.js';
 
 /** @import { Settings } from '../../core/settings.js' */
 
-const KEY = 'settings';
 const UNREADABLE_KEY = 'settings.unreadable';
 
 /** @param {string} text @returns {Record<string, unknown> | null} */
@@ -21,10 +21,12 @@ function parseObject(text) {
 
 /** @returns {Promise<import('./settingsSlice.js').SettingsState>} */
 export async function readSettings() {
-  const text = await readValue(KEY).catch((error) => {
-    logError('reading the settings', error);
-    return '';
-  });
+  const text = await readPlaces()
+    .then(({ current }) => readValue(current.settingsKey))
+    .catch((error) => {
+      logError('reading the settings', error);
+      return '';
+    });
   if (text === null) return { values: DEFAULT_SETTINGS, source: 'absent' };
   const stored = parseObject(text);
   return { values: checkSettings(stored ?? {}), source: stored ? 'stored' : 'unreadable' };
@@ -36,11 +38,12 @@ export async function readSettings() {
  * @param {(stored: Settings) => Partial<Settings>} change
  */
 export async function changeStoredSettings(change) {
-  const text = await readValue(KEY);
+  const { settingsKey } = (await readPlaces()).current;
+  const text = await readValue(settingsKey);
   const stored = text === null ? DEFAULT_SETTINGS : parseObject(text);
   if (text && !stored) await writeValue(UNREADABLE_KEY, text);
   const before = checkSettings(stored ?? {});
   const changed = { ...stored, ...change(before) };
-  await writeValue(KEY, JSON.stringify(changed));
+  await writeValue(settingsKey, JSON.stringify(changed));
   return { before, after: checkSettings(changed) };
 }

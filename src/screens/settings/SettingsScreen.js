@@ -16,6 +16,7 @@ import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useSpeech } from '../../context/speech/SpeechProvider.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPEECH_RATE, THEMES } from '../../core/settings.js';
+import { ReminderFields } from './ReminderFields.js';
 
 const SPEECH_SAMPLE = 'こんにちは。日本語を勉強しましょう。';
 
@@ -37,6 +38,9 @@ export function SettingsScreen({ navigation }) {
       <Page>
         <Section title="Study">
           <StudyPlanFields plan={settings} onChange={change} />
+        </Section>
+        <Section title="Reminder">
+          <ReminderFields />
         </Section>
         <Section title="Display">
           <SettingRow stacked label="Theme">
@@ -83,6 +87,11 @@ export function SettingsScreen({ navigation }) {
         <Section title="App">
           <Button
             kind="secondary"
+            label="Backup and restore"
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <Button
+            kind="secondary"
             label="About and credits"
             onPress={() => navigation.navigate('About')}
           />
@@ -92,7 +101,7 @@ export function SettingsScreen({ navigation }) {
       <ConfirmDialog
         isOpen={isAsking}
         title="Reset progress?"
-        text="This deletes all your cards, reviews and lesson progress, and cannot be undone. Your settings and your streak stay."
+        text="This deletes all your cards, notes and reviews, your lesson, writing and reading progress, your test and practice results, your own texts and the saved news. It cannot be undone. Your settings, streak and backups stay."
         confirmLabel="Reset"
         onConfirm={reset}
         onClose={() => setAsking(false)}
