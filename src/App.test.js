@@ -62,7 +62,7 @@ test('without a voice the speaker explains, and it speaks once one is installed'
 
   device.setVoices([JAPANESE_VOICE]);
   await act(async () =>
-    AppState.addEventListener.mock.calls.slice(-2).forEach(([, listener]) => listener('active')),
+    AppState.addEventListener.mock.calls.slice(-3).forEach(([, listener]) => listener('active')),
   );
   await press('Speak the word');
   await press('Add to flashcards');

@@ -8,6 +8,7 @@ import { AboutScreen } from '../screens/about/AboutScreen.js';
 import { ArticleScreen } from '../screens/article/ArticleScreen.js';
 import { QuestionsScreen } from '../screens/article/QuestionsScreen.js';
 import { FirstVisitScreen } from '../screens/FirstVisitScreen.js';
+import { BackupScreen } from '../screens/backup/BackupScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
@@ -72,6 +73,7 @@ export function RootNavigator() {
         <Stack.Screen name="Result" component={TestResultScreen} />
         <Stack.Screen name="Retry" component={RetryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

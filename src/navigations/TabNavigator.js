@@ -4,6 +4,8 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Search from 'lucide-react-native/icons/search';
+import { useCallback } from 'react';
+import { useReminder } from '../context/reminder/useReminder.js';
 import { TabBar } from './TabBar.js';
 import { DictionaryScreen } from '../screens/dictionary/DictionaryScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
@@ -23,7 +25,9 @@ const withIcon = (Icon) => ({
   tabBarIcon: ({ color, size }) => <Icon color={color} size={size} aria-hidden />,
 });
 
-export function TabNavigator() {
+/** @param {import('./routes.js').StackProps<'Tabs'>} props */
+export function TabNavigator({ navigation }) {
+  useReminder(useCallback(() => navigation.popTo('Tabs', { screen: 'Review' }), [navigation]));
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -21,6 +21,7 @@
  * @property {{ id: number }} Result
  * @property {{ id: number }} Retry
  * @property {undefined} Settings
+ * @property {undefined} Backup
  * @property {undefined} About
  */
 
@@ -63,6 +64,7 @@ export const PATHS = {
     Result: { path: 'result/:id', parse: { id: Number } },
     Retry: { path: 'retry/:id', parse: { id: Number } },
     Settings: 'settings',
+    Backup: 'backup',
     About: 'about',
   },
 };

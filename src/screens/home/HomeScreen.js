@@ -15,6 +15,7 @@ import { countOf, longDate } from '../../core/text/wording.js';
 import { CardsPanel } from './CardsPanel.js';
 import { NextLessonPanel } from './NextLessonPanel.js';
 import { PracticeLinks } from './PracticeLinks.js';
+import { StorageNotice } from './StorageNotice.js';
 import { Welcome } from './Welcome.js';
 
 /** @typedef {import('../../navigations/routes.js').TabProps<'Home'>} Props */
@@ -71,6 +72,7 @@ function Today({ navigation }) {
             text="Add the words you meet from the dictionary."
           />
         )}
+        <StorageNotice onHowToInstall={() => navigation.navigate('Backup')} />
       </Page>
     </Screen>
   );
