@@ -8,7 +8,7 @@ import { hasKanji, KANJI } from '../../../src/core/text/markup.js';
 
 /** The shape of one kanji's on reading. */
 const ON_READING = '([^ゃゅょっんー][ゃゅょ]?[ういんくきつちっ]?)';
-const COMPOUND = new RegExp(`^[${KANJI}]{2,}$`, 'u');
+const COMPOUND = new RegExp(`^(?!.*々)[${KANJI}]{2,}$`, 'u');
 const KANJI_RUN = new RegExp(`[${KANJI}]+`, 'gu');
 const UNSAYABLE =
   /っ(?![か-こさ-そた-とぱぴぷぺぽ])|っ[がぎぐげござじずぜぞだで]|(?<![っん])[ぱぴぷぺぽ]|[ぢづ]/;
@@ -91,10 +91,12 @@ export function readingFoilChooser(words, { entries, areSynonyms, isCautious, ra
   const kindOf = (word) => `${word.group} ${Boolean(onReadings.get(word))}`;
   const byKind = Map.groupBy(written, kindOf);
 
-  /** The readings of other words, which fit the kana that this one shows. @param {TestWord} word */
+  /** The readings of other words, which fit its length and the kana that it shows. @param {TestWord} word */
   function otherWordsReadings(word) {
     const frame = new RegExp(`^${toHiragana(word.writing).replace(KANJI_RUN, '.+')}$`);
-    const fitting = (byKind.get(kindOf(word)) ?? []).filter(({ reading }) => frame.test(reading));
+    const fitting = (byKind.get(kindOf(word)) ?? []).filter(
+      ({ reading }) => frame.test(reading) && Math.abs(reading.length - word.reading.length) <= 1,
+    );
     const likest = _.sortBy(fitting, ({ reading }) => -likeness(word.reading, reading))
       .slice(0, LIKEST + 1)
       // A synonym's reading is at times given to the same kanji, in names and in novels.

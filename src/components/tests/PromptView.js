@@ -12,6 +12,11 @@ import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 
 const PICTURE_SIZE = 112;
+/** English any longer is a sentence, and too much for the largest type. */
+const LONGEST_TITLE = 40;
+
+/** @param {string} english */
+const aloneVariant = (english) => (english.length > LONGEST_TITLE ? 'heading' : 'title');
 
 /** @param {{ text: string }} props */
 function Listen({ text }) {
@@ -52,7 +57,7 @@ export function PromptView({ prompt }) {
         </View>
       )}
       {english && (
-        <AppText variant={word || lines ? 'body' : 'heading'} centered>
+        <AppText variant={word || lines ? 'lead' : aloneVariant(english)} centered>
           {english}
         </AppText>
       )}

@@ -1,0 +1,99 @@
+import { seededRandom } from '../../../scripts/chance/seededRandom.js';
+import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
+import { newLearnerDatabase } from '../../../testing/learnerFile.js';
+import { TRACKS } from '../../core/lessons/tracks.js';
+import { SOURCE } from '../../core/review/card.js';
+import { dayOf, shiftDay } from '../../core/days.js';
+import { plainText } from '../../core/text/markup.js';
+import { getLessons } from '../../data/content/lessons.js';
+import { getSubjects } from '../../data/content/subjects.js';
+import { tallyAnswer } from '../../data/learner/answerTally.js';
+import { addCards } from '../../data/learner/cards.js';
+import { readLessonRound, readRevision, readWeakCards } from './roundReads.js';
+
+const content = openNodeDatabase('build/test/content.db', { readOnly: true });
+const roundOn = ({ id }, canListen) =>
+  readLessonRound({ content }, { lessonId: id, canListen }, seededRandom(1));
+const typesIn = (questions) => [...new Set(questions.map(({ type }) => type))].sort();
+const lessonOf = async (track, type) =>
+  (await getLessons(content, track)).find((lesson) => lesson.type === type);
+
+describe('practice after a lesson', () => {
+  test.each(TRACKS)('lessons throughout %s have a round on their own items', async (track) => {
+    const lessons = (await getLessons(content, track)).filter(({ type }) => type !== 'kana');
+    for (const lesson of lessons.filter((_, at) => at % 8 === 0)) {
+      const questions = await roundOn(lesson, true);
+      expect(questions.length).toBeGreaterThanOrEqual(Math.min(5, lesson.items.length));
+      for (const { item, options } of questions) {
+        expect(lesson.items).toContainEqual(item);
+        expect(new Set(options).size).toBe(4);
+      }
+    }
+  });
+
+  test('words mix meaning, a gap and, with a voice, listening', async () => {
+    const lesson = await lessonOf('N3', 'vocab');
+    expect(typesIn(await roundOn(lesson, false))).toEqual(['gap', 'meaning']);
+    const questions = await roundOn(lesson, true);
+    expect(typesIn(questions)).toEqual(['gap', 'listening', 'meaning']);
+
+    const { prompt, solution } = questions.find(({ type }) => type === 'gap');
+    const taught = plainText(solution.lines[0].filter(({ marked }) => marked));
+    expect(plainText(prompt.lines[0]).replace(/（.）/, taught)).toBe(plainText(solution.lines[0]));
+    expect(prompt.english).toBe(solution.english);
+  });
+
+  test('phrases mix meaning, listening and what to say', async () => {
+    const questions = await roundOn(await lessonOf('JFT', 'phrases'), true);
+    expect(typesIn(questions)).toEqual(['listening', 'meaning', 'situation']);
+  });
+});
+
+describe('daily revision', () => {
+  const today = dayOf(Date.now());
+  let databases;
+  let cards;
+
+  const change = (card, columns) =>
+    databases.learner.batch([[`UPDATE card SET ${columns} WHERE key = '${card.key}'`]]);
+  const answer = (card, ...answers) =>
+    databases.learner.batch(answers.flatMap((isRight) => tallyAnswer(card, isRight, Date.now())));
+  const weakOn = async (day) =>
+    (await readWeakCards(databases, day)).map(({ key }) => cards.findIndex((c) => c.key === key));
+
+  beforeEach(async () => {
+    databases = { content, learner: await newLearnerDatabase() };
+    const own = { kind: 'own', key: '推し', headword: '推し', reading: '', meaning: 'my idol' };
+    cards = [own, ...(await getSubjects(content, (await lessonOf('N3', 'vocab')).items))];
+    await addCards(databases.learner, cards, SOURCE.learner, 0);
+  });
+
+  test('lapses and mistakes add up; a suspended card and an item with no card are left out', async () => {
+    await change(cards[1], 'lapses = 2');
+    await change(cards[2], 'lapses = 1');
+    await answer(cards[2], false, false);
+    await answer(cards[3], false);
+    await change(cards[4], 'lapses = 9, suspended = 1');
+    await answer({ kind: 'word', key: '1' }, false);
+    expect(await weakOn(today)).toEqual([2, 1, 3]);
+  });
+
+  test('a right answer rests a card until tomorrow, and a run of them retires it', async () => {
+    await change(cards[1], 'lapses = 2');
+    await answer(cards[1], true);
+    expect(await weakOn(today)).toEqual([]);
+    expect(await weakOn(shiftDay(today, 1))).toEqual([1]);
+    await answer(cards[1], true);
+    expect(await weakOn(shiftDay(today, 1))).toEqual([]);
+  });
+
+  test('an own card, and one for a lesser sense, are asked for what they teach', async () => {
+    await change(cards[0], 'lapses = 1');
+    await change(cards[1], "lapses = 1, sense = 'a lesser sense'");
+    const questions = await readRevision(databases, true, seededRandom(1));
+    expect(questions.map(({ options, answer }) => options[answer]).sort()).toEqual([
+      'a lesser sense',
+      'my idol',
+    ]);
+  });
+});
