@@ -42,7 +42,7 @@ export function PromptView({ prompt }) {
       {picture && <Picture svg={picture} label="The picture" size={PICTURE_SIZE} />}
       {word && <Headword text={word} />}
       {(reading || lines || speech) && (
-        <View style={[styles.spoken, speech && !lines && styles.centeredOnText]}>
+        <View style={[styles.spoken, speech && reading && styles.centeredOnText]}>
           <View style={styles.japanese}>
             {reading && (
               <AppText variant="sentence" centered>

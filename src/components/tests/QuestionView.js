@@ -25,7 +25,7 @@ const MARKS = /** @type {const} */ ({
  * @param {import('../../core/tests/question.js').Chosen} [props.chosen] Once given, the answer shows.
  */
 export function QuestionView({ question, lead, onChoose, chosen }) {
-  const { colors } = useTheme();
+  const { colors, isShort } = useTheme();
   const { ask, prompt, solution = prompt, options, answer } = question;
   const isOpen = chosen === undefined;
   /** @param {number} place */
@@ -42,39 +42,41 @@ export function QuestionView({ question, lead, onChoose, chosen }) {
           {lead}
         </AppText>
       )}
-      <Panel style={styles.panel}>
-        {(isOpen || solution === prompt) && (
-          <AppText role="heading" aria-level={2} variant="small" color="muted" centered>
-            {ask}
-          </AppText>
-        )}
-        <View testID="prompt" style={styles.stack}>
-          <PromptView prompt={isOpen ? prompt : solution} />
+      <View style={[styles.body, isShort && styles.sideBySide]}>
+        <Panel style={[styles.panel, isShort && styles.half]}>
+          {(isOpen || solution === prompt) && (
+            <AppText role="heading" aria-level={2} variant="small" color="muted" centered>
+              {ask}
+            </AppText>
+          )}
+          <View testID="prompt" style={styles.stack}>
+            <PromptView prompt={isOpen ? prompt : solution} />
+          </View>
+        </Panel>
+        <View role="group" aria-label="Options" style={[styles.stack, isShort && styles.half]}>
+          {options.map((option, place) => {
+            const mark = markOf(place);
+            const borderColor = colors[mark?.color ?? (isOpen ? 'outline' : 'hairline')];
+            return (
+              <Tappable
+                key={option}
+                onPress={() => choose(place)}
+                style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+              >
+                <View style={styles.words}>
+                  <OptionText question={question} place={place} />
+                </View>
+                <View style={styles.mark}>
+                  {mark && (
+                    <View accessible role="img" aria-label={mark.label}>
+                      <mark.Icon size={SPACE.xl} color={borderColor} strokeWidth={3} aria-hidden />
+                    </View>
+                  )}
+                </View>
+              </Tappable>
+            );
+          })}
         </View>
-      </Panel>
-      <View role="group" aria-label="Options" style={styles.stack}>
-        {options.map((option, place) => {
-          const mark = markOf(place);
-          const borderColor = colors[mark?.color ?? (isOpen ? 'outline' : 'hairline')];
-          return (
-            <Tappable
-              key={option}
-              onPress={() => choose(place)}
-              style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
-            >
-              <View style={styles.words}>
-                <OptionText question={question} place={place} />
-              </View>
-              <View style={styles.mark}>
-                {mark && (
-                  <View accessible role="img" aria-label={mark.label}>
-                    <mark.Icon size={SPACE.xl} color={borderColor} strokeWidth={3} aria-hidden />
-                  </View>
-                )}
-              </View>
-            </Tappable>
-          );
-        })}
       </View>
     </Page>
   );
@@ -82,6 +84,9 @@ export function QuestionView({ question, lead, onChoose, chosen }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
+  body: { flexGrow: 1, gap: SPACE.md },
+  sideBySide: { flexDirection: 'row' },
+  half: { flexGrow: 1, flexBasis: 0, justifyContent: 'center' },
   panel: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm },
   stack: { gap: SPACE.sm },
   option: {
