@@ -1,3 +1,4 @@
+/* global XMLHttpRequest */
 import NetInfo from '@react-native-community/netinfo';
 
 // Left on, the library would test the connection by calling Google. iOS is handed these settings,

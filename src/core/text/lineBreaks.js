@@ -4,7 +4,7 @@ const CANNOT_START_A_LINE =
   /^[、。，．・：；？！?!,.…‥」』）)】〉》”’ー〜ぁぃぅぇぉっゃゅょァィゥェォッャュョ\s]/;
 const CANNOT_END_A_LINE = /[「『（(【〈《“‘]$/;
 /** What is drawn as one with the character before it: a mark, a skin tone, a joined emoji. */
-const ATTACHED = '(?:[\\p{M}ﾞﾟ\\u{1F3FB}-\\u{1F3FF}]|\\u200D[^])*';
+const ATTACHED = '(?:[\\p{M}ﾞﾟ]|[\\u{1F3FB}-\\u{1F3FF}]|\\u200D[^])*';
 /** A number, a Latin word or a flag stays whole; anything else may break after any character. */
 const UNIT = new RegExp(
   `(?:[0-9０-９\\p{Script=Latin}]+|[\\u{1F1E6}-\\u{1F1FF}]{2}|[^])${ATTACHED}`,
