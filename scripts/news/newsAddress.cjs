@@ -10,7 +10,8 @@ function newsAddress(setting) {
   const url = URL.parse(setting.trim());
   const isSecure =
     url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname));
-  if (!url || !isSecure) {
+  // The origin goes into the page's security policy, where a stray sign would change the rule.
+  if (!url || !isSecure || /[^\w.:[\]-]/.test(url.host)) {
     throw new Error(
       'NEWS_URL must be a whole https:// address, such as https://example.org/news.json. Phones refuse http://, so that is allowed on localhost only.',
     );

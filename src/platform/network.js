@@ -22,7 +22,8 @@ export const watchConnection = (listener) =>
 export function download(url, onProgress) {
   const request = new XMLHttpRequest();
   const reply = new Promise((resolve, reject) => {
-    request.onprogress = ({ loaded }) => onProgress(loaded);
+    // Of a compressed reply, Android counts the bytes sent, or gives no count.
+    request.onprogress = ({ loaded }) => onProgress(Math.max(loaded, request.responseText.length));
     request.onload = () => resolve({ status: request.status, text: request.responseText });
     request.onerror = request.onabort = () => reject(new Error('The request failed.'));
     request.open('GET', url);

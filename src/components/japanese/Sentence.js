@@ -11,8 +11,9 @@ import { isSecondTap } from '../ui/secondTap.js';
 /** @import { Range } from '../../core/reading/ranges.js' */
 
 const UNDERLINE = 2;
-/** Appended to a colour, as its opacity. */
-const WASH = '2E';
+
+/** A wash of indigo, behind the word or sentence in hand. @param {{ primary: string }} colors */
+export const highlightOf = ({ primary }) => `${primary}2E`;
 
 /** The runs that a line may break between, with each piece's place in the text. @param {Segment[]} segments */
 function placedRuns(segments) {
@@ -41,7 +42,7 @@ export function Sentence({ segments, variant = 'sentence', isSpaced, highlight, 
   /** @param {Range} piece */
   const pieceProps = ({ start, end }) => ({
     style: highlight &&
-      overlaps({ start, end }, highlight) && { backgroundColor: colors.primary + WASH },
+      overlaps({ start, end }, highlight) && { backgroundColor: highlightOf(colors) },
     ...(onPressAt && {
       accessibilityRole: /** @type {const} */ ('none'),
       onPress: (/** @type {import('react-native').GestureResponderEvent} */ event) =>

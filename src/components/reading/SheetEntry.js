@@ -46,7 +46,9 @@ export function SheetEntry({ word, form, onOpen }) {
         <SpeakerButton text={word.spoken} label="Speak the word" />
         <IconButton label="Open the word" icon={BookOpen} onPress={onOpen} />
       </View>
-      <AppText variant="lead">{meaning}</AppText>
+      <AppText variant="lead" aria-live="polite">
+        {meaning}
+      </AppText>
       <View style={styles.facts}>
         <Badges level={word.level} common={word.common} />
         <AppText variant="small" color="green" style={styles.wraps}>

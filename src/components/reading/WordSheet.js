@@ -2,18 +2,19 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { useCandidates } from '../../context/reading/readingQueries.js';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
-import { sentenceAround } from '../../core/reading/lookups.js';
+import { inContext, sentenceAround } from '../../core/reading/lookups.js';
 import { wordFace } from '../../core/subject.js';
 import { parseMarkup, plainText } from '../../core/text/markup.js';
 import { DeckToggle } from '../deck/DeckToggle.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
+import { highlightOf } from '../japanese/Sentence.js';
 import { AppText } from '../ui/AppText.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Message } from '../ui/Message.js';
@@ -47,12 +48,13 @@ function cardFor(word, sentence) {
 export function WordSheet({ segments, lookups, place, onMove, onClose }) {
   const { colors, isShort, largeText } = useTheme();
   const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
   const openItem = useOpenItem();
   const { lookup = lookups[place], words } = useCandidates(lookups[place]) ?? {};
   const [chosen, setChosen] = useState({ start: -1, id: 0 });
   const word =
     words?.find(({ id }) => chosen.start === lookup.start && chosen.id === id) ?? words?.[0];
-  const written = plainText(segments).slice(lookup.start, lookup.end);
+  const { before, written, after } = inContext(plainText(segments), lookup);
   const look = {
     // One height for every word keeps the arrows under the thumb.
     height: /** @type {`${number}%`} */ (isShort || largeText ? '90%' : '62%'),
@@ -73,6 +75,8 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
   return (
     <Modal
       isVisible
+      deviceWidth={window.width}
+      deviceHeight={window.height}
       aria-label={`Look up ${written}`}
       style={[styles.modal, { marginLeft: insets.left, marginRight: insets.right }]}
       animationInTiming={SLIDE_MS}
@@ -85,15 +89,10 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
       <View style={[styles.sheet, look]}>
         <View style={[styles.header, { borderColor: colors.hairline }]}>
           <IconButton label="Close" icon={X} color="muted" onPress={onClose} />
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant="inline"
-            maxScale={1.4}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {written}
+          <AppText role="heading" variant="inline" maxScale={1.4} style={styles.fill}>
+            <Text style={{ color: colors.muted }}>{before}</Text>
+            <Text style={{ backgroundColor: highlightOf(colors) }}>{written}</Text>
+            <Text style={{ color: colors.muted }}>{after}</Text>
           </AppText>
           {arrow(-1, 'Previous word', ChevronLeft)}
           {arrow(1, 'Next word', ChevronRight)}

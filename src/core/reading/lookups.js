@@ -57,3 +57,20 @@ export function sentenceAround(segments, word) {
   );
   return `${before}{${marked}}${after}`.trim();
 }
+
+/** What fits on a line of the sheet's heading. */
+const CONTEXT_LENGTH = 11;
+
+/**
+ * A word with a little of the text on each side, since its sheet often covers it.
+ * @param {string} text @param {Range} word
+ */
+export function inContext(text, { start, end }) {
+  const room = Math.max(0, Math.floor((CONTEXT_LENGTH - (end - start)) / 2));
+  const earlier = [...text.slice(0, start)];
+  return {
+    before: earlier.slice(Math.max(0, earlier.length - room)).join(''),
+    written: text.slice(start, end),
+    after: [...text.slice(end)].slice(0, room).join(''),
+  };
+}

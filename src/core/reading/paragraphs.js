@@ -61,6 +61,8 @@ export function rubyParagraphs(html) {
     if (UNSEEN_TAGS.includes(name)) unseen += opens ? 1 : -1;
     else if (BREAKING_TAGS.test(name)) text += '\n';
     else if (name === 'rt') isInReading = opens;
+    // Space before </ruby> only lays out the markup.
+    if (name === 'ruby' && !opens) text = text.trim();
     if (name === 'ruby' || (name === 'rt' && !opens)) endSegment();
   }
   new Parser({

@@ -32,3 +32,7 @@ test('no text or reading is lost', () => {
   });
   fc.assert(property, { seed: 6 });
 });
+
+test.each(['👨‍👩‍👧', '👍🏽', '🇯🇵', 'café', 'ｶﾞ', '葛\u{E0100}'])('%s is drawn as one piece', (text) => {
+  expect(unbreakableRuns([{ text }])).toEqual([[{ text }]]);
+});

@@ -1,14 +1,14 @@
 import { selectIn } from '../database.js';
 
 /**
- * Which of the words are learnt: passed at their last review, or marked as known.
+ * Which of the words are learnt: passed at their last review, or marked as known. Both give an interval.
  * @param {import('../database.js').Database} db @param {number[]} entryIds
  * @returns {Promise<Set<number>>}
  */
 export async function findLearnt(db, entryIds) {
   const rows = await selectIn(
     db,
-    "SELECT key FROM card WHERE kind = 'word' AND (interval_days > 0 OR known_at IS NOT NULL) AND key",
+    "SELECT key FROM card WHERE kind = 'word' AND interval_days > 0 AND key",
     entryIds.map(String),
   );
   return new Set(rows.map(({ key }) => Number(key)));

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { Message } from '../../components/ui/Message.js';
-import { Page, Screen } from '../../components/ui/Screen.js';
 import { noteRead } from '../../context/news/newsActions.js';
 import { useArticle } from '../../context/news/newsQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
+import { NoArticle } from './NoArticle.js';
 import { Reader } from './Reader.js';
+
+const TITLES = { feed: 'Article', practice: 'Practice text', own: 'Your text' };
 
 /** @param {import('../../navigations/routes.js').StackProps<'Article'>} props */
 export function ArticleScreen({ navigation, route: { params } }) {
@@ -16,23 +17,21 @@ export function ArticleScreen({ navigation, route: { params } }) {
     if (isThere) dispatch(noteRead({ source, id }));
   }, [dispatch, id, isThere, source]);
 
-  if (article) {
+  if (!article)
     return (
-      <Reader
-        key={`${article.source} ${article.id}`}
-        article={article}
+      <NoArticle
+        title={TITLES[source] ?? TITLES.feed}
         onBack={navigation.goBack}
-        onQuestions={() => navigation.navigate('Questions', { id })}
+        isGone={article === null}
       />
     );
-  }
   return (
-    <Screen title="Article" onBack={navigation.goBack}>
-      {article === null && (
-        <Page>
-          <Message title="This text is no longer here" text="Go back to choose another." />
-        </Page>
-      )}
-    </Screen>
+    <Reader
+      key={`${article.source} ${article.id}`}
+      title={TITLES[source]}
+      article={article}
+      onBack={navigation.goBack}
+      onQuestions={() => navigation.navigate('Questions', { id })}
+    />
   );
 }

@@ -14,17 +14,17 @@ import { SpeakControls } from './SpeakControls.js';
 
 /** @import { Block } from '../../core/reading/blocks.js' */
 
-const TITLES = { feed: 'Article', practice: 'Practice text', own: 'Your text' };
 /** What stays in sight above the sentence being spoken. */
 const LEAD_IN = 96;
 
 /**
  * @param {object} props
+ * @param {string} props.title
  * @param {import('../../core/news/article.js').Article} props.article
  * @param {() => void} props.onBack
  * @param {() => void} props.onQuestions
  */
-export function Reader({ article, onBack, onQuestions }) {
+export function Reader({ title, article, onBack, onQuestions }) {
   const { source, id, questions } = article;
   // The article is read again on each return to it, and its rows need not be drawn again for that.
   const [blocks] = useState(article.blocks);
@@ -55,7 +55,7 @@ export function Reader({ article, onBack, onQuestions }) {
   };
   return (
     <Screen
-      title={TITLES[source]}
+      title={title}
       onBack={onBack}
       action={actions[source]}
       footer={<SpeakControls aloud={aloud} />}

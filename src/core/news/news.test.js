@@ -1,0 +1,55 @@
+import { newsItem } from '../../../testing/feedServer.js';
+import { LONGEST_TEXT, storedArticle } from './article.js';
+import { FeedError, readFeed } from './feed.js';
+import { checkOwnText } from './ownText.js';
+
+const read = (...items) => readFeed(JSON.stringify(items));
+
+test.each(['', '<html>', '{"items": []}', 'null', '[1, null, {}]'])('%j is no feed', (reply) => {
+  expect(() => readFeed(reply)).toThrow(FeedError);
+});
+
+test('an empty list is a feed, also after a byte order mark', () => {
+  expect(readFeed('\uFEFF[]\n')).toEqual([]);
+});
+
+test.each([
+  ['no id', { id: ' ' }],
+  ['a title that is no text', { title: { ja: '雨' } }],
+  ['no body', { body: '', bodyRuby: '<script>1</script>' }],
+  ['too long a body', { body: 'あ'.repeat(LONGEST_TEXT + 1) }],
+  ['no date', { publishedAt: 'yesterday' }],
+  ['a day that does not exist', { publishedAt: '2027-02-30' }],
+])('an item with %s is skipped', (_, fields) => {
+  expect(read(newsItem(1, fields), newsItem(2)).map(({ id }) => id)).toEqual(['item-2']);
+});
+
+test('an item is taken as servers really write it', () => {
+  const fields = { id: 7, level: 'n3', body: undefined, publishedAt: '2027-01-05T09:00:00+09:00' };
+  expect(read(newsItem(1, fields), newsItem(2, { level: 'easy', bodyRuby: null }))).toMatchObject([
+    { id: '7', level: 'N3', body: newsItem(1).body, publishedAt: Date.UTC(2027, 0, 5) },
+    { level: null, bodyRuby: null },
+  ]);
+});
+
+test('of two items with one id, the later stands', () => {
+  expect(read(newsItem(1), newsItem(2, { id: 'item-1' }))).toMatchObject([
+    { title: 'ニュース2番' },
+  ]);
+});
+
+test('body stands in where bodyRuby holds no text, and is never markup', () => {
+  const [stored] = read(newsItem(1, { body: '<b>雨</b>', bodyRuby: '<p></p>' }));
+  const { blocks } = storedArticle({ source: 'feed', id: stored.id }, stored);
+  expect(blocks[1].segments).toEqual([{ text: '<b>雨</b>' }]);
+});
+
+test('a paste is named by its first sentence, and measured in characters', () => {
+  expect(checkOwnText('\r\n　雨です。寒い。\r\n次')).toEqual({
+    title: '雨です。',
+    body: '雨です。寒い。\n次',
+  });
+  expect(checkOwnText('𠮟'.repeat(LONGEST_TEXT)).title).toBe(`${'𠮟'.repeat(39)}…`);
+  expect(checkOwnText('あ'.repeat(LONGEST_TEXT + 1)).fault).toMatch('50,000 characters');
+  expect(checkOwnText('ame desu').fault).toMatch('no kana or kanji');
+});

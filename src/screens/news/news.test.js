@@ -1,0 +1,97 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { newsItem, startFeedServer } from '../../../testing/feedServer.js';
+import { device } from '../../../testing/native/device.js';
+import { installNetworking, setConnected } from '../../../testing/native/network.js';
+import { installApp, openApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
+
+let feed;
+beforeEach(async () => {
+  installNetworking();
+  setConnected(true);
+  feed = await startFeedServer();
+  feed.answer = [newsItem(1), newsItem(2)];
+  process.env.NEWS_URL = feed.url;
+});
+afterEach(() => {
+  feed.stop();
+  delete process.env.NEWS_URL;
+});
+
+const rows = () => screen.getAllByRole('button', { name: /^ニュース/ });
+const isSaying = (...texts) => waitFor(() => expect(device.speaking).toEqual(texts), PATIENT);
+
+async function openNews(os) {
+  await installApp(os);
+  await press('News', 'tab');
+  await sees('ニュース2番');
+}
+
+describe.each(['android', 'ios'])('on %s', (os) => {
+  test('9. cached news opens offline with a banner, and a refresh fails without clearing it', async () => {
+    await openNews(os);
+    await screen.unmount();
+    setConnected(false);
+    device.restart();
+    await openApp();
+    await press('News', 'tab');
+    await sees('You are offline. Saved articles still open.');
+
+    const [list] = screen.container.queryAll(({ props }) => props.refreshControl);
+    await act(() => list.props.refreshControl.props.onRefresh());
+    await sees('Couldn’t update news. You are offline.');
+    expect(rows()).toHaveLength(2);
+    expect(feed.requests).toBe(1);
+
+    feed.answer = [newsItem(3)];
+    await act(async () => setConnected(true));
+    await sees('ニュース3番');
+  });
+
+  test('an article is spoken by the sentence until a word is tapped, which becomes a card', async () => {
+    await openNews(os);
+    await press(/^ニュース2番/);
+    await press('Speak');
+    await isSaying('ニュース2番');
+    device.finishSpeech();
+    await isSaying('電車が遅れています。');
+
+    const paragraph = screen.getByRole('img', { name: /^電車が/ });
+    await fireEvent.press(within(paragraph).getByText('待'), { nativeEvent: {} });
+    await sees('Here: polite past');
+    await isSaying();
+    await press('Add to flashcards');
+    await sees('In deck');
+    await press('Close');
+    await press('Resume');
+    await isSaying('電車が遅れています。');
+    await press('Back');
+    await isSaying();
+    await sees('Read');
+
+    await press('Review', 'tab');
+    await press('Show');
+    await screen.findByRole('img', { name: '駅で友達を待ちました。' }, PATIENT);
+  });
+});
+
+test('an endless reply is cut off at the limit', async () => {
+  await openNews('android');
+  feed.answer = (response) => response.write(`[${' '.repeat(5_100_000)}`);
+  await press('Update news');
+  await sees('Couldn’t update news. The server sent more than 5 MB.');
+  expect(rows()).toHaveLength(2);
+});
+
+test('with no voice, Speak says how to get one, and marks nothing', async () => {
+  await openNews('android');
+  device.setVoices([{ id: 'en', language: 'en-US' }]);
+  device.setSpeechEngine('missing');
+  await screen.unmount();
+  device.restart();
+  await openApp();
+  await press('News', 'tab');
+  await press(/^ニュース2番/);
+  await press('Speak');
+  await sees('Install a Japanese voice in system settings');
+  await sees('Speak');
+});
