@@ -68,6 +68,8 @@ feedTest(
       await learner.sees(FAILED);
       await expect(page.getByText('offline')).toHaveCount(0);
       await expect(rows(page)).toHaveText([/^ニュース2番/, /^ニュース1番/]);
+      await page.clock.fastForward(6000);
+      await expect(page.getByRole('alert')).toHaveCount(0);
     }
   },
 );

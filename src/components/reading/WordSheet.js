@@ -120,7 +120,10 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
           )}
           {words?.length === 0 && (
             <>
-              <Message title="Not in the dictionary" text="It may be a name, or a rare spelling." />
+              <Message
+                title="Not in the dictionary"
+                text="It may be a name, a number or a rare spelling."
+              />
               <StarterNotice />
             </>
           )}

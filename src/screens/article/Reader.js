@@ -1,10 +1,13 @@
+import Languages from 'lucide-react-native/icons/languages';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button.js';
+import { IconButton } from '../../components/ui/IconButton.js';
 import { List } from '../../components/ui/List.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { useReadAloud } from '../../context/reading/useReadAloud.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { plainText } from '../../core/text/markup.js';
 import { countOf } from '../../core/text/wording.js';
 import { ArticleHeader } from './ArticleHeader.js';
@@ -25,6 +28,7 @@ const LEAD_IN = 96;
  * @param {() => void} props.onQuestions
  */
 export function Reader({ title, article, onBack, onQuestions }) {
+  const { largeText } = useTheme();
   const { source, id, questions } = article;
   // The article is read again on each return to it, and its rows need not be drawn again for that.
   const [blocks] = useState(article.blocks);
@@ -41,16 +45,17 @@ export function Reader({ title, article, onBack, onQuestions }) {
     list.current?.scrollToIndex({ index: block, viewOffset: LEAD_IN - depth });
   }, [blocks, heights, isSpeaking, sentence]);
 
+  const translate = {
+    label: isTranslated ? 'Hide English' : 'Show English',
+    onPress: () => setTranslated(!isTranslated),
+  };
   const actions = {
     feed: null,
     own: <DeleteText id={id} onDeleted={onBack} />,
-    practice: (
-      <Button
-        kind="plain"
-        label={isTranslated ? 'Hide English' : 'Show English'}
-        onPress={() => setTranslated(!isTranslated)}
-        style={styles.translate}
-      />
+    practice: largeText ? (
+      <IconButton icon={Languages} {...translate} />
+    ) : (
+      <Button kind="plain" {...translate} />
     ),
   };
   return (
@@ -96,6 +101,5 @@ export function Reader({ title, article, onBack, onQuestions }) {
 }
 
 const styles = StyleSheet.create({
-  translate: { maxWidth: '45%', paddingHorizontal: SPACE.md, paddingVertical: 0 },
   text: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 });

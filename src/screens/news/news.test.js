@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { newsItem, startFeedServer } from '../../../testing/feedServer.js';
 import { device } from '../../../testing/native/device.js';
 import { installNetworking, setConnected } from '../../../testing/native/network.js';
@@ -20,6 +21,13 @@ afterEach(() => {
 const rows = () => screen.getAllByRole('button', { name: /^ニュース/ });
 const isSaying = (...texts) => waitFor(() => expect(device.speaking).toEqual(texts), PATIENT);
 
+/** Then puts it away, so that its timer does not outlive the test. */
+async function seesNotice(text) {
+  await sees(text);
+  await act(() => hideMessage());
+  await waitFor(() => expect(screen.queryByText(text)).toBeNull(), PATIENT);
+}
+
 async function openNews(os) {
   await installApp(os);
   await press('News', 'tab');
@@ -38,7 +46,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 
     const [list] = screen.container.queryAll(({ props }) => props.refreshControl);
     await act(() => list.props.refreshControl.props.onRefresh());
-    await sees('Couldn’t update news. You are offline.');
+    await seesNotice('Couldn’t update news. You are offline.');
     expect(rows()).toHaveLength(2);
     expect(feed.requests).toBe(1);
 
@@ -78,7 +86,7 @@ test('an endless reply is cut off at the limit', async () => {
   await openNews('android');
   feed.answer = (response) => response.write(`[${' '.repeat(5_100_000)}`);
   await press('Update news');
-  await sees('Couldn’t update news. The server sent more than 5 MB.');
+  await seesNotice('Couldn’t update news. The server sent more than 5 MB.');
   expect(rows()).toHaveLength(2);
 });
 
@@ -92,6 +100,6 @@ test('with no voice, Speak says how to get one, and marks nothing', async () => 
   await press('News', 'tab');
   await press(/^ニュース2番/);
   await press('Speak');
-  await sees('Install a Japanese voice in system settings');
+  await seesNotice('Install a Japanese voice in system settings');
   await sees('Speak');
 });
