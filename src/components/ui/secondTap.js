@@ -12,10 +12,9 @@ let lastTap = null;
  * @param {import('react-native').GestureResponderEvent} event
  * @param {string} [control] Names a control on which quick taps all count.
  */
-export function isSecondTap(
-  { nativeEvent: { pageX: x, pageY: y, timestamp }, timeStamp },
-  control,
-) {
+export function isSecondTap({ nativeEvent, timeStamp }, control) {
+  // In a browser, Enter on a tab, a radio or a switch comes as a bare key event.
+  const { pageX: x = 0, pageY: y = 0, timestamp } = nativeEvent ?? {};
   // A keyboard or a screen reader presses at no place, and means it.
   if (!x && !y) return false;
   const at = timestamp ?? timeStamp;
