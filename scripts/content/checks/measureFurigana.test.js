@@ -6,7 +6,8 @@ test('furigana are measured on the sentences that need them and that the referen
   const reference = { 猫だ: 'ネコだ', 犬だ: 'いぬだ', 鳥だ: 'とりだ', はい: 'はい' };
   expect(measureFurigana(ours, new Map(Object.entries(reference)))).toEqual({
     compared: 3,
-    annotated: 2,
-    agreeing: 1,
+    right: 2,
+    words: 3,
+    read: 2,
   });
 });

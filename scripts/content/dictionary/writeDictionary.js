@@ -1,6 +1,7 @@
 /** @import { DatabaseSync } from 'node:sqlite' */
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
+import { mainSenseOf } from '../../../src/core/search/entryTerms.js';
 import { searchTextOf } from '../../../src/core/search/searchText.js';
 import { recordOf } from '../../../src/data/content/dictionaryTables.js';
 import { packEntry } from '../../../src/data/content/packedEntry.js';
@@ -25,7 +26,11 @@ export function writeDictionary(db, entries, wordCounts) {
     const text = searchTextOf(entry);
     const { classes, terms } = text;
     const freqRank = index + 1;
-    insert.run(freqRank, id, recordOf({ classes, terms, packed: packEntry(entry, terms) }));
+    insert.run(
+      freqRank,
+      id,
+      recordOf({ classes, terms, packed: packEntry(entry, terms, mainSenseOf(entry)) }),
+    );
     return { id, freqRank, common, ...text };
   });
 

@@ -4,6 +4,7 @@
 /** @import { LinkedSentence } from '../sources/readJmdict.js' */
 import _ from 'lodash';
 import { isOffensive, studySenses } from '../../../src/core/dictionary/entry.js';
+import { hasKanji } from '../../../src/core/text/markup.js';
 import { sentenceAnnotator } from '../furigana/annotate.js';
 import { isMild } from './isMild.js';
 
@@ -14,16 +15,18 @@ const MOST_BORROWED = 2;
 const LONGEST_PLAIN = 40;
 
 /** @param {Example} example */
-const lacksReadings = ({ segments }) => !segments.some(({ reading }) => reading);
+const lacksReadings = ({ segments }) =>
+  segments.some(({ text, reading }) => !reading && hasKanji(text));
 
 /**
  * Each entry's examples, best first: the short and mild ones in the order of their senses, then the
  * rest.
  * @param {Pick<LoadedContent, 'entries' | 'uses' | 'tokenize'>} content
+ * @param {import('../furigana/splitterOf.js').Split} split
  * @returns {Map<number, Example[]>} By entry number. Entries may share an example.
  */
-export function chooseExamples({ entries, uses, tokenize }) {
-  const annotate = sentenceAnnotator(entries, tokenize);
+export function chooseExamples({ entries, uses, tokenize }, split) {
+  const annotate = sentenceAnnotator(entries, tokenize, split);
   const offensive = new Set(
     entries.flatMap(({ sentences }) =>
       sentences.filter(({ sense }) => isOffensive(sense)).map(({ text }) => text),
@@ -35,7 +38,7 @@ export function chooseExamples({ entries, uses, tokenize }) {
     (sentence) => {
       const { text, translation, tatoebaId } = sentence;
       const isPlain = [...text].length <= LONGEST_PLAIN && !offensive.has(text) && isMild(sentence);
-      return { segments: annotate(text) ?? [{ text }], translation, tatoebaId, isPlain };
+      return { segments: annotate(text), translation, tatoebaId, isPlain };
     },
     ({ text }) => text,
   );

@@ -4,16 +4,16 @@
 import { readByContext } from '../../../src/core/split/contextRules.js';
 import { correctWithJmdict } from './correctWithJmdict.js';
 import { fitReading, needsReading } from '../../../src/core/text/fitReading.js';
+import { dropDisputed } from './dropDisputed.js';
 import { buildLexicon } from './lexicon.js';
 import { readCounts } from './readCounts.js';
 
-/** @param {Token[]} tokens @returns {Segment[] | null} */
+/** @param {Token[]} tokens @returns {Segment[]} */
 function toSegments(tokens) {
   /** @type {Segment[]} */
   const segments = [];
   for (const { text, reading } of tokens) {
-    const fitted = needsReading(text) ? reading && fitReading(text, reading) : [{ text }];
-    if (!fitted) return null;
+    const fitted = (needsReading(text) && reading && fitReading(text, reading)) || [{ text }];
     for (const segment of fitted) {
       const last = segments.at(-1);
       if (last && !last.reading && !segment.reading) last.text += segment.text;
@@ -36,9 +36,10 @@ function applyContextRules(text, tokens) {
  * Gives example sentences their furigana.
  * @param {BuildEntry[]} entries
  * @param {Tokenize} tokenize
- * @returns {(text: string) => Segment[] | null} Null where any reading is in doubt.
+ * @param {import('./splitterOf.js').Split} split
+ * @returns {(text: string) => Segment[]} A word whose reading is in doubt has none.
  */
-export function sentenceAnnotator(entries, tokenize) {
+export function sentenceAnnotator(entries, tokenize, split) {
   const lexicon = buildLexicon(entries);
   const links = Map.groupBy(
     entries.flatMap(({ id, sentences }) =>
@@ -48,6 +49,6 @@ export function sentenceAnnotator(entries, tokenize) {
   );
   return (text) => {
     const tokens = correctWithJmdict(readCounts(tokenize(text)), lexicon, links.get(text) ?? []);
-    return toSegments(applyContextRules(text, tokens));
+    return toSegments(dropDisputed(applyContextRules(text, tokens), split(text)));
   };
 }

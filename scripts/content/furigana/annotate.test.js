@@ -1,4 +1,6 @@
+import { DatabaseSync } from '../../sqlite/nodeDatabase.js';
 import { sentenceAnnotator } from './annotate.js';
+import { splitterOf } from './splitterOf.js';
 import { loadTokenizer } from './tokenizer.js';
 
 let tokenize;
@@ -10,13 +12,21 @@ function entry(spelling, reading, { common = true, sentences = [] } = {}) {
   return { id: ++lastId, spellings: [form(spelling)], readings: [form(reading)], sentences };
 }
 
-const annotate = (sentence, entries = []) =>
+const starter = new DatabaseSync('build/test/content.db', { readOnly: true });
+afterAll(() => starter.close());
+const splitByStarter = splitterOf(starter);
+
+const annotate = (sentence, entries = [], split = splitByStarter) =>
   sentenceAnnotator(
     entries,
     tokenize,
+    split,
   )(sentence)
-    ?.map(({ text, reading }) => (reading ? `${text}[${reading}]` : text))
-    .join('') ?? null;
+    .map(({ text, reading }) => (reading ? `${text}[${reading}]` : text))
+    .join('');
+
+/** With no second opinion. */
+const annotateAlone = (sentence, entries) => annotate(sentence, entries, () => []);
 
 test.each([
   '予約[よやく]を取[と]り消[け]しました。',
@@ -24,7 +34,7 @@ test.each([
   '二人[ふたり]で歩[ある]く。',
   'ペンを３本[さんぼん]と紙[かみ]を１０枚[じゅうまい]ください。',
   '４月[しがつ]１日[ついたち]の９時[くじ]に会[あ]う。',
-  '１２月[じゅうにがつ]に３日[みっか]間[かん]休[やす]む。',
+  '１２月[じゅうにがつ]に３日[みっか]も休[やす]む。',
   '１日[いちにち]に２[ふた]つ食[た]べる。',
   '１，５００円[せんごひゃくえん]です。',
   '３分[さんぶん]の１[いち]が残[のこ]る。',
@@ -36,22 +46,23 @@ test.each([
   '十分[じゅうぶん]に寝[ね]た。',
   '十分[じゅっぷん]ほど寝[ね]た。',
   '駅[えき]の角[かど]を曲[ま]がる。',
+  'いつか君[きみ]は分[わ]かる。',
   'ひらがなとカタカナだけ。',
 ])('reads %s', (annotated) => {
   expect(annotate(annotated.replace(/\[.*?\]/g, ''))).toBe(annotated);
 });
 
 test.each([
-  ['a word that only its meaning could settle', 'これは辛い。'],
+  ['a word that only its meaning could settle', 'これは辛い魚[さかな]だ。'],
   ['kanji that nothing knows', '鱻がいる。'],
   ['a decimal', '１．５倍になる。'],
-  ['a vague number', '数万人が来た。'],
-])('gives no readings to %s', (_, sentence) => {
-  expect(annotate(sentence)).toBeNull();
+  ['a lone kanji that only one of them reads', '今朝[けさ]は露が降[お]りた。'],
+])('gives no reading to %s', (_, annotated) => {
+  expect(annotate(annotated.replace(/\[.*?\]/g, ''))).toBe(annotated);
 });
 
 test('reads a compound as JMdict does', () => {
-  expect(annotate('芋焼酎がある。', [entry('芋焼酎', 'いもじょうちゅう')])).toBe(
+  expect(annotateAlone('芋焼酎がある。', [entry('芋焼酎', 'いもじょうちゅう')])).toBe(
     '芋焼酎[いもじょうちゅう]がある。',
   );
 });
@@ -68,15 +79,15 @@ test('reads a word, inflected, as the entry that the sentence illustrates', () =
     entry('辛い', 'つらい'),
     entry('辛い', 'からい', { sentences: [{ text, form: '辛かった' }] }),
   ];
-  expect(annotate(text, entries)).toBe('カレーが辛[から]かった。');
+  expect(annotateAlone(text, entries)).toBe('カレーが辛[から]かった。');
 });
 
 test('doubts a link to a rare homograph of a common word', () => {
   const text = '夕食にする。';
   const rare = entry('夕食', 'ゆうげ', { common: false, sentences: [{ text, form: '夕食' }] });
-  expect(annotate(text, [entry('夕食', 'ゆうしょく'), rare])).toBeNull();
+  expect(annotateAlone(text, [entry('夕食', 'ゆうしょく'), rare])).toBe(text);
 });
 
 test('reads kanji that the tokenizer does not know', () => {
-  expect(annotate('𩸽を焼く。', [entry('𩸽', 'ほっけ')])).toBe('𩸽[ほっけ]を焼[や]く。');
+  expect(annotateAlone('𩸽𩸽', [entry('𩸽𩸽', 'ほっけ')])).toBe('𩸽𩸽[ほっけ]');
 });

@@ -1,6 +1,7 @@
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { Token } from './tokenizer.js' */
-import { isUsualForm, reads } from '../headword.js';
+import { isUsualForm } from '../../../src/core/dictionary/entry.js';
+import { reads } from '../headword.js';
 import { isCommonForm } from '../mergeEntries.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 

@@ -1,5 +1,4 @@
 /** @import { Level } from '../levels.js' */
-import sortBy from 'lodash/sortBy.js';
 
 /**
  * One way to write a word.
@@ -39,7 +38,7 @@ import sortBy from 'lodash/sortBy.js';
  * @typedef {{ text: string, reading?: string, marked?: boolean }} Segment
  *
  * @typedef {object} Example
- * @property {Segment[]} segments One segment without a reading where the readings are in doubt.
+ * @property {Segment[]} segments A word whose reading is in doubt has none.
  * @property {string} translation
  * @property {number | null} tatoebaId Null for a sentence of our own course.
  * @property {string | null} romaji Only the course's sentences have it.
@@ -81,6 +80,9 @@ const CAUTIONS = [
 
 const GLOSSES_IN_A_SUMMARY = 3;
 
+/** @param {Pick<Entry, 'common' | 'level'>} entry */
+export const isEverydayWord = ({ common, level }) => common || level !== null;
+
 /** Search-only, rare, outdated and irregular forms. */
 const UNUSUAL_FORM_TAGS = ['sK', 'rK', 'oK', 'iK', 'io', 'sk', 'rk', 'ok', 'ik'];
 
@@ -103,10 +105,9 @@ export function studySenses({ headword, reading, senses }) {
   const fitting = senses.filter(
     ({ onlyFor }) => !onlyFor.length || onlyFor.includes(headword) || onlyFor.includes(reading),
   );
-  return sortBy(fitting.length ? fitting : senses, [
-    isOffensive,
-    (sense) => Boolean(cautionOf(sense)),
-  ]);
+  /** @param {Sense} sense */
+  const harshness = (sense) => Number(isOffensive(sense)) + (cautionOf(sense) ? 1 : 0);
+  return [...(fitting.length ? fitting : senses)].sort((a, b) => harshness(a) - harshness(b));
 }
 
 /** The label is part of the text, so that it goes wherever the meaning does. @param {Pick<Sense, 'glosses' | 'tags'>} sense */

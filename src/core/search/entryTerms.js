@@ -1,6 +1,6 @@
 // What an entry can be found by, and how prominent each of those terms is.
 /** @import { Entry, Reading, Sense, Spelling } from '../dictionary/entry.js' */
-import { studySenses } from '../dictionary/entry.js';
+import { isEverydayWord, studySenses } from '../dictionary/entry.js';
 import { romanize } from '../text/romanize.js';
 import { americanSpellingsOf } from './english.js';
 import { englishTerms, fold } from './fold.js';
@@ -20,9 +20,6 @@ const MARKED_CLASSES = ['prt', 'suf', 'pref', 'n-suf', 'n-pref', 'ctr', 'adj-pn'
 /** What English needs around a word and Japanese does not: "get tired", "older sister". */
 const HELPING_WORDS =
   /^(?:be|get|become|older|elder|younger) (?=\w{4,}$)|(?<=^\w{4,}) (?:for|to|at)$/;
-
-/** @param {Pick<Entry, 'common' | 'level'>} entry */
-export const isEverydayWord = ({ common, level }) => common || level !== null;
 
 /** The kana that the shown romaji spells, if not the reading: こんにちわ. @param {SourceEntry} entry */
 function asSaid(entry) {

@@ -65,8 +65,13 @@ export function findPhrases(index, query) {
   const folded = fold(query).replace(/[,.!?]/g, '');
   const isJapanese = hasJapanese(folded);
   const written = /[^ぁ-ー]/.test(withoutSigns(folded)) && isJapanese ? withoutSigns(folded) : '';
-  const kana = isJapanese ? withoutSigns(folded) : (readRomaji(folded).whole[0]?.kana ?? '');
-  const sound = soundOf(kana);
+  const spoken = isJapanese
+    ? [withoutSigns(folded)]
+    : readRomaji(folded).whole.map(({ kana }) => kana);
+  const sounds = spoken.map((kana) => ({
+    sound: soundOf(kana),
+    isLong: kana.length >= LEAST_KANA,
+  }));
   const wanted = isJapanese
     ? []
     : keyWordsOf(folded).map((word) => [word, `${word}s`, ...singularsOf(word)]);
@@ -81,7 +86,9 @@ export function findPhrases(index, query) {
       phrase,
       share: Math.max(
         shareOf(written, phrase.written),
-        kana.length >= LEAST_KANA || sound === phrase.sound ? shareOf(sound, phrase.sound) : 0,
+        ...sounds.map(({ sound, isLong }) =>
+          isLong || sound === phrase.sound ? shareOf(sound, phrase.sound) : 0,
+        ),
         inEnglish(phrase.english) || 0,
       ),
     }))

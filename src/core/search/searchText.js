@@ -1,6 +1,7 @@
 /** @import { SourceEntry } from './entryTerms.js' */
 /** @import { Searchable } from './terms.js' */
-import { placedTermsOf, isEverydayWord } from './entryTerms.js';
+import { isEverydayWord } from '../dictionary/entry.js';
+import { placedTermsOf } from './entryTerms.js';
 import { WORD_CLASSES } from './conjugations.js';
 import { fold, hasJapanese } from './fold.js';
 import { kanjiIn } from './partKana.js';

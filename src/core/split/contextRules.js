@@ -17,6 +17,8 @@ const A_PARTICLE = /^[ぁ-ゖ、。]/;
  */
 const RULES = [
   { word: /^何$/, after: /^[のでてだなと]/, reading: 'なん' },
+  { word: /^何$/, after: /^[をがもに]/, reading: 'なに' },
+  { word: /^君$/, before: /(^|[ぁ-ゖ、。「])$/, reading: 'きみ' },
   { word: /^何時(?=$|ごろ|頃)/, after: /^(?![もか]|でも|の間|までも|から)/, reading: 'なんじ' },
   { word: /^日$/, before: /[ぁ-ゖ]$/, reading: 'ひ' },
   { word: /^分$/, before: /[ぁ-ゖ]$/, reading: 'ぶん' },
@@ -50,7 +52,7 @@ const RULES = [
     after: /^を([貸借払使稼貯儲返]|ため|もうけ)/,
     reading: 'かね',
   },
-  { word: /^[金角種縁額訳的実表]$/, before: STANDING_ALONE, after: A_PARTICLE, reading: null },
+  { word: /^[金角種縁額訳的実表印]$/, before: STANDING_ALONE, after: A_PARTICLE, reading: null },
   { word: /^行(?=っ)/, before: /を$/, reading: 'おこな' },
   { word: /^行(?=っ)/, before: /[にへてと]$/, reading: 'い' },
   { word: /^通(?=っ)/, before: /(学校|大学|高校|教会|病院|塾)[にへ]$/, reading: 'かよ' },
@@ -58,9 +60,12 @@ const RULES = [
   { word: /^降(?=り)/, before: /[雨雪][がはも]?$/, reading: 'ふ' },
   { word: /^弾(?=[か-こい])/, before: /(ピアノ|ギター|オリン|曲)[をがは]/, reading: 'ひ' },
   { word: /^空(?=[か-こい])/, before: /(腹|なか)[がは]?$/, reading: 'す' },
+  { word: /^来る$/, after: /^べき/, reading: null },
+  { word: /^入(?=れ)/, before: /を/, reading: 'い' },
+  { word: /^入(?=れ)/, reading: null },
   { word: /^開(?=[いきく])/, before: /を$/, reading: 'ひら' },
   {
-    word: /^(辛[いくかけさ]|通っ|開[いきく]|抱[いか-こ]|弾[いか-こ]|止め|留ま|汚[さしすれ])/,
+    word: /^(辛[いくかけさ]|通っ|開[いきく]|抱[いか-こ]|弾[いか-こ]|止め|居る|被[っるり]|捻[っるり]|埋もれ|留ま|汚[さしすれ])/,
     reading: null,
   },
 ];

@@ -4,8 +4,9 @@
 /** @import { Role } from './grammar.js' */
 /** @import { Passage } from './passage.js' */
 /** @import { Inflection, Span } from './spans.js' */
-import { isEverydayWord } from '../search/entryTerms.js';
+import { isEverydayWord } from '../dictionary/entry.js';
 import { EDGE, LINE, lineAt } from '../search/terms.js';
+import { counterReading } from '../text/counts.js';
 import { readByContext } from './contextRules.js';
 import { roleOf } from './grammar.js';
 import { readByFurigana, SCRIPT } from './passage.js';
@@ -129,6 +130,13 @@ function otherPieces({ written, scripts }) {
       continue;
     }
     add(at, 1, 'noun', COST.unknown);
+    if (
+      written[at] === '何' &&
+      scripts[at + 1] === SCRIPT.kanji &&
+      counterReading(written[at + 1], '')
+    ) {
+      add(at, 1, 'number', COST.number);
+    }
     for (let length = 1; length <= LONGEST_NAME; length++) {
       if (scripts[at + length - 1] !== SCRIPT.kanji) break;
       const titled = TITLE.test(written.slice(at + length, at + length + 3));

@@ -3,6 +3,7 @@
 /** @import { Passage } from './passage.js' */
 import { chainsOf, needsStem } from '../search/deinflect.js';
 import { hashOf } from '../search/indexKeys.js';
+import { rankOf } from '../search/postings.js';
 import { KEY_LENGTH, postingsOfWord, wordKey } from '../search/wordList.js';
 import { endingCost } from './grammar.js';
 import { SCRIPT } from './passage.js';
@@ -57,6 +58,27 @@ export function findEndings({ folded, scripts }) {
 const mayStartWord = ({ folded, scripts }, at) =>
   scripts[at] !== SCRIPT.other && !'ゃゅょぁぃぅぇぉー々'.includes(folded[at]);
 
+/** For a word in hiragana, by its length: how many entries are read, and the last rank among them. */
+const HOMOPHONES = [
+  { most: 0, rank: 0 },
+  { most: 3, rank: 8000 },
+  { most: 5, rank: 20_000 },
+  { most: 5, rank: Infinity },
+];
+
+/**
+ * こう has dozens of entries, and reading those that could never win would be most of the work.
+ * @param {number[]} postings @param {string} term @param {string} script
+ */
+function likeliest(postings, term, script) {
+  if (script !== SCRIPT.hiragana) return postings;
+  const { most, rank } = HOMOPHONES[Math.min(term.length, HOMOPHONES.length - 1)];
+  return postings
+    .filter((posting) => rankOf(posting) <= rank)
+    .sort((a, b) => rankOf(a) - rankOf(b))
+    .slice(0, most);
+}
+
 /**
  * The word lists that `findSpans` will ask for.
  * @param {Passage} passage
@@ -104,15 +126,22 @@ export function findSpans(passage, endings, lists) {
         const postings = postingsOfWord(list, hash);
         if (postings.length) {
           const term = folded.slice(start, end).replace(/・/g, '');
-          spans.push({ start, end, term, inflection: null, postings });
+          spans.push({
+            start,
+            end,
+            term,
+            inflection: null,
+            postings: likeliest(postings, term, scripts[start]),
+          });
         }
       }
       if (length > LONGEST_STEM) continue;
       endings[end]?.forEach((inflections, ending) => {
         const own = length < KEY_LENGTH ? listOf(folded.slice(start, end) + ending) : list;
-        const postings = postingsOfWord(own, hashOf(ending, hash));
-        if (!postings.length) return;
+        const found = postingsOfWord(own, hashOf(ending, hash));
+        if (!found.length) return;
         const term = folded.slice(start, end) + ending;
+        const postings = likeliest(found, term, scripts[start]);
         for (const inflection of inflections) {
           if (length || !needsStem(inflection.chain[0])) {
             spans.push({ start, end: inflection.end, term, inflection, postings });

@@ -1,7 +1,6 @@
 /** @import { Passage } from './passage.js' */
 /** @import { Known, Piece } from './pieces.js' */
 /** @import { Span } from './spans.js' */
-import uniqBy from 'lodash/uniqBy.js';
 import { nameOf } from '../search/deinflect.js';
 import { counterReading, readNumeral } from '../text/counts.js';
 import { isHiragana } from '../text/kana.js';
@@ -97,10 +96,9 @@ function sureReading(passage, start, likely) {
 
 /** Each entry once. @param {Piece[]} pieces @returns {TextWord['candidates']} */
 const toCandidates = (pieces) =>
-  uniqBy(
-    pieces.flatMap(({ word }) => word ?? []),
-    ({ known }) => known.id,
-  )
+  pieces
+    .flatMap(({ word }) => word ?? [])
+    .filter((word, at, all) => all.findIndex(({ known }) => known.id === word.known.id) === at)
     .slice(0, MOST_CANDIDATES)
     .map(({ known, inflection }) => ({
       id: known.id,

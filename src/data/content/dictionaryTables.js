@@ -36,6 +36,12 @@ const RECORDS = `
 /** @param {Pick<EntryRow, 'classes' | 'terms' | 'packed'>} row */
 export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed].join(FIELD_BREAK);
 
+/** @param {number} posting @param {number} id @param {string} record @returns {EntryRow} */
+export function rowOf(posting, id, record) {
+  const [classes, terms, packed] = record.split(FIELD_BREAK);
+  return { id, freqRank: rankOf(posting), common: isCommon(posting), classes, terms, packed };
+}
+
 /**
  * The entries of these postings, in the same order. Their ranks travel as one string, so that one
  * statement reads any number of them.

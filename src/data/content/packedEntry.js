@@ -5,7 +5,6 @@
 import { isUsualForm } from '../../core/dictionary/entry.js';
 import { toHiragana, toKatakana } from '../../core/text/kana.js';
 import { LEVELS } from '../../core/levels.js';
-import { mainSenseOf } from '../../core/search/entryTerms.js';
 import { nthTerm, splitTerms } from '../../core/search/terms.js';
 
 // An entry is packed as JSON arrays: one line for its forms, then one for each sense. Empty fields
@@ -27,8 +26,9 @@ const unpackCodes = (codes) => (codes ? codes.split(' ') : []);
 /**
  * @param {Omit<Entry, 'freqRank'>} entry
  * @param {string} terms
+ * @param {Sense} mainSense
  */
-export function packEntry(entry, terms) {
+export function packEntry(entry, terms, mainSense) {
   const known = splitTerms(terms);
   const inKatakana = known.map(toKatakana);
   /** @param {string} text */
@@ -59,7 +59,7 @@ export function packEntry(entry, terms) {
     readings.map(packForm),
     placeAmong([...spellings, ...readings], entry.headword),
     placeAmong(readings, entry.reading),
-    senses.indexOf(mainSenseOf(entry)),
+    senses.indexOf(mainSense),
     entry.level ? LEVELS.indexOf(entry.level) + 1 : 0,
     entry.listMeaning,
     entry.courseMeaning,

@@ -1,4 +1,5 @@
 /** @import { Segment } from '../../core/dictionary/entry.js' */
+/** @import { Known } from '../../core/split/pieces.js' */
 /** @import { TextWord } from '../../core/split/splitWords.js' */
 /** @import { Database } from '../database.js' */
 import { postingOf } from '../../core/search/postings.js';
@@ -8,6 +9,21 @@ import { splitWords } from '../../core/split/splitWords.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { unpackKnown } from './packedEntry.js';
 
+/** About what a long article needs. */
+const MOST_KEPT = 5000;
+
+/** @type {WeakMap<Database, { lists: Map<string, string>, known: Map<number, Known> }>} */
+const READ = new WeakMap();
+
+/** The paragraphs of a text have most of their words in common. @param {Database} db */
+function recentlyRead(db) {
+  const kept = READ.get(db);
+  if (kept && kept.known.size < MOST_KEPT) return kept;
+  const fresh = { lists: new Map(), known: new Map() };
+  READ.set(db, fresh);
+  return fresh;
+}
+
 /**
  * The dictionary's words in a Japanese text, in order. Names and unknown runs are left out.
  * @param {Database} db
@@ -15,10 +31,19 @@ import { unpackKnown } from './packedEntry.js';
  * @returns {Promise<TextWord[]>}
  */
 export async function splitText(db, segments) {
+  const { lists, known } = recentlyRead(db);
   const passage = toPassage(segments);
   const endings = findEndings(passage);
-  const spans = findSpans(passage, endings, await readLists(db, keysFor(passage, endings)));
-  const rows = await readRows(db, [...new Set(spans.flatMap(({ postings }) => postings))]);
-  const known = new Map(rows.map((row) => [postingOf(row), unpackKnown(row)]));
+  const keys = keysFor(passage, endings).filter((key) => !lists.has(key));
+  for (const [key, list] of await readLists(db, keys)) lists.set(key, list);
+
+  const spans = findSpans(passage, endings, lists);
+  const postings = new Set(spans.flatMap((span) => span.postings));
+  for (const row of await readRows(
+    db,
+    [...postings].filter((posting) => !known.has(posting)),
+  )) {
+    known.set(postingOf(row), unpackKnown(row));
+  }
   return splitWords(passage, spans, (posting) => known.get(posting));
 }
