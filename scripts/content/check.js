@@ -24,7 +24,7 @@ import { readSources } from './sources/readSources.js';
 
 const BUILD_DIR = 'build';
 const MOST_MEGABYTES = { plain: 70, gzipped: 30 };
-const LEAST_PERCENT = { agreement: 98, coverage: 90, atLevel: 90 };
+const LEAST_PERCENT = { agreement: 99.3, coverage: 95, atLevel: 90 };
 
 const sourcesDir = chooseSources(process.env.CONTENT_SOURCES).origin?.dir;
 const checksDir = process.env.CONTENT_CHECKS;
@@ -91,17 +91,18 @@ const reference = parse(gunzipSync(readFileSync(join(checksDir, 'example-reading
   quote: false,
 });
 const sentences = await db.query('SELECT segments FROM sentence');
-const { compared, annotated, agreeing } = measureFurigana(
+const { compared, right, words, read } = measureFurigana(
   sentences.map(({ segments }) => unpackSegments(segments)),
   new Map(reference.map(({ jp, reading }) => [jp, reading])),
 );
-const coverage = (100 * annotated) / compared;
-const agreement = (100 * agreeing) / annotated;
+const coverage = (100 * read) / words;
+const agreement = (100 * right) / compared;
 report(
-  `furigana: ${coverage.toFixed(2)}% of ${compared} sentences have readings, and ${agreement.toFixed(2)}% of those agree`,
+  `furigana: ${agreement.toFixed(2)}% of ${compared} sentences have no wrong reading, and ${coverage.toFixed(2)}% of their kanji words have one`,
   [
-    !(coverage >= LEAST_PERCENT.coverage) && `${LEAST_PERCENT.coverage}% must have readings`,
-    !(agreement >= LEAST_PERCENT.agreement) && `${LEAST_PERCENT.agreement}% must agree`,
+    !(coverage >= LEAST_PERCENT.coverage) && `${LEAST_PERCENT.coverage}% of words must have one`,
+    !(agreement >= LEAST_PERCENT.agreement) &&
+      `${LEAST_PERCENT.agreement}% of sentences must be right`,
   ],
 );
 

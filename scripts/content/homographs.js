@@ -1,8 +1,7 @@
 /** @import { BuildEntry } from './mergeEntries.js' */
 import _ from 'lodash';
-import { mainMeaning } from '../../src/core/dictionary/entry.js';
+import { isUsualForm, mainMeaning } from '../../src/core/dictionary/entry.js';
 import { isEverydayWord } from '../../src/core/search/entryTerms.js';
-import { isUsualForm } from './headword.js';
 
 const MOST_LOOKALIKES = 2;
 

@@ -4,7 +4,8 @@
 import _ from 'lodash';
 import { toHiragana, toKatakana } from '../../src/core/text/kana.js';
 import { hasKanji, kanaText, plainText } from '../../src/core/text/markup.js';
-import { isUsualForm, reads } from './headword.js';
+import { isUsualForm } from '../../src/core/dictionary/entry.js';
+import { reads } from './headword.js';
 import { isCommonForm } from './mergeEntries.js';
 
 /** Voices read counts badly: 一日 is いちにち or ついたち, and 十分 じゅっぷん or じゅうぶん. */

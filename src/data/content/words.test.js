@@ -70,13 +70,13 @@ test('a common word borrows a sentence when its own shows a vulgar sense', async
   expect(examples).toMatchObject([{ tatoebaId: 12 }, { tatoebaId: 14 }]);
 });
 
-test('a sentence in doubt has no readings', async () => {
+test('a word in doubt has no reading', async () => {
   const text = '辛い鱻だ。';
   const db = await buildTiny(scratch.next(), {
     jmdict: TINY_JMDICT.replace('冬の朝は辛い。', text),
   });
   const [example] = (await getWord(PAINFUL, db)).examples;
-  expect(example.segments).toEqual([{ text }]);
+  expect(example.segments).toEqual([{ text: '辛', reading: 'つら' }, { text: 'い鱻だ。' }]);
 });
 
 test('speaks kanji only where the reading shown is their usual one', async () => {

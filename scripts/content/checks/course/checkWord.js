@@ -2,7 +2,8 @@
 /** @import { JmdictEntry } from '../../sources/readJmdict.js' */
 import { toHiragana } from '../../../../src/core/text/kana.js';
 import { kanaText, plainText } from '../../../../src/core/text/markup.js';
-import { isUsualForm, reads } from '../../headword.js';
+import { isUsualForm } from '../../../../src/core/dictionary/entry.js';
+import { reads } from '../../headword.js';
 import { dictionaryForms, unvoiced } from './allowedReadings.js';
 
 const MOST_CHARACTERS = /** @type {const} */ ([
