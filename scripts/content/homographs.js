@@ -1,7 +1,6 @@
 /** @import { BuildEntry } from './mergeEntries.js' */
 import _ from 'lodash';
-import { isUsualForm, mainMeaning } from '../../src/core/dictionary/entry.js';
-import { isEverydayWord } from '../../src/core/search/entryTerms.js';
+import { isEverydayWord, isUsualForm, mainMeaning } from '../../src/core/dictionary/entry.js';
 
 const MOST_LOOKALIKES = 2;
 
