@@ -62,12 +62,12 @@ test('backup, wipe and restore gives the same tables, and can be taken back', as
   await page.reload();
   await learner.sees(/^You have \d+ cards and 10 reviews/);
   expect(pagesOf(await download(learner, 'Save a backup'))).toEqual(pagesOf(saved));
-  await expect(page.locator('html')).not.toHaveAttribute('data-theme', 'dark');
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'light');
 
   await learner.press('Bring it back');
   await learner.press('Bring back');
   await learner.sees('You have 0 cards and 0 reviews');
-  await expect(page.locator('html')).toHaveAttribute('data-theme', 'dark');
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 });
 
 test('a phone’s backup restores before Welcome is answered, and again and again', async ({

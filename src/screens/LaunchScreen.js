@@ -48,7 +48,13 @@ function Failure({ problem, detail }) {
   const [isAsking, setAsking] = useState(false);
   const isRestoring = useAppSelector(({ backup }) => !isFree(backup));
   const isDamaged = problem === 'learnerDamaged';
-  if (isDamaged && isRestoring) return <BackupStep />;
+  if (isDamaged && isRestoring) {
+    return (
+      <Message title={PROBLEMS[problem].title}>
+        <BackupStep />
+      </Message>
+    );
+  }
   return (
     <Message {...PROBLEMS[problem]}>
       {isDamaged && <BackupStep />}

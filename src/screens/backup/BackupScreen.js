@@ -44,7 +44,9 @@ export function BackupScreen({ navigation }) {
           <>
             <Panel>
               <AppText role="heading" aria-level={2} variant="heading">
-                {lastBackupAt === null ? 'No backup yet' : `Saved ${dateAndTime(lastBackupAt)}`}
+                {lastBackupAt === null
+                  ? 'No backup yet'
+                  : `Last backup: ${dateAndTime(lastBackupAt)}`}
               </AppText>
               <AppText color="muted">
                 You have {cardsAndReviews(stored.holdings)}. A backup is one file with all your

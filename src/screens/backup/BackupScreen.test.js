@@ -27,7 +27,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Backup and restore');
     await sees('No backup yet');
     await press('Save a backup');
-    await sees(/^Saved \d/);
+    await sees(/^Last backup: \d/);
     expect(fileDialogs.saved).toHaveLength(1);
 
     await choose('words.csv', '猫,ねこ');
