@@ -15,8 +15,9 @@ const UNSAYABLE =
 const LIKEST = 7;
 const TRIES = 12;
 
-/** @param {string} kana */
-const unvoiced = (kana) => kana.normalize('NFD').replace(/[゙゚]/g, '');
+const unvoiced = _.memoize((/** @type {string} */ kana) =>
+  kana.normalize('NFD').replace(/[゙゚]/g, ''),
+);
 
 /** On readings that one of these makes the same are near in sound: こ and こう, しょう and しゅう. */
 const BLURS = [
@@ -38,9 +39,12 @@ const soundsIn = (uses, fewest) =>
   _.keys(_.pickBy(_.countBy(uses, 'sound'), (count) => count >= fewest));
 
 /** How many kana two readings share in place, less their difference in length. @param {string} a @param {string} b */
-const likeness = (a, b) =>
-  _.sum([...a].map((kana, at) => Number(unvoiced(kana) === unvoiced(b[at] ?? '')))) -
-  2 * Math.abs(a.length - b.length);
+function likeness(a, b) {
+  const [one, other] = [unvoiced(a), unvoiced(b)];
+  let shared = 0;
+  for (let at = 0; at < one.length; at += 1) if (one[at] === other[at]) shared += 1;
+  return shared - 2 * Math.abs(a.length - b.length);
+}
 
 /**
  * Makes a chooser of three wrong readings for a word that is shown in kanji.
@@ -97,11 +101,20 @@ export function readingFoilChooser(words, { entries, areSynonyms, isCautious, ra
     const fitting = (byKind.get(kindOf(word)) ?? []).filter(
       ({ reading }) => frame.test(reading) && Math.abs(reading.length - word.reading.length) <= 1,
     );
-    const likest = _.sortBy(fitting, ({ reading }) => -likeness(word.reading, reading))
-      .slice(0, LIKEST + 1)
-      // A synonym's reading is at times given to the same kanji, in names and in novels.
-      .filter(({ id }) => !areSynonyms(word.id, id));
-    return shuffled(_.uniq(_.map(likest, 'reading')), random, FOIL_COUNT);
+    /** @param {TestWord} model @param {TestWord[]} taken @param {number} count */
+    const someLike = (model, taken, count) => {
+      const likest = _.sortBy(fitting, ({ reading }) => -likeness(model.reading, reading))
+        .filter(({ reading }) => !_.some(taken, { reading }))
+        .slice(0, LIKEST)
+        // A synonym's reading is at times given to the same kanji, in names and in novels.
+        .filter(({ id }) => !areSynonyms(word.id, id));
+      return shuffled(_.uniqBy(likest, 'reading'), random, count);
+    };
+    // The rest are chosen for being like the first, or the answer would be the one in the middle.
+    const [first] = someLike(word, [word], 1);
+    return first
+      ? _.map([first, ...someLike(first, [word, first], FOIL_COUNT - 1)], 'reading')
+      : [];
   }
 
   return (word) => {
