@@ -18,9 +18,9 @@ export function DeckToggle({ newCard }) {
   const [isAsking, setAsking] = useState(false);
   const remove = () => card && dispatch(removeFromDeck([card.id]));
   const losses = [
-    card?.reps &&
-      `Its schedule and its ${countOf(card.reps, 'review')} will be deleted, so your accuracy chart changes too.`,
-    !card?.reps && card?.intervalDays && 'Its schedule will be deleted.',
+    card?.reviews &&
+      `Its schedule and its ${countOf(card.reviews, 'review')} will be deleted, so your accuracy chart changes too.`,
+    !card?.reviews && card?.intervalDays && 'Its schedule will be deleted.',
     card?.note && 'Your note on it will be deleted.',
   ].filter(Boolean);
   return (

@@ -1,5 +1,12 @@
 import { SOURCE } from '../../core/review/card.js';
-import { addCards, removeCards, withoutCards } from '../../data/learner/cards.js';
+import {
+  addCards,
+  removeCards,
+  resetCards,
+  saveNote,
+  suspendCards,
+  withoutCards,
+} from '../../data/learner/cards.js';
 import { clearProgress } from '../../data/learner/tables.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted, undoWithdrawn } from '../review/reviewSlice.js';
@@ -38,12 +45,33 @@ export const addToDeck = (cards) =>
     return { added: added.length };
   });
 
-/** @param {number[]} cardIds */
-export const removeFromDeck = (cardIds) =>
+/**
+ * @param {number[]} cardIds
+ * @param {(learner: import('../../data/database.js').Database) => Promise<void>} write
+ */
+const changeCards = (cardIds, write) =>
   changeDeck(async (dispatch, _, { databases }) => {
-    await removeCards(databases.learner, cardIds);
+    await write(databases.learner);
     await dispatch(withdrawUndoOf(cardIds));
   });
+
+/** @param {number[]} cardIds */
+export const removeFromDeck = (cardIds) =>
+  changeCards(cardIds, (learner) => removeCards(learner, cardIds));
+
+/** @param {number[]} cardIds */
+export const resetToNew = (cardIds) =>
+  changeCards(cardIds, (learner) => resetCards(learner, cardIds, Date.now()));
+
+/** @param {number[]} cardIds @param {boolean} isSuspended */
+export const setSuspended = (cardIds, isSuspended) =>
+  changeCards(cardIds, (learner) => suspendCards(learner, cardIds, isSuspended));
+
+/** @param {number} cardId @param {string} text */
+export const writeNote = (cardId, text) =>
+  changeDeck((_dispatch, _getState, { databases }) =>
+    saveNote(databases.learner, cardId, text.trim() || null),
+  );
 
 export const resetProgress = () =>
   saveChange(TOPICS, async (dispatch, _, { databases }) => {

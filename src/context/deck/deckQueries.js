@@ -1,8 +1,44 @@
 import { getCard } from '../../data/learner/cards.js';
+import { reportError } from '../host/errors.js';
 import { defineQuery } from '../store/defineQuery.js';
+import {
+  readCardWithHistory,
+  readDeckCount,
+  readDeckIds,
+  readDeckPage,
+  readProgress,
+  readTally,
+} from './deckReads.js';
 
 export const useCard = defineQuery(
   'card',
   ({ learner }, /** @type {import('../../core/item.js').Item} */ item) => getCard(learner, item),
   ['cards'],
 );
+
+export const useCardWithHistory = defineQuery('cardWithHistory', readCardWithHistory, [
+  'cards',
+  'reviews',
+]);
+
+export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards']);
+
+/** Apart from the page, which should not wait for every card to be counted. */
+export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards']);
+
+export const useTally = defineQuery('tally', readTally, ['cards']);
+
+export const useProgress = defineQuery('progress', readProgress, ['cards']);
+
+/**
+ * Every card that the filter lets through. It resolves with null after a failure.
+ * @param {import('../../core/deck/filter.js').DeckFilter} filter
+ * @returns {import('../store/store.js').Thunk<Awaited<ReturnType<typeof readDeckIds>> | null>}
+ */
+export const findDeckIds =
+  (filter) =>
+  (_dispatch, _getState, { databases }) =>
+    readDeckIds(databases, filter).catch((error) => {
+      reportError('select the cards', error);
+      return null;
+    });

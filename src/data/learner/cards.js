@@ -1,10 +1,11 @@
+import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { itemId } from '../../core/item.js';
 import { newSchedule } from '../../core/review/scheduler.js';
-import { selectIn } from '../database.js';
+import { marksFor, MAX_PARAMETERS, selectIn } from '../database.js';
 
 /**
- * @import { Database, Statement } from '../database.js'
+ * @import { Database, SqlValue, Statement } from '../database.js'
  * @import { Item } from '../../core/item.js'
  * @import { Card, NewCard, Source } from '../../core/review/card.js'
  * @import { Schedule } from '../../core/review/scheduler.js'
@@ -13,6 +14,9 @@ import { selectIn } from '../database.js';
 export const CARD_COLUMNS = `id, kind, key, headword, reading, meaning, sense, sentence, note,
   suspended, state, ease, interval_days AS intervalDays, reps, lapses, due_at AS dueAt,
   introduced_at AS introducedAt`;
+
+/** 0 for a card that is begun, 1 for a new one, and more for a suspended one. It has an index. */
+export const STANDING = "2 * suspended + (state = 'new')";
 
 /** @param {Schedule} card */
 const scheduleValues = (card) => [
@@ -25,28 +29,75 @@ const scheduleValues = (card) => [
   card.introducedAt,
 ];
 
+const SET_SCHEDULE = `state = ?, ease = ?, interval_days = ?, reps = ?, lapses = ?, due_at = ?,
+  introduced_at = ?`;
+
 /**
- * Leaves a card that is already there as it is.
- * @param {NewCard} card @param {Source} source @param {number} now
- * @returns {Statement}
+ * Leaves the cards that are already there as they are. A phone sends each statement on its own, so
+ * one holds as many cards as it can.
+ * @param {(NewCard & { known?: Schedule })[]} cards @param {Source} source @param {number} now
+ * @returns {Statement[]}
  */
-export const insertCard = (card, source, now) => [
-  `INSERT OR IGNORE INTO card (kind, key, headword, reading, meaning, sense, sentence, note, source,
-    created_at, state, ease, interval_days, reps, lapses, due_at, introduced_at)
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-  [
+export function insertCards(cards, source, now) {
+  const rows = cards.map((card) => [
     ...[card.kind, card.key, card.headword, card.reading, card.meaning],
     ...[card.sense ?? null, card.sentence ?? null, card.note ?? null, source, now],
-    ...scheduleValues(newSchedule(now)),
-  ],
-];
+    ...[card.known ? now : null, ...scheduleValues(card.known ?? newSchedule(now))],
+  ]);
+  return chunk(rows, MAX_PARAMETERS / rows[0]?.length).map((some) => [
+    `INSERT OR IGNORE INTO card (kind, key, headword, reading, meaning, sense, sentence, note, source,
+      created_at, known_at, state, ease, interval_days, reps, lapses, due_at, introduced_at)
+      VALUES ${some.map((row) => `(${marksFor(row)})`).join(',')}`,
+    some.flat(),
+  ]);
+}
+
+/** @param {NewCard} card @param {Source} source @param {number} now */
+export const insertCard = (card, source, now) => insertCards([card], source, now)[0];
 
 /** @param {Schedule & { id: number }} card @returns {Statement} */
 export const updateSchedule = (card) => [
-  `UPDATE card SET state = ?, ease = ?, interval_days = ?, reps = ?, lapses = ?, due_at = ?,
-    introduced_at = ? WHERE id = ?`,
+  `UPDATE card SET ${SET_SCHEDULE} WHERE id = ?`,
   [...scheduleValues(card), card.id],
 ];
+
+/**
+ * @param {string} write A statement that ends in the column to be matched.
+ * @param {number[]} ids @param {SqlValue[]} params Those of `write` itself.
+ * @returns {Statement[]}
+ */
+export const writeIn = (write, ids, params = []) =>
+  chunk(ids, MAX_PARAMETERS - params.length).map((some) => [
+    `${write} IN (${marksFor(some)})`,
+    [...params, ...some],
+  ]);
+
+/**
+ * Gives cards a schedule that no grade led to. A card's `known_at` equals its `created_at` only if
+ * "I know this" made the card, which is how undoing that knows to remove it.
+ * @param {number[]} ids @param {Schedule} schedule @param {number | null} knownAt
+ */
+export const reschedule = (ids, schedule, knownAt) =>
+  writeIn(`UPDATE card SET ${SET_SCHEDULE}, known_at = max(?, created_at + 1) WHERE id`, ids, [
+    ...scheduleValues(schedule),
+    knownAt,
+  ]);
+
+/**
+ * @param {Database} db @param {string} columns @param {Item[]} items
+ * @returns {Promise<any[]>} Of the items' cards. An aggregate gives several rows, to be added up.
+ */
+export async function selectCards(db, columns, items) {
+  const reads = Object.entries(groupBy(items, 'kind')).map(([kind, ofKind]) =>
+    selectIn(
+      db,
+      `SELECT ${columns} FROM card WHERE kind = ? AND key`,
+      ofKind.map(({ key }) => key),
+      [kind],
+    ),
+  );
+  return (await Promise.all(reads)).flat();
+}
 
 /**
  * Which of the items have a card.
@@ -54,20 +105,13 @@ export const updateSchedule = (card) => [
  * @returns {Promise<Set<string>>} By `itemId`.
  */
 export async function findInDeck(db, items) {
-  const found = new Set();
-  for (const [kind, ofKind] of Object.entries(groupBy(items, 'kind'))) {
-    // One text costs much less to hand over than a row for each of a level's words.
-    const rows = await selectIn(
-      db,
-      "SELECT group_concat(key, '\t') AS keys FROM card WHERE kind = ? AND key",
-      ofKind.map(({ key }) => key),
-      [kind],
-    );
-    for (const key of rows.flatMap(({ keys }) => keys?.split('\t') ?? [])) {
-      found.add(itemId({ kind: ofKind[0].kind, key }));
-    }
-  }
-  return found;
+  // One text costs much less to hand over than a row for each of a level's words.
+  const rows = await selectCards(db, "kind, group_concat(key, '\t') AS keys", items);
+  return new Set(
+    rows.flatMap(({ kind, keys }) =>
+      (keys?.split('\t') ?? []).map((/** @type {string} */ key) => itemId({ kind, key })),
+    ),
+  );
 }
 
 /**
@@ -80,20 +124,46 @@ export async function withoutCards(db, items) {
 }
 
 /** @param {Database} db @param {NewCard[]} cards @param {Source} source @param {number} now */
-export const addCards = (db, cards, source, now) =>
-  db.batch(cards.map((card) => insertCard(card, source, now)));
+export const addCards = (db, cards, source, now) => db.batch(insertCards(cards, source, now));
 
-/** @param {Database} db @param {Item} item @returns {Promise<Card | null>} */
-export async function getCard(db, { kind, key }) {
-  const sql = `SELECT ${CARD_COLUMNS} FROM card WHERE kind = ? AND key = ?`;
-  return (await db.query(sql, [kind, key]))[0] ?? null;
+/**
+ * A card with its past. `reviews` counts those from before a reset too, which `reps` does not.
+ * @typedef {Card & { createdAt: number, knownAt: number | null, reviews: number }} StoredCard
+ */
+
+/** @param {Database} db @param {Item} item @returns {Promise<StoredCard | null>} */
+export async function getCard(db, item) {
+  const columns = `${CARD_COLUMNS}, created_at AS createdAt, known_at AS knownAt,
+    (SELECT count(*) FROM review_log WHERE card_id = card.id) AS reviews`;
+  return (await selectCards(db, columns, [item]))[0] ?? null;
 }
+
+/**
+ * @param {Database} db @param {number} cardId @param {number} count
+ * @returns {Promise<{ id: number, grade: number, day: string, newInterval: number }[]>} The latest first.
+ */
+export const getHistory = (db, cardId, count) =>
+  db.query(
+    `SELECT id, grade, day, new_interval AS newInterval FROM review_log WHERE card_id = ?
+      ORDER BY id DESC LIMIT ?`,
+    [cardId, count],
+  );
+
+/** @param {Database} db @param {number} cardId @param {string | null} note */
+export const saveNote = (db, cardId, note) =>
+  db.batch([['UPDATE card SET note = ? WHERE id = ?', [note, cardId]]]);
+
+/** @param {Database} db @param {number[]} cardIds @param {boolean} isSuspended */
+export const suspendCards = (db, cardIds, isSuspended) =>
+  db.batch(writeIn('UPDATE card SET suspended = ? WHERE id', cardIds, [Number(isSuspended)]));
+
+/** Their logs stay, since those reviews did happen. @param {Database} db @param {number[]} cardIds @param {number} now */
+export const resetCards = (db, cardIds, now) =>
+  db.batch(reschedule(cardIds, newSchedule(now), null));
 
 /** @param {Database} db @param {number[]} cardIds */
 export const removeCards = (db, cardIds) =>
-  db.batch(
-    cardIds.flatMap((id) => [
-      ['DELETE FROM review_log WHERE card_id = ?', [id]],
-      ['DELETE FROM card WHERE id = ?', [id]],
-    ]),
-  );
+  db.batch([
+    ...writeIn('DELETE FROM review_log WHERE card_id', cardIds),
+    ...writeIn('DELETE FROM card WHERE id', cardIds),
+  ]);

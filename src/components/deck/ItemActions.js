@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../context/theme/theme.js';
+import { itemId } from '../../core/item.js';
+import { DeckToggle } from './DeckToggle.js';
+import { KnownButton } from './KnownButton.js';
+
+/**
+ * The footer of an item's screen: one row, where the two fit.
+ * @param {{ newCard: import('../../core/review/card.js').NewCard }} props
+ */
+export const ItemActions = ({ newCard }) => (
+  <View style={styles.row}>
+    <KnownButton key={itemId(newCard)} scope={[newCard]} style={styles.known} />
+    <View style={styles.main}>
+      <DeckToggle newCard={newCard} />
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
+  known: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  main: { flexGrow: 8, flexShrink: 1 },
+});

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTally } from '../../context/deck/deckQueries.js';
+import { markKnown, unmarkKnown } from '../../context/deck/knownActions.js';
+import { notify } from '../../context/host/notices.js';
+import { useAppDispatch } from '../../context/store/storeHooks.js';
+import { whenKnownReturn } from '../../core/deck/known.js';
+import { countOf } from '../../core/text/wording.js';
+import { Button } from '../ui/Button.js';
+import { ConfirmDialog } from '../ui/ConfirmDialog.js';
+
+/** @import { Item } from '../../core/item.js' */
+
+/**
+ * "I know this", and then its undo. It asks first where more than one card would change, and is not
+ * there once every card has been graded. Give it a `key` where its scope can change.
+ * @param {object} props
+ * @param {import('../../core/review/card.js').NewCard[] | import('../../core/lessons/tracks.js').Track} props.scope
+ * @param {string} [props.label]
+ * @param {import('react-native').ViewProps['style']} [props.style]
+ */
+export function KnownButton({ scope, label = 'I know this', style }) {
+  const dispatch = useAppDispatch();
+  const isTrack = typeof scope === 'string';
+  const tally = useTally(isTrack ? scope : scope.map(({ kind, key }) => ({ kind, key })));
+  const [isAsking, setAsking] = useState(false);
+  const [isBusy, setBusy] = useState(false);
+  // What this button marked. Undo leaves alone what was known before, for as long as it is here.
+  const [marked, setMarked] = useState(/** @type {Item[] | null} */ (null));
+  if (!tally || tally.unseen + tally.known === 0) return null;
+
+  const isUndo = tally.unseen === 0;
+  const count = isUndo ? Math.min(marked?.length ?? Infinity, tally.known) : tally.unseen;
+  const cards = countOf(count, 'card');
+
+  async function mark() {
+    const changed = await dispatch(markKnown(scope));
+    if (!changed) return;
+    setMarked(changed);
+    const one = changed.length === 1;
+    notify(
+      `${one ? 'Marked as known. It comes' : `${countOf(changed.length, 'card')} marked as known. They come`} back ${whenKnownReturn(changed.length)}.`,
+    );
+  }
+  async function undo() {
+    if (await dispatch(unmarkKnown(marked ?? scope))) setMarked(null);
+  }
+  async function act() {
+    setBusy(true);
+    await (isUndo ? undo() : mark());
+    setBusy(false);
+  }
+
+  const question = isUndo
+    ? {
+        title: `Undo for ${cards}?`,
+        text: 'They will be unlearnt again, as before they were marked as known.',
+        confirmLabel: 'Undo',
+      }
+    : {
+        title: `Mark ${cards} as known?`,
+        text: `They skip the new cards, and come back for a check, ${whenKnownReturn(count)}. Cards that you have begun keep their schedule. You can undo this.`,
+        confirmLabel: 'Mark as known',
+      };
+  const asksFirst = count > 1 && !(isUndo && marked);
+  return (
+    <>
+      <Button
+        kind="plain"
+        label={isUndo ? `${tally.size > 1 ? `${cards} known` : 'Known'} · Undo` : label}
+        disabled={isBusy}
+        onPress={asksFirst ? () => setAsking(true) : act}
+        style={style}
+      />
+      {tally.size > 1 && (
+        <ConfirmDialog
+          isOpen={isAsking}
+          {...question}
+          confirmKind="primary"
+          onConfirm={act}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

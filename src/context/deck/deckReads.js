@@ -1,0 +1,61 @@
+import { dayOf } from '../../core/days.js';
+import { LEVELS } from '../../core/levels.js';
+import { getLessons } from '../../data/content/lessons.js';
+import { getCard, getHistory } from '../../data/learner/cards.js';
+import { countCards, listCardIds, listCards } from '../../data/learner/deckList.js';
+import { getForecast } from '../../data/learner/forecast.js';
+import { tallyItems } from '../../data/learner/known.js';
+
+/**
+ * @import { Databases } from '../store/store.js'
+ * @import { DeckFilter } from '../../core/deck/filter.js'
+ * @import { Item } from '../../core/item.js'
+ * @import { Track } from '../../core/lessons/tracks.js'
+ */
+
+export const FORECAST_DAYS = 28;
+const REVIEWS_SHOWN = 100;
+
+/** All that a track teaches on cards. @param {Databases['content']} content @param {Track} track */
+export const readTrackItems = async (content, track) =>
+  (await getLessons(content, track)).flatMap(({ type, items }) => (type === 'kana' ? [] : items));
+
+/** @param {Databases['content']} content @param {DeckFilter} filter */
+const selectionOf = async (content, filter) => ({
+  ...filter,
+  levelItems: filter.level === 'all' ? null : await readTrackItems(content, filter.level),
+  today: dayOf(Date.now()),
+});
+
+/** @param {Databases} databases @param {{ filter: DeckFilter, limit: number }} page */
+export async function readDeckPage({ content, learner }, { filter, limit }) {
+  const cards = await listCards(learner, await selectionOf(content, filter), limit);
+  return { filter, cards, hasMore: cards.length === limit };
+}
+
+/** @param {Databases} databases @param {DeckFilter} filter */
+export const readDeckCount = async ({ content, learner }, filter) =>
+  countCards(learner, await selectionOf(content, filter));
+
+/** @param {Databases} databases @param {DeckFilter} filter */
+export const readDeckIds = async ({ content, learner }, filter) =>
+  listCardIds(learner, await selectionOf(content, filter));
+
+/** @param {Databases} databases @param {Item} item */
+export async function readCardWithHistory({ learner }, item) {
+  const card = await getCard(learner, item);
+  return card && { card, history: await getHistory(learner, card.id, REVIEWS_SHOWN) };
+}
+
+/** @param {Databases} databases @param {Item[] | Track} scope */
+export const readTally = async ({ content, learner }, scope) =>
+  tallyItems(learner, typeof scope === 'string' ? await readTrackItems(content, scope) : scope);
+
+/** @param {Databases} databases @param {string} today */
+export async function readProgress(databases, today) {
+  const levels = LEVELS.map(async (level) => ({ level, ...(await readTally(databases, level)) }));
+  return {
+    levels: await Promise.all(levels),
+    forecast: await getForecast(databases.learner, today, FORECAST_DAYS),
+  };
+}

@@ -1,0 +1,240 @@
+import fc from 'fast-check';
+import _ from 'lodash';
+import Papa from 'papaparse';
+import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
+import { dump } from '../../../testing/learnerFile.js';
+import { device } from '../../../testing/native/device.js';
+import { fileDialogs } from '../../../testing/native/fileDialogs.js';
+import { setClock, startApp, startWithCards } from '../../../testing/phoneApp.js';
+import { MAX_ROWS, textOfFile } from '../../core/import/listText.js';
+import { getLessons } from '../../data/content/lessons.js';
+import { getFaces } from '../../data/content/faces.js';
+import { getEveryCard } from '../../data/learner/deckList.js';
+import { addToDeck } from '../deck/deckActions.js';
+import { chooseList, exportDeck, importCards, previewList, undoImport } from './importActions.js';
+import { matchList } from './importReads.js';
+
+const content = openNodeDatabase('build/test/content.db', { readOnly: true });
+const cardsOf = async (text) => (await matchList(content, text)).cards;
+const wordsOf = async (text) =>
+  (await cardsOf(text)).map(({ kind, headword, reading }) => `${kind} ${headword} ${reading}`);
+
+const ROWS = [
+  ['食べる', 'たべる', 'to eat, to live on'],
+  ['学校', 'がっこう', 'school; "academy"'],
+  ['テレビ', 'テレビ', 'television'],
+  ['猫缶詰機', 'ねこかんづめき', 'cat food canner'],
+];
+const WORDS = [
+  'word 食べる たべる',
+  'word 学校 がっこう',
+  'word テレビ テレビ',
+  'own 猫缶詰機 ねこかんづめき',
+];
+const HEADER = ['Word', 'Reading', 'Meaning'];
+const table = (rows, delimiter = ',') => Papa.unparse(rows, { delimiter, newline: '\n' });
+const CLEAN = table([HEADER, ...ROWS]);
+
+test.each(
+  Object.entries({
+    clean: CLEAN,
+    tabs: table([HEADER, ...ROWS], '\t'),
+    semicolons: table([HEADER, ...ROWS], ';'),
+    'a byte-order mark': `\uFEFF${CLEAN}`,
+    CRLF: CLEAN.replaceAll('\n', '\r\n'),
+    'mixed line ends': CLEAN.replace('\n', '\r\n'),
+    'empty rows': `\n${CLEAN.replaceAll('\n', '\n\n,,\n')}\n`,
+    'a title': `My words, week 3\n\n${CLEAN}`,
+    'a Japanese title and header': `単語リスト,,\n単語,読み,意味\n${table(ROWS)}`,
+    'a fence around it': `\`\`\`csv\n${CLEAN}\n\`\`\``,
+    'Markdown’s bars': [HEADER, [':--', '---', '---'], ...ROWS]
+      .map((row) => `| ${row.join(' | ')} |`)
+      .join('\n'),
+    'no header': table(ROWS),
+    'a header in another language': `Wort,Lesung,Bedeutung\n${table(ROWS)}`,
+    'the header twice': table([HEADER, ...ROWS.slice(0, 2), HEADER, ...ROWS.slice(2)]),
+    'numbers, a part of speech and a sentence': table(
+      ROWS.map((row, at) => [at + 1, '名詞', `これは${row[0]}という言葉の例文です。`, ...row]),
+    ),
+    'English on the front': table([['Front', 'Back', ''], ...ROWS.map(([w, r, m]) => [m, w, r])]),
+    'Excel’s sep line': `sep=;\n${table([HEADER, ...ROWS], ';')}`,
+    'a stray quote between tabs': ROWS.map(([w, r]) => `${w}\t${r}\t"odd`).join('\n'),
+    'Anki’s export': [
+      '#separator:tab\n#html:true\n#guid column:1\n#notetype column:2\n#deck column:3\n#tags column:6',
+      ...ROWS.map(
+        ([w, r, m], at) =>
+          `g${at}\t基本\t日本語::第${at}課\t<b>${w}</b>&nbsp;[sound:${at}.mp3]\t${r}<br>${m}\t漢字${at}`,
+      ),
+    ].join('\n'),
+    'Anki’s column line': `#separator:Pipe\n#columns:Meaning|Kana|Kanji\n${table(
+      ROWS.map((row) => [...row].reverse()),
+      '|',
+    )}`,
+    'bracket furigana': '食[た]べる\n学[がっ] 校[こう]\nテレビ\n猫缶詰機[ねこかんづめき]',
+    ruby: '<ruby>食<rp>(</rp><rt>た</rt><rp>)</rp></ruby>べる\n学校\nﾃﾚﾋﾞ\n<ruby>猫缶詰機<rt>ねこかんづめき</rt></ruby>',
+  }),
+)('a list with %s gives the same words', async (_name, text) => {
+  expect(await wordsOf(text)).toEqual(WORDS);
+});
+
+test('columns are found in any order, with or without a header, between any separator', async () => {
+  const orders = fc.shuffledSubarray([0, 1, 2], { minLength: 3 });
+  await fc.assert(
+    fc.asyncProperty(
+      orders,
+      fc.boolean(),
+      fc.constantFrom(',', ';', '\t'),
+      async (order, headed, mark) => {
+        const rows = [...(headed ? [HEADER] : []), ...ROWS].map((row) =>
+          order.map((at) => row[at]),
+        );
+        const cards = await cardsOf(table(rows, mark));
+        expect(_.map(cards, 'headword')).toEqual(_.map(ROWS, 0));
+        expect(cards[3]).toMatchObject({ reading: 'ねこかんづめき', meaning: 'cat food canner' });
+      },
+    ),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+test.each([
+  ['～円', '円'],
+  ['きれい(な)', 'きれい'],
+  ['きれいな', 'きれい'],
+  ['足; 脚', '足'],
+  ['足; 脚,あし,foot; leg', '足'],
+  ['勉強（する）', '勉強'],
+  ['勉強する,べんきょうする', '勉強'],
+  ['食べます,たべます', '食べる'],
+  ['食べる たべる', '食べる'],
+  ['1. 食べる - to eat', '食べる'],
+  ['お 茶[ちゃ]', 'お茶'],
+  ['お茶[ちゃ]', 'お茶'],
+  ['受付け,うけつけ', '受付'],
+  ['はし,bridge', '橋'],
+  ['あめ,rain', '雨'],
+  ['漢字,かんじ,kanji', '漢字'],
+  ['Kanji,Kana,English\n,これ,this', 'これ'],
+])('%j is %s', async (text, headword) => {
+  expect(await cardsOf(text)).toMatchObject([{ kind: 'word', headword }]);
+});
+
+test.each(['方,かた', '方(かた)', '方[かた]'])(
+  '%s is told from 方 (ほう) by its reading',
+  async (text) => {
+    expect(await wordsOf(`${text}\n${text.replace('かた', 'ほう')}`)).toEqual([
+      'word 方 かた',
+      'word 方 ほう',
+    ]);
+  },
+);
+
+test.each(['食べる,のめる,a slip', '犬 が 好き', 'はい、猫です'])(
+  '%s is no word, and is kept as written',
+  async (text) => {
+    expect(await cardsOf(text)).toMatchObject([{ kind: 'own', headword: text.split(',')[0] }]);
+  },
+);
+
+test('a row without its word, or without Japanese, is not dropped', async () => {
+  const cards = await cardsOf(`${CLEAN}\n,,only a meaning\nxyzzy,,magic`);
+  expect(_.map(cards.slice(4), 'headword')).toEqual(['only a meaning', 'xyzzy']);
+});
+
+test.each(
+  [
+    ['', /no words/],
+    ['taberu,to eat', /no column of Japanese/],
+    ['#html:true\n犬,dog\n猫,"cat\n鳥,bird', /Line 3 has a quotation mark/],
+    ['犬\n'.repeat(MAX_ROWS + 2), /limit is 200,000 rows/],
+  ].map(([text, message]) => [message, text]),
+)('a list is refused with %s', async (message, text) => {
+  await expect(cardsOf(text)).rejects.toThrow(message);
+});
+
+test.each([
+  ['words.csv', [0x8c, 0xa2, 0x2c, 0x64], /not UTF-8.*CSV UTF-8/],
+  ['words.txt', Buffer.from('\uFEFF犬\tdog', 'utf16le'), /not UTF-8/],
+  ['deck.apkg', null, /Notes in Plain Text/],
+  ['download', Buffer.from('PK\x03\x04 collection.anki2'), /Notes in Plain Text/],
+  ['words.xlsx', Buffer.from('PK\x03\x04'), /spreadsheet.*CSV UTF-8/],
+  ['huge.csv', null, /too large/],
+])('the file %s gets advice', (name, bytes, message) => {
+  expect(() => textOfFile({ name, bytes: bytes && Uint8Array.from(bytes) })).toThrow(message);
+});
+
+describe.each(['android', 'ios'])('on %s', (os) => {
+  test.each(['new', 'known'])(
+    'the preview accounts for each row, and adding as %s can be undone',
+    async (as) => {
+      const app = await startWithCards('2027-03-01 09:00', os);
+      const before = await dump(app.databases.learner);
+      const text = `${CLEAN}\nたべる,,to eat\n${app.card.headword},${app.card.reading},`;
+      const { groups, cards } = await app.dispatch(previewList(text, () => {}));
+      expect(_.mapValues(groups, 'length')).toEqual({ matched: 3, own: 1, inDeck: 1, repeated: 1 });
+      expect(await dump(app.databases.learner)).toEqual(before);
+
+      const receipt = await app.dispatch(importCards(cards, as));
+      expect(_.mapValues(receipt, 'length')).toEqual({ added: 4, marked: as === 'known' ? 1 : 0 });
+      expect(app.card.headword === '食べる').toBe(as === 'new');
+
+      await app.dispatch(undoImport(receipt));
+      expect(await dump(app.databases.learner)).toEqual(before);
+    },
+  );
+
+  test('an exported deck imports again to the same cards, and no cell is a formula', async () => {
+    const app = await startWithCards('2027-03-01 09:00', os);
+    const phrases = (await getLessons(content, 'JFT')).find(({ type }) => type === 'phrases');
+    const notes = ['=1+1', "'=kept", '-minus\n"two", lines', '@x <b>&amp;</b>'];
+    const [word] = await cardsOf('足');
+    await app.dispatch(
+      addToDeck([
+        ...(await getFaces(content, phrases.items.slice(0, 4))).map((face, at) => ({
+          ...face,
+          note: notes[at],
+        })),
+        { ...word, sense: 'pace' },
+        { kind: 'own', key: '#犬', headword: '#犬', reading: '', meaning: '+1' },
+        { kind: 'own', key: '学校', headword: '学校', reading: '', meaning: 'my school' },
+      ]),
+    );
+    const kept = async ({ databases }) =>
+      (await getEveryCard(databases.learner)).map((card) =>
+        _.pick(card, 'kind', 'key', 'headword', 'reading', 'meaning', 'sense', 'note'),
+      );
+    const deck = await kept(app);
+    await app.dispatch(exportDeck());
+    const [{ name, bytes }] = fileDialogs.saved;
+    expect(name).toBe('kotoba-deck-2027-03-01.csv');
+    expect(bytes.toString()).toMatch(/^\uFEFF#separator:Comma\r\n#html:false\r\n#columns:Word,/);
+    expect(
+      Papa.parse(bytes.toString())
+        .data.flat()
+        .filter((cell) => /^[=+\-@]/.test(cell)),
+    ).toEqual([]);
+
+    device.reset(os);
+    const other = await startApp();
+    fileDialogs.choose(name, bytes);
+    const { cards } = await other.dispatch(previewList((await chooseList()).text, () => {}));
+    await other.dispatch(importCards(cards, 'new'));
+    expect(await kept(other)).toEqual(deck);
+  });
+});
+
+test('a long list shows progress, and takes a statement for fifty rows or more', async () => {
+  device.reset('android');
+  setClock('2027-03-01 09:00');
+  const app = await startApp();
+  const text = _.times(2200, (at) => `猫${at}号,,cat`).join('\n');
+  const progress = [];
+  const { cards } = await app.dispatch(
+    previewList(text, (fraction) => void progress.push(fraction)),
+  );
+  const batch = jest.spyOn(app.databases.learner, 'batch');
+  await app.dispatch(importCards(cards, 'known'));
+  expect(progress).toHaveLength(5);
+  expect(batch.mock.calls.map(([statements]) => statements.length)).toEqual([40]);
+  expect(await getEveryCard(app.databases.learner)).toHaveLength(2200);
+});

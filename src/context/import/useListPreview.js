@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { messageOf } from '../../core/faults.js';
+import { ListError } from '../../core/import/listText.js';
+import { logError } from '../../platform/log.js';
+import { useAppDispatch, useContentInfo } from '../store/storeHooks.js';
+import { chooseList, previewList } from './importActions.js';
+
+/**
+ * @typedef {{ name: string, text: string }} Source
+ * @typedef {{ source: Source, version: string, percent: number, preview?: import('./importReads.js').Preview }} Reading
+ */
+
+/**
+ * Takes a list from a file or a paste, and matches it. It matches again when the full dictionary
+ * takes the starter's place.
+ */
+export function useListPreview() {
+  const dispatch = useAppDispatch();
+  const { version } = useContentInfo();
+  const [source, setSource] = useState(/** @type {Source | null} */ (null));
+  const [reading, setReading] = useState(/** @type {Reading | null} */ (null));
+  const [problem, setProblem] = useState('');
+
+  /** @param {unknown} error */
+  function refuse(error) {
+    logError('reading a word list', error);
+    setSource(null);
+    setProblem(
+      error instanceof ListError ? error.message : `Couldn’t read the list: ${messageOf(error)}`,
+    );
+  }
+
+  useEffect(() => {
+    if (!source) return undefined;
+    let isWanted = true;
+    const letScreenDraw = () => new Promise((resolve) => setTimeout(() => resolve(null), 0));
+    /** @param {number} fraction */
+    async function show(fraction) {
+      if (!isWanted) throw new Error('The list is no longer wanted.');
+      if (source) setReading({ source, version, percent: 100 * fraction });
+      await letScreenDraw();
+    }
+    letScreenDraw()
+      .then(() => dispatch(previewList(source.text, show)))
+      .then(
+        (preview) => isWanted && setReading({ source, version, percent: 100, preview }),
+        (error) => isWanted && refuse(error),
+      );
+    return () => void (isWanted = false);
+  }, [dispatch, source, version]);
+
+  /** @param {Source | null} next */
+  function read(next) {
+    setProblem('');
+    setSource(next);
+  }
+  const current = reading?.source === source && reading?.version === version ? reading : null;
+  return {
+    source,
+    percent: current?.percent ?? 0,
+    preview: current?.preview,
+    problem,
+    read,
+    readFile: () => chooseList().then((file) => file && read(file), refuse),
+  };
+}

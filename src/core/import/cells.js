@@ -1,0 +1,65 @@
+import { Parser } from 'htmlparser2';
+import { toHiragana } from '../text/kana.js';
+
+const LINE_TAGS = ['br', 'div', 'p', 'li', 'tr', 'hr'];
+const UNSHOWN_TAGS = ['style', 'script', 'rp'];
+
+/** Ruby becomes bracket furigana. @param {string} html */
+function textOfHtml(html) {
+  let text = '';
+  let unshown = 0;
+  /** @param {string} tag @param {1 | -1} depth */
+  function pass(tag, depth) {
+    if (UNSHOWN_TAGS.includes(tag)) unshown += depth;
+    else if (tag === 'rt') text += depth > 0 ? '[' : ']';
+    else if (LINE_TAGS.includes(tag) && !text.endsWith('\n')) text += '\n';
+  }
+  new Parser({
+    onopentagname: (tag) => pass(tag, 1),
+    onclosetag: (tag) => pass(tag, -1),
+    ontext: (piece) => void (unshown || (text += piece)),
+  }).end(html);
+  return text;
+}
+
+/** A cell that a spreadsheet would run as a formula, or one that looks like such a cell guarded. */
+export const FORMULA = /^'*[=+\-@\t\r]/;
+
+/**
+ * What a person sees in a cell.
+ * @param {string} cell @param {boolean} isHtml
+ */
+export function cellText(cell, isHtml) {
+  const unguarded = cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
+  const shown = isHtml && /[<&]/.test(unguarded) ? textOfHtml(unguarded) : unguarded;
+  return shown
+    .replace(/\[(?:sound|anki):[^\][]*\]|[\0\u200B\uFEFF]/g, '')
+    .replace(/\{\{c\d+::([^{}]*?)(?:::[^{}]*)?\}\}/g, '$1')
+    .trim();
+}
+
+/** @param {string} text */
+export const onOneLine = (text) => text.replace(/\s+/g, ' ').trim();
+
+/** @param {string} text */
+export const isKana = (text) => /^[ぁ-ゖーゝゞ]+$/.test(toHiragana(text));
+
+/** Anki's furigana reach back to a space, which is not shown. Without one, kanji end the reach. */
+const FURIGANA = /(?: ([^\s[\]]{1,30})|([^\s[\]ぁ-ゖァ-ヺー]{1,30}))\[([ぁ-ゖァ-ヺー]+)\]/gu;
+const WHOLE_WORD = /^([^\s[\]]+)\[([ぁ-ゖァ-ヺー]+)\]$/u;
+
+/**
+ * Parts 生[い]き 返[かえ]る, or 食べる[たべる], into its writing and its reading.
+ * @param {string} text
+ * @returns {{ writing: string, reading: string | null }}
+ */
+export function partFurigana(text) {
+  if (!text.includes('[')) return { writing: text, reading: null };
+  const [, whole, wholeReading] = text.match(WHOLE_WORD) ?? [];
+  // In お茶[ちゃ] the furigana are only the kanji's.
+  if (whole && (!isKana(whole[0]) || wholeReading[0] === whole[0])) {
+    return { writing: whole, reading: wholeReading };
+  }
+  const writing = text.replace(FURIGANA, '$1$2');
+  return { writing, reading: writing === text ? null : text.replace(FURIGANA, '$3') };
+}

@@ -1,0 +1,94 @@
+import maxBy from 'lodash/maxBy.js';
+import { fold } from '../search/fold.js';
+import { RANK_LIMIT } from '../search/postings.js';
+
+/**
+ * @import { Entry } from '../dictionary/entry.js'
+ * @import { Guess } from './notation.js'
+ */
+
+const AFFIX_CLASSES = {
+  prefix: ['pref', 'n-pref', 'adj-pn'],
+  suffix: ['suf', 'n-suf', 'ctr', 'aux-v', 'aux-adj'],
+};
+const SMALL_WORDS = new Set(
+  'to a an the of be in on at for or and with by as one something someone etc'.split(' '),
+);
+
+/** Five letters of each word, so that "waiting" meets "waiter" no worse than "waits". @param {string} text */
+const stemsOf = (text) =>
+  new Set(
+    (text.toLowerCase().match(/[a-z]{2,}/g) ?? [])
+      .filter((word) => !SMALL_WORDS.has(word))
+      .map((word) => word.replace(/s$/, '').slice(0, 5)),
+  );
+
+/** 0 to 2: none, some or most of the list's meaning is the entry's. @param {Entry} entry @param {Set<string>} wanted */
+function agreement(entry, wanted) {
+  const glosses = [
+    entry.courseMeaning,
+    entry.listMeaning,
+    ...entry.senses.flatMap((sense) => sense.glosses),
+  ];
+  const stems = stemsOf(glosses.join(' '));
+  const shared = [...wanted].filter((stem) => stems.has(stem)).length;
+  return shared && (2 * shared >= wanted.size ? 2 : 1);
+}
+
+/** @param {string} text */
+const kanjiOf = (text) => text.replace(/[ぁ-ゖー]/g, '');
+
+/** @param {Entry} entry @param {Guess} guess */
+function fits(entry, { term, forms, readings, wordClass }) {
+  const spellings = entry.spellings.map(({ text }) => fold(text));
+  const own = [...spellings, ...entry.readings.map(({ text }) => fold(text))];
+  /** @param {string} form */
+  const has = (form) =>
+    own.includes(form) || (term !== forms[0] && spellings.map(kanjiOf).includes(kanjiOf(form)));
+  return (
+    own.includes(term) &&
+    forms.every(has) &&
+    (!readings.length || readings.some((reading) => own.includes(reading))) &&
+    (!wordClass || entry.senses.some(({ pos }) => pos.includes(wordClass)))
+  );
+}
+
+/**
+ * The entry that a row means. The first guess that any entry fits decides, and among those entries
+ * the evidence counts in the order below.
+ * @param {import('./readList.js').ListRow} row
+ * @param {ReturnType<typeof import('./notation.js').readNotation>} notation
+ * @param {(term: string) => Entry[]} entriesOf Those that may have a term.
+ */
+export function chooseEntry(row, { guesses, hints, affix }, entriesOf) {
+  for (const guess of guesses) {
+    const fitting = entriesOf(guess.term).filter((entry) => fits(entry, guess));
+    if (fitting.length === 1) return fitting[0];
+    if (!fitting.length) continue;
+
+    const wanted = stemsOf(row.meaning);
+    /** @param {Entry} entry */
+    function score(entry) {
+      const isHeadword = fold(entry.headword) === guess.term;
+      const evidence = [
+        [...entry.readings, ...entry.spellings].some(
+          ({ text }) => hints.includes(fold(text)) && fold(text) !== guess.term,
+        ),
+        agreement(entry, wanted),
+        affix &&
+          entry.senses.some(({ pos }) => pos.some((code) => AFFIX_CLASSES[affix].includes(code))),
+        entry.common || entry.level,
+        // パン is bread, and ぱん is not written so.
+        isHeadword && (row.word.includes(entry.headword) ? 2 : 1),
+        guess.readings.includes(fold(entry.reading)),
+      ];
+      const rank = evidence.reduce(
+        (/** @type {number} */ sum, piece) => 3 * sum + (piece === 2 ? 2 : Number(Boolean(piece))),
+        0,
+      );
+      return rank - entry.freqRank / RANK_LIMIT;
+    }
+    return maxBy(fitting, score);
+  }
+  return undefined;
+}

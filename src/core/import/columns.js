@@ -1,0 +1,163 @@
+import maxBy from 'lodash/maxBy.js';
+import meanBy from 'lodash/meanBy.js';
+import range from 'lodash/range.js';
+import { fold, hasJapanese } from '../search/fold.js';
+import { readRomaji } from '../search/romaji.js';
+import { hasKanji } from '../text/markup.js';
+import { cellText, partFurigana } from './cells.js';
+
+/**
+ * @typedef {'word' | 'reading' | 'meaning' | 'note' | 'item'} Role
+ * @typedef {Partial<Record<Role, number>>} Columns
+ */
+
+/** The column of an exported deck that says exactly which card a row was. */
+export const ITEM_COLUMN = 'Kotoba item';
+
+/** The first that fits counts, so "Word reading" is a reading. @type {[Role | 'other', RegExp][]} */
+const HEADINGS = [
+  ['item', new RegExp(`^${ITEM_COLUMN}$`, 'i')],
+  [
+    'other',
+    /sentence|example|audio|sound|image|romaji|\b(tags?|gu?id|id|type|class)\b|^(例文|品詞)/,
+  ],
+  [
+    'reading',
+    /reading|kana|pronunciation|yomi|^(読み方?|よみ(かた)?|ふりがな|ひらがな|かな|仮名)$/,
+  ],
+  ['meaning', /meaning|english|definition|translation|gloss|^(back|意味|英語|英?訳)$/],
+  ['note', /^(notes?|comments?|memo|めも|備考)$/],
+  [
+    'word',
+    /expression|word|kanji|vocab|japanese|^(front|term|単語|語彙|漢字|表記|言葉|日本語|見出し語?)$/,
+  ],
+];
+
+const LONGEST_HEADING = 30;
+const ROWS_ABOVE_HEADER = 10;
+const ROWS_SAMPLED = 300;
+const LONGEST_WORDS = 12;
+
+/** @param {string} heading */
+function roleOf(heading) {
+  const name = fold(heading.slice(0, LONGEST_HEADING + 1)).replace(/_/g, ' ');
+  return name.length > LONGEST_HEADING ? undefined : HEADINGS.find(([, is]) => is.test(name))?.[0];
+}
+
+/**
+ * "漢字, かんじ, kanji" is a word and not a header, so with Japanese in it a row must name two roles
+ * in Japanese.
+ * @param {string[]} cells
+ */
+function isHeader(cells) {
+  const japanese = cells.filter(hasJapanese);
+  const roles = new Set((japanese.length ? japanese : cells).map(roleOf).filter(Boolean));
+  return roles.size >= 2;
+}
+
+/**
+ * How many rows stand above the words: a header with its title, or any without Japanese.
+ * @param {string[][]} rows
+ */
+function findTop(rows) {
+  const header = rows.slice(0, ROWS_ABOVE_HEADER).findIndex(isHeader);
+  const first = rows.findIndex((cells) =>
+    cells.some((cell) => hasJapanese(cell.normalize('NFKC'))),
+  );
+  // Only a title stands above a header. Further down, one like it starts a second list.
+  const isTitle = (/** @type {string[]} */ cells) =>
+    !cells.some(hasJapanese) || cells.filter((cell) => cell.trim()).length === 1;
+  if (header >= 0 && rows.slice(0, header).every(isTitle)) {
+    return { top: header + 1, header: rows[header] };
+  }
+  return { top: Math.max(first, 0), header: first > 0 ? rows[first - 1] : null };
+}
+
+/** What a column's cells look like, each trait as a share of the filled ones. @param {string[]} cells */
+function profile(cells) {
+  const filled = cells.filter(Boolean).map((cell) => cell.normalize('NFKC'));
+  /** @param {(cell: string) => unknown} test */
+  const share = (test) => (filled.length ? filled.filter(test).length / filled.length : 0);
+  /** @param {string} cell */
+  const firstLine = (cell) => partFurigana(cell.split('\n')[0]).writing.replace(/\([^()]*\)/g, '');
+  return {
+    filled: filled.length / cells.length,
+    varied: filled.length && new Set(filled).size / filled.length,
+    japanese: share((cell) => hasJapanese(firstLine(cell))),
+    kanji: share(hasKanji),
+    readable: share((cell) => !hasKanji(partFurigana(cell).reading ?? firstLine(cell))),
+    english: share((cell) => /\p{sc=Latin}{2}|\p{sc=Cyrillic}|\p{sc=Hangul}/u.test(cell)),
+    isCode: share((cell) => /[\d_]|[a-z][A-Z]/.test(cell)) > 0.6,
+    isRomaji: share((cell) => cell.length < 30 && readRomaji(fold(cell)).whole.length) > 0.9,
+    isLong: meanBy(filled, (cell) => firstLine(cell).length) > LONGEST_WORDS,
+  };
+}
+
+/**
+ * Headings are believed where the cells bear them out: the "Front" of a card may be its English.
+ * Any other role goes to the column that looks most like it.
+ * @param {import('./table.js').Table} table
+ * @returns {{ top: number, header: string[] | null, columns: Columns }} `top` is the first word's row.
+ */
+export function findColumns({ rows, names, isHtml, ankiColumns }) {
+  const { top, header } = names ? { top: 0, header: names } : findTop(rows);
+  const step = Math.ceil((rows.length - top) / ROWS_SAMPLED) || 1;
+  const sample = range(top, rows.length, step).map((row) => rows[row]);
+  let free = range(Math.min(maxBy(sample, 'length')?.length ?? 0, 100))
+    .filter((index) => !ankiColumns.includes(index))
+    .map((index) => ({
+      index,
+      role: roleOf(header?.[index] ?? ''),
+      ...profile(sample.map((cells) => cellText(cells[index] ?? '', isHtml))),
+    }));
+
+  /** @type {Columns} */
+  const columns = {};
+  /** @typedef {(typeof free)[number]} Column */
+  /** @param {Role} role @param {(column: Column) => unknown} fits @param {(column: Column) => number} [score] */
+  function give(role, fits, score = () => 0) {
+    const column = role in columns ? undefined : maxBy(free.filter(fits), score);
+    if (!column) return;
+    columns[role] = column.index;
+    free = free.filter((other) => other !== column);
+  }
+  /** @param {Column} column */
+  const isJapanese = ({ japanese }) => japanese >= 0.5;
+  // Rounded, so that among columns that are much alike the first one wins.
+  /** @param {Column} column */
+  const fullness = ({ filled, varied }) => Math.round(2 * filled * varied);
+
+  give('item', ({ role }) => role === 'item');
+  give('note', ({ role }) => role === 'note');
+  const isExport = 'item' in columns;
+  give('word', (column) => column.role === 'word' && (isExport || isJapanese(column)), fullness);
+  give(
+    'reading',
+    (column) => column.role === 'reading' && (isExport || column.readable * column.japanese > 0.5),
+  );
+  give(
+    'word',
+    (column) => isJapanese(column) && !(column.role === 'other' && 'reading' in columns),
+    ({ isLong, english, varied, kanji, filled }) =>
+      8 * Number(varied > 0.3) +
+      4 * Number(!isLong && english < 0.5) +
+      2 * Number(kanji > 0.2 && filled > 0.3) +
+      Number(filled > 0.9 && varied > 0.7),
+  );
+  give(
+    'reading',
+    (column) =>
+      isJapanese(column) && column.readable > 0.7 && column.english < 0.5 && column.varied > 0.5,
+    ({ isLong }) => Number(!isLong),
+  );
+  give('meaning', ({ role }) => role === 'meaning');
+  give(
+    'meaning',
+    ({ role, filled, english, isCode }) => role !== 'other' && filled && (english > 0.5 || !isCode),
+    (column) =>
+      4 * Number(column.english > 0.5 && !column.isCode) +
+      3 * Number(!column.isRomaji) +
+      fullness(column),
+  );
+  return { top, header, columns };
+}

@@ -1,0 +1,98 @@
+import maxBy from 'lodash/maxBy.js';
+import Papa from 'papaparse';
+import { hasJapanese } from '../search/fold.js';
+import { cellText } from './cells.js';
+import { ListError, MAX_BYTES, MAX_ROWS, tooLarge } from './listText.js';
+
+/**
+ * @typedef {object} Table
+ * @property {string[][]} rows As written, without the empty ones.
+ * @property {boolean} isHtml
+ * @property {string[] | null} names From Anki's `#columns:` line.
+ * @property {number[]} ankiColumns Those that hold its ids, decks, note types and tags.
+ */
+
+/** Anki's lines, and Excel's `sep=`. A spreadsheet may have put them in quotes. */
+const SETTING_LINE =
+  /^\s*(?:"?#(separator|html|columns|tags|deck|notetype|if matches|\w+ column):|sep=)(.*)\n?/i;
+
+const NAMED_SEPARATORS = new Map(Object.entries({ pipe: '|', colon: ':', space: ' ' }));
+const SEPARATORS = ['\t', ',', ';', '|', '，'];
+const ROWS_SAMPLED = 200;
+
+/** What stands around a list that was copied from a chat or from notes. */
+const MARKDOWN_FENCE = /^```\w*$/gm;
+
+/** A rule, such as the one under a Markdown table's header, is as good as empty. @param {string[]} cells */
+const isFilled = (cells) => cells.some((cell) => /[^\s:=_-]/.test(cell));
+
+/** Japanese with no English beside it, as a cell has when its row is cut at the right places. @param {string} cell */
+const isAllJapanese = (cell) =>
+  hasJapanese(cell) && !/[a-z]{2}|["\t]/.test(cellText(cell, true).replace(/\([^()]*\)/g, ''));
+
+/**
+ * Counting separators would not do: meanings are full of commas and semicolons, and a list of one
+ * word a line may have 足; 脚 in it.
+ * @param {string} text @param {string[]} candidates The likeliest first.
+ */
+function findSeparator(text, candidates) {
+  const trials = candidates.map((delimiter) => {
+    const { data } = Papa.parse(text, { delimiter, newline: '\n', preview: ROWS_SAMPLED });
+    const rows = /** @type {string[][]} */ (data).filter((cells) => cells.some(hasJapanese));
+    const cut = rows.filter((cells) => cells.length > 1);
+    // No cell holds a tab, so with tabs it does not matter what stands beside the Japanese.
+    const score = cut.filter((cells) => delimiter === '\t' || cells.some(isAllJapanese)).length;
+    return { delimiter, score: 2 * cut.length >= rows.length ? score : 0 };
+  });
+  return (maxBy(trials, 'score') ?? trials[0]).delimiter;
+}
+
+/** @param {string} text @param {string} delimiter */
+function parseRows(text, delimiter) {
+  const options = { delimiter, newline: /** @type {const} */ ('\n') };
+  const { data, errors } = Papa.parse(text, options);
+  if (!errors.length) return /** @type {string[][]} */ (data);
+  // An open quote would swallow the rows after it. Between tabs, a quote is often only a quote.
+  if (delimiter === '\t') {
+    return /** @type {string[][]} */ (Papa.parse(text, { ...options, fastMode: true }).data);
+  }
+  const line = text.slice(0, errors[0].index).split('\n').length;
+  throw new ListError(
+    `Line ${line} has a quotation mark that does not close its cell. Remove it, and import the list again.`,
+  );
+}
+
+/**
+ * @param {string} list A file's text, or a paste.
+ * @returns {Table}
+ * @throws {ListError}
+ */
+export function readTable(list) {
+  if (list.length > MAX_BYTES) throw tooLarge();
+  let text = list
+    .replace(/^\uFEFF/, '')
+    .replace(/\r+\n|\r/g, '\n')
+    .replace(MARKDOWN_FENCE, '');
+  /** @type {Record<string, string>} */
+  const settings = {};
+  let passed = '';
+  for (let line; (line = text.match(SETTING_LINE)); text = text.slice(line[0].length)) {
+    settings[line[1]?.toLowerCase() ?? 'separator'] = line[2];
+    passed += line[0].replace(/[^\n]/g, '');
+  }
+
+  // A named tab, comma or semicolon is not trusted: a spreadsheet keeps the line and changes them.
+  const named = NAMED_SEPARATORS.get(settings.separator?.trim().toLowerCase());
+  const delimiter = named ?? findSeparator(text, SEPARATORS);
+  const rows = parseRows(passed + text, delimiter).filter(isFilled);
+  // The header may be a row too.
+  if (rows.length > MAX_ROWS + 1) throw tooLarge();
+  return {
+    rows,
+    isHtml: !/^\s*false/i.test(settings.html ?? ''),
+    names: settings.columns?.replace(/"/g, '').split(delimiter) ?? null,
+    ankiColumns: Object.keys(settings)
+      .filter((name) => name.endsWith(' column'))
+      .map((name) => parseInt(settings[name], 10) - 1),
+  };
+}

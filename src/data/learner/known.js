@@ -1,0 +1,93 @@
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import sumBy from 'lodash/sumBy.js';
+import { dayOf } from '../../core/days.js';
+import { knownSchedule, lastKnownDay, LEARNT_DAYS, spreadKnown } from '../../core/deck/known.js';
+import { itemId } from '../../core/item.js';
+import { insertCards, reschedule, selectCards, writeIn } from './cards.js';
+import { getForecast } from './forecast.js';
+
+/**
+ * @import { Database } from '../database.js'
+ * @import { Item } from '../../core/item.js'
+ * @import { NewCard, Source } from '../../core/review/card.js'
+ */
+
+/** Marked as known, and not graded since. */
+export const IS_KNOWN = 'known_at IS NOT NULL AND reps = 0';
+
+/**
+ * How far the learner is with some items. `unseen` ones have no card, or a new one.
+ * @param {Database} db @param {Item[]} items
+ */
+export async function tallyItems(db, items) {
+  const rows = await selectCards(
+    db,
+    `total(state <> 'new') AS begun, total(${IS_KNOWN}) AS known,
+      total(interval_days >= ${LEARNT_DAYS}) AS learnt`,
+    items,
+  );
+  const [begun, known, learnt] = ['begun', 'known', 'learnt'].map((name) => sumBy(rows, name));
+  return { size: items.length, unseen: items.length - begun, known, learnt };
+}
+
+/**
+ * Takes cards past the new queue, adding those that the deck lacks. One that has been begun keeps
+ * the schedule that it has earned.
+ * @param {Database} db @param {NewCard[]} cards @param {Source} source @param {number} now
+ * @returns {Promise<{ added: NewCard[], marked: NewCard[] }>} `marked` ones had a new card already.
+ */
+export async function saveKnown(db, cards, source, now) {
+  const rows = await selectCards(db, 'id, kind, key, state', cards);
+  const stored = new Map(rows.map((row) => [itemId(row), row]));
+  const unseen = cards.filter((card) => (stored.get(itemId(card))?.state ?? 'new') === 'new');
+  const load = await getForecast(db, dayOf(now), lastKnownDay(unseen.length) + 1);
+  const scheduleIn = memoize((/** @type {number} */ days) => knownSchedule(days, now));
+  const dealt = spreadKnown(unseen.length, load).map((days, index) => ({
+    card: unseen[index],
+    id: stored.get(itemId(unseen[index]))?.id,
+    known: scheduleIn(days),
+  }));
+  const added = dealt.filter(({ id }) => id === undefined);
+  const marked = dealt.filter(({ id }) => id !== undefined);
+  await db.batch([
+    ...insertCards(
+      added.map(({ card, known }) => ({ ...card, known })),
+      source,
+      now,
+    ),
+    ...Object.values(groupBy(marked, 'known.dueAt')).flatMap((ofDay) =>
+      reschedule(
+        ofDay.map(({ id }) => id),
+        ofDay[0].known,
+        now,
+      ),
+    ),
+  ]);
+  return { added: added.map(({ card }) => card), marked: marked.map(({ card }) => card) };
+}
+
+/**
+ * Undoes `saveKnown` for the items that have not been graded since. A card that it added goes,
+ * unless it has a note by now. Any other is new again, in its old place in the queue.
+ * @param {Database} db @param {Item[]} items
+ * @param {Item[]} [discarded] Their cards go in any case, if they have never been graded.
+ */
+export async function undoKnown(db, items, discarded = []) {
+  /** @param {Item[]} some @param {string} condition @returns {Promise<number[]>} */
+  const idsOf = async (some, condition) =>
+    (await selectCards(db, `id, ${condition} AS fits`, some)).flatMap(({ id, fits }) =>
+      fits ? id : [],
+    );
+  const neverGraded = 'NOT EXISTS (SELECT 1 FROM review_log WHERE card_id = card.id)';
+  const ids = await idsOf(items, IS_KNOWN);
+  await db.batch([
+    ...writeIn('DELETE FROM card WHERE id', await idsOf(discarded, neverGraded)),
+    ...writeIn('DELETE FROM card WHERE known_at = created_at AND note IS NULL AND id', ids),
+    ...writeIn(
+      `UPDATE card SET state = 'new', interval_days = 0, due_at = created_at, introduced_at = NULL,
+        known_at = NULL WHERE id`,
+      ids,
+    ),
+  ]);
+}

@@ -1,0 +1,69 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { KnownButton } from '../../components/deck/KnownButton.js';
+import { FacePanel } from '../../components/japanese/FacePanel.js';
+import { Figures } from '../../components/ui/Figures.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { Message } from '../../components/ui/Message.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
+import { useCardWithHistory } from '../../context/deck/deckQueries.js';
+import { useOpenItem } from '../../context/host/useOpenItem.js';
+import { useQueueCounts } from '../../context/store/storeHooks.js';
+import { cardStatus } from '../../core/deck/cardStatus.js';
+import { CardActions } from './CardActions.js';
+import { CardHistory } from './CardHistory.js';
+import { NoteField } from './NoteField.js';
+
+/** @param {import('../../navigations/routes.js').StackProps<'Card'>} props */
+export function CardScreen({ navigation, route: { params } }) {
+  const found = useCardWithHistory({ kind: params.kind, key: params.item });
+  const { now } = useQueueCounts();
+  const openItem = useOpenItem();
+  if (!found) {
+    return (
+      <Screen title="Card" onBack={navigation.goBack}>
+        <Page>{found === null && <Message title="This card is not in your deck" />}</Page>
+      </Screen>
+    );
+  }
+
+  const { card, history } = found;
+  return (
+    <Screen
+      title="Card"
+      onBack={navigation.goBack}
+      action={
+        card.kind !== 'own' && (
+          <IconButton
+            icon={BookOpen}
+            label={`Open the ${card.kind}`}
+            onPress={() => openItem(card)}
+          />
+        )
+      }
+      footer={
+        <CardActions cards={[card]} onDone={(done) => done === 'removed' && navigation.goBack()} />
+      }
+    >
+      <Page>
+        <FacePanel face={{ ...card, meaning: card.sense ?? card.meaning }} />
+        <Section title="Your note">
+          <NoteField key={card.id} card={card} />
+        </Section>
+        <Section title={`Schedule · ${cardStatus(card, now).text}`}>
+          <Figures
+            figures={[
+              { label: 'Reviews', value: card.reviews },
+              { label: 'Missed', value: card.lapses },
+              { label: 'Interval, days', value: card.intervalDays },
+            ]}
+          />
+          <KnownButton scope={[card]} />
+        </Section>
+        <Section title="History">
+          <CardHistory card={card} history={history} />
+        </Section>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { Badges } from '../../components/dictionary/Badges.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { ProgressBar } from '../../components/ui/ProgressBar.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
+import { useProgress } from '../../context/deck/deckQueries.js';
+import { useQueueCounts } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { dayOf } from '../../core/days.js';
+import { LEARNT_DAYS } from '../../core/deck/known.js';
+import { percentOf } from '../../core/text/wording.js';
+import { ForecastChart } from './ForecastChart.js';
+
+/** @param {{ level: import('../../core/levels.js').Level, size: number, unseen: number, learnt: number }} props */
+function LevelProgress({ level, size, unseen, learnt }) {
+  const percent = percentOf(learnt, size || 1);
+  const [all, done, begun] = [size, learnt, size - unseen - learnt].map((count) =>
+    count.toLocaleString('en-US'),
+  );
+  return (
+    <View style={styles.level}>
+      <View style={styles.line}>
+        <Badges level={level} />
+        <AppText variant="small" color="muted" style={styles.counts}>
+          {done} of {all} learnt{begun !== '0' && ` · ${begun} under way`}
+        </AppText>
+        <AppText bold>{percent}%</AppText>
+      </View>
+      <ProgressBar label={`${level} learnt`} percent={percent} />
+    </View>
+  );
+}
+
+/** @param {import('../../navigations/routes.js').StackProps<'Progress'>} props */
+export function ProgressScreen({ navigation }) {
+  const { now, due } = useQueueCounts();
+  const today = dayOf(now);
+  const progress = useProgress(today);
+  return (
+    <Screen title="Progress" onBack={navigation.goBack}>
+      {progress && (
+        <Page>
+          <Section title="Reviews to come">
+            {/* Today's figure is Home's, which counts the missed cards too. */}
+            <ForecastChart today={today} days={[due, ...progress.forecast.slice(1)]} />
+          </Section>
+          <Section title="Levels">
+            {progress.levels.map((tally) => (
+              <LevelProgress key={tally.level} {...tally} />
+            ))}
+            <AppText variant="small" color="muted">
+              A card counts as learnt once its interval reaches {LEARNT_DAYS} days, or you mark it
+              as known.
+            </AppText>
+          </Section>
+        </Page>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  level: { gap: SPACE.sm, paddingBottom: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  counts: { flex: 1 },
+});
