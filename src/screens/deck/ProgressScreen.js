@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { KnownButton } from '../../components/deck/KnownButton.js';
 import { Badges } from '../../components/dictionary/Badges.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
@@ -19,7 +20,7 @@ function LevelProgress({ level, size, unseen, learnt }) {
     count.toLocaleString('en-US'),
   );
   return (
-    <View style={styles.level}>
+    <View>
       <View style={styles.line}>
         <Badges level={level} />
         <AppText variant="small" color="muted" style={styles.counts}>
@@ -28,6 +29,7 @@ function LevelProgress({ level, size, unseen, learnt }) {
         <AppText bold>{percent}%</AppText>
       </View>
       <ProgressBar label={`${level} learnt`} percent={percent} />
+      <KnownButton scope={level} label={`I know ${level}`} style={styles.known} />
     </View>
   );
 }
@@ -61,7 +63,7 @@ export function ProgressScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  level: { gap: SPACE.sm, paddingBottom: SPACE.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  known: { alignSelf: 'flex-end', paddingHorizontal: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginBottom: SPACE.sm },
   counts: { flex: 1 },
 });
