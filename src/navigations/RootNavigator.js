@@ -9,6 +9,10 @@ import { ArticleScreen } from '../screens/article/ArticleScreen.js';
 import { QuestionsScreen } from '../screens/article/QuestionsScreen.js';
 import { FirstVisitScreen } from '../screens/FirstVisitScreen.js';
 import { BackupScreen } from '../screens/backup/BackupScreen.js';
+import { CardScreen } from '../screens/deck/CardScreen.js';
+import { DeckScreen } from '../screens/deck/DeckScreen.js';
+import { ProgressScreen } from '../screens/deck/ProgressScreen.js';
+import { ImportScreen } from '../screens/import/ImportScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
@@ -72,6 +76,10 @@ export function RootNavigator() {
         <Stack.Screen name="Test" component={MockTestScreen} />
         <Stack.Screen name="Result" component={TestResultScreen} />
         <Stack.Screen name="Retry" component={RetryScreen} />
+        <Stack.Screen name="Deck" component={DeckScreen} />
+        <Stack.Screen name="Card" component={CardScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -20,6 +20,10 @@
  * @property {{ id: number }} Test
  * @property {{ id: number }} Result
  * @property {{ id: number }} Retry
+ * @property {undefined} Deck
+ * @property {{ kind: import('../core/item.js').Item['kind'], item: string }} Card
+ * @property {undefined} Progress
+ * @property {undefined} Import
  * @property {undefined} Settings
  * @property {undefined} Backup
  * @property {undefined} About
@@ -63,6 +67,10 @@ export const PATHS = {
     Test: { path: 'test/:id', parse: { id: Number } },
     Result: { path: 'result/:id', parse: { id: Number } },
     Retry: { path: 'retry/:id', parse: { id: Number } },
+    Deck: 'deck',
+    Card: 'card/:kind',
+    Progress: 'progress',
+    Import: 'import',
     Settings: 'settings',
     Backup: 'backup',
     About: 'about',

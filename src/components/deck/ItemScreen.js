@@ -6,7 +6,7 @@ import { FacePanel } from '../japanese/FacePanel.js';
 import { AppText } from '../ui/AppText.js';
 import { Message } from '../ui/Message.js';
 import { Page, Screen } from '../ui/Screen.js';
-import { DeckToggle } from './DeckToggle.js';
+import { ItemActions } from './ItemActions.js';
 
 /**
  * The frame of a word's, phrase's or kanji's own screen. Where the dictionary has lost the item, its
@@ -29,7 +29,7 @@ export function ItemScreen({ title, item, onBack, extrasOf, children }) {
     <Screen
       title={title}
       onBack={onBack}
-      footer={isRead && subject !== undefined && newCard && <DeckToggle newCard={newCard} />}
+      footer={isRead && subject !== undefined && newCard && <ItemActions newCard={newCard} />}
     >
       {isRead && subject && <Page key={item.key}>{children(subject)}</Page>}
       {isRead && subject === null && (

@@ -16,10 +16,19 @@ const FADE_MS = 120;
  * @param {string} props.title
  * @param {string} props.text
  * @param {string} props.confirmLabel
+ * @param {'danger' | 'primary'} [props.confirmKind]
  * @param {() => void} props.onConfirm
  * @param {() => void} props.onClose Called after either answer.
  */
-export function ConfirmDialog({ isOpen, title, text, confirmLabel, onConfirm, onClose }) {
+export function ConfirmDialog({
+  isOpen,
+  title,
+  text,
+  confirmLabel,
+  confirmKind = 'danger',
+  onConfirm,
+  onClose,
+}) {
   const { colors } = useTheme();
   function confirm() {
     onClose();
@@ -47,7 +56,7 @@ export function ConfirmDialog({ isOpen, title, text, confirmLabel, onConfirm, on
           </AppText>
           <AppText>{text}</AppText>
         </ScrollView>
-        <Button kind="danger" label={confirmLabel} onPress={confirm} />
+        <Button kind={confirmKind} label={confirmLabel} onPress={confirm} />
         <Button kind="secondary" label="Cancel" onPress={onClose} />
       </Panel>
     </Modal>

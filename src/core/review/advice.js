@@ -24,5 +24,7 @@ export function whatComesNext(counts) {
         : 'You have reached today’s limit of new cards. More come tomorrow.',
     );
   }
-  return sentences.join(' ');
+  return (
+    sentences.join(' ') || 'All your cards are suspended. Resume them in your deck, from Review.'
+  );
 }

@@ -11,6 +11,7 @@ import { startOfTomorrow } from '../days.js';
  * @property {number} newPerDay
  * @property {number | null} nextRelearnAt When the next ten-minute card returns.
  * @property {number | null} nextDueAt When the next card after today falls due.
+ * @property {boolean} hasSuspended
  */
 
 /** @param {QueueCounts} counts */
@@ -20,6 +21,7 @@ export const cardsReady = ({ due, newAvailable }) => due + newAvailable;
 export const isDeckEmpty = (counts) =>
   cardsReady(counts) === 0 &&
   !counts.newWaiting &&
+  !counts.hasSuspended &&
   counts.nextRelearnAt === null &&
   counts.nextDueAt === null;
 

@@ -1,6 +1,6 @@
 import { dayOf, shiftDay, startOfDay } from '../../core/days.js';
 import { RELEARN_MS } from '../../core/review/scheduler.js';
-import { CARD_COLUMNS } from './cards.js';
+import { CARD_COLUMNS, STANDING } from './cards.js';
 
 /**
  * @import { Database } from '../database.js'
@@ -37,7 +37,7 @@ const endOf = (day) => startOfDay(shiftDay(day, 1));
  * @returns {Promise<QueueCounts>}
  */
 export async function countQueue(db, now, newPerDay, day = dayOf(now)) {
-  const [{ due, unseen, introduced, nextRelearnAt, nextDueAt }] = await db.query(
+  const [{ due, unseen, introduced, nextRelearnAt, nextDueAt, suspended }] = await db.query(
     `SELECT
       (SELECT coalesce(sum(cards), 0) FROM due_tally WHERE slot < ${DAY_END} / ${SLOT_MS})
         + (SELECT count(*) FROM card WHERE ${IS_BACK}) AS due,
@@ -45,12 +45,24 @@ export async function countQueue(db, now, newPerDay, day = dayOf(now)) {
       (SELECT coalesce(sum(introduced), 0) FROM day_tally WHERE day BETWEEN ?4 AND ?5) AS introduced,
       (SELECT min(due_at) FROM card
         WHERE ${IS_MISSED} AND due_at BETWEEN ${NOW} + 1 AND ${NOW} + ${RELEARN_MS}) AS nextRelearnAt,
-      (SELECT min(due_at) FROM card WHERE ${HAS_INTERVAL} AND due_at >= ${DAY_END}) AS nextDueAt`,
+      (SELECT min(due_at) FROM card WHERE ${HAS_INTERVAL} AND due_at >= ${DAY_END}) AS nextDueAt,
+      EXISTS (SELECT 1 FROM card WHERE ${STANDING} >= 2) AS suspended`,
     [now, endOf(day), newPerDay + 1, day, shiftDay(day, LIMIT_WINDOW_DAYS)],
   );
   const newAvailable = Math.min(unseen, Math.max(0, newPerDay - introduced));
   const newWaiting = unseen > newAvailable;
-  return { now, day, due, newAvailable, newWaiting, newPerDay, nextRelearnAt, nextDueAt };
+  const hasSuspended = suspended === 1;
+  return {
+    now,
+    day,
+    due,
+    newAvailable,
+    newWaiting,
+    newPerDay,
+    nextRelearnAt,
+    nextDueAt,
+    hasSuspended,
+  };
 }
 
 /** Unlike `countQueue`, this reads them all. @param {Database} db @returns {Promise<number>} */

@@ -11,6 +11,7 @@ import { moveInLesson } from '../../context/lessons/lessonActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { RADIUS, SPACE, SWIPEABLE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { KnownButtons } from './KnownButtons.js';
 import { LessonPage } from './LessonPage.js';
 import { Swipeable } from './Swipeable.js';
 
@@ -88,6 +89,7 @@ export function Pager({ lesson, subjects, resumeAt, onBack, onFinish }) {
       <Swipeable onSwipe={turn}>
         <Page key={position} style={SWIPEABLE}>
           <LessonPage subject={subjects[position]} />
+          {lesson.type !== 'kana' && <KnownButtons subjects={subjects} position={position} />}
         </Page>
       </Swipeable>
     </Screen>

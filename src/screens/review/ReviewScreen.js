@@ -1,7 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
+import Library from 'lucide-react-native/icons/library';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect } from 'react';
 import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Screen } from '../../components/ui/Screen.js';
 import {
@@ -37,9 +39,18 @@ export function ReviewScreen({ navigation }) {
       onPress={() => dispatch(undoGrade())}
     />
   );
+  const openDeck = () => navigation.navigate('Deck');
   if (!current) {
     return (
-      <Screen title="Review" action={lastGrade && undo}>
+      <Screen
+        title="Review"
+        action={
+          <>
+            {lastGrade && undo}
+            <Button kind="plain" icon={Library} label="Deck" onPress={openDeck} />
+          </>
+        }
+      >
         <Summary onOpenLesson={(id) => navigation.navigate('Lesson', { id })} />
       </Screen>
     );
@@ -54,6 +65,7 @@ export function ReviewScreen({ navigation }) {
             {cardsReady(counts)} left
           </AppText>
           {undo}
+          <IconButton label="Deck" icon={Library} onPress={openDeck} />
         </>
       }
       onGrade={(grade) => dispatch(gradeCard(grade, { turn, cardId: current.card.id }))}

@@ -33,7 +33,9 @@ export const FORMAT_2 = [
   "CREATE INDEX card_new ON card (source, due_at) WHERE state = 'new' AND suspended = 0",
   "CREATE INDEX card_missed ON card (due_at) WHERE state = 'relearning' AND suspended = 0",
   'CREATE INDEX card_by_due_day ON card (due_at) WHERE interval_days > 0 AND suspended = 0',
-  'CREATE INDEX card_by_lapses ON card (lapses) WHERE lapses > 0',
+  'CREATE INDEX card_by_lapses ON card (lapses)',
+  'CREATE INDEX card_by_reading ON card (reading)',
+  "CREATE INDEX card_by_standing ON card (2 * suspended + (state = 'new'), due_at)",
 
   `CREATE TRIGGER card_added AFTER INSERT ON card
     WHEN NEW.interval_days > 0 AND NEW.suspended = 0 BEGIN
