@@ -8,8 +8,9 @@ import { gzipSync } from 'node:zlib';
 import { buildContent } from './buildContent.js';
 import { buildPaths } from './buildFolder.js';
 import { makeSources, TINY_COURSE, TINY_JMDICT } from '../../testing/content/makeSources.js';
+import { zipDrawings } from '../../testing/content/modelCharacters.js';
 import { scratchFolder } from '../../testing/content/scratchFolder.js';
-import { JMDICT_FILE, WORD_COUNTS_FILE } from './sources/catalogue.js';
+import { JMDICT_FILE, KANJI_LEVELS_FILE, KANJIDIC_FILE, KANJIVG_FILE, WORD_COUNTS_FILE } from './sources/catalogue.js';
 import { downloadSources } from './sources/downloadSources.js';
 
 const scratch = scratchFolder();
@@ -68,6 +69,10 @@ const BAD_FILES = [
   ],
   ['a changed list', 'n4.csv', (bytes) => `${bytes}3000009,あ,,ah\n`, 'SHA-256'],
   ['truncated word counts', WORD_COUNTS_FILE, firstHalf, 'SHA-256'],
+  ['a truncated KANJIDIC2', KANJIDIC_FILE, firstHalf, 'cut short'],
+  ['a truncated KanjiVG', KANJIVG_FILE, firstHalf, 'cut short'],
+  ['other drawings', KANJIVG_FILE, () => zipDrawings({}, { 一: ['M9 50L99 50'] }), 'SHA-256'],
+  ['changed kanji levels', KANJI_LEVELS_FILE, (bytes) => `${bytes}一,5\n`, 'SHA-256'],
 ];
 const spoil = (name, change) => publish(name, change(fs.readFileSync(join(published, name))));
 
@@ -114,6 +119,12 @@ describe('from a folder', () => {
     expect(drafts.map(fs.existsSync)).toEqual([false, true]);
   });
 
+  test('takes the same drawings however they are zipped', async () => {
+    publish(KANJIVG_FILE, zipDrawings({ level: 0 }));
+    await buildFromFolder();
+    expect(manifest().kind).toBe('full');
+  });
+
   test('names every missing file', async () => {
     for (const name of ['n1.csv', 'n2.csv']) fs.rmSync(join(published, name));
     await expect(buildFromFolder()).rejects.toThrow(/n2.csv: .*missing.*\n.*n1.csv: .*missing/);
@@ -149,7 +160,7 @@ describe('only if stale', () => {
 });
 
 describe('by download', () => {
-  test('fetches pinned files once, and JMdict on every build that is asked for', async () => {
+  test('fetches pinned files once, and the others on every build that is asked for', async () => {
     await buildByDownload();
     expect(requests).toHaveLength(sources.length);
     const { version } = manifest();
@@ -158,7 +169,7 @@ describe('by download', () => {
     await buildByDownload({ ifStale: true });
     expect(requests).toEqual([]);
     await buildByDownload();
-    expect(requests).toEqual([JMDICT_FILE]);
+    expect(requests.sort()).toEqual([JMDICT_FILE, KANJIDIC_FILE]);
     expect(manifest().version).not.toBe(version);
   });
 

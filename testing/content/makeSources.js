@@ -2,11 +2,13 @@
 import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { fingerprint } from '../../scripts/content/fingerprint.js';
-import { JMDICT_FILE, WORD_COUNTS_FILE } from '../../scripts/content/sources/catalogue.js';
+import { JMDICT_FILE, KANJI_LEVELS_FILE, KANJIDIC_FILE, KANJIVG_FILE, WORD_COUNTS_FILE } from '../../scripts/content/sources/catalogue.js';
+import { hashSource } from '../../scripts/content/sources/verifySource.js';
+import { TINY_KANJI_LEVELS, TINY_KANJIDIC, zipDrawings } from './modelCharacters.js';
 import { TINY_WORD_COUNTS } from './tinyWordCounts.js';
 
 const FIXTURES = 'testing/content';
+const LEAST_BYTES = { [JMDICT_FILE]: 400, [KANJIDIC_FILE]: 100 };
 const LIST_HEADER = 'jmdict_seq,kana,kanji,waller_definition\n';
 
 export const TINY_COURSE = join(FIXTURES, 'course');
@@ -29,6 +31,9 @@ export function makeSources(dir, { jmdict = TINY_JMDICT, host = 'http://127.0.0.
   const files = {
     [JMDICT_FILE]: gzipSync(jmdict),
     [WORD_COUNTS_FILE]: TINY_WORD_COUNTS,
+    [KANJIDIC_FILE]: gzipSync(TINY_KANJIDIC),
+    [KANJIVG_FILE]: zipDrawings(),
+    [KANJI_LEVELS_FILE]: TINY_KANJI_LEVELS,
     'n5.csv': `${LIST_HEADER}3000001,たべる,食べる,"to eat, to feed"\n`,
     'n4.csv': `${LIST_HEADER}3000005,だいこん,大根,daikon\n3000002,する,,to do\n3000003,からい,辛い,hot\n`,
     'n3.csv': `${LIST_HEADER}3000004,つらい,辛い,painful\n3000001,たべる,食べる,to live on\n`,
@@ -40,9 +45,9 @@ export function makeSources(dir, { jmdict = TINY_JMDICT, host = 'http://127.0.0.
     const path = join(dir, name);
     writeFileSync(path, content);
     const check =
-      name === JMDICT_FILE
-        ? { atLeast: { bytes: 400, entries: 3 } }
-        : { sha256: fingerprint([path]) };
+      name in LEAST_BYTES
+        ? { atLeast: { bytes: LEAST_BYTES[name], entries: 3 } }
+        : { sha256: hashSource(name, path) };
     return { name, url: `${host}/${name}`, ...check };
   });
 }

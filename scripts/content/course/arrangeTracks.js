@@ -3,6 +3,7 @@
 import _ from 'lodash';
 import { LEVELS } from '../../../src/core/levels.js';
 import { plainText } from '../../../src/core/text/markup.js';
+import { addKanjiLessons } from '../kanji/addKanjiLessons.js';
 
 /** @typedef {Pick<Lesson, 'id' | 'type' | 'title' | 'preview'> & { keys: string[] }} BuildLesson */
 
@@ -10,10 +11,11 @@ const WORDS_IN_A_PREVIEW = 4;
 
 /**
  * Each track's lessons, in order.
- * @param {Pick<LoadedContent, 'course'>} content
+ * @param {Pick<LoadedContent, 'course' | 'characters'>} content
  * @returns {Record<string, BuildLesson[]>}
  */
-export function arrangeTracks({ course }) {
+export function arrangeTracks(content) {
+  const { course } = content;
   const vocabulary = course.wordLessons.map(({ id, title, level, words }) => ({
     id,
     type: /** @type {const} */ ('vocab'),
@@ -31,7 +33,7 @@ export function arrangeTracks({ course }) {
   }));
   const byId = _.keyBy([...vocabulary, ...phrases], 'id');
   return {
-    ...Object.fromEntries(LEVELS.map((level) => [level, _.filter(vocabulary, { level })])),
+    ...Object.fromEntries(LEVELS.map((level) => [level, addKanjiLessons(_.filter(vocabulary, { level }), level, content)])),
     JFT: course.jftLessonIds.map((id) => byId[id]),
   };
 }

@@ -2,17 +2,22 @@
  * @typedef {object} Source
  * @property {string} name Its file name, in the cache and in a CONTENT_SOURCES folder.
  * @property {string} url
- * @property {string} [sha256] For a file that never changes.
- * @property {{ bytes: number, entries: number }} [atLeast] For JMdict, which changes daily.
+ * @property {string} [sha256] For a file that never changes. A zip's is of the drawings in it.
+ * @property {{ bytes: number, entries: number }} [atLeast] For JMdict and KANJIDIC2, which change.
  */
 
 export const JMDICT_FILE = 'JMdict_e_examp.gz';
 export const WORD_COUNTS_FILE = 'tubelex-ja-base-pos.tsv.xz';
+export const KANJIDIC_FILE = 'kanjidic2.xml.gz';
+export const KANJIVG_FILE = 'kanjivg-20250816-main.zip';
+export const KANJI_LEVELS_FILE = 'JLPT_kanji_ALL.csv';
 
 const LISTS_URL =
   'https://raw.githubusercontent.com/stephenmk/yomitan-jlpt-vocab/f92f43449d8ecb5692065f7e9c407b243ca939b1/original_data';
 const WORD_COUNTS_URL =
   'https://raw.githubusercontent.com/naist-nlp/tubelex/2a0fc6eaf19498f70f78f9e721858cb31cfb5b80/frequencies';
+const KANJI_LEVELS_URL =
+  'https://raw.githubusercontent.com/Bluskyo/JLPT_Vocabulary/6c94c2c2835133e8d005202dee8e075470bea73c/data/kanji/results';
 
 const LIST_HASHES = {
   'n5.csv': 'c370961f92087e15d059548e1b3d01bab714306c739b3f3caa0adfa921d679ed',
@@ -38,5 +43,20 @@ export const SOURCES = [
     name: WORD_COUNTS_FILE,
     url: `${WORD_COUNTS_URL}/${WORD_COUNTS_FILE}`,
     sha256: '28b0742a16b9d8f429201afb55fbd47e7505ab35f168355093937ea3a65e4889',
+  },
+  {
+    name: KANJIDIC_FILE,
+    url: `https://www.edrdg.org/kanjidic/${KANJIDIC_FILE}`,
+    atLeast: { bytes: 1_000_000, entries: 13_000 },
+  },
+  {
+    name: KANJIVG_FILE,
+    url: `https://github.com/KanjiVG/kanjivg/releases/download/r20250816/${KANJIVG_FILE}`,
+    sha256: 'c26fb4168a3e9b6fa08269263203342903f7300562626d8a9b43ec657743fa54',
+  },
+  {
+    name: KANJI_LEVELS_FILE,
+    url: `${KANJI_LEVELS_URL}/${KANJI_LEVELS_FILE}`,
+    sha256: '1f2b7b2f40813772833da44ad52e60cce32ac893806e9c05a57417f54087a63a',
   },
 ];

@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { writeAtomically } from '../writeAtomically.js';
-import { findFault, readWholeJmdict } from './verifySource.js';
+import { findFault, readWhole } from './verifySource.js';
 
 const SILENCE_LIMIT_MS = 10_000;
 
@@ -39,7 +39,7 @@ const download = (source, path, silenceLimitMs) =>
     await fetchTo(source.url, draft, silenceLimitMs);
     const fault = findFault(source, draft);
     if (fault) throw new Error(fault);
-    if (source.atLeast) await readWholeJmdict(source, draft);
+    if (source.atLeast) await readWhole(source, draft);
   });
 
 /**

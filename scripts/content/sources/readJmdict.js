@@ -1,8 +1,7 @@
 /** @import { Reading, Sense, Spelling } from '../../../src/core/dictionary/entry.js' */
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { createGunzip } from 'node:zlib';
+/** @import { XmlElement } from './xmlRecords.js' */
 import { SaxesParser } from 'saxes';
+import { childrenOf, listenForRecords, parseGzipped, textsOf } from './xmlRecords.js';
 
 /**
  * @typedef {{ priorities: string[] }} Prioritised JMdict's ke_pri or re_pri codes.
@@ -25,21 +24,9 @@ import { SaxesParser } from 'saxes';
  * @property {JmdictEntry[]} entries
  * @property {Map<string, string>} tagDescriptions
  * @property {string | null} date
- *
- * @typedef {object} XmlElement
- * @property {string} name
- * @property {Record<string, string>} attributes
- * @property {XmlElement[]} children
- * @property {string} text
  */
 
 const VERSION_STAMP_ID = 9999999;
-
-/** @param {XmlElement} parent @param {...string} names */
-const childrenOf = (parent, ...names) => parent.children.filter(({ name }) => names.includes(name));
-
-/** @param {XmlElement} parent @param {...string} names */
-const textsOf = (parent, ...names) => childrenOf(parent, ...names).map(({ text }) => text);
 
 /** @param {XmlElement} element */
 function toReading(element) {
@@ -112,8 +99,6 @@ function toEntry(element) {
 export async function readJmdict(path) {
   /** @type {Jmdict} */
   const jmdict = { entries: [], tagDescriptions: new Map(), date: null };
-  /** @type {XmlElement[]} */
-  const open = [];
   const parser = new SaxesParser();
 
   parser.on('doctype', (dtd) => {
@@ -126,30 +111,14 @@ export async function readJmdict(path) {
   parser.on('comment', (comment) => {
     jmdict.date ??= comment.match(/JMdict created: *([\d-]+)/)?.[1] ?? null;
   });
-  parser.on('opentag', ({ name, attributes }) => {
-    if (name === 'JMdict') {
-      jmdict.date ??= attributes.created ?? null;
-      return;
-    }
-    const element = { name, attributes, children: [], text: '' };
-    open.at(-1)?.children.push(element);
-    open.push(element);
-  });
-  parser.on('text', (text) => {
-    const element = open.at(-1);
-    if (element) element.text += text;
-  });
-  parser.on('closetag', () => {
-    const element = open.pop();
-    if (element?.name !== 'entry') return;
+  listenForRecords(parser, (element, root) => {
+    jmdict.date ??= root.attributes.created ?? null;
+    if (element.name !== 'entry') return;
     const entry = toEntry(element);
     const isWord = entry.id !== VERSION_STAMP_ID && entry.readings.length && entry.senses.length;
     if (isWord) jmdict.entries.push(entry);
   });
 
-  await pipeline(createReadStream(path), createGunzip().setEncoding('utf8'), async (chunks) => {
-    for await (const chunk of chunks) parser.write(chunk);
-  });
-  parser.close();
+  await parseGzipped(parser, path);
   return jmdict;
 }

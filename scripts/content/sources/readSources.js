@@ -1,10 +1,25 @@
 /** @import { Source } from './catalogue.js' */
+/** @import { Jmdict } from './readJmdict.js' */
+/** @import { KanjidicEntry } from './readKanjidic.js' */
 import { join } from 'node:path';
 import { ContentError } from '../ContentError.js';
-import { JMDICT_FILE, WORD_COUNTS_FILE } from './catalogue.js';
+import {
+  JMDICT_FILE,
+  KANJI_LEVELS_FILE,
+  KANJIDIC_FILE,
+  KANJIVG_FILE,
+  WORD_COUNTS_FILE,
+} from './catalogue.js';
 import { readJlptLists } from './readJlptLists.js';
+import { readKanjiLevels } from './readKanjiLevels.js';
+import { readKanjivg } from './readKanjivg.js';
 import { readWordCounts } from './readWordCounts.js';
-import { findFault, readWholeJmdict } from './verifySource.js';
+import { findFault, readWhole } from './verifySource.js';
+
+/** @typedef {Awaited<ReturnType<typeof readCharacters>>} Characters */
+
+/** The starter's. @type {Characters} */
+export const NO_CHARACTERS = { kanji: [], drawings: new Map(), levels: new Map() };
 
 /** @param {string} path @param {string} fault */
 const unusable = (path, fault) => `Cannot use ${path}: ${fault}.`;
@@ -23,13 +38,27 @@ export function verifySources(dir, sources) {
   if (faults.length) throw new ContentError(faults.join('\n'));
 }
 
+/** @param {string} dir @param {Source[]} sources @param {string} file */
+function readChanging(dir, sources, file) {
+  const source = /** @type {Source} */ (sources.find(({ name }) => name === file));
+  return readWhole(source, join(dir, file)).catch((error) => {
+    throw new ContentError(unusable(join(dir, file), error.message));
+  });
+}
+
 /** @param {string} dir @param {Source[]} sources */
 export async function readSources(dir, sources) {
-  const source = /** @type {Source} */ (sources.find(({ name }) => name === JMDICT_FILE));
-  const path = join(dir, JMDICT_FILE);
   const wordCounts = await readWordCounts(join(dir, WORD_COUNTS_FILE));
-  const jmdict = await readWholeJmdict(source, path).catch((error) => {
-    throw new ContentError(unusable(path, error.message));
-  });
+  const jmdict = /** @type {Jmdict} */ (await readChanging(dir, sources, JMDICT_FILE));
   return { jmdict, listed: readJlptLists(dir), wordCounts };
+}
+
+/** @param {string} dir @param {Source[]} sources */
+export async function readCharacters(dir, sources) {
+  const { entries } = await readChanging(dir, sources, KANJIDIC_FILE);
+  return {
+    kanji: /** @type {KanjidicEntry[]} */ (entries),
+    drawings: readKanjivg(join(dir, KANJIVG_FILE)),
+    levels: readKanjiLevels(join(dir, KANJI_LEVELS_FILE)),
+  };
 }

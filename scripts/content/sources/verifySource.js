@@ -2,34 +2,52 @@
 import { statSync } from 'node:fs';
 import { ContentError } from '../ContentError.js';
 import { fingerprint } from '../fingerprint.js';
+import { JMDICT_FILE, KANJIDIC_FILE, KANJIVG_FILE } from './catalogue.js';
 import { readJmdict } from './readJmdict.js';
+import { readKanjidic } from './readKanjidic.js';
+import { unzipDrawings } from './readKanjivg.js';
+
+const CHANGING = {
+  [JMDICT_FILE]: { title: 'JMdict', read: readJmdict },
+  [KANJIDIC_FILE]: { title: 'KANJIDIC2', read: readKanjidic },
+};
+
+/**
+ * The hash that is pinned. The same drawings can be zipped in many ways, so theirs leaves the zip out.
+ * @param {string} name @param {string} path
+ */
+export const hashSource = (name, path) =>
+  name === KANJIVG_FILE ? fingerprint([], unzipDrawings(path).flat()) : fingerprint([path]);
 
 /**
  * What a quick look finds wrong with a source's file, or null.
  * @param {Source} source
  * @param {string} path
  */
-export function findFault({ sha256, atLeast }, path) {
+export function findFault({ name, sha256, atLeast }, path) {
   const size = statSync(path, { throwIfNoEntry: false })?.size;
   if (size === undefined) return 'the file is missing';
   if (atLeast && size < atLeast.bytes) return `it has only ${size} bytes, too few to be whole`;
-  if (sha256 && fingerprint([path]) !== sha256) {
-    return `its SHA-256 is not the pinned one, so its ${size} bytes are cut short or changed`;
+  try {
+    if (!sha256 || hashSource(name, path) === sha256) return null;
+  } catch (error) {
+    return `it is cut short or cannot be read (${/** @type {Error} */ (error).message})`;
   }
-  return null;
+  return `its SHA-256 is not the pinned one, so its ${size} bytes are cut short or changed`;
 }
 
 /**
- * No hash can vouch for JMdict, so only reading it to the end shows that it is whole.
+ * No hash can vouch for a file that changes, so only reading it to the end shows that it is whole.
  * @param {Source} source
  * @param {string} path
  */
-export async function readWholeJmdict({ atLeast }, path) {
-  const jmdict = await readJmdict(path).catch((error) => {
-    throw new ContentError(`it is cut short or is not gzipped JMdict XML (${error.message})`);
+export async function readWhole({ name, atLeast }, path) {
+  const { title, read } = CHANGING[/** @type {keyof typeof CHANGING} */ (name)];
+  const whole = await read(path).catch((error) => {
+    throw new ContentError(`it is cut short or is not gzipped ${title} XML (${error.message})`);
   });
-  if (atLeast && jmdict.entries.length < atLeast.entries) {
-    throw new ContentError(`it has only ${jmdict.entries.length} entries, too few to be whole`);
+  if (atLeast && whole.entries.length < atLeast.entries) {
+    throw new ContentError(`it has only ${whole.entries.length} entries, too few to be whole`);
   }
-  return jmdict;
+  return whole;
 }

@@ -1,4 +1,5 @@
 import { itemId } from '../../core/item.js';
+import { KANA_LESSONS } from '../../core/kana/kanaLessons.js';
 import { percentDone } from '../../core/lessons/lessonProgress.js';
 import { tracksFrom } from '../../core/lessons/tracks.js';
 import { getLesson, getLessonIds, getLessons } from '../../data/content/lessons.js';
@@ -18,7 +19,7 @@ import { getHalfDoneLessons, getLessonProgress } from '../../data/learner/progre
 const CHECKED_AT_ONCE = 8;
 
 /** @param {Databases['learner']} learner @param {Lesson[]} lessons @returns {Promise<LessonStatus[]>} */
-async function withStatus(learner, lessons) {
+export async function withStatus(learner, lessons) {
   const progress = await getLessonProgress(
     learner,
     lessons.map(({ id }) => id),
@@ -44,19 +45,23 @@ export async function readTrack({ content, learner }, track) {
   return { track, lessons: await withStatus(learner, await getLessons(content, track)) };
 }
 
+/** @param {string} lessonId */
+const findKanaLesson = (lessonId) => KANA_LESSONS.find(({ id }) => id === lessonId);
+
 /** @param {Databases} databases @param {string} lessonId */
 export async function readLesson({ content, learner }, lessonId) {
-  const lesson = await getLesson(content, lessonId);
+  const lesson = findKanaLesson(lessonId) ?? (await getLesson(content, lessonId));
   if (!lesson) return null;
   const subjects = await getSubjects(content, lesson.items);
   const { position = 0 } = (await getLessonProgress(learner, [lessonId]))[lessonId] ?? {};
   return { lesson, subjects, resumeAt: Math.min(position, subjects.length - 1) };
 }
 
-/** @param {Databases} databases @param {Track} target */
-async function readHalfDoneLesson({ content, learner }, target) {
+/** @param {Databases} databases @param {Track} target @param {boolean} readsKana */
+async function readHalfDoneLesson({ content, learner }, target, readsKana) {
   for (const visit of await getHalfDoneLessons(learner, Date.now())) {
-    const lesson = await getLesson(content, visit.lessonId, target);
+    const kanaLesson = readsKana ? undefined : findKanaLesson(visit.lessonId);
+    const lesson = kanaLesson ?? (await getLesson(content, visit.lessonId, target));
     if (!lesson) continue;
     if ((visit.target ?? lesson.track) !== target) return null;
     const [status] = await withStatus(learner, [lesson]);
@@ -80,11 +85,15 @@ async function readFirstUnfinished({ content, learner }, track) {
 
 /**
  * The unfinished lesson in which a page was last turned, unless the target has changed since. Else
- * the first unfinished one from the target on.
+ * the next kana lesson for a learner who cannot read them, or the first unfinished one from the target on.
  * @param {Databases} databases @param {Track} target
  */
-export async function readNextLesson(databases, target) {
-  let next = await readHalfDoneLesson(databases, target);
+export async function readNextLesson(databases, target, readsKana = true) {
+  let next = await readHalfDoneLesson(databases, target, readsKana);
+  if (!next && !readsKana) {
+    const kana = await withStatus(databases.learner, KANA_LESSONS);
+    next = kana.find(({ percent }) => percent < 100) ?? null;
+  }
   for (const track of tracksFrom(target)) next ??= await readFirstUnfinished(databases, track);
   return next;
 }

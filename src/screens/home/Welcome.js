@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button.js';
+import { Choice } from '../../components/ui/Choice.js';
+import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Headword } from '../../components/japanese/Headword.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
@@ -32,6 +34,18 @@ export function Welcome() {
             text="Learn words in short lessons, then review each one just before you would forget it."
           />
         </View>
+        <SettingRow
+          stacked
+          label="Can you read hiragana and katakana?"
+          hint={settings.readsKana ? undefined : 'Your first lessons will teach them.'}
+        >
+          <Choice
+            label="Can you read hiragana and katakana?"
+            options={['Yes', 'Not yet']}
+            value={settings.readsKana ? 'Yes' : 'Not yet'}
+            onChange={(choice) => answer(() => ({ readsKana: choice === 'Yes' }))}
+          />
+        </SettingRow>
         <StudyPlanFields plan={settings} onChange={answer} />
       </Page>
     </Screen>

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LessonRow } from '../../components/lessons/LessonRow.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Choice } from '../../components/ui/Choice.js';
 import { List } from '../../components/ui/List.js';
@@ -11,7 +12,7 @@ import { SPACE } from '../../context/theme/theme.js';
 import { countOfItems } from '../../core/lessons/lesson.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
 import { countOf } from '../../core/text/wording.js';
-import { LessonRow } from './LessonRow.js';
+import { KanaCharts } from './KanaCharts.js';
 
 /** @import { LessonStatus } from '../../context/lessons/lessonReads.js' */
 
@@ -31,7 +32,7 @@ function TrackSummary({ lessons }) {
 
 /** @param {import('../../navigations/routes.js').TabProps<'Learn'>} props */
 export function LearnScreen({ navigation, route }) {
-  const { targetLevel } = useSettings();
+  const { targetLevel, readsKana } = useSettings();
   const track = TRACKS.find((name) => name === route.params?.level) ?? targetLevel;
   const shown = useTrack(track);
   const openLesson = useCallback(
@@ -62,7 +63,9 @@ export function LearnScreen({ navigation, route }) {
           data={shown.lessons}
           renderItem={({ item }) => <LessonRow lesson={item} onOpen={openLesson} />}
           windowSize={7}
-          ListHeaderComponent={<TrackSummary lessons={shown.lessons} />}
+          ListHeaderComponent={<>
+{(shown.track === 'N5' || !readsKana) && <KanaCharts onOpen={(script) => navigation.navigate('Kana', { script })} />}
+<TrackSummary lessons={shown.lessons} /></>}
           ListFooterComponent={
             <AppText variant="small" color="muted" style={[styles.note, styles.footnote]}>
               {shown.track === 'JFT'

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
-import { Animated, PanResponder, StyleSheet } from 'react-native';
-import { SWIPEABLE } from '../../context/theme/theme.js';
+import { useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 const START_DISTANCE = 16;
-const TURN_DISTANCE = 64;
+/** Counted from where the drag was taken for a swipe. */
+const TURN_DISTANCE = 48;
 
 /**
  * Follows a sideways drag, and reports one that goes far enough. Upright drags are left to scroll.
@@ -11,26 +12,24 @@ const TURN_DISTANCE = 64;
  */
 export function Swipeable({ onSwipe, children }) {
   const [offset] = useState(() => new Animated.Value(0));
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dx, dy }) =>
-          Math.abs(dx) > START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
-        onPanResponderTerminationRequest: () => false,
-        onPanResponderMove: (_, { dx }) => offset.setValue(dx),
-        onPanResponderTerminate: () => offset.setValue(0),
-        onPanResponderRelease(_, { dx }) {
-          offset.setValue(0);
-          if (Math.abs(dx) > TURN_DISTANCE) onSwipe(dx < 0 ? 1 : -1);
-        },
-      }),
-    [offset, onSwipe],
-  );
+  const gesture = usePanGesture({
+    testID: 'swipe',
+    runOnJS: true,
+    activeOffsetX: [-START_DISTANCE, START_DISTANCE],
+    failOffsetY: [-START_DISTANCE, START_DISTANCE],
+    onUpdate: ({ translationX }) => offset.setValue(translationX),
+    onDeactivate({ translationX, canceled }) {
+      offset.setValue(0);
+      if (!canceled && Math.abs(translationX) > TURN_DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
+    },
+  });
   return (
-    <Animated.View style={[styles.page, { transform: [{ translateX: offset }] }]} {...panHandlers}>
-      {children}
-    </Animated.View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Animated.View style={[styles.page, { transform: [{ translateX: offset }] }]}>
+        {children}
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, userSelect: 'none', ...SWIPEABLE } });
+const styles = StyleSheet.create({ page: { flex: 1 } });

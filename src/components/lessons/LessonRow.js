@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { countOfItems } from '../../core/lessons/lesson.js';
-import { AppText } from '../../components/ui/AppText.js';
-import { LessonPreview } from '../../components/lessons/LessonPreview.js';
-import { Tappable } from '../../components/ui/Tappable.js';
+import { AppText } from '../ui/AppText.js';
+import { LessonPreview } from './LessonPreview.js';
+import { Tappable } from '../ui/Tappable.js';
 
 const NUMBER_SQUARE = 40;
 

@@ -1,0 +1,148 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { shortMeaning, showReading } from '../../core/kanji/kanji.js';
+import { countOf } from '../../core/text/wording.js';
+import { Badges } from '../dictionary/Badges.js';
+import { Headword } from '../japanese/Headword.js';
+import { AppText } from '../ui/AppText.js';
+import { Button } from '../ui/Button.js';
+import { Panel } from '../ui/Panel.js';
+import { Section } from '../ui/Section.js';
+import { StrokeOrder } from '../writing/StrokeOrder.js';
+import { LinkRow } from './LinkRow.js';
+
+/** @import { Kanji, KanjiReading } from '../../core/kanji/kanji.js' */
+
+const READINGS_ON_A_CARD = 3;
+const READING_WIDTH = 88;
+
+/** @param {{ word: import('../../core/item.js').Face }} props */
+const WordLines = ({ word }) => (
+  <View style={styles.fill}>
+    <AppText variant="inline">{`${word.headword}【${word.reading}】`}</AppText>
+    <AppText variant="small" color="muted">
+      {word.meaning}
+    </AppText>
+  </View>
+);
+
+/** @param {{ title: string, readings: KanjiReading[] }} props */
+function Readings({ title, readings }) {
+  const { largeText } = useTheme();
+  if (readings.length === 0) return null;
+  const others = readings.filter(({ word }) => !word).map(({ text }) => showReading(text));
+  const hasWords = others.length < readings.length;
+  return (
+    <Section title={title}>
+      {readings.map(
+        ({ text, word }) =>
+          word && (
+            <LinkRow key={text} item={word}>
+              <View style={[styles.fill, !largeText && styles.sideBySide]}>
+                <AppText variant="inline" color="primary" style={!largeText && styles.reading}>
+                  {showReading(text)}
+                </AppText>
+                <WordLines word={word} />
+              </View>
+            </LinkRow>
+          ),
+      )}
+      {others.length > 0 && (
+        <AppText variant={hasWords ? 'small' : 'inline'} color={hasWords ? 'muted' : 'text'}>
+          {`${hasWords ? 'Also ' : ''}${others.join('、')}`}
+        </AppText>
+      )}
+    </Section>
+  );
+}
+
+/** @param {Pick<Kanji, 'on' | 'kun'>} props */
+const BothReadings = ({ on, kun }) => (
+  <>
+    <Readings title="On readings, from Chinese" readings={on} />
+    <Readings title="Kun readings, native Japanese" readings={kun} />
+  </>
+);
+
+/** The back of a kanji's card, which keeps to what was to be recalled. @param {{ kanji: Kanji }} props */
+export const KanjiAnswer = ({ kanji }) => (
+  <>
+    <Panel>
+      <Headword text={kanji.character} />
+      <AppText variant="lead" centered>
+        {shortMeaning(kanji)}
+      </AppText>
+    </Panel>
+    <BothReadings
+      on={kanji.on.slice(0, READINGS_ON_A_CARD)}
+      kun={kanji.kun.slice(0, READINGS_ON_A_CARD)}
+    />
+  </>
+);
+
+/** A kanji on its own screen and in a lesson. @param {{ kanji: Kanji }} props */
+export function KanjiPage({ kanji }) {
+  const { character, level, meanings, strokes, strokeCount, parts, words } = kanji;
+  const navigation = useNavigation();
+  return (
+    <>
+      <Panel>
+        <View style={styles.forms}>
+          <View style={styles.printed}>
+            <Headword text={character} />
+            <Badges level={level} />
+          </View>
+          {strokes && <StrokeOrder character={character} strokes={strokes} playsAtOnce />}
+        </View>
+        <AppText variant="lead" centered>
+          {meanings.join(', ') || shortMeaning(kanji)}
+        </AppText>
+        {strokes ? (
+          <Button
+            kind="secondary"
+            icon={PenLine}
+            label="Practise"
+            onPress={() => navigation.dispatch(StackActions.push('Writing', { target: character }))}
+          />
+        ) : (
+          <AppText variant="small" color="muted" centered>
+            {countOf(strokeCount, 'stroke')}. No stroke order is recorded for this rare kanji.
+          </AppText>
+        )}
+      </Panel>
+      <BothReadings on={kanji.on} kun={kanji.kun} />
+      {parts.length > 0 && (
+        <Section title="Components">
+          {parts.map(({ shape, kanji: key, meaning }) => (
+            <LinkRow key={shape} item={key ? { kind: 'kanji', key } : null}>
+              <AppText variant="listWord">{shape}</AppText>
+              <AppText style={styles.fill}>
+                {key && key !== shape ? `${meaning} (a form of ${key})` : meaning}
+              </AppText>
+            </LinkRow>
+          ))}
+        </Section>
+      )}
+      {words.length > 0 && (
+        <Section title="Example words">
+          {words.map((word) => (
+            <LinkRow key={word.key} item={word}>
+              <WordLines word={word} />
+            </LinkRow>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  reading: { minWidth: READING_WIDTH },
+  forms: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: SPACE.lg },
+  printed: { alignItems: 'center', gap: SPACE.md, paddingTop: SPACE.lg },
+});

@@ -1,0 +1,7 @@
+import { kanjiIn } from '../../core/kanji/kanji.js';
+import { getKanjiSummaries } from '../../data/content/kanji.js';
+import { defineQuery } from '../store/defineQuery.js';
+
+export const useKanjiIn = defineQuery('kanjiIn', ({ content }, /** @type {string} */ text) =>
+  getKanjiSummaries(content, kanjiIn(text)),
+);

@@ -1,0 +1,107 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KanaDrill } from '../../components/kana/KanaDrill.js';
+import { LessonRow } from '../../components/lessons/LessonRow.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { Choice } from '../../components/ui/Choice.js';
+import { Page, Screen } from '../../components/ui/Screen.js';
+import { Section } from '../../components/ui/Section.js';
+import { SettingRow } from '../../components/ui/SettingRow.js';
+import { Toggle } from '../../components/ui/Toggle.js';
+import { notify } from '../../context/host/notices.js';
+import { useKanaProgress } from '../../context/kana/kanaQueries.js';
+import { changeSettings } from '../../context/settings/settingsActions.js';
+import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { kanaChart, kanaKeys, SCRIPTS, scriptName } from '../../core/kana/kanaChart.js';
+import { drillReport, KNOWN_AFTER } from '../../core/kana/kanaDrill.js';
+import { lessonsOf } from '../../core/kana/kanaLessons.js';
+import { KanaGrid } from './KanaGrid.js';
+
+/** @import { KanaProgress } from '../../context/kana/kanaReads.js' */
+
+const VIEWS = /** @type {const} */ (['Chart', 'Lessons']);
+
+/** The kana of the finished lessons, or before any is finished, of the first. @param {KanaProgress} progress */
+function kanaMet({ script, lessons }) {
+  const finished = lessonsOf(script).filter((_, at) => lessons[at].percent === 100);
+  const met = finished.length ? finished : lessonsOf(script).slice(0, 1);
+  return met.flatMap(({ items }) => items.map(({ key }) => key));
+}
+
+/** @param {import('../../navigations/routes.js').StackProps<'Kana'>} props */
+export function KanaScreen({ navigation, route }) {
+  const dispatch = useAppDispatch();
+  const { readsKana } = useSettings();
+  const script = SCRIPTS.find((name) => name === route.params.script) ?? SCRIPTS[0];
+  const progress = useKanaProgress(script);
+  const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('Chart'));
+  const [isDrilling, setDrilling] = useState(false);
+  const write = useCallback(
+    (/** @type {string} */ target) => navigation.navigate('Writing', { target }),
+    [navigation],
+  );
+
+  if (isDrilling && progress) {
+    return (
+      <KanaDrill
+        fresh={[]}
+        earlier={readsKana ? kanaKeys(script) : kanaMet(progress)}
+        tallies={progress.tallies}
+        onBack={() => setDrilling(false)}
+        onDone={(result) => {
+          notify(drillReport(result));
+          setDrilling(false);
+        }}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={scriptName(script)}
+      onBack={navigation.goBack}
+      footer={<Button label="Start a drill" onPress={() => setDrilling(true)} />}
+    >
+      <Page key={view}>
+        <Choice label="View" options={VIEWS} value={view} onChange={setView} />
+        {progress && view === 'Chart' && (
+          <>
+            {kanaChart(progress.script).map(({ title, rows }) => (
+              <Section key={title} title={title}>
+                <KanaGrid rows={rows} progress={progress} onOpen={write} />
+              </Section>
+            ))}
+            <AppText variant="small" color="muted">
+              Tap a kana to hear and write it. Its bar fills with {KNOWN_AFTER} right answers in a
+              row, and a pen marks those that you have written.
+            </AppText>
+          </>
+        )}
+        {progress && view === 'Lessons' && (
+          <>
+            <SettingRow label="Kana first" hint="Home offers these lessons before any others.">
+              <Toggle
+                label="Kana first"
+                isOn={!readsKana}
+                onChange={(isOn) => dispatch(changeSettings({ readsKana: !isOn }))}
+              />
+            </SettingRow>
+            <View style={styles.lessons}>
+              {progress.lessons.map((lesson) => (
+                <LessonRow
+                  key={lesson.id}
+                  lesson={lesson}
+                  onOpen={(id) => navigation.navigate('Lesson', { id })}
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+// The rows bring their own margins.
+const styles = StyleSheet.create({ lessons: { marginHorizontal: -SPACE.lg } });

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText.js';
+import { Tappable } from '../../components/ui/Tappable.js';
+import { useKanaProgress } from '../../context/kana/kanaQueries.js';
+import { RADIUS, SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { inScript, SCRIPTS, scriptName } from '../../core/kana/kanaChart.js';
+import { percentOf } from '../../core/text/wording.js';
+
+/** @typedef {import('../../core/kana/kanaChart.js').Script} Script */
+
+/** @param {{ script: Script, onOpen: (script: Script) => void }} props */
+function ChartTile({ script, onOpen }) {
+  const { colors } = useTheme();
+  const lessons = useKanaProgress(script)?.lessons;
+  const percent = lessons
+    ? percentOf(lessons.filter((lesson) => lesson.percent === 100).length, lessons.length)
+    : 0;
+  return (
+    <Tappable
+      aria-label={`${scriptName(script)} chart, ${percent}%`}
+      onPress={() => onOpen(script)}
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
+    >
+      <AppText variant="listWord">{inScript('あ', script)}</AppText>
+      <View style={styles.fill}>
+        <AppText bold>{scriptName(script)}</AppText>
+        <AppText variant="caption" color="muted">
+          Chart · {percent}%
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+/** @param {{ onOpen: (script: Script) => void }} props */
+export function KanaCharts({ onOpen }) {
+  const { largeText } = useTheme();
+  return (
+    <View style={[styles.tiles, !largeText && styles.sideBySide]}>
+      {SCRIPTS.map((script) => (
+        <View key={script} style={!largeText && styles.fill}>
+          <ChartTile script={script} onOpen={onOpen} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  sideBySide: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+  },
+});
