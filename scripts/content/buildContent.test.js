@@ -10,7 +10,13 @@ import { buildPaths } from './buildFolder.js';
 import { makeSources, TINY_COURSE, TINY_JMDICT } from '../../testing/content/makeSources.js';
 import { zipDrawings } from '../../testing/content/modelCharacters.js';
 import { scratchFolder } from '../../testing/content/scratchFolder.js';
-import { JMDICT_FILE, KANJI_LEVELS_FILE, KANJIDIC_FILE, KANJIVG_FILE, WORD_COUNTS_FILE } from './sources/catalogue.js';
+import {
+  JMDICT_FILE,
+  KANJI_LEVELS_FILE,
+  KANJIDIC_FILE,
+  KANJIVG_FILE,
+  WORD_COUNTS_FILE,
+} from './sources/catalogue.js';
 import { downloadSources } from './sources/downloadSources.js';
 
 const scratch = scratchFolder();

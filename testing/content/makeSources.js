@@ -2,7 +2,13 @@
 import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { JMDICT_FILE, KANJI_LEVELS_FILE, KANJIDIC_FILE, KANJIVG_FILE, WORD_COUNTS_FILE } from '../../scripts/content/sources/catalogue.js';
+import {
+  JMDICT_FILE,
+  KANJI_LEVELS_FILE,
+  KANJIDIC_FILE,
+  KANJIVG_FILE,
+  WORD_COUNTS_FILE,
+} from '../../scripts/content/sources/catalogue.js';
 import { hashSource } from '../../scripts/content/sources/verifySource.js';
 import { TINY_KANJI_LEVELS, TINY_KANJIDIC, zipDrawings } from './modelCharacters.js';
 import { TINY_WORD_COUNTS } from './tinyWordCounts.js';

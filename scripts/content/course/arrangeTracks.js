@@ -33,7 +33,12 @@ export function arrangeTracks(content) {
   }));
   const byId = _.keyBy([...vocabulary, ...phrases], 'id');
   return {
-    ...Object.fromEntries(LEVELS.map((level) => [level, addKanjiLessons(_.filter(vocabulary, { level }), level, content)])),
+    ...Object.fromEntries(
+      LEVELS.map((level) => [
+        level,
+        addKanjiLessons(_.filter(vocabulary, { level }), level, content),
+      ]),
+    ),
     JFT: course.jftLessonIds.map((id) => byId[id]),
   };
 }

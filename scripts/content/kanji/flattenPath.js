@@ -13,7 +13,7 @@ const cubicAt = (t, [a, b, c, d]) =>
 
 /**
  * The library's own points are evenly spaced, which is not needed, and take 20 s for all of KanjiVG.
- * @param {ReturnType<svgPathProperties['getParts']>[number]} part
+ * @param {ReturnType<InstanceType<typeof svgPathProperties>['getParts']>[number]} part
  * @returns {Point[]}
  */
 function pointsOf({ start, end, details }) {

@@ -17,7 +17,7 @@ import { childrenOf, listenForRecords } from './xmlRecords.js';
  */
 
 const DRAWING_FILE = /^kanji\/([0-9a-f]{5})\.svg$/;
-export const KANJIVG_BOX = 109;
+const KANJIVG_BOX = 109;
 
 /** @param {string} path @returns {[name: string, svg: string][]} By name. */
 export function unzipDrawings(path) {
@@ -46,7 +46,8 @@ function toDrawing(character, svg) {
   const parser = new SaxesParser();
   listenForRecords(parser, (group) => groups.push(group));
   parser.write(svg).close();
-  const strokes = pathsIn(groups[0]).map((path) => flattenPath(path, KANJIVG_BOX));
+  // 參 has two of its strokes twice.
+  const strokes = _.uniq(pathsIn(groups[0])).map((path) => flattenPath(path, KANJIVG_BOX));
   return {
     strokes: packStrokes(strokes),
     strokeCount: strokes.length,

@@ -25,7 +25,11 @@ export function StrokeOrder({ character, strokes, playsAtOnce }) {
   /** @typedef {{ index: number, isPlaying: boolean, take: number }} Place */
   const [chosen, setChosen] = useState(/** @type {Place | null} */ (null));
   const plays = Boolean(playsAtOnce) && isStill === false;
-  const { index, isPlaying, take } = chosen ?? { index: plays ? 0 : whole, isPlaying: plays, take: 0 };
+  const { index, isPlaying, take } = chosen ?? {
+    index: plays ? 0 : whole,
+    isPlaying: plays,
+    take: 0,
+  };
 
   /** Steps go round, by way of the whole character. @param {number} to @param {boolean} goesOn */
   const show = (to, goesOn) =>

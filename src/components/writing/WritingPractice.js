@@ -91,7 +91,14 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
   );
   const status = (
     <View style={{ minHeight: 3 * TYPE.small.lineHeight * Math.min(textScale, MAX_SCALE) }}>
-      <AppText aria-live="polite" variant="small" bold centered color={feedback.tone} maxScale={MAX_SCALE}>
+      <AppText
+        aria-live="polite"
+        variant="small"
+        bold
+        centered
+        color={feedback.tone}
+        maxScale={MAX_SCALE}
+      >
         {feedback.text}
       </AppText>
       {isUntouched && hasGuide && (
@@ -127,7 +134,10 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
               icon={RotateCcw}
               disabled={isUntouched}
               onPress={() => setProgress(START)}
-              style={[styles.again, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+              style={[
+                styles.again,
+                { backgroundColor: colors.surface, borderColor: colors.outline },
+              ]}
             />
             <Button
               kind={isDone ? 'primary' : 'secondary'}
@@ -178,5 +188,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   guide: { paddingRight: SPACE.md },
   fill: { flex: 1 },
-  again: { alignSelf: 'stretch', paddingHorizontal: SPACE.xl, borderWidth: 1, borderRadius: RADIUS.md },
+  again: {
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACE.xl,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+  },
 });

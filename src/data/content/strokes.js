@@ -30,7 +30,11 @@ export const unpackStrokes = (packed) =>
  * @returns {Promise<Record<string, Stroke[] | undefined>>} By character.
  */
 export async function getStrokes(db, characters) {
-  const rows = await selectIn(db, 'SELECT code, packed FROM strokes WHERE code', codesOf(characters));
+  const rows = await selectIn(
+    db,
+    'SELECT code, packed FROM strokes WHERE code',
+    codesOf(characters),
+  );
   return Object.fromEntries(
     rows.map(({ code, packed }) => [String.fromCodePoint(code), unpackStrokes(packed)]),
   );

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LessonRow } from '../../components/lessons/LessonRow.js';
+import { MockTestRow } from '../../components/tests/MockTestRow.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Choice } from '../../components/ui/Choice.js';
 import { List } from '../../components/ui/List.js';
@@ -63,9 +64,15 @@ export function LearnScreen({ navigation, route }) {
           data={shown.lessons}
           renderItem={({ item }) => <LessonRow lesson={item} onOpen={openLesson} />}
           windowSize={7}
-          ListHeaderComponent={<>
-{(shown.track === 'N5' || !readsKana) && <KanaCharts onOpen={(script) => navigation.navigate('Kana', { script })} />}
-<TrackSummary lessons={shown.lessons} /></>}
+          ListHeaderComponent={
+            <>
+              {(shown.track === 'N5' || !readsKana) && (
+                <KanaCharts onOpen={(script) => navigation.navigate('Kana', { script })} />
+              )}
+              <MockTestRow track={shown.track} />
+              <TrackSummary lessons={shown.lessons} />
+            </>
+          }
           ListFooterComponent={
             <AppText variant="small" color="muted" style={[styles.note, styles.footnote]}>
               {shown.track === 'JFT'
