@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
@@ -12,6 +13,7 @@ import { SPACE } from '../../context/theme/theme.js';
 
 export function Welcome() {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const settings = useSettings();
   /** Each answer is saved at once, since the tabs lead away from here. @param {(stored: typeof settings) => Partial<typeof settings>} change */
   const answer = (change) =>
@@ -47,6 +49,11 @@ export function Welcome() {
           />
         </SettingRow>
         <StudyPlanFields plan={settings} onChange={answer} />
+        <Button
+          kind="plain"
+          label="Restore a backup"
+          onPress={() => navigation.dispatch(StackActions.push('Backup'))}
+        />
       </Page>
     </Screen>
   );

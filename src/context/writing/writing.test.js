@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+import { addModelCharacters } from '../../../testing/content/addModelCharacters.js';
+import { device } from '../../../testing/native/device.js';
+import { startApp } from '../../../testing/phoneApp.js';
+import { KANA_LESSONS } from '../../core/kana/kanaLessons.js';
+import { readKanaProgress } from '../kana/kanaReads.js';
+import { finishLesson, moveInLesson } from '../lessons/lessonActions.js';
+import { readLesson, readNextLesson, readTrack } from '../lessons/lessonReads.js';
+import { recordWriting } from './writingActions.js';
+import { readExercise } from './writingReads.js';
+
+let app;
+beforeEach(async () => {
+  device.reset('android');
+  await addModelCharacters(join(device.folders.package, 'content.db'));
+  app = await startApp();
+});
+
+test('a kanji lesson puts parts first, shows readings in words, and adds kanji cards', async () => {
+  const { id } = (await readTrack(app.databases, 'N5')).lessons.find(
+    ({ type }) => type === 'kanji',
+  );
+  const { lesson, subjects } = await readLesson(app.databases, id);
+  const keys = subjects.map(({ key }) => key);
+  expect(keys.indexOf('口')).toBeLessThan(keys.indexOf('言'));
+  const { kanji } = subjects[keys.indexOf('言')];
+  expect(kanji.parts).toEqual([{ shape: '口', kanji: '口', meaning: 'mouth' }]);
+  expect(kanji.kun.find(({ text }) => text === 'い.う').word.headword).toBe('言う');
+  expect((await readExercise(app.databases, keys[0])).next).toBe(keys[1]);
+  await app.dispatch(finishLesson(lesson, subjects));
+  expect(app.card.kind).toBe('kanji');
+});
+
+test('an attempt is stored, and shows on the chart', async () => {
+  expect(await readExercise(app.databases, 'きゃ')).toMatchObject({
+    isFirstTime: true,
+    characters: { length: 2 },
+  });
+  await app.dispatch(recordWriting({ target: 'きゃ', correctStrokes: 6, totalStrokes: 7 }));
+  expect((await readKanaProgress(app.databases, 'hiragana')).written).toEqual(['きゃ']);
+});
+
+test('kana come first only for a learner who cannot read them', async () => {
+  const next = async (readsKana) => (await readNextLesson(app.databases, 'N5', readsKana)).id;
+  await app.dispatch(moveInLesson('hiragana-vowels', 2));
+  expect([await next(false), await next(true)]).toEqual(['hiragana-vowels', 'n5-greetings']);
+  for (const lesson of KANA_LESSONS) await app.dispatch(finishLesson(lesson, []));
+  expect(await next(false)).toBe('n5-greetings');
+});

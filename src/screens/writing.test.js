@@ -1,0 +1,82 @@
+import { join } from 'node:path';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { addModelCharacters } from '../../testing/content/addModelCharacters.js';
+import { device } from '../../testing/native/device.js';
+import { openApp, PATIENT, press, sees } from '../../testing/phoneScreens.js';
+
+/** The square's size until it has been laid out. */
+const SIZE = 160;
+const SUN = [
+  [
+    [32, 20],
+    [32, 92],
+  ],
+  [
+    [32, 21],
+    [78, 21],
+    [78, 92],
+  ],
+  [
+    [33, 55],
+    [77, 55],
+  ],
+  [
+    [33, 88],
+    [77, 88],
+  ],
+];
+
+function draw(stroke) {
+  const places = stroke.map(([x, y]) => ({ x: (x * SIZE) / 109, y: (y * SIZE) / 109 }));
+  const events = [places[0], ...places, places.at(-1)];
+  return act(() => fireGestureHandler(getByGestureTestId('pen'), events));
+}
+
+async function install(os) {
+  device.reset(os);
+  await addModelCharacters(join(device.folders.package, 'content.db'));
+  await openApp();
+}
+
+describe.each(['android', 'ios'])('on %s', (os) => {
+  test('acceptance check 10: a stroke of 日 out of order is rejected, and animated after three failures', async () => {
+    await install(os);
+    await press('Start learning');
+    await press('Learn', 'tab');
+    await press(/^Hiragana chart/);
+    await press(/^あ a/);
+    await sees('Draw stroke 1 of 3.');
+    expect(device.spoken.map(({ text }) => text)).toEqual(['ア']);
+    await press('Back');
+    await press('Back');
+
+    await press('Dictionary', 'tab');
+    const box = await screen.findByLabelText('Search the dictionary', {}, PATIENT);
+    await act(() => box.props.onChangeText('日曜日'));
+    await press(/Sunday/);
+    await press(/day, sun/);
+    await press('Practise');
+    await sees('Draw stroke 1 of 4.');
+    for (const wrong of [1, 2]) await draw(SUN[wrong]);
+    await sees('Out of order: that stroke comes later. Try stroke 1 again.');
+    await draw(SUN[3]);
+    await sees('Out of order: that stroke comes later. Start at the dot.');
+    for (const stroke of SUN) await draw(stroke);
+    await sees('Done: 3 of 4 strokes right first time.');
+  });
+});
+
+test('a learner who cannot read kana is led to see, write and drill them', async () => {
+  await install('android');
+  await press('Not yet', 'radio');
+  await press('Start learning');
+  await sees('Hiragana: the five vowels');
+  await press('Start lesson');
+  for (const page of [1, 2, 3, 4]) {
+    await sees(`${page} / 5`);
+    await press('Next');
+  }
+  await press('Write them');
+  await sees('Draw stroke 1 of 3.');
+});
