@@ -5,8 +5,8 @@ import { testAccess } from './support/access.js';
 import { expect, FULL_APP, installVoices, JAPANESE_VOICE, test } from './support/test.js';
 
 /** Opens the lesson that teaches a kanji, turns to its page and presses Practise. */
-async function practiseInLesson({ page, site, learner }, character) {
-  const lessons = await getLessons(openNodeDatabase('build/content.db', { readOnly: true }), 'N5');
+async function practiseInLesson({ page, site, learner }, character, level) {
+  const lessons = await getLessons(openNodeDatabase('build/content.db', { readOnly: true }), level);
   const { id, items } = lessons.find(
     ({ type, items }) => type === 'kanji' && items.some(({ key }) => key === character),
   );
@@ -30,7 +30,7 @@ test.describe('on the full dictionary', () => {
     site,
     learner,
   }) => {
-    const strokes = await practiseInLesson({ page, site, learner }, '日');
+    const strokes = await practiseInLesson({ page, site, learner }, '日', 'N5');
     const help = page.getByRole('img', { name: 'Writing square' }).getByTestId('animated-stroke');
     for (const wrong of [1, 2, 3]) {
       await expect(help).toHaveCount(0);
@@ -50,7 +50,7 @@ test.describe('on the full dictionary', () => {
     learner,
   }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    const strokes = await practiseInLesson({ page, site, learner }, '言');
+    const strokes = await practiseInLesson({ page, site, learner }, '言', 'N4');
     await draw(page, strokes[0], 'finger');
     await draw(page, strokes[1], 'pen');
     await learner.sees('Correct. Now stroke 3');

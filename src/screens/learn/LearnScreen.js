@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KnownButton } from '../../components/deck/KnownButton.js';
 import { LessonRow } from '../../components/lessons/LessonRow.js';
 import { MockTestRow } from '../../components/tests/MockTestRow.js';
 import { AppText } from '../../components/ui/AppText.js';
@@ -74,11 +75,14 @@ export function LearnScreen({ navigation, route }) {
             </>
           }
           ListFooterComponent={
-            <AppText variant="small" color="muted" style={[styles.note, styles.footnote]}>
-              {shown.track === 'JFT'
-                ? 'JFT Basic has no word list. This track is unofficial: lessons for daily life and work at about level A2.'
-                : 'There is no official JLPT word list, so levels are approximate.'}
-            </AppText>
+            <>
+              <KnownButton key={shown.track} scope={shown.track} label="I know this level" />
+              <AppText variant="small" color="muted" style={[styles.note, styles.footnote]}>
+                {shown.track === 'JFT'
+                  ? 'JFT Basic has no word list. This track is unofficial: lessons for daily life and work at about level A2.'
+                  : 'There is no official JLPT word list, so levels are approximate.'}
+              </AppText>
+            </>
           }
         />
       )}
