@@ -1,4 +1,5 @@
 import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeHost } from './components/ui/NoticeHost.js';
 import { logDrawingError } from './context/host/errors.js';
@@ -20,7 +21,9 @@ export function App() {
             )}
           >
             <SpeechProvider>
-              <RootNavigator />
+              <GestureHandlerRootView>
+                <RootNavigator />
+              </GestureHandlerRootView>
             </SpeechProvider>
           </ErrorBoundary>
           <NoticeHost />

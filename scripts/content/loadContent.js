@@ -6,7 +6,7 @@ import { loadTokenizer } from './furigana/tokenizer.js';
 import { mergeEntries } from './mergeEntries.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
 import { SOURCES } from './sources/catalogue.js';
-import { readSources } from './sources/readSources.js';
+import { NO_CHARACTERS, readCharacters, readSources } from './sources/readSources.js';
 import { speechHints } from './speechHints.js';
 import { findUses } from './findUses.js';
 
@@ -16,6 +16,7 @@ import { findUses } from './findUses.js';
  * @property {string} contentDir
  * @property {Course} course
  * @property {BuildEntry[]} entries
+ * @property {import('./sources/readSources.js').Characters} characters
  * @property {WordCounts} wordCounts
  * @property {Map<string, string>} tagDescriptions
  * @property {string | null} dictionaryDate
@@ -40,6 +41,7 @@ export async function loadContent(
   { contentDir = CONTENT_DIR, sources = SOURCES } = {},
 ) {
   const course = readCourse(contentDir);
+  const characters = sourcesDir ? await readCharacters(sourcesDir, sources) : NO_CHARACTERS;
   const { jmdict, listed, wordCounts } = sourcesDir
     ? await readSources(sourcesDir, sources)
     : NOTHING_PUBLISHED;
@@ -55,6 +57,7 @@ export async function loadContent(
     contentDir,
     course,
     entries,
+    characters,
     wordCounts,
     tagDescriptions: jmdict.tagDescriptions,
     dictionaryDate: jmdict.date,

@@ -5,10 +5,12 @@ import { fingerprint } from './fingerprint.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
 import { writeHomographs } from './writers/writeHomographs.js';
+import { writeKanji } from './writers/writeKanji.js';
 import { writeLessons } from './writers/writeLessons.js';
 import { writePhrases } from './writers/writePhrases.js';
 import { writePictures } from './writers/writePictures.js';
 import { writeReadings } from './writers/writeReadings.js';
+import { writeStrokes } from './writers/writeStrokes.js';
 import { writeTable } from './writers/writeTable.js';
 import { writeTagNames } from './writers/writeTagNames.js';
 import { writeTests } from './writers/writeTests.js';
@@ -25,6 +27,8 @@ const WRITERS = [
   writeReadings,
   writeLessons,
   writeTests,
+  writeKanji,
+  writeStrokes,
 ];
 
 /**

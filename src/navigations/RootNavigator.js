@@ -13,6 +13,8 @@ import { CardScreen } from '../screens/deck/CardScreen.js';
 import { DeckScreen } from '../screens/deck/DeckScreen.js';
 import { ProgressScreen } from '../screens/deck/ProgressScreen.js';
 import { ImportScreen } from '../screens/import/ImportScreen.js';
+import { KanaScreen } from '../screens/kana/KanaScreen.js';
+import { KanjiScreen } from '../screens/KanjiScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
@@ -25,6 +27,7 @@ import { RevisionScreen } from '../screens/tests/RevisionScreen.js';
 import { TestResultScreen } from '../screens/tests/TestResultScreen.js';
 import { TestSetupScreen } from '../screens/tests/TestSetupScreen.js';
 import { WordScreen } from '../screens/word/WordScreen.js';
+import { WritingScreen } from '../screens/WritingScreen.js';
 import { guardScreen } from './guardScreen.js';
 import { keepScreens, linking } from './linking.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -64,6 +67,9 @@ export function RootNavigator() {
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="Questions" component={QuestionsScreen} />
         <Stack.Screen name="OwnText" component={OwnTextScreen} />
+        <Stack.Screen name="Kanji" component={KanjiScreen} />
+        <Stack.Screen name="Kana" component={KanaScreen} />
+        <Stack.Screen name="Writing" component={WritingScreen} />
         {/* A swipe across a lesson turns its page, so on iOS only the edge goes back. */}
         <Stack.Screen
           name="Lesson"

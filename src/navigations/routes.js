@@ -13,6 +13,9 @@
  * @property {import('../core/news/article.js').ArticleKey} Article
  * @property {{ id: string }} Questions
  * @property {undefined} OwnText
+ * @property {{ character: string }} Kanji
+ * @property {{ script: string }} Kana
+ * @property {{ target: string }} Writing
  * @property {{ id: string }} Lesson
  * @property {{ id: string }} Practice On the lesson of that id.
  * @property {undefined} Revision
@@ -60,6 +63,9 @@ export const PATHS = {
     Article: 'read/:source',
     Questions: 'questions/:id',
     OwnText: 'own-text',
+    Kanji: 'kanji/:character',
+    Kana: 'kana/:script',
+    Writing: 'write/:target',
     Lesson: 'lesson/:id',
     Practice: 'practice/:id',
     Revision: 'revision',

@@ -1,4 +1,5 @@
 import { NativeModules, Platform } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { device, nativeModules } from './device.js';
 
 jest.mock(

@@ -6,6 +6,7 @@ import { useCallback } from 'react';
 /** The screen of each kind of item that has one. @type {Partial<Record<Item['kind'], (key: string) => [string, object]>>} */
 const SCREENS = {
   word: (key) => ['Word', { id: Number(key) }],
+  kanji: (key) => ['Kanji', { character: key }],
   phrase: (key) => ['Phrase', { id: key }],
 };
 

@@ -3,7 +3,10 @@
 /** @import { Database } from '../database.js' */
 import keyBy from 'lodash/keyBy.js';
 import { itemId } from '../../core/item.js';
+import { findKana, kanaSubject } from '../../core/kana/kana.js';
+import { kanjiSubject } from '../../core/kanji/kanji.js';
 import { phraseSubject, wordSubject } from '../../core/subject.js';
+import { getKanji } from './kanji.js';
 import { getPhrases } from './phrases.js';
 import { getWords } from './words.js';
 
@@ -11,6 +14,8 @@ import { getWords } from './words.js';
 const READERS = {
   word: async (db, keys) => (await getWords(db, keys.map(Number))).map(wordSubject),
   phrase: async (db, keys) => (await getPhrases(db, keys)).map(phraseSubject),
+  kanji: async (db, keys) => (await getKanji(db, keys)).map(kanjiSubject),
+  kana: async (_db, keys) => keys.flatMap((key) => findKana(key) ?? []).map(kanaSubject),
 };
 
 /**

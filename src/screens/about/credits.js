@@ -24,6 +24,25 @@ export const CREDITS = [
     ],
   },
   {
+    title: 'Kanji',
+    text: 'KANJIDIC2 is the property of the Electronic Dictionary Research and Development Group, and is used under the group’s licence, CC BY-SA 4.0. Kanji levels are Jonathan Waller’s (CC BY), converted by Bluskyo. The notes on kana are model-written.',
+    links: [
+      {
+        label: 'The KANJIDIC project',
+        url: 'https://www.edrdg.org/wiki/index.php/KANJIDIC_Project',
+      },
+      { label: 'The kanji levels', url: 'https://github.com/Bluskyo/JLPT_Vocabulary' },
+    ],
+  },
+  {
+    title: 'Strokes',
+    text: 'Stroke order and components are adapted from KanjiVG, by Ulrich Apel.',
+    links: [
+      { label: 'KanjiVG', url: 'https://kanjivg.tagaini.net' },
+      { label: 'CC BY-SA 3.0', url: 'https://creativecommons.org/licenses/by-sa/3.0/' },
+    ],
+  },
+  {
     title: 'The course',
     text: 'The lessons, with their meanings, sentences, notes, phrases and translations, are model-written. Spellings and readings are checked against JMdict.',
     links: [],

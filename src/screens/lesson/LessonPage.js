@@ -1,5 +1,7 @@
 import { CourseUsage } from '../../components/dictionary/CourseUsage.js';
 import { WordHeading } from '../../components/dictionary/WordHeading.js';
+import { KanaPage } from '../../components/kana/KanaPage.js';
+import { KanjiPage } from '../../components/kanji/KanjiPage.js';
 import { PhrasePage } from '../../components/lessons/PhrasePage.js';
 import { Button } from '../../components/ui/Button.js';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
@@ -19,6 +21,10 @@ export function LessonPage({ subject }) {
           <Button kind="plain" label="Open in the dictionary" onPress={() => openItem(subject)} />
         </>
       );
+    case 'kanji':
+      return <KanjiPage kanji={subject.kanji} />;
+    case 'kana':
+      return <KanaPage kana={subject.kana} />;
     case 'phrase':
       return <PhrasePage phrase={subject.phrase} />;
   }

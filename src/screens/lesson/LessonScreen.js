@@ -6,6 +6,7 @@ import { notify } from '../../context/host/notices.js';
 import { finishLesson } from '../../context/lessons/lessonActions.js';
 import { useLesson } from '../../context/lessons/lessonQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
+import { KanaLesson } from './KanaLesson.js';
 import { Pager } from './Pager.js';
 
 /** The ids of the lessons that were cut from word lists, such as n3-12. */
@@ -27,6 +28,7 @@ export function LessonScreen({ navigation, route }) {
     navigation.replace('Practice', { id: found.lesson.id });
   }
 
+  if (found?.lesson.type === 'kana') return <KanaLesson key={found.lesson.id} {...found} />;
   if (found) {
     return <Pager key={found.lesson.id} {...found} onBack={navigation.goBack} onFinish={finish} />;
   }

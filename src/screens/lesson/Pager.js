@@ -21,10 +21,11 @@ import { Swipeable } from './Swipeable.js';
  * @param {import('../../core/lessons/lesson.js').Lesson} props.lesson
  * @param {import('../../core/subject.js').Subject[]} props.subjects
  * @param {number} props.resumeAt
+ * @param {string} [props.finishLabel]
  * @param {() => void} props.onBack
  * @param {() => void} props.onFinish
  */
-export function Pager({ lesson, subjects, resumeAt, onBack, onFinish }) {
+export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBack, onFinish }) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const [position, setPosition] = useState(resumeAt);
@@ -73,7 +74,7 @@ export function Pager({ lesson, subjects, resumeAt, onBack, onFinish }) {
             ]}
           />
           <Button
-            label={isLast ? 'Finish' : 'Next'}
+            label={isLast ? finishLabel : 'Next'}
             onPress={isLast ? onFinish : () => turn(1)}
             repeats={isLast ? undefined : 'next'}
             style={styles.next}

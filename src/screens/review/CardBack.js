@@ -1,6 +1,7 @@
 import { WordHeading } from '../../components/dictionary/WordHeading.js';
 import { ExampleRow } from '../../components/japanese/ExampleRow.js';
 import { FacePanel } from '../../components/japanese/FacePanel.js';
+import { KanjiAnswer } from '../../components/kanji/KanjiPage.js';
 import { PhrasePage } from '../../components/lessons/PhrasePage.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
@@ -24,6 +25,8 @@ function Answer({ card, subject }) {
         </>
       );
     }
+    case 'kanji':
+      return <KanjiAnswer kanji={subject.kanji} />;
     case 'phrase':
       return <PhrasePage phrase={subject.phrase} />;
     default:

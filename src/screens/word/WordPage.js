@@ -7,6 +7,7 @@ import { ExampleRow } from '../../components/japanese/ExampleRow.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Section } from '../../components/ui/Section.js';
 import { SenseList } from './SenseList.js';
+import { WordKanji } from './WordKanji.js';
 
 /** @import { Example, Word } from '../../core/dictionary/entry.js' */
 
@@ -49,6 +50,7 @@ export function WordPage({ word, sense }) {
       <Section title="Meanings">
         <SenseList senses={word.senses} tagNames={word.tagNames} />
       </Section>
+      <WordKanji word={word} />
       <Examples title={word.course ? 'More examples' : 'Examples'} examples={word.examples} />
       <OtherForms word={word} />
     </>
