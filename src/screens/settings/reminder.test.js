@@ -40,13 +40,14 @@ async function seesReview() {
 }
 
 beforeAll(watchReminder);
+// Or `comeBack` would also wake the apps of earlier tests.
+beforeEach(() => AppState.addEventListener.mockClear());
 afterEach(() => Date.now.mockRestore());
 
 describe.each(['android', 'ios'])('on %s', (os) => {
   beforeEach(async () => {
     travelTo('Europe/Berlin');
     setClock('2027-03-26 12:00');
-    AppState.addEventListener.mockClear();
     await installApp(os);
     await press('Settings');
   });
