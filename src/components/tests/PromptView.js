@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpeech } from '../../context/speech/SpeechProvider.js';
 import { SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { isSpokenOnly } from '../../core/tests/question.js';
 import { Headword } from '../japanese/Headword.js';
 import { Picture } from '../japanese/Picture.js';
@@ -17,6 +18,16 @@ const LONGEST_TITLE = 40;
 
 /** @param {string} english */
 const aloneVariant = (english) => (english.length > LONGEST_TITLE ? 'heading' : 'title');
+
+/** On a phone's side the prompt has half the width, too little for practice squares. @param {{ text: string }} props */
+const Word = ({ text }) =>
+  useTheme().isShort ? (
+    <AppText variant="longHeadword" centered>
+      {text}
+    </AppText>
+  ) : (
+    <Headword text={text} />
+  );
 
 /** @param {{ text: string }} props */
 function Listen({ text }) {
@@ -40,7 +51,7 @@ export function PromptView({ prompt }) {
   return (
     <>
       {picture && <Picture svg={picture} label="The picture" size={PICTURE_SIZE} />}
-      {word && <Headword text={word} />}
+      {word && <Word text={word} />}
       {(reading || lines || speech) && (
         <View style={[styles.spoken, speech && reading && styles.centeredOnText]}>
           <View style={styles.japanese}>
