@@ -8,9 +8,9 @@ const IOS_NORMAL_RATE = 0.5;
 
 /**
  * @typedef {object} Utterance
- * @property {() => void} end
+ * @property {(finished: boolean) => void} end
  * @property {string | number} [id] Known once the engine has taken the text.
- * @property {Set<string | number>} [endedIds] An engine can report the end before it gives the id.
+ * @property {Map<string | number, boolean>} [endings] An engine can report the end before the id.
  */
 
 /** @type {Utterance | null} */
@@ -18,8 +18,9 @@ let current = null;
 
 for (const event of ['tts-finish', 'tts-cancel', 'tts-error']) {
   Tts.addListener(event, (/** @type {any} */ { utteranceId }) => {
-    current?.endedIds?.add(utteranceId);
-    if (current?.id === utteranceId) current?.end();
+    const finished = event === 'tts-finish';
+    current?.endings?.set(utteranceId, finished);
+    if (current?.id === utteranceId) current?.end(finished);
   });
 }
 
@@ -43,10 +44,10 @@ export async function hasJapaneseVoice() {
 }
 
 /**
- * Stops what is playing and speaks. Resolves when the speech ends, however it ends.
+ * Stops what is playing and speaks. Resolves when the speech ends: with true if it was all said.
  * @param {string} text
  * @param {number} rate A multiple of normal speed.
- * @returns {Promise<void>}
+ * @returns {Promise<boolean>}
  */
 export function speak(text, rate) {
   stopSpeaking();
@@ -54,13 +55,13 @@ export function speak(text, rate) {
     current = { end };
     start(current, text, rate).catch((error) => {
       logError('speaking', error);
-      end();
+      end(false);
     });
   });
 }
 
 export function stopSpeaking() {
-  current?.end();
+  current?.end(false);
   current = null;
   // Android refuses the call while it has no engine, and then nothing is playing.
   Tts.stop(false).catch(() => {});
@@ -85,7 +86,8 @@ async function start(utterance, text, rate) {
     Tts.setIgnoreSilentSwitch('ignore'),
   ]);
   if (utterance !== current) return;
-  utterance.endedIds = new Set();
+  utterance.endings = new Map();
   utterance.id = await Tts.speak(text);
-  if (utterance.endedIds.has(utterance.id)) utterance.end();
+  const finished = utterance.endings.get(utterance.id);
+  if (finished !== undefined) utterance.end(finished);
 }

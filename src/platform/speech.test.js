@@ -30,15 +30,15 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   });
 
   test.each([
-    ['finishes', () => device.finishSpeech()],
-    ['fails mid-word', () => device.failSpeech()],
-    ['is stopped', stopSpeaking],
-  ])('speak resolves when the speech %s, and no sooner', async (_, end) => {
+    ['finishes', true, () => device.finishSpeech()],
+    ['fails mid-word', false, () => device.failSpeech()],
+    ['is stopped', false, stopSpeaking],
+  ])('when the speech %s, and no sooner, speak resolves with %s', async (_, finished, end) => {
     const ended = await say('ねこ');
     expect(ended).not.toHaveBeenCalled();
     end();
     await settled();
-    expect(ended).toHaveBeenCalled();
+    expect(ended).toHaveBeenCalledWith(finished);
     expect(device.speaking).toEqual([]);
   });
 
@@ -70,7 +70,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
       await Promise.resolve();
       return id;
     });
-    expect(await say('ねこ')).toHaveBeenCalled();
+    expect(await say('ねこ')).toHaveBeenCalledWith(false);
   });
 
   test('with no Japanese voice nothing is read out in another language', async () => {

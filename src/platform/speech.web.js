@@ -28,21 +28,22 @@ export function stopSpeaking() {
 }
 
 /**
- * Resolves when the speech ends, for whatever reason.
+ * Resolves when the speech ends: with true if it was all said.
  * @param {string} text @param {number} rate A multiple of normal speed.
- * @returns {Promise<void>}
+ * @returns {Promise<boolean>}
  */
 export async function speak(text, rate) {
   const voice = findVoice();
-  if (!synthesis || !voice) return;
+  if (!synthesis || !voice) return false;
   stopSpeaking();
   const utterance = Object.assign(new SpeechSynthesisUtterance(text), {
     voice,
     rate,
     lang: 'ja-JP',
   });
-  await new Promise((resolve) => {
-    utterance.onend = utterance.onerror = resolve;
+  return new Promise((resolve) => {
+    utterance.onend = () => resolve(true);
+    utterance.onerror = () => resolve(false);
     synthesis.speak(utterance);
   });
 }

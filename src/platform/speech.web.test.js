@@ -1,5 +1,5 @@
-/** The name of the voice that speaks in a browser with these Japanese voices. */
-async function speakerAmong(voices) {
+/** Speaks in a browser with these Japanese voices. */
+async function speakAmong(voices, ending = 'onend') {
   let speaker;
   globalThis.SpeechSynthesisUtterance = class {};
   globalThis.speechSynthesis = {
@@ -8,13 +8,13 @@ async function speakerAmong(voices) {
     cancel() {},
     speak(utterance) {
       speaker = utterance.voice.name;
-      utterance.onend();
+      utterance[ending]();
     },
   };
   let speech;
   jest.isolateModules(() => (speech = require('./speech.web.js')));
-  await speech.speak('ねこ', 1);
-  return speaker;
+  const finished = await speech.speak('ねこ', 1);
+  return { speaker, finished };
 }
 
 const EDDY = { name: 'Eddy (Japanese (Japan))' };
@@ -28,5 +28,9 @@ test.each([
   ['Microsoft Ayumi', [{ name: 'Microsoft Ayumi' }, { name: 'Microsoft Haruka' }]],
   [EDDY.name, [EDDY, { ...KYOKO, localService: false }]],
 ])('the most natural voice on the device speaks: %s', async (name, voices) => {
-  expect(await speakerAmong(voices)).toBe(name);
+  expect(await speakAmong(voices)).toEqual({ speaker: name, finished: true });
+});
+
+test('speech that fails is not finished', async () => {
+  expect((await speakAmong([KYOKO], 'onerror')).finished).toBe(false);
 });
