@@ -25,7 +25,7 @@ const SpeechContext = createContext(/** @type {Voice} */ ({}));
 
 /**
  * Speech that stops when the component goes or its screen is left. `say` resolves once it has ended:
- * with true, unless it was stopped, cut off by other speech, or had no voice.
+ * with true, unless it failed, was stopped or cut off by other speech, or had no voice.
  */
 export function useSpeech() {
   const { hasVoice, sayFor, stopFor } = useContext(SpeechContext);
@@ -69,8 +69,8 @@ export function SpeechProvider({ children }) {
         notify('Install a Japanese voice in system settings');
         return false;
       }
-      if (playing.current === speech) await speak(text, rate);
-      return playing.current === speech;
+      const finished = playing.current === speech && (await speak(text, rate));
+      return finished && playing.current === speech;
     }
     return { hasVoice, sayFor, stopFor };
   }, [hasVoice, lookForVoice, rate, stopFor]);
