@@ -139,7 +139,8 @@ function insertsFor(tables, page) {
 export async function fillTables(db, pages, onProgress) {
   const tables = await describeAll(db);
   const upkeep = await db.query(
-    "SELECT type, name, sql FROM sqlite_master WHERE type IN ('index', 'trigger') AND sql NOTNULL",
+    `SELECT type, name, rtrim(sql, char(10)) AS sql FROM sqlite_master
+      WHERE type IN ('index', 'trigger') AND sql NOTNULL`,
   );
   await db.batch(upkeep.map(({ type, name }) => [`DROP ${type} ${name}`]));
   for (const { page, progress } of pages) {

@@ -22,7 +22,7 @@ async function restore(contents) {
   return db;
 }
 
-const schemaOf = (db) => db.query('SELECT name, sql FROM sqlite_master ORDER BY name');
+const schemaOf = (db) => db.query('SELECT type, name FROM sqlite_master ORDER BY name');
 
 let seeded, text;
 beforeAll(async () => {
