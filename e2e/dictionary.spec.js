@@ -52,3 +52,35 @@ test('Japanese is drawn in the bundled font', async ({ page, learner }) => {
     .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
     .toContain('loaded');
 });
+
+test('a sentence is listed word by word, and each opens', async ({ learner }) => {
+  await learner.search('電車が遅れています');
+  await learner.sees('Word by word');
+  await expect(learner.results).toContainText([/^電車/, /^が/, /^遅れる.*polite progressive/]);
+  await learner.tap(learner.results.nth(2));
+  await learner.sees('Meanings');
+});
+
+test('a typo is mended, and said so, but the box keeps it', async ({ learner }) => {
+  await learner.search('hosptial');
+  await learner.sees('Showing “hospital”');
+  await expect(learner.results.first()).toContainText('病院');
+  await expect(learner.searchBox).toHaveValue('hosptial');
+});
+
+test('a phrase is found by its English, and opens', async ({ page, learner }) => {
+  await learner.search('where is the toilet');
+  await expect(learner.results.first()).toContainText(/^Phrase.*どこ/);
+  await learner.tap(learner.results.first());
+  await page.waitForURL(/phrase\//);
+});
+
+test('"with" makes a card that teaches "with"', async ({ learner }) => {
+  await learner.search('with');
+  await learner.tap(learner.results.filter({ hasText: /^と/ }).first());
+  await learner.press('Add to flashcards');
+  await learner.press('Back');
+  await learner.openTab('Review');
+  await learner.press(/^Show/);
+  await learner.sees(/\bwith\b/);
+});

@@ -2,8 +2,6 @@
 /** @import { JmdictEntry } from './sources/readJmdict.js' */
 import { isUsualForm } from '../../src/core/dictionary/entry.js';
 
-export { isUsualForm };
-
 /** @param {Reading} reading @param {string} spelling */
 export const reads = ({ onlyFor }, spelling) => onlyFor?.includes(spelling) ?? true;
 

@@ -9,6 +9,9 @@ import { unpackKnown } from '../../../src/data/content/packedEntry.js';
 
 /** @typedef {(text: string) => TextWord[]} Split */
 
+/** The commonest entries. All of them would take the build past its 2 GB. */
+const KEPT_IN_MEMORY = 8000;
+
 /**
  * The app's splitter for the build, whose writers cannot wait for a promise.
  * @param {import('node:sqlite').DatabaseSync} db Has its dictionary written already.
@@ -18,10 +21,14 @@ export function splitterOf(db) {
   const rows = db.prepare("SELECT key, list FROM posting WHERE key GLOB 'W*'").all();
   const lists = new Map(rows.map(({ key, list }) => [String(key), String(list)]));
   const entry = db.prepare('SELECT id, record FROM entry WHERE freq_rank = ?');
-  const knownAt = _.memoize((/** @type {number} */ posting) => {
+  /** @param {number} posting */
+  function read(posting) {
     const { id, record } = /** @type {any} */ (entry.get(rankOf(posting)));
     return unpackKnown(rowOf(posting, id, record));
-  });
+  }
+  const readOnce = _.memoize(read);
+  /** @param {number} posting */
+  const knownAt = (posting) => (rankOf(posting) < KEPT_IN_MEMORY ? readOnce : read)(posting);
   return (text) => {
     const passage = toPassage([{ text }]);
     return splitWords(passage, findSpans(passage, findEndings(passage), lists), knownAt);

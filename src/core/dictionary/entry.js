@@ -94,7 +94,9 @@ export const isOffensive = (sense) => sense.tags.some((tag) => OFFENSIVE_TAGS.in
 
 /** @param {Pick<Sense, 'tags'>} sense */
 export const cautionOf = ({ tags }) =>
-  CAUTIONS.find(([, codes]) => codes.some((code) => tags.includes(code)))?.[0];
+  tags.length
+    ? CAUTIONS.find(([, codes]) => codes.some((code) => tags.includes(code)))?.[0]
+    : undefined;
 
 /**
  * The senses that hold for the headword and its reading: the plain ones, then slang and the like,

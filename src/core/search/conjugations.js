@@ -212,7 +212,10 @@ export const conjugationRules = () => [
     ['', 'する をする', 'vs-i'],
     ['potential', 'できる 出来る', 'v1'],
   ]),
-  ...rules('vs-i', 'する', [['negative', 'せず せずに せぬ']]),
+  ...rules('vs-i', 'する', [
+    ['negative', 'せず せずに せぬ'],
+    ['"should"', 'すべき', 'adj-na'],
+  ]),
   ...['ある', '有る', '在る'].flatMap((aru) =>
     rules('v5r-i', aru, [['negative', 'ない 無い', 'adj-i']]),
   ),

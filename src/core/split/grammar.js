@@ -43,8 +43,8 @@ export function roleOf({ pos }, inflection) {
  * @type {Partial<Record<Role, Partial<Record<Role | 'rest', number>>>>}
  */
 const AFTER = {
-  particle: { break: 5, opening: 2, particle: 1, prefix: 6, stem: 2.5, exclamation: 2 },
-  suffix: { noun: -1.5, suffix: -1, counter: -1.5, number: -1, stem: -1, rest: 5 },
+  particle: { break: 5, opening: 2, particle: 1, prefix: 6, stem: 4, exclamation: 2 },
+  suffix: { noun: 0, suffix: -1, counter: -1.5, number: -1, stem: -1, rest: 3.5 },
   counter: { number: -4, noun: 1, rest: 5 },
   opening: { break: -0.5, rest: 3 },
   exclamation: { break: -0.5, rest: 5 },
@@ -66,7 +66,9 @@ export const joinCost = (before, role) => AFTER[role]?.[before] ?? AFTER[role]?.
  */
 const RARER_FORMS = {
   imperative: 4,
-  'negative imperative': 4,
+  'negative imperative': 7,
+  '"go on"': 2,
+  '"come to"': 1.5,
   potential: 2.5,
   'passive/potential': 1,
   passive: 1.5,
@@ -75,7 +77,7 @@ const RARER_FORMS = {
   '"become"': 1.5,
   adverb: 2,
   'noun form': 1.5,
-  'before a noun': 1.5,
+  'before a noun': 2.5,
 };
 const ANY_ENDING = 0.5;
 

@@ -7,6 +7,7 @@
 import { isEverydayWord } from '../dictionary/entry.js';
 import { EDGE, LINE, lineAt } from '../search/terms.js';
 import { counterReading } from '../text/counts.js';
+import { isHiragana } from '../text/kana.js';
 import { readByContext } from './contextRules.js';
 import { roleOf } from './grammar.js';
 import { readByFurigana, SCRIPT } from './passage.js';
@@ -27,8 +28,6 @@ import { isReadAs } from './readings.js';
  */
 
 const COST = {
-  word: 3,
-  uncommon: 2.5,
   /** 写真を撮る is better met as its words. It is still offered with each of them. */
   rareExpression: 12,
   otherSpelling: 2,
@@ -42,14 +41,19 @@ const COST = {
   againstContext: 5,
   splitFurigana: 3,
   shortLoanword: 3,
-  number: 6,
+  number: 4,
   unknown: 22,
   name: 11.5,
   nameKanji: 8,
+  surname: 10.5,
   beforeTitle: -9,
   foreignName: 15,
   foreignKana: 3.5,
 };
+
+/** 山田 is far more often a person than a rice field in the hills. */
+const LIKE_A_SURNAME =
+  /^[山川田中大小高上下松竹木石森西北原内井村青前][田川村山本木井野原島崎橋沢中下口]$/;
 
 /** The commonest words are all about as frequent. */
 const COMMONEST = 30;
@@ -62,7 +66,11 @@ function spellingCost({ written, scripts }, { start, end, term }, known, line) {
   const other = isLead ? 0 : known.isRareForm(term) ? COST.rareSpelling : COST.otherSpelling;
   if (/[^ぁ-ー]/.test(term)) return other;
   const isKatakana = scripts[start] === SCRIPT.katakana;
-  if (isKatakana !== /^[ァ-ヺ]/.test(reading)) return other + COST.otherScript;
+  if (isKatakana !== /^[ァ-ヺ]/.test(reading)) {
+    // アテナ is a name, and not 宛名.
+    const isKanjiWord = isKatakana && headword !== reading && !known.hasKanaSense();
+    return other + COST.otherScript * (isKanjiWord ? 2 : 1);
+  }
   if (isKatakana) {
     const isPart = scripts[start - 1] === SCRIPT.katakana || scripts[end] === SCRIPT.katakana;
     return other + (isPart && text.length < 3 ? COST.shortLoanword : 0);
@@ -88,9 +96,9 @@ function addWords(passage, span, knownAt, pieces) {
     if (inflection && !` ${known.classes} `.includes(` ${inflection.wordClass} `)) continue;
     const word = { known, term, inflection };
     const role = roleOf(known, inflection);
-    let cost = COST.word + Math.log(known.freqRank + COMMONEST);
-    if (!isEverydayWord(known)) {
-      cost += known.pos[0] === 'exp' ? COST.rareExpression : COST.uncommon;
+    let cost = Math.log(known.freqRank + COMMONEST);
+    if (known.pos[0] === 'exp' && !isEverydayWord(known) && !isHiragana(term)) {
+      cost += COST.rareExpression;
     }
     cost += spellingCost(passage, span, known, lineAt(known.terms, position));
     cost += (inflection?.cost ?? 0) + COST.splitFurigana * splits;
@@ -100,6 +108,9 @@ function addWords(passage, span, knownAt, pieces) {
       cost += above ? COST.againstFurigana : COST.againstContext;
     }
     pieces.push({ start, end, cost, role, word });
+    if (role === 'noun' && known.pos.some((code) => code.endsWith('suf'))) {
+      pieces.push({ start, end, cost, role: 'suffix', word });
+    }
   }
 }
 
@@ -129,7 +140,7 @@ function otherPieces({ written, scripts }) {
       add(at, 1, /[」』)）】%]/.test(written[at]) ? 'noun' : 'break', 0);
       continue;
     }
-    add(at, 1, 'noun', COST.unknown);
+    if (scripts[at] !== SCRIPT.kanji) add(at, 1, 'noun', COST.unknown);
     if (
       written[at] === '何' &&
       scripts[at + 1] === SCRIPT.kanji &&
@@ -141,7 +152,8 @@ function otherPieces({ written, scripts }) {
       if (scripts[at + length - 1] !== SCRIPT.kanji) break;
       const titled = TITLE.test(written.slice(at + length, at + length + 3));
       const cost = COST.name + COST.nameKanji * length + (titled ? COST.beforeTitle : 0);
-      add(at, length, 'noun', cost);
+      const isSurname = length === 2 && LIKE_A_SURNAME.test(written.slice(at, at + length));
+      add(at, length, 'noun', isSurname ? Math.min(cost, COST.surname) : cost);
     }
   }
   return pieces;

@@ -38,6 +38,8 @@ export function findEndings({ folded, scripts }) {
   for (let end = 1; end <= folded.length; end++) {
     const script = scripts[end - 1];
     if (script !== SCRIPT.hiragana && script !== SCRIPT.kanji) continue;
+    // A stem such as 見 has no kana of its own, and is not looked for inside a compound.
+    if (script === SCRIPT.kanji && scripts[end] === SCRIPT.kanji) continue;
     const start = Math.max(0, end - LONGEST_ENDING);
     const text = folded.slice(start, end);
     for (const { word, wordClass, chain } of chainsOf(text)) {
@@ -58,25 +60,24 @@ export function findEndings({ folded, scripts }) {
 const mayStartWord = ({ folded, scripts }, at) =>
   scripts[at] !== SCRIPT.other && !'ゃゅょぁぃぅぇぉー々'.includes(folded[at]);
 
-/** For a word in hiragana, by its length: how many entries are read, and the last rank among them. */
-const HOMOPHONES = [
-  { most: 0, rank: 0 },
-  { most: 3, rank: 8000 },
-  { most: 5, rank: 20_000 },
-  { most: 5, rank: Infinity },
-];
+const MOST_ENTRIES = 5;
+
+/** The last rank that so few kana may stand for, by script and by their number. */
+const LAST_RANK = {
+  [SCRIPT.hiragana]: [0, 4000, 10_000, 30_000],
+  [SCRIPT.katakana]: [0, 0, 60_000],
+};
 
 /**
  * こう has dozens of entries, and reading those that could never win would be most of the work.
- * @param {number[]} postings @param {string} term @param {string} script
+ * @param {number[]} postings @param {string} script @param {number} length
  */
-function likeliest(postings, term, script) {
-  if (script !== SCRIPT.hiragana) return postings;
-  const { most, rank } = HOMOPHONES[Math.min(term.length, HOMOPHONES.length - 1)];
-  return postings
-    .filter((posting) => rankOf(posting) <= rank)
-    .sort((a, b) => rankOf(a) - rankOf(b))
-    .slice(0, most);
+function likeliest(postings, script, length) {
+  const last = LAST_RANK[script]?.[length];
+  const kept =
+    last === undefined ? postings : postings.filter((posting) => rankOf(posting) <= last);
+  if (kept.length <= MOST_ENTRIES) return kept;
+  return kept.sort((a, b) => rankOf(a) - rankOf(b)).slice(0, MOST_ENTRIES);
 }
 
 /**
@@ -111,43 +112,41 @@ export function findSpans(passage, endings, lists) {
   const listOf = (word) => lists.get(wordKey(word)) ?? '';
   /** @type {Span[]} */
   const spans = [];
+  /** @param {number} start @param {number} end @param {string} ending @param {number[]} found @param {Inflection[] | null} inflections */
+  function add(start, end, ending, found, inflections) {
+    const postings = likeliest(found, scripts[start], end - start + ending.length);
+    if (!postings.length) return;
+    const term = folded.slice(start, end).replace(/・/g, '') + ending;
+    if (!inflections) spans.push({ start, end, term, inflection: null, postings });
+    for (const inflection of inflections ?? []) {
+      if (end > start || !needsStem(inflection.chain[0])) {
+        spans.push({ start, end: inflection.end, term, inflection, postings });
+      }
+    }
+  }
+
   for (let start = 0; start < folded.length; start++) {
     if (!mayStartWord(passage, start)) continue;
     let hash = hashOf('');
     let list = '';
-    for (let end = start; end <= start + LONGEST_WORD; end++) {
+    const last = Math.min(start + LONGEST_WORD, folded.length);
+    for (let end = start; end <= last; end++) {
       const length = end - start;
       if (length) {
-        if (end > folded.length) break;
         if (folded[end - 1] === '・') continue;
         if (scripts[end - 1] === SCRIPT.other) break;
         hash = hashOf(folded[end - 1], hash);
         if (length <= KEY_LENGTH) list = listOf(folded.slice(start, end));
-        const postings = postingsOfWord(list, hash);
-        if (postings.length) {
-          const term = folded.slice(start, end).replace(/・/g, '');
-          spans.push({
-            start,
-            end,
-            term,
-            inflection: null,
-            postings: likeliest(postings, term, scripts[start]),
-          });
-        }
+        const found = postingsOfWord(list, hash);
+        if (found.length) add(start, end, '', found, null);
       }
-      if (length > LONGEST_STEM) continue;
-      endings[end]?.forEach((inflections, ending) => {
+      const here = length <= LONGEST_STEM && endings[end];
+      if (!here) continue;
+      for (const [ending, inflections] of here) {
         const own = length < KEY_LENGTH ? listOf(folded.slice(start, end) + ending) : list;
         const found = postingsOfWord(own, hashOf(ending, hash));
-        if (!found.length) return;
-        const term = folded.slice(start, end) + ending;
-        const postings = likeliest(found, term, scripts[start]);
-        for (const inflection of inflections) {
-          if (length || !needsStem(inflection.chain[0])) {
-            spans.push({ start, end: inflection.end, term, inflection, postings });
-          }
-        }
-      });
+        if (found.length) add(start, end, ending, found, inflections);
+      }
     }
   }
   return spans;

@@ -27,6 +27,8 @@ const MARGIN = { offered: 9, doubt: 1.5 };
 /** Two kanji side by side are seldom two words, unless one is an affix. */
 const LONE_KANJI = 2;
 const KNOWN_COUNTER = -5;
+/** What follows の is a noun: 魂の叫び. */
+const STEM_AFTER_NO = 4;
 
 const NATIVE_COUNT = /^(?:ひと|ふた|ついたち|はたち)|[かつ]$(?<!がつ|さつ)/;
 const COUNT = new RegExp(`^(${NUMERAL}|何)(.*)$`);
@@ -47,10 +49,13 @@ function joinCostIn(passage) {
   const { scripts } = passage;
   /** @param {Piece} piece */
   const isLone = ({ start, end, role, word }) =>
-    word && end - start === 1 && (role === 'noun' || role === 'stem');
+    role === 'stem'
+      ? end - start === 1
+      : word?.term.length === 1 && (role === 'noun' || role === 'verb');
   return (before, piece) => {
     const cost = joinCost(before?.role ?? 'break', piece?.role ?? 'break');
     if (!before || !piece) return cost;
+    if (piece.role === 'stem' && before.word?.term === 'の') return cost + STEM_AFTER_NO;
     if (before.role === 'number') return isCounter(passage, piece) ? KNOWN_COUNTER : cost;
     if (scripts[piece.start] !== SCRIPT.kanji || scripts[piece.start - 1] !== SCRIPT.kanji) {
       return cost;

@@ -5,8 +5,18 @@ export const toHiragana = (text) =>
   text.replace(/[ァ-ヶヽヾ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 
 /** @param {string} text */
-export const toKatakana = (text) =>
-  text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
+export function toKatakana(text) {
+  // A loop, since a search does this for every row, and `replace` with a function is slow.
+  let katakana = '';
+  for (let at = 0; at < text.length; at++) {
+    const kana = text[at];
+    katakana +=
+      kana >= 'ぁ' && kana <= 'ゖ'
+        ? String.fromCharCode(text.charCodeAt(at) + KATAKANA_OFFSET)
+        : kana;
+  }
+  return katakana;
+}
 
 /** @param {string} text */
 export const isHiragana = (text) => /^[ぁ-ゖー]+$/.test(text);

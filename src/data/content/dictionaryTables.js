@@ -20,16 +20,17 @@ export async function readLists(db, keys) {
 const PADDING = 100_000;
 const DIGITS = 6;
 
-/** One column is quicker to read than three, and smaller. No field has this character. */
+/** One column is quicker to read than three, and smaller. No field has these characters. */
 const FIELD_BREAK = '\r';
-const FIELDS_IN_A_ROW = 5;
+const RECORD_BREAK = '\f';
 
 /** All rows come back as one text, which costs much less to hand over than a row each. */
 const RECORDS = `
   WITH RECURSIVE place(at) AS (
     SELECT 1 UNION ALL SELECT at + ${DIGITS} FROM place WHERE at + ${DIGITS} < CAST(? AS INTEGER)
   )
-  SELECT group_concat(at || '${FIELD_BREAK}' || id || '${FIELD_BREAK}' || record, '${FIELD_BREAK}') AS text
+  SELECT group_concat(at) AS places, group_concat(id) AS ids,
+    group_concat(record, '${RECORD_BREAK}') AS records
   FROM place CROSS JOIN entry
   ON freq_rank = CAST(substr(CAST(? AS BLOB), at, ${DIGITS}) AS INTEGER) - ${PADDING}`;
 
@@ -38,8 +39,16 @@ export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed]
 
 /** @param {number} posting @param {number} id @param {string} record @returns {EntryRow} */
 export function rowOf(posting, id, record) {
-  const [classes, terms, packed] = record.split(FIELD_BREAK);
-  return { id, freqRank: rankOf(posting), common: isCommon(posting), classes, terms, packed };
+  const first = record.indexOf(FIELD_BREAK);
+  const second = record.indexOf(FIELD_BREAK, first + 1);
+  return {
+    id,
+    freqRank: rankOf(posting),
+    common: isCommon(posting),
+    classes: record.slice(0, first),
+    terms: record.slice(first + 1, second),
+    packed: record.slice(second + 1),
+  };
 }
 
 /**
@@ -55,21 +64,12 @@ export async function readRows(db, postings, needles = []) {
   const ranks = postings.map((posting) => PADDING + rankOf(posting)).join('');
   const filter = needles.map(() => 'instr(record, ?)').join(' OR ');
   const sql = filter ? `${RECORDS} WHERE ${filter}` : RECORDS;
-  const [{ text }] = await db.query(sql, [ranks.length, ranks, ...needles]);
-  const fields = text?.split(FIELD_BREAK) ?? [];
-  const rows = [];
-  for (let field = 0; field < fields.length; field += FIELDS_IN_A_ROW) {
-    const posting = postings[(fields[field] - 1) / DIGITS];
-    rows.push({
-      id: Number(fields[field + 1]),
-      freqRank: rankOf(posting),
-      common: isCommon(posting),
-      classes: fields[field + 2],
-      terms: fields[field + 3],
-      packed: fields[field + 4],
-    });
-  }
-  return rows;
+  const [{ places, ids, records }] = await db.query(sql, [ranks.length, ranks, ...needles]);
+  if (!records) return [];
+  const [placeOf, idOf] = [places, ids].map((numbers) => JSON.parse(`[${numbers}]`));
+  return String(records)
+    .split(RECORD_BREAK)
+    .map((record, row) => rowOf(postings[(placeOf[row] - 1) / DIGITS], idOf[row], record));
 }
 
 /** More than the dictionary takes. Only the pages that are read count as memory. */
