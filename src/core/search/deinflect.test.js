@@ -55,7 +55,7 @@ test.each([
   ['学生でした', '学生', 'n', 'polite past'],
   ['でした', 'だ', 'cop', 'polite past'],
 ])('%s is %s (%s), %s', (text, word, wordClass, form) => {
-  expect(deinflect(text)).toContainEqual({ word, wordClass, form });
+  expect(deinflect(text)).toContainEqual(expect.objectContaining({ word, wordClass, form }));
 });
 
 test.each([

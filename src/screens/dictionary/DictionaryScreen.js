@@ -1,6 +1,7 @@
 import debounce from 'lodash/debounce.js';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { KanjiOffer } from '../../components/kanji/KanjiOffer.js';
 import { Message } from '../../components/ui/Message.js';
 import { AnswerNote } from './AnswerNote.js';
 import { PhraseRow } from './PhraseRow.js';
@@ -108,6 +109,7 @@ export function DictionaryScreen({ navigation, route }) {
     if (rows.length === 0) {
       return (
         <NoResults>
+          <KanjiOffer text={answer.text} inPage />
           <Message title="No matches — try kana or a shorter word." />
         </NoResults>
       );
@@ -122,7 +124,12 @@ export function DictionaryScreen({ navigation, route }) {
         initialNumToRender={ROWS_ON_A_TALL_PHONE}
         windowSize={3}
         {...KEYBOARD_BEHAVIOUR}
-        ListHeaderComponent={<AnswerNote answer={answer} />}
+        ListHeaderComponent={
+          <>
+            <KanjiOffer text={answer.text} />
+            <AnswerNote answer={answer} />
+          </>
+        }
         ListFooterComponent={Footer}
       />
     );
