@@ -88,8 +88,7 @@ test('the dictionary’s arrival leaves a lesson on its page', async ({ page, si
   await page.evaluate(() => window.fullIsOpen);
   expect(await place.innerText()).toMatch(/^2 \/ /);
   expect(await place.isVisible()).toBe(true);
-  await learner.readToTheEnd();
-  await learner.press('Finish');
+  await learner.press('Back');
   await learner.openTab('Dictionary');
   await learner.sees(FULL_SIZE);
 });

@@ -27,6 +27,17 @@
       } catch {
         // With storage blocked, the system's theme applies.
       }
+      addEventListener(
+        'error',
+        ({ target }) => {
+          if (target.tagName !== 'SCRIPT') return;
+          addEventListener('load', () => {
+            document.getElementById('loading').textContent =
+              'The app did not load. Check your connection, then reload the page.';
+          });
+        },
+        true,
+      );
     </script>
     <script type="module" src="./main.js"></script>
   </head>

@@ -27,6 +27,8 @@ body,
 
 #loading {
   margin: auto;
+  padding: 16px;
+  text-align: center;
   font-family: system-ui, sans-serif;
   color: light-dark(#595e66, #a7acb5);
 }

@@ -6,10 +6,13 @@ export const test = base.extend({
   /** Starts a browser on this test's profile on disk, where other tests use a private window. */
   async openProfile({ playwright }, use, testInfo) {
     let context;
-    await use(async () => {
+    await use(async (options) => {
       await context?.close();
       const folder = testInfo.outputPath('profile');
-      context = await playwright.chromium.launchPersistentContext(folder, launchOptions);
+      context = await playwright.chromium.launchPersistentContext(folder, {
+        ...launchOptions,
+        ...options,
+      });
       const page = await context.newPage();
       return { context, page, learner: new Learner(page) };
     });

@@ -1,6 +1,9 @@
 // Fetches and keeps the packed parts of SQLite and the dictionaries, for page and service worker.
 
-/** @import { Trouble } from './download.js' */
+/**
+ * @import { Trouble } from './download.js'
+ * @typedef {(countSoFar: number) => void} OnBytes
+ */
 
 /** Kept parts are the "app package", from which a damaged dictionary is replaced offline. */
 const CACHE = 'kotoba-content';
@@ -29,12 +32,13 @@ async function hashOf(blob) {
 
 /**
  * The hash is checked here: with its own `integrity`, fetch would hide the progress and the cause.
- * @param {Part} part @param {(count: number) => void} onBytes
+ * @param {Part} part @param {OnBytes} onBytes
  */
 async function download(part, onBytes) {
   const stall = new AbortController();
   let timer = setTimeout(() => stall.abort(), STALL_MS);
   const chunks = [];
+  let count = 0;
   try {
     const response = await fetch(addressOf(part), { cache: 'no-store', signal: stall.signal });
     if (!response.ok) throw new DownloadError('refused', `${response.status} for ${part.file}`);
@@ -43,7 +47,7 @@ async function download(part, onBytes) {
       clearTimeout(timer);
       timer = setTimeout(() => stall.abort(), STALL_MS);
       chunks.push(read.value);
-      onBytes(read.value.length);
+      onBytes((count += read.value.length));
     }
   } catch (error) {
     if (error instanceof DownloadError) throw error;
@@ -64,6 +68,46 @@ const findKept = (part) => caches.match(addressOf(part), { cacheName: CACHE });
 export const areKept = async (parts) => (await Promise.all(parts.map(findKept))).every(Boolean);
 
 /**
+ * @param {Part} part @param {OnBytes} onBytes
+ * @returns {Promise<{ blob: Blob, refusal?: string }>} With why it could not be kept, if so.
+ */
+async function downloadAndKeep(part, onBytes) {
+  const blob = await download(part, onBytes);
+  try {
+    await (await caches.open(CACHE)).put(addressOf(part), new Response(blob));
+    return { blob };
+  } catch (error) {
+    return { blob, refusal: String(error) };
+  }
+}
+
+/** @type {Map<string, { listeners: OnBytes[], result: ReturnType<typeof downloadAndKeep> }>} */
+const underWay = new Map();
+
+/** Callers who want a part at the same time get one download. @type {typeof downloadAndKeep} */
+function share(part, onBytes) {
+  const running = underWay.get(part.file);
+  if (running) {
+    running.listeners.push(onBytes);
+    return running.result;
+  }
+  const listeners = [onBytes];
+  const result = downloadAndKeep(part, (count) =>
+    listeners.forEach((listener) => listener(count)),
+  ).finally(() => underWay.delete(part.file));
+  underWay.set(part.file, { listeners, result });
+  return result;
+}
+
+/**
+ * Sends the requests at once: a look in the cache would have to wait for a busy page. It leaves a
+ * failure for `fetchParts` to meet and report.
+ * @param {Part[]} parts
+ */
+export const startDownloads = (parts) =>
+  Promise.allSettled(parts.map((part) => share(part, () => {})));
+
+/**
  * Downloads those of the parts that are not kept yet, and so resumes where an earlier call ended.
  * @param {Part[]} parts
  * @param {object} [options]
@@ -72,25 +116,17 @@ export const areKept = async (parts) => (await Promise.all(parts.map(findKept)))
  */
 export async function fetchParts(parts, { onProgress = () => {}, mustKeep = true } = {}) {
   const total = parts.reduce((sum, { bytes }) => sum + bytes, 0);
-  let arrived = 0;
-  /** @param {number} count */
-  const onBytes = (count) => onProgress(Math.min(1, (arrived += count) / total));
-
+  let done = 0;
   /** @type {Blob[]} */
   const blobs = [];
   for (const part of parts) {
     const kept = await findKept(part);
-    const blob = await (kept ? kept.blob() : download(part, onBytes));
+    const { blob, refusal } = kept
+      ? { blob: await kept.blob() }
+      : await share(part, (count) => onProgress(Math.min(1, (done + count) / total)));
+    if (refusal && mustKeep) throw new DownloadError('noRoom', refusal);
     blobs.push(blob);
-    if (kept) {
-      arrived += part.bytes;
-      continue;
-    }
-    try {
-      await (await caches.open(CACHE)).put(addressOf(part), new Response(blob));
-    } catch (error) {
-      if (mustKeep) throw new DownloadError('noRoom', String(error));
-    }
+    done += part.bytes;
   }
   return blobs;
 }

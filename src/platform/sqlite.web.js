@@ -49,7 +49,6 @@ export async function prepareDatabases(report) {
       starterParts = await fetchParts(dictionary.parts, { onProgress, mustKeep: false });
     }
   }, report);
-  freeTheLine();
 }
 
 /** @type {typeof import('./sqlite.js').downloadFullContent} */
@@ -94,6 +93,7 @@ export async function openContent(onProgress, version) {
     if (parts.length) await dropParts(dictionary.parts);
     throw error;
   }
+  freeTheLine();
   return databaseFor(file);
 }
 

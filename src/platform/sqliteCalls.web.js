@@ -39,14 +39,23 @@ function onLoadFailure() {
   calls.clear();
 }
 
-/** After a failure it can be called again. */
-export async function startSqlite() {
+async function start() {
   worker ??= Object.assign(
     new Worker(new URL('./sqliteWorker.web.js', import.meta.url), { type: 'module' }),
     { onmessage: onMessage, onerror: onLoadFailure },
   );
   await call('start', { parts: await fetchParts(PACKS.engine, { mustKeep: false }) });
 }
+
+/** @type {Promise<void> | undefined} */
+let started;
+
+/** Starts it once, or again after a failure. */
+export const startSqlite = () =>
+  (started ??= start().catch((error) => {
+    started = undefined;
+    throw error;
+  }));
 
 // A page in the back/forward cache would hold on to the files, and shut every other tab out.
 addEventListener('pagehide', ({ persisted }) => persisted && worker?.terminate());

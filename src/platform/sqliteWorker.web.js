@@ -115,7 +115,6 @@ async function storedFiles() {
 const commands = {
   /** @param {{ parts: Blob[] }} engine */
   async start({ parts }) {
-    if (sqlite) return;
     const module = await WebAssembly.compile(await unpackAll(parts));
     /** @param {WebAssembly.Imports} imports @param {Function} done */
     const instantiateWasm = async (imports, done) =>
