@@ -4,7 +4,7 @@ import { getEntries } from './entries.js';
 import { splitText } from './splitText.js';
 
 /** Few statements for a long text, yet none so slow that the screen stands still. */
-const CHARACTERS_AT_ONCE = 1000;
+const CHARACTERS_AT_ONCE = 500;
 const GRAMMAR = /^(prt|cop|aux|aux-v|aux-adj)$/;
 
 /**

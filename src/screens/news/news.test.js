@@ -103,3 +103,22 @@ test('with no voice, Speak says how to get one, and marks nothing', async () => 
   await seesNotice('Install a Japanese voice in system settings');
   await sees('Speak');
 });
+
+test('a failure of the voice ends the reading, and a word’s other matches can be chosen', async () => {
+  feed.answer = [newsItem(2, { body: 'はしです。雨です。', bodyRuby: null })];
+  await openNews('android');
+  await press(/^ニュース2番/);
+  await press('Speak');
+  await isSaying('ニュース2番');
+  device.failSpeech();
+  await sees('Speak');
+
+  const paragraph = screen.getByRole('img', { name: /^はし/ });
+  await fireEvent.press(within(paragraph).getByText('は'), { nativeEvent: {} });
+  await sees('It could also be');
+  const isOffered = (name) => screen.queryByRole('button', { name }) !== null;
+  const other = isOffered(/^箸/) ? /^箸/ : /^橋/;
+  await press(other);
+  expect(isOffered(other)).toBe(false);
+  expect(screen.getByText(other)).toBeOnTheScreen();
+});
