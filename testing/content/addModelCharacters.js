@@ -19,12 +19,13 @@ const loadContent = _.once(async () => {
   return { course, characters, entries, freqRanks: new Map() };
 });
 
-/** Gives a copy of the starter dictionary the model-written characters, and their lesson. */
+/** Gives a copy of the starter dictionary the model-written characters, and their lesson. @param {string} path */
 export async function addModelCharacters(path) {
   const content = await loadContent();
   const db = new DatabaseSync(path);
   db.exec('BEGIN; DROP TABLE kanji; DROP TABLE strokes; DROP TABLE lesson');
-  for (const write of [writeKanji, writeStrokes, writeLessons]) write(db, content);
+  for (const write of [writeKanji, writeStrokes, writeLessons])
+    write(db, /** @type {any} */ (content));
   db.exec('COMMIT');
   db.close();
 }

@@ -14,6 +14,7 @@ import { TINY_KANJI_LEVELS, TINY_KANJIDIC, zipDrawings } from './modelCharacters
 import { TINY_WORD_COUNTS } from './tinyWordCounts.js';
 
 const FIXTURES = 'testing/content';
+/** @type {Record<string, number>} */
 const LEAST_BYTES = { [JMDICT_FILE]: 400, [KANJIDIC_FILE]: 100 };
 const LIST_HEADER = 'jmdict_seq,kana,kanji,waller_definition\n';
 

@@ -30,6 +30,7 @@ const KANJI = {
   鵺: [null, 19, 'a bird of legend', 'ヤ', 'ぬえ'],
 };
 
+/** @param {any} stroke @returns {string} */
 const toMarkup = (stroke) =>
   typeof stroke === 'string'
     ? `<path d="${stroke}"/>`
@@ -40,14 +41,15 @@ export const zipDrawings = (options, drawings = DRAWINGS) =>
   zipSync(
     Object.fromEntries(
       Object.entries(drawings).map(([character, strokes]) => [
-        `kanji/${character.codePointAt(0).toString(16).padStart(5, '0')}.svg`,
+        `kanji/${character.charCodeAt(0).toString(16).padStart(5, '0')}.svg`,
         Uint8Array.from(Buffer.from(`<svg><g>${toMarkup([character, ...strokes])}</g></svg>`)),
       ]),
     ),
     { mtime: new Date(2030, 0), ...options },
   );
 
-const each = (list, open, name) => list.replace(/([^,]+),?/g, `<${open}>$1</${name}>`);
+/** @param {unknown} list @param {string} open @param {string} name */
+const each = (list, open, name) => String(list).replace(/([^,]+),?/g, `<${open}>$1</${name}>`);
 
 export const TINY_KANJIDIC = `<kanjidic2>${Object.entries(KANJI)
   .map(

@@ -32,7 +32,7 @@ function usesInCourse({ course, characters }) {
 }
 
 /**
- * Those that the course uses first: the easiest, then the most used. う.まれる and うま.れる are one.
+ * Those that the course uses first, the easiest ahead. う.まれる and うま.れる are one.
  * @param {string[]} readings @param {WordUse[]} uses
  * @returns {StoredReading[]}
  */
@@ -41,7 +41,6 @@ function withWords(readings, uses) {
   const ordered = _.sortBy(
     readings,
     (text) => usesOf[text] && Math.floor(usesOf[text][0].difficulty),
-    (text) => -(usesOf[text]?.length ?? 0),
   );
   return _.uniqBy(ordered, (text) => text.replace('.', '')).map((text) =>
     usesOf[text] ? [text, usesOf[text][0].id] : [text],
