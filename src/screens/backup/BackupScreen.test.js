@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { letAppRest } from '../../../testing/letAppRest.js';
 import { device } from '../../../testing/native/device.js';
 import { fileDialogs } from '../../../testing/native/fileDialogs.js';
-import {
-  installApp,
-  letNoticeArrive,
-  openApp,
-  press,
-  sees,
-} from '../../../testing/phoneScreens.js';
+import { installApp, openApp, press, sees } from '../../../testing/phoneScreens.js';
 
 const FIXTURE = readFileSync('testing/formats/backup-2.jsonl');
 
@@ -19,7 +14,7 @@ async function choose(name, contents) {
 }
 
 describe.each(['android', 'ios'])('on %s', (os) => {
-  afterEach(letNoticeArrive);
+  afterEach(letAppRest);
 
   test('a backup is saved, a wrong file refused, and a restore taken back', async () => {
     await installApp(os);

@@ -1,15 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
+import { letAppRest } from '../../../testing/letAppRest.js';
 import { local, travelTo } from '../../../testing/localTime.js';
 import { notifications } from '../../../testing/native/notifications.js';
-import {
-  installApp,
-  letNoticeArrive,
-  openApp,
-  PATIENT,
-  press,
-  sees,
-} from '../../../testing/phoneScreens.js';
+import { installApp, openApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
 import { watchReminder } from '../../context/reminder/watchReminder.js';
 
 const setClock = (time) => jest.spyOn(Date, 'now').mockReturnValue(local(time));
@@ -52,7 +46,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Settings');
   });
 
-  afterEach(letNoticeArrive);
+  afterEach(letAppRest);
 
   test('12. with permission denied, the switch returns to off and the help message shows', async () => {
     notifications.allows = false;
@@ -133,5 +127,5 @@ test('on Android, turning off only the reminder’s channel counts as a refusal'
   await seesSwitch(false);
   await flipSwitch();
   await sees(/Notifications are off/);
-  await letNoticeArrive();
+  await letAppRest();
 });
