@@ -21,6 +21,10 @@ const ORDER_BY = {
   missed: 'lapses DESC, id DESC',
 };
 
+/** Where all cards have one standing, naming it would make SQLite sort them. @param {Selection} selection */
+const orderOf = ({ order, status }) =>
+  order === 'due' && (status === 'due' || status === 'new') ? 'due_at, id' : ORDER_BY[order];
+
 const SEARCHED = `headword || '\t' || reading || '\t' || meaning || '\t' || coalesce(sense, '')
   || '\t' || coalesce(note, '')`;
 
@@ -69,7 +73,7 @@ function whereOf({ text, kind, status, levelItems, today }) {
 export function listCards(db, selection, limit) {
   const { where, params } = whereOf(selection);
   return db.query(
-    `SELECT ${CARD_COLUMNS} FROM card WHERE ${where} ORDER BY ${ORDER_BY[selection.order]} LIMIT ?`,
+    `SELECT ${CARD_COLUMNS} FROM card WHERE ${where} ORDER BY ${orderOf(selection)} LIMIT ?`,
     [...params, limit],
   );
 }
