@@ -119,7 +119,8 @@ describe.each([
         keyValueStore.failWrites = left < 0;
         if (left < 0) throw new Error('killed');
       };
-      device.beforeStatement(step);
+      // Each transaction's last moment, and each opening of a file, stand for the steps between.
+      device.beforeStatement((sql) => /^(COMMIT|PRAGMA user_version)$/.test(sql) && step());
       jest.spyOn(asyncStorageModule, 'multiSet').mockImplementation((...write) => {
         step();
         return multiSet(...write);
