@@ -66,7 +66,9 @@ const partsOfTerms = (text, details) => [
 function unmarkedLength(kana, details) {
   if (!isHiragana(kana)) return [];
   const pattern = new RegExp(EDGE + withAnyLength(kana) + EDGE);
-  return [wholeTerm(BAND.near, kana, { rivalsExact: true, ...details, pattern })];
+  // At a distance, so that "obasan" is still おばさん before おばあさん.
+  const distance = Math.max(1, details.distance ?? 0);
+  return [wholeTerm(BAND.near, kana, { rivalsExact: true, ...details, distance, pattern })];
 }
 
 /** @param {string} text @param {Partial<Probe>} [source] */

@@ -22,6 +22,7 @@ import { searchDictionary } from './search.js';
 import { splitText } from './splitText.js';
 
 const MOST_ENGLISH_WORDS = 8;
+const ENGLISH_SENTENCE = /^[a-z0-9,.'!?-]+(?: [a-z0-9,.'!?-]+)+$/;
 
 /** @param {Database} db @param {Segment[]} segments @returns {Promise<Answer['results']>} */
 async function wordsOfSentence(db, segments) {
@@ -83,7 +84,9 @@ async function respell(db, folded) {
 
 /** The best word for each that matters in an English sentence. @param {Database} db @param {string} folded */
 async function wordsOfEnglish(db, folded) {
-  const words = folded.includes(' ') ? keyWordsOf(folded).slice(0, MOST_ENGLISH_WORDS) : [];
+  const words = ENGLISH_SENTENCE.test(folded)
+    ? keyWordsOf(folded).slice(0, MOST_ENGLISH_WORDS)
+    : [];
   const found = await Promise.all(words.map((word) => searchDictionary(db, word)));
   return found.flatMap((results) => results.find(({ whole, romaji }) => whole && !romaji) ?? []);
 }

@@ -4,9 +4,9 @@ import { SPACE } from '../../context/theme/theme.js';
 
 /**
  * Says so when the rows are not matches of what was typed.
- * @param {{ answer: import('../../core/search/answer.js').Answer }} props
+ * @param {Omit<import('../../core/search/answer.js').Answer, 'results'>} props
  */
-export function AnswerNote({ answer: { respelled, byWord } }) {
+export function AnswerNote({ respelled, byWord }) {
   if (!respelled && !byWord) return null;
   return (
     <AppText aria-live="polite" variant="small" color="muted" style={styles.note}>

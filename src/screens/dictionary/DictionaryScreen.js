@@ -127,7 +127,10 @@ export function DictionaryScreen({ navigation, route }) {
         ListHeaderComponent={
           <>
             <KanjiOffer text={answer.text} />
-            <AnswerNote answer={answer} />
+            <AnswerNote
+              respelled={answer.respelled}
+              byWord={answer.byWord && !('text' in rows[0])}
+            />
           </>
         }
         ListFooterComponent={Footer}
