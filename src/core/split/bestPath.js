@@ -1,5 +1,8 @@
 /** @import { Piece } from './pieces.js' */
 
+/** No join makes up for more than this, so a dearer way to the same place is dropped. */
+const BEAM = 8;
+
 /**
  * The cheapest way through a text, by Viterbi's method.
  * @param {Piece[]} pieces Enough of them to cover the text in at least one way.
@@ -22,15 +25,21 @@ export function bestPath(pieces, length, joinCost) {
     let before = null;
     for (const step of endingAt[at]) {
       const cost = step.total + joinCost(step.piece, piece);
-      if (cost < total) [total, before] = [cost, step];
+      if (cost >= total) continue;
+      total = cost;
+      before = step;
     }
     return { piece, total: total + (piece?.cost ?? 0), before };
   }
 
+  const least = new Float64Array(length + 1).fill(Infinity);
   for (let at = 0; at < length; at++) {
-    const least = Math.min(...endingAt[at].map(({ total }) => total));
-    endingAt[at] = endingAt[at].filter(({ total }) => total < least + BEAM);
-    for (const piece of startingAt[at]) endingAt[piece.end].push(stepTo(at, piece));
+    endingAt[at] = endingAt[at].filter(({ total }) => total < least[at] + BEAM);
+    for (const piece of startingAt[at]) {
+      const step = stepTo(at, piece);
+      endingAt[piece.end].push(step);
+      if (step.total < least[piece.end]) least[piece.end] = step.total;
+    }
   }
   const path = [];
   for (let step = stepTo(length, null).before; step?.piece; step = step.before) {
@@ -38,6 +47,3 @@ export function bestPath(pieces, length, joinCost) {
   }
   return path.reverse();
 }
-
-/** No join makes up for more than this, so a dearer way to the same place is dropped. */
-const BEAM = 8;

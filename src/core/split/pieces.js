@@ -86,12 +86,15 @@ function spellingCost({ written, scripts }, { start, end, term }, known, line) {
 /** @param {Passage} passage @param {Span} span @param {(posting: number) => Known | undefined} knownAt @param {Piece[]} pieces */
 function addWords(passage, span, knownAt, pieces) {
   const { start, end, term, inflection } = span;
-  const above = readByFurigana(passage, start, end);
-  const hint = above ?? readByContext(passage.written, start, end);
+  const text = passage.folded.slice(start, end);
+  const above = passage.furigana.length ? readByFurigana(passage, start, end) : null;
+  const isKanji = passage.scripts[start] === SCRIPT.kanji;
+  const hint = above ?? (isKanji && readByContext(passage.written, start, end));
+  const needle = EDGE + term + EDGE;
   const splits = Number(passage.furigana[start] === null) + Number(passage.furigana[end] === null);
   for (const posting of span.postings) {
     const known = knownAt(posting);
-    const position = known?.terms.indexOf(EDGE + term + EDGE) ?? -1;
+    const position = known?.terms.indexOf(needle) ?? -1;
     if (!known || position < 0) continue;
     if (inflection && !` ${known.classes} `.includes(` ${inflection.wordClass} `)) continue;
     const word = { known, term, inflection };
@@ -103,7 +106,6 @@ function addWords(passage, span, knownAt, pieces) {
     cost += spellingCost(passage, span, known, lineAt(known.terms, position));
     cost += (inflection?.cost ?? 0) + COST.splitFurigana * splits;
     if (passage.scripts[start] === SCRIPT.digit) cost += COST.number;
-    const text = passage.folded.slice(start, end);
     if (hint && hint !== text && !isReadAs(word, text, hint)) {
       cost += above ? COST.againstFurigana : COST.againstContext;
     }

@@ -8,8 +8,9 @@ import { KEY_LENGTH, postingsOfWord, wordKey } from '../search/wordList.js';
 import { endingCost } from './grammar.js';
 import { SCRIPT } from './passage.js';
 
-const LONGEST_WORD = 16;
-const LONGEST_STEM = 8;
+const LONGEST_WORD = 11;
+const LONGEST_LOANWORD = 18;
+const LONGEST_STEM = 6;
 const LONGEST_ENDING = 18;
 
 /**
@@ -17,7 +18,7 @@ const LONGEST_ENDING = 18;
  * @typedef {{ end: number, wordClass: string, chain: Rule[], cost: number }} Inflection
  *
  * What may stand after a stem: each dictionary ending, with the conjugations that the text has of it.
- * @typedef {Map<string, Inflection[]>} Endings
+ * @typedef {{ ending: string, inflections: Inflection[] }[]} Endings
  *
  * @typedef {object} Span
  * @property {number} start
@@ -47,10 +48,12 @@ export function findEndings({ folded, scripts }) {
       if (cost === Infinity) continue;
       let stem = word.length - chain[0].from.length;
       while (stem && !text.startsWith(word.slice(0, stem))) stem--;
-      const known = (endings[start + stem] ??= new Map());
+      const known = (endings[start + stem] ??= []);
       const ending = word.slice(stem);
       const inflection = { end, wordClass, chain, cost };
-      if (!known.get(ending)?.push(inflection)) known.set(ending, [inflection]);
+      const same = known.find((other) => other.ending === ending);
+      if (same) same.inflections.push(inflection);
+      else known.push({ ending, inflections: [inflection] });
     }
   }
   return endings;
@@ -94,7 +97,7 @@ export function keysFor(passage, endings) {
       const stem = folded.slice(start, start + length);
       if (stem) starts.add(stem);
       if (length === KEY_LENGTH) break;
-      for (const ending of endings[start + length]?.keys() ?? []) starts.add(stem + ending);
+      for (const { ending } of endings[start + length] ?? []) starts.add(stem + ending);
     }
   }
   return Array.from(starts, wordKey);
@@ -129,7 +132,8 @@ export function findSpans(passage, endings, lists) {
     if (!mayStartWord(passage, start)) continue;
     let hash = hashOf('');
     let list = '';
-    const last = Math.min(start + LONGEST_WORD, folded.length);
+    const longest = scripts[start] === SCRIPT.katakana ? LONGEST_LOANWORD : LONGEST_WORD;
+    const last = Math.min(start + longest, folded.length);
     for (let end = start; end <= last; end++) {
       const length = end - start;
       if (length) {
@@ -142,7 +146,7 @@ export function findSpans(passage, endings, lists) {
       }
       const here = length <= LONGEST_STEM && endings[end];
       if (!here) continue;
-      for (const [ending, inflections] of here) {
+      for (const { ending, inflections } of here) {
         const own = length < KEY_LENGTH ? listOf(folded.slice(start, end) + ending) : list;
         const found = postingsOfWord(own, hashOf(ending, hash));
         if (found.length) add(start, end, ending, found, inflections);

@@ -149,14 +149,14 @@ export function splitWords(passage, spans, knownAt) {
 
     /** @param {Piece} piece */
     const costHere = (piece) => join(before, piece) + piece.cost + join(piece, after);
+    const least = costHere(best);
     const rivals = wordsOver(best.start, end)
       .filter((piece) => piece !== best)
-      .sort((a, b) => costHere(a) - costHere(b));
+      .map((piece) => ({ piece, extra: costHere(piece) - least }))
+      .sort((a, b) => a.extra - b.extra);
     /** @param {number} margin */
-    const within = (margin) => [
-      best,
-      ...rivals.filter((piece) => costHere(piece) < costHere(best) + margin),
-    ];
+    const within = (margin) =>
+      [best].concat(rivals.filter(({ extra }) => extra < margin).map(({ piece }) => piece));
     const reading = sureReading(passage, start, within(MARGIN.doubt));
 
     const text = passage.folded.slice(start, end);
