@@ -7,6 +7,9 @@ import { Picture } from '../japanese/Picture.js';
 import { AppText } from '../ui/AppText.js';
 import { Badges } from './Badges.js';
 
+/** After a word's main class, these tell a learner little. */
+const MINOR_CLASSES = ['adj-no', 'n-suf', 'n-pref'];
+
 /**
  * @param {object} props
  * @param {import('../../core/dictionary/entry.js').Word} props.word
@@ -25,7 +28,10 @@ export function WordHeading({ word, sense }) {
       <View style={styles.facts}>
         {course && (
           <AppText variant="small" color="green" centered style={styles.wraps}>
-            {course.pos.map((code) => word.tagNames[code] ?? code).join(', ')}
+            {course.pos
+              .filter((code, at) => at === 0 || !MINOR_CLASSES.includes(code))
+              .map((code) => word.tagNames[code] ?? code)
+              .join(', ')}
           </AppText>
         )}
         <Badges level={word.level} common={word.common} />
