@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { closeApp, storeSettings, writeStoredFile } from './storedFiles.js';
 
 /**
@@ -9,7 +8,7 @@ import { closeApp, storeSettings, writeStoredFile } from './storedFiles.js';
  */
 export async function installLearner(page, learnerPath, settings) {
   await closeApp(page);
-  await writeStoredFile(page, 'learner.db', await readFile(learnerPath));
+  await writeStoredFile(page, 'learner.db', learnerPath);
   await storeSettings(page, JSON.stringify(settings));
   await page.goto(new URL('./', page.url()).href);
 }

@@ -12,9 +12,9 @@ export const closeApp = (page) => page.goto(new URL('icon-192.png', page.url()).
 
 /**
  * Runs in the page. SQLite's pool gives each file a random name and a header with the real one.
- * @param {{ prefix: string, base64?: string }} change Without new bytes, it only reads.
+ * @param {{ prefix: string, replace?: boolean }} change The new bytes wait in the page's file input.
  */
-async function accessInPage({ prefix, base64 }) {
+async function accessInPage({ prefix, replace }) {
   const HEADER_BYTES = 4096;
   const root = await navigator.storage.getDirectory();
   const pool = await (await root.getDirectoryHandle('.kotoba')).getDirectoryHandle('.opaque');
@@ -22,12 +22,12 @@ async function accessInPage({ prefix, base64 }) {
     const file = await handle.getFile();
     const [name] = (await file.slice(0, 512).text()).split('\0');
     if (!name.startsWith(`/${prefix}`) || !name.endsWith('.db')) continue;
-    if (base64 === undefined)
+    if (!replace)
       return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer()).toBase64();
 
     const bytes = new Blob([
       await file.slice(0, HEADER_BYTES).arrayBuffer(),
-      Uint8Array.fromBase64(base64),
+      ...(document.querySelector('input')?.files ?? []),
     ]);
     await bytes.stream().pipeTo(await handle.createWritable());
     return '';
@@ -41,10 +41,14 @@ export const readStoredFile = async (page, prefix) =>
 
 /**
  * Call `closeApp` first. Its worker lets go of the files a moment after the page has gone.
- * @param {Page} page @param {string} prefix @param {Buffer} bytes
+ * @param {Page} page @param {string} prefix @param {Buffer | string} source Bytes, or a path.
  */
-export async function writeStoredFile(page, prefix, bytes) {
-  const change = { prefix, base64: bytes.toString('base64') };
+export async function writeStoredFile(page, prefix, source) {
+  // As an argument, a large file would take a slowed page minutes to parse.
+  await page.evaluate(() => (document.body.innerHTML = '<input type="file">'));
+  const file = typeof source === 'string' ? source : { name: 'file', mimeType: '', buffer: source };
+  await page.setInputFiles('input', file);
+  const change = { prefix, replace: true };
   await expect(() => page.evaluate(accessInPage, change)).toPass({ timeout: 30_000 });
 }
 
