@@ -25,7 +25,7 @@ async function paste(learner, text) {
 }
 
 feedTest(
-  '9. cached news opens offline with a banner, and a refresh fails without clearing it',
+  'acceptance check 9: cached news opens offline with a banner, and a refresh fails without clearing it',
   async ({ page, site, feed, learner }) => {
     feed.answer = [newsItem(1), newsItem(2)];
     await openNews(learner, site);

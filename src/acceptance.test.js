@@ -5,14 +5,7 @@ import { join } from 'node:path';
 import { DatabaseSync } from '../scripts/sqlite/nodeDatabase.js';
 import { local } from '../testing/localTime.js';
 import { device, ENGLISH_VOICE } from '../testing/native/device.js';
-import {
-  installApp,
-  letNoticeArrive,
-  openApp,
-  PATIENT,
-  press,
-  sees,
-} from '../testing/phoneScreens.js';
+import { installApp, letAppRest, openApp, PATIENT, press, sees } from '../testing/phoneScreens.js';
 import { DARK, LIGHT } from './context/theme/theme.js';
 
 const realNow = Date.now;
@@ -25,6 +18,7 @@ function startClockAt(time) {
 }
 
 async function restart(whileClosed = () => {}) {
+  await letAppRest();
   await screen.unmount();
   device.restart();
   whileClosed();
@@ -120,7 +114,6 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await addTaberu();
     await press('Speak the word');
     await sees('Install a Japanese voice in system settings');
-    await letNoticeArrive();
     expect(device.spoken).toEqual([]);
   });
 

@@ -1,14 +1,20 @@
 // Drives the phone's own screens and libraries: bundling alone would not catch a removed API.
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { hideMessage } from 'react-native-flash-message';
 import { App } from '../src/App.js';
 import { device } from './native/device.js';
 
 export const PATIENT = { timeout: 20_000 };
+const NOTICE_SLIDE_MS = 100;
+const QUIET_TURNS = 30;
 
 // The fake phone answers between one step and the next, as a real one does, and so outside act().
 beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-afterEach(() => act(() => hideMessage()));
+afterEach(async () => {
+  await letAppRest();
+  await act(() => hideMessage());
+});
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }, PATIENT));
@@ -16,8 +22,16 @@ export const press = async (name, role = 'button') =>
 export const sees = async (text) =>
   expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeOnTheScreen();
 
-/** A notice that is still sliding in when its test ends would leave a timer to fire in the next file. */
-export const letNoticeArrive = () => new Promise((resolve) => setTimeout(resolve, 100));
+/**
+ * Waits until a notice has slid in and the app sends no more SQL. A read that outlived its app would
+ * wait for ever on a closed file, and hold up all later work on that file.
+ */
+export async function letAppRest() {
+  await setTimeout(NOTICE_SLIDE_MS);
+  let quietTurns = 0;
+  device.beforeStatement(() => (quietTurns = 0));
+  while (quietTurns++ < QUIET_TURNS) await setImmediate();
+}
 
 export const openApp = () => render(<App />);
 

@@ -1,7 +1,7 @@
 import { selectIn } from '../database.js';
 
 /**
- * Which of the words are learnt: passed at their last review, or marked as known. Both give an interval.
+ * Which of the words the learner can read: passed at their last review, or marked as known. Both give an interval.
  * @param {import('../database.js').Database} db @param {number[]} entryIds
  * @returns {Promise<Set<number>>}
  */

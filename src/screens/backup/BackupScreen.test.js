@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { letAppRest } from '../../../testing/letAppRest.js';
 import { device } from '../../../testing/native/device.js';
 import { fileDialogs } from '../../../testing/native/fileDialogs.js';
 import { installApp, openApp, press, sees } from '../../../testing/phoneScreens.js';
@@ -14,8 +13,6 @@ async function choose(name, contents) {
 }
 
 describe.each(['android', 'ios'])('on %s', (os) => {
-  afterEach(letAppRest);
-
   test('a backup is saved, a wrong file refused, and a restore taken back', async () => {
     await installApp(os);
     await press('Settings');

@@ -35,7 +35,7 @@ async function openNews(os) {
 }
 
 describe.each(['android', 'ios'])('on %s', (os) => {
-  test('9. cached news opens offline with a banner, and a refresh fails without clearing it', async () => {
+  test('acceptance check 9: cached news opens offline with a banner, and a refresh fails without clearing it', async () => {
     await openNews(os);
     await screen.unmount();
     setConnected(false);

@@ -1,9 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { letAppRest } from '../../../testing/letAppRest.js';
 import { local, travelTo } from '../../../testing/localTime.js';
 import { notifications } from '../../../testing/native/notifications.js';
-import { installApp, openApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
+import {
+  installApp,
+  letAppRest,
+  openApp,
+  PATIENT,
+  press,
+  sees,
+} from '../../../testing/phoneScreens.js';
 import { watchReminder } from '../../context/reminder/watchReminder.js';
 
 const setClock = (time) => jest.spyOn(Date, 'now').mockReturnValue(local(time));
@@ -46,9 +52,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Settings');
   });
 
-  afterEach(letAppRest);
-
-  test('12. with permission denied, the switch returns to off and the help message shows', async () => {
+  test('acceptance check 12: with permission denied, the switch returns to off and the help message shows', async () => {
     notifications.allows = false;
     expect(notifications.timesAsked).toBe(0);
     await flipSwitch();
