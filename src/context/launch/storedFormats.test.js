@@ -104,3 +104,13 @@ test.each(['android', 'ios'])('format 1 opens on %s', async (os) => {
   expect(app.card).toMatchObject({ state: 'relearning', lapses: 1, ease: 215 });
   expect([await app.grade(GOOD), app.counts.due]).toEqual([true, 0]);
 });
+
+test.each(['android', 'ios'])('format 2 opens on %s', async (os) => {
+  install(os, 2);
+  const [rows, settings] = [await dumpFile(), JSON.parse(keyValueStore.values.get('settings'))];
+  const app = await startApp();
+  expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual([]);
+  expect(await dump(app.databases.learner)).toMatchObject(rows);
+  expect(app.state.settings.values).toMatchObject(settings);
+  expect(await app.grade(GOOD)).toBe(true);
+});
