@@ -17,7 +17,7 @@
  * @property {{ script: string }} Kana
  * @property {{ target: string }} Writing
  * @property {{ id: string }} Lesson
- * @property {{ id: string }} Practice On the lesson of that id.
+ * @property {{ id: string, report?: string }} Practice On the lesson of that id, with what Finish did.
  * @property {undefined} Revision
  * @property {{ level?: string } | undefined} Tests
  * @property {{ id: number }} Test
@@ -45,6 +45,9 @@
  * >} TabProps
  */
 
+/** For a param that an address neither shows nor sets. @type {() => any} */
+const leftOut = () => undefined;
+
 /** @type {import('@react-navigation/native').LinkingOptions<StackParams>['config']} */
 export const PATHS = {
   initialRouteName: 'Tabs',
@@ -67,7 +70,7 @@ export const PATHS = {
     Kana: 'kana/:script',
     Writing: 'write/:target',
     Lesson: 'lesson/:id',
-    Practice: 'practice/:id',
+    Practice: { path: 'practice/:id', parse: { report: leftOut }, stringify: { report: leftOut } },
     Revision: 'revision',
     Tests: 'tests',
     Test: { path: 'test/:id', parse: { id: Number } },

@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { Message } from '../../components/ui/Message.js';
 import { Button } from '../../components/ui/Button.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
-import { notify } from '../../context/host/notices.js';
 import { finishLesson } from '../../context/lessons/lessonActions.js';
 import { useLesson } from '../../context/lessons/lessonQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
@@ -24,8 +23,7 @@ export function LessonScreen({ navigation, route }) {
     const finished = await dispatch(finishLesson(found.lesson, found.subjects));
     isFinishing.current = false;
     if (!finished) return;
-    notify(finished.report);
-    navigation.replace('Practice', { id: found.lesson.id });
+    navigation.replace('Practice', { id: found.lesson.id, report: finished.report });
   }
 
   if (found?.lesson.type === 'kana') return <KanaLesson key={found.lesson.id} {...found} />;

@@ -1,11 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { useLessonRound } from '../../context/tests/testQueries.js';
 import { useListening } from '../../context/tests/useListening.js';
+import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { RoundFlow } from './RoundFlow.js';
 
@@ -42,6 +44,11 @@ export function PracticeScreen({ navigation, route }) {
       <Page>
         <View style={styles.middle}>
           <CircleCheck size={64} strokeWidth={1.5} color={colors.green} aria-hidden />
+          {route.params.report && (
+            <AppText role="alert" aria-live="polite" bold centered color="green">
+              {route.params.report}
+            </AppText>
+          )}
           <Message
             title="Make it stick"
             text="A minute or two of questions on the lesson, while it is fresh. Whatever you miss comes round again."
@@ -53,5 +60,5 @@ export function PracticeScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
 });
