@@ -4,7 +4,7 @@ import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AppText } from '../components/ui/AppText.js';
 import { Tappable } from '../components/ui/Tappable.js';
 
-/** "Dictionary" fits a quarter of a small phone up to here. */
+/** "Dictionary" fits a small phone beside four other tabs up to here. */
 const MAX_LABEL_SCALE = 1.25;
 
 /** iOS has no role for a tab, so VoiceOver is told in words. @param {number} index @param {number} count */
@@ -13,7 +13,7 @@ const spokenPlace = (index, count) =>
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, descriptors, navigation, insets }) {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const look = {
     backgroundColor: colors.surface,
     borderColor: colors.hairline,
@@ -38,7 +38,11 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               aria-selected={focused}
               aria-valuetext={spokenPlace(index, state.routes.length)}
               onPress={open}
-              style={[styles.tab, focused && { borderColor: colors.vermilion }]}
+              style={[
+                styles.tab,
+                textScale > 1 && styles.fitted,
+                focused && { borderColor: colors.vermilion },
+              ]}
             >
               {descriptors[key].options.tabBarIcon?.({ focused, color: colors[color], size: 24 })}
               <AppText variant="caption" color={color} bold={focused} maxScale={MAX_LABEL_SCALE}>
@@ -62,7 +66,8 @@ const styles = StyleSheet.create({
     marginTop: -1,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: SPACE.xs / 2,
     paddingTop: SPACE.sm,
@@ -70,4 +75,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: 'transparent',
   },
+  // Enlarged, the long label needs room from the short ones.
+  fitted: { flexBasis: 'auto' },
 });
