@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
+import { Button } from '../ui/Button.js';
 import { Figures } from '../ui/Figures.js';
 import { Message } from '../ui/Message.js';
 import { Panel } from '../ui/Panel.js';
@@ -13,11 +14,15 @@ import { SolutionLine } from './SolutionLine.js';
  * @param {string} props.title
  * @param {import('../../core/tests/round.js').RoundResult} props.result
  * @param {() => void} props.onBack
- * @param {React.ReactNode} props.children The buttons that lead on.
+ * @param {React.ReactNode} [props.children] A button that leads on, in place of Done.
  */
 export function RoundSummary({ title, result: { total, right, missed }, onBack, children }) {
   return (
-    <Screen title={title} onBack={onBack} footer={children}>
+    <Screen
+      title={title}
+      onBack={onBack}
+      footer={children ?? <Button label="Done" onPress={onBack} />}
+    >
       <Page>
         <Message title={missed.length ? 'Round finished' : 'Right every time'}>
           <Panel>

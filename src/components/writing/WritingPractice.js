@@ -101,11 +101,10 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
       >
         {feedback.text}
       </AppText>
-      {isUntouched && hasGuide && (
-        <AppText variant="small" color="muted" centered maxScale={MAX_SCALE}>
-          {shapeNote ?? (kana?.example && kana.notes[0])}
-        </AppText>
-      )}
+      <AppText variant="small" color="muted" centered maxScale={MAX_SCALE}>
+        {isUntouched && hasGuide && (shapeNote ?? (kana?.example && kana.notes[0]))}
+        {at > 0 && attempt === NEW_ATTEMPT && 'The small kana follows, in a square of its own.'}
+      </AppText>
     </View>
   );
   return (

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KanaDrill } from '../../components/kana/KanaDrill.js';
 import { LessonRow } from '../../components/lessons/LessonRow.js';
+import { RoundSummary } from '../../components/tests/RoundSummary.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
@@ -9,17 +10,19 @@ import { Page, Screen } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Toggle } from '../../components/ui/Toggle.js';
-import { notify } from '../../context/host/notices.js';
 import { useKanaProgress } from '../../context/kana/kanaQueries.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { kanaChart, kanaKeys, SCRIPTS, scriptName } from '../../core/kana/kanaChart.js';
-import { drillReport, KNOWN_AFTER } from '../../core/kana/kanaDrill.js';
+import { KNOWN_AFTER } from '../../core/kana/kanaDrill.js';
 import { lessonsOf } from '../../core/kana/kanaLessons.js';
 import { KanaGrid } from './KanaGrid.js';
 
-/** @import { KanaProgress } from '../../context/kana/kanaReads.js' */
+/**
+ * @import { KanaProgress } from '../../context/kana/kanaReads.js'
+ * @import { RoundResult } from '../../core/tests/round.js'
+ */
 
 const VIEWS = /** @type {const} */ (['Chart', 'Lessons']);
 
@@ -38,11 +41,14 @@ export function KanaScreen({ navigation, route }) {
   const progress = useKanaProgress(script);
   const [view, setView] = useState(/** @type {(typeof VIEWS)[number]} */ ('Chart'));
   const [isDrilling, setDrilling] = useState(false);
+  const [result, setResult] = useState(/** @type {RoundResult | null} */ (null));
   const write = useCallback(
     (/** @type {string} */ target) => navigation.navigate('Writing', { target }),
     [navigation],
   );
 
+  if (result)
+    return <RoundSummary title="Kana drill" result={result} onBack={() => setResult(null)} />;
   if (isDrilling && progress) {
     return (
       <KanaDrill
@@ -50,8 +56,8 @@ export function KanaScreen({ navigation, route }) {
         earlier={readsKana ? kanaKeys(script) : kanaMet(progress)}
         tallies={progress.tallies}
         onBack={() => setDrilling(false)}
-        onDone={(result) => {
-          notify(drillReport(result));
+        onDone={(drilled) => {
+          setResult(drilled);
           setDrilling(false);
         }}
       />

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { KanaDrill } from '../../components/kana/KanaDrill.js';
+import { RoundSummary } from '../../components/tests/RoundSummary.js';
 import { WritingPractice } from '../../components/writing/WritingPractice.js';
-import { notify } from '../../context/host/notices.js';
 import { useKanaProgress } from '../../context/kana/kanaQueries.js';
 import { finishLesson } from '../../context/lessons/lessonActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { useExercise } from '../../context/writing/writingQueries.js';
 import { scriptOf } from '../../core/kana/kanaChart.js';
-import { drillReport } from '../../core/kana/kanaDrill.js';
 import { lessonsOf } from '../../core/kana/kanaLessons.js';
 import { Pager } from './Pager.js';
+
+/** @import { RoundResult } from '../../core/tests/round.js' */
 
 /**
  * See and hear each kana, write each, then drill them. Without strokes, the writing is left out.
@@ -24,17 +25,18 @@ export function KanaLesson({ lesson, subjects, resumeAt }) {
   const [stage, setStage] = useState(/** @type {'see' | 'write' | 'drill'} */ ('see'));
   const [written, setWritten] = useState(0);
   const [hasRead, setRead] = useState(false);
+  const [result, setResult] = useState(/** @type {RoundResult | null} */ (null));
   const progress = useKanaProgress(script);
   const exercise = useExercise(keys[written]);
 
-  /** @param {import('../../core/tests/round.js').RoundResult} result */
-  async function finish(result) {
-    if (!(await dispatch(finishLesson(lesson, [])))) return;
-    notify(`Lesson finished. ${drillReport(result)}`);
-    if (navigation.isFocused()) navigation.goBack();
+  /** @param {RoundResult} drilled */
+  async function finish(drilled) {
+    if (await dispatch(finishLesson(lesson, []))) setResult(drilled);
   }
   const backToPages = () => setStage('see');
 
+  if (result)
+    return <RoundSummary title="Lesson finished" result={result} onBack={navigation.goBack} />;
   if (stage === 'write' && exercise) {
     const isLast = written === keys.length - 1;
     return (

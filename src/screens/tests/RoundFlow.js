@@ -21,19 +21,16 @@ export function RoundFlow({ title, questions, whenEmpty, onLeave }) {
   const [result, setResult] = useState(/** @type {RoundResult | null} */ (null));
   if (questions && !kept) keep(questions);
 
-  const done = <Button label="Done" onPress={onLeave} />;
-  if (result) {
-    return (
-      <RoundSummary title={title} result={result} onBack={onLeave}>
-        {done}
-      </RoundSummary>
-    );
-  }
+  if (result) return <RoundSummary title={title} result={result} onBack={onLeave} />;
   if (kept?.length) {
     return <PracticeRound title={title} questions={kept} onBack={onLeave} onDone={setResult} />;
   }
   return (
-    <Screen title={title} onBack={onLeave} footer={kept && done}>
+    <Screen
+      title={title}
+      onBack={onLeave}
+      footer={kept && <Button label="Done" onPress={onLeave} />}
+    >
       {kept && (
         <Page>
           <Message title="Nothing to ask" text={whenEmpty} />
