@@ -72,6 +72,7 @@ test('a learner who cannot read kana is led to see, write and drill them', async
   await press('Not yet', 'radio');
   await press('Start learning');
   await sees('Hiragana: the five vowels');
+  await sees('Cards come with words, after the kana.');
   await press('Start lesson');
   for (const page of [1, 2, 3, 4]) {
     await sees(`${page} / 5`);

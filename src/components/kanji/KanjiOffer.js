@@ -25,5 +25,5 @@ export function KanjiOffer({ text, inPage }) {
 
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingVertical: SPACE.sm },
-  margins: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+  margins: { marginHorizontal: SPACE.lg, marginVertical: SPACE.sm },
 });

@@ -54,7 +54,7 @@ export function ForecastChart({ today, days }) {
               ))}
             </View>
             <AppText variant="caption" color="muted" maxScale={AXIS_SCALE}>
-              {nameOf(number * DAYS_A_WEEK)}
+              Week {number + 1}
             </AppText>
             <AppText variant="small" bold maxScale={AXIS_SCALE}>
               {sum(week).toLocaleString('en-US')}

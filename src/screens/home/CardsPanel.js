@@ -7,7 +7,8 @@ import { whatComesNext } from '../../core/review/advice.js';
 import { cardsReady, isDeckEmpty } from '../../core/review/queue.js';
 import { currentStreak, isStreakAtRisk } from '../../core/review/streak.js';
 
-export function CardsPanel() {
+/** @param {{ nextLesson?: import('../../core/lessons/lesson.js').Lesson['type'] }} props */
+export function CardsPanel({ nextLesson }) {
   const settings = useSettings();
   const counts = useQueueCounts();
   const { now } = counts;
@@ -26,7 +27,7 @@ export function CardsPanel() {
             {isDeckEmpty(counts) ? 'No cards yet' : 'All caught up'}
           </AppText>
           <AppText variant="small" color="muted" centered>
-            {whatComesNext(counts)}
+            {whatComesNext(counts, nextLesson)}
           </AppText>
           {isStreakAtRisk(settings, now) && (
             <AppText variant="small" color="vermilion" centered>

@@ -10,7 +10,7 @@ import { useAppSelector, useQueueCounts, useSettings } from '../../context/store
 import { SPACE } from '../../context/theme/theme.js';
 import { dayOf } from '../../core/days.js';
 import { trackName } from '../../core/lessons/tracks.js';
-import { cardsReady } from '../../core/review/queue.js';
+import { cardsReady, isDeckEmpty } from '../../core/review/queue.js';
 import { countOf, longDate } from '../../core/text/wording.js';
 import { CardsPanel } from './CardsPanel.js';
 import { NextLessonPanel } from './NextLessonPanel.js';
@@ -63,8 +63,11 @@ function Today({ navigation }) {
         <AppText color="muted">
           {longDate(dayOf(counts.now))} · Target {trackName(targetLevel)}
         </AppText>
-        <CardsPanel />
-        <PracticeLinks navigation={navigation} />
+        <StorageNotice onHowToInstall={() => navigation.navigate('Backup')} />
+        <CardsPanel nextLesson={lesson?.type} />
+        {(lesson?.type !== 'kana' || !isDeckEmpty(counts)) && (
+          <PracticeLinks navigation={navigation} />
+        )}
         {lesson && <NextLessonPanel lesson={lesson}>{reviewButton && studyButton}</NextLessonPanel>}
         {lesson === null && (
           <Message
@@ -72,7 +75,6 @@ function Today({ navigation }) {
             text="Add the words you meet from the dictionary."
           />
         )}
-        <StorageNotice onHowToInstall={() => navigation.navigate('Backup')} />
       </Page>
     </Screen>
   );

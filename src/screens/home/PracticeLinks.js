@@ -1,16 +1,20 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button.js';
+import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { useWeakCards } from '../../context/tests/testQueries.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { isDeckEmpty } from '../../core/review/queue.js';
 
 /**
- * One quiet row: the mock tests, and revision while there are weak cards.
+ * One quiet row: the mock tests, with import before the first card, or revision for weak ones.
  * @param {Pick<import('../../navigations/routes.js').TabProps<'Home'>, 'navigation'>} props
  */
 export function PracticeLinks({ navigation }) {
   const weakCards = useWeakCards();
+  const counts = useQueueCounts();
   return (
     <View style={styles.row}>
       <Button
@@ -20,6 +24,15 @@ export function PracticeLinks({ navigation }) {
         onPress={() => navigation.navigate('Tests')}
         style={styles.link}
       />
+      {isDeckEmpty(counts) && (
+        <Button
+          kind="plain"
+          icon={FileUp}
+          label="Import from Anki"
+          onPress={() => navigation.navigate('Import')}
+          style={styles.link}
+        />
+      )}
       {Boolean(weakCards?.length) && (
         <Button
           kind="plain"

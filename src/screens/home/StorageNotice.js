@@ -15,6 +15,8 @@ import {
   useQueueCounts,
   useSettings,
 } from '../../context/store/storeHooks.js';
+import { RADIUS, SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { needsBackup } from '../../core/backup/storageRisk.js';
 import { dayOf } from '../../core/days.js';
 import { shortDate } from '../../core/text/wording.js';
@@ -25,6 +27,7 @@ import { shortDate } from '../../core/text/wording.js';
  */
 export function StorageNotice({ onHowToInstall }) {
   const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const { lastBackupAt } = useSettings();
   const { now } = useQueueCounts();
   const storage = useStorageState();
@@ -33,7 +36,7 @@ export function StorageNotice({ onHowToInstall }) {
   if (!useIsProgressAtRisk() || !needsBackup(lastBackupAt, now)) return null;
   if (isBusy) return isSaving ? <BackupStep /> : null;
   return (
-    <View>
+    <View style={[styles.notice, { backgroundColor: colors.sunken }]}>
       <AppText variant="small" color="muted" centered>
         This browser may erase your progress.
         {lastBackupAt !== null && ` Your last backup is from ${shortDate(dayOf(lastBackupAt))}.`}
@@ -53,5 +56,11 @@ export function StorageNotice({ onHowToInstall }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  notice: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md },
+  actions: {
+    marginTop: -SPACE.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
 });

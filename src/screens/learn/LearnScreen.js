@@ -26,8 +26,8 @@ function TrackSummary({ lessons }) {
     return size ? countOfItems(size, type) : [];
   });
   return (
-    <AppText variant="small" color="muted" style={styles.note}>
-      {[`${finished} of ${countOf(lessons.length, 'lesson')} finished`, ...sizes].join(' · ')}
+    <AppText variant="small" color="muted" style={styles.sizes}>
+      {`${finished} of ${countOf(lessons.length, 'lesson')} finished\n${sizes.join(' · ')}`}
     </AppText>
   );
 }
@@ -71,18 +71,18 @@ export function LearnScreen({ navigation, route }) {
                 <KanaCharts onOpen={(script) => navigation.navigate('Kana', { script })} />
               )}
               <MockTestRow track={shown.track} />
-              <TrackSummary lessons={shown.lessons} />
+              <View style={styles.summary}>
+                <TrackSummary lessons={shown.lessons} />
+                <KnownButton scope={shown.track} label="I know this level" style={styles.known} />
+              </View>
             </>
           }
           ListFooterComponent={
-            <>
-              <KnownButton key={shown.track} scope={shown.track} label="I know this level" />
-              <AppText variant="small" color="muted" style={[styles.note, styles.footnote]}>
-                {shown.track === 'JFT'
-                  ? 'JFT Basic has no word list. This track is unofficial: lessons for daily life and work at about level A2.'
-                  : 'There is no official JLPT word list, so levels are approximate.'}
-              </AppText>
-            </>
+            <AppText variant="small" color="muted" style={styles.footnote}>
+              {shown.track === 'JFT'
+                ? 'JFT Basic has no word list. This track is unofficial: lessons for daily life and work at about level A2.'
+                : 'There is no official JLPT word list, so levels are approximate.'}
+            </AppText>
           }
         />
       )}
@@ -92,6 +92,15 @@ export function LearnScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   levels: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
-  note: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
-  footnote: { paddingVertical: SPACE.lg, paddingTop: SPACE.lg },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+  },
+  sizes: { flexGrow: 1, flexBasis: '55%' },
+  known: { maxWidth: '100%', paddingHorizontal: 0 },
+  footnote: { padding: SPACE.lg },
 });

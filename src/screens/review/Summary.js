@@ -25,6 +25,7 @@ export function Summary({ onOpenLesson }) {
   const lesson = useNextLesson();
   const days = useAccuracy(dayOf(counts.now));
   const isEmpty = isDeckEmpty(counts);
+  const givesCards = !counts.newWaiting && lesson?.type !== 'kana';
   return (
     <Page>
       {counts.day < dayOf(counts.now) ? (
@@ -35,11 +36,14 @@ export function Summary({ onOpenLesson }) {
           <Button label="Go on to today’s cards" onPress={() => dispatch(openReview())} />
         </Message>
       ) : (
-        <Message title={isEmpty ? 'No cards yet' : 'All caught up'} text={whatComesNext(counts)}>
+        <Message
+          title={isEmpty ? 'No cards yet' : 'All caught up'}
+          text={whatComesNext(counts, lesson?.type)}
+        >
           {lesson && (
             <Button
               kind={counts.newWaiting ? 'secondary' : 'primary'}
-              label={counts.newWaiting ? 'Open the next lesson' : 'Study new cards'}
+              label={givesCards ? 'Study new cards' : 'Open the next lesson'}
               accessibilityHint={`Opens the lesson ${lesson.title}`}
               onPress={() => onOpenLesson(lesson.id)}
             />
