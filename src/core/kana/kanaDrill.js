@@ -98,10 +98,3 @@ export function kanaDrill(plan) {
     .flatMap((key) => findKana(key) ?? [])
     .map((kana, turn) => askAbout(kana, turn, plan));
 }
-
-/** @param {import('../tests/round.js').RoundResult} result */
-export function drillReport({ right, total, missed }) {
-  const score = `${right} of ${total} right first time.`;
-  const keys = missed.map(({ item }) => item?.key).join('、');
-  return keys ? `${score} The next drill brings back ${keys}.` : score;
-}

@@ -5,9 +5,14 @@ import { isDeckEmpty } from './queue.js';
 /**
  * What a learner with nothing to review needs to know: when there will be something.
  * @param {import('./queue.js').QueueCounts} counts
+ * @param {import('../lessons/lesson.js').Lesson['type']} [nextLesson]
  */
-export function whatComesNext(counts) {
-  if (isDeckEmpty(counts)) return 'Finish a lesson, or add words from the dictionary.';
+export function whatComesNext(counts, nextLesson) {
+  if (isDeckEmpty(counts)) {
+    return nextLesson === 'kana'
+      ? 'Cards come with words, after the kana.'
+      : 'Finish a lesson, or add words from the dictionary.';
+  }
   const { now, nextRelearnAt, nextDueAt, newWaiting, newPerDay } = counts;
   const sentences = [];
   if (nextRelearnAt !== null) {
