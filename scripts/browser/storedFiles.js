@@ -22,8 +22,7 @@ async function accessInPage({ prefix, replace }) {
     const file = await handle.getFile();
     const [name] = (await file.slice(0, 512).text()).split('\0');
     if (!name.startsWith(`/${prefix}`) || !name.endsWith('.db')) continue;
-    if (!replace)
-      return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer()).toBase64();
+    if (!replace) return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer()).toBase64();
 
     const bytes = new Blob([
       await file.slice(0, HEADER_BYTES).arrayBuffer(),

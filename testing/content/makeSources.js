@@ -21,7 +21,10 @@ const LIST_HEADER = 'jmdict_seq,kana,kanji,waller_definition\n';
 export const TINY_COURSE = join(FIXTURES, 'course');
 export const TINY_JMDICT = readFileSync(join(FIXTURES, 'jmdict.xml'), 'utf8');
 
-/** Copies the tiny course into a folder, with some files replaced or added. */
+/**
+ * Copies the tiny course into a folder, with some files replaced or added.
+ * @param {string} dir @param {Record<string, string | Buffer>} files
+ */
 export function copyTinyCourse(dir, files = {}) {
   cpSync(TINY_COURSE, dir, { recursive: true });
   for (const [name, content] of Object.entries(files)) writeFileSync(join(dir, name), content);
