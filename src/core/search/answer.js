@@ -1,5 +1,6 @@
 /** @import { PhraseResult } from './phrases.js' */
 /** @import { SearchResult } from './result.js' */
+import { MAX_RESULTS } from './rank.js';
 
 /**
  * @typedef {object} Answer
@@ -25,5 +26,5 @@ export function withPhrases(query, { results, byWord }, phrases) {
   let at = WORDS_FIRST;
   if (isTakenApart) at = results.filter(({ asTyped }) => asTyped).length;
   else if (isEnglish && (byWord || !results[0]?.whole)) at = 0;
-  return [...results.slice(0, at), ...phrases, ...results.slice(at)];
+  return [...results.slice(0, at), ...phrases, ...results.slice(at)].slice(0, MAX_RESULTS);
 }

@@ -2,7 +2,7 @@
 /** @import { Level } from '../levels.js' */
 /** @import { Match } from './rank.js' */
 import { mainMeaning, summarizeSense } from '../dictionary/entry.js';
-import { fold, hasJapanese } from './fold.js';
+import { englishTerms, fold, hasJapanese } from './fold.js';
 import { BAND } from './probes.js';
 import { LINE, termAt } from './terms.js';
 
@@ -25,9 +25,9 @@ import { LINE, termAt } from './terms.js';
 
 /**
  * As much of an entry as a row needs: the glosses of the sense that it shows, and on demand all its
- * spellings and readings.
+ * spellings, readings and senses.
  * @typedef {Pick<Entry, 'id' | 'headword' | 'reading' | 'level' | 'common' | 'courseMeaning'>
- *   & { glosses: string[], tags: string[], pos: string[], forms: () => string[] }} Glance
+ *   & { glosses: string[], tags: string[], pos: string[], forms: () => string[], senses: () => Entry['senses'] }} Glance
  */
 
 /** Which sense the row shows. @param {Match} match */
@@ -43,6 +43,25 @@ function otherFormMatched(glance, { entry, position, line }) {
   return forms.includes(term) ? term : (forms.find((form) => fold(form) === term) ?? null);
 }
 
+/** @param {string} gloss */
+const bare = (gloss) => englishTerms(fold(gloss)).short;
+
+/**
+ * The sense that matched, where the course teaches quite another: "terrible" finds すごい by its first
+ * sense, and a row that said "amazing" would not show why.
+ * @param {Glance} glance @param {Match} match
+ */
+function senseNotTaught({ courseMeaning, senses }, { entry, position, probe }) {
+  if (!courseMeaning || probe.romaji || probe.band >= BAND.prefix) return null;
+  const term = termAt(entry.terms, position);
+  const taught = fold(courseMeaning);
+  if (hasJapanese(term) || taught.includes(term)) return null;
+  const all = senses();
+  const index = all.findIndex(({ glosses }) => glosses.some((gloss) => bare(gloss) === term));
+  const isTaught = index < 0 || all[index].glosses.some((gloss) => taught.includes(bare(gloss)));
+  return isTaught ? null : { ...all[index], index };
+}
+
 /**
  * @param {Glance} glance
  * @param {Match} match
@@ -51,8 +70,9 @@ function otherFormMatched(glance, { entry, position, line }) {
 export function toResult(glance, match) {
   const { id, headword, reading, pos, level, common, courseMeaning } = glance;
   const shown = senseShown(match);
-  const sense = shown === 'main' ? null : shown;
-  const meaning = (sense === null && courseMeaning) || summarizeSense(glance);
+  const other = shown === 'main' ? senseNotTaught(glance, match) : null;
+  const sense = shown === 'main' ? (other?.index ?? null) : shown;
+  const meaning = (sense === null && courseMeaning) || summarizeSense(other ?? glance);
   const matchedAs = otherFormMatched(glance, match);
   return {
     id,

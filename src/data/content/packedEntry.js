@@ -167,6 +167,7 @@ export function unpackGlance(row, shown) {
     tags: unpackCodes(sense[2]),
     pos: unpackCodes((index === 0 ? sense : JSON.parse(senseLines[0]))[1]),
     forms: () => [...spellings, ...readings].map((form) => formText(row.terms, form)),
+    senses: () => unpackEntry(row).senses,
   };
 }
 
