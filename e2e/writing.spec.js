@@ -1,3 +1,4 @@
+import { Candidate } from '../scripts/browser/Candidate.js';
 import { draw, modelOf } from '../scripts/browser/Writer.js';
 import { openNodeDatabase } from '../scripts/sqlite/nodeDatabase.js';
 import { getLessons } from '../src/data/content/lessons.js';
@@ -96,4 +97,10 @@ test('on the starter, the chart speaks, a drill runs, and strokes say how to get
   await learner.press('Back');
   await learner.press('Start a drill');
   await learner.sees('How is it read?');
+  await new Candidate(learner).learnRound(
+    parseInt(await page.getByText(/^\d+ to go$/).innerText(), 10),
+  );
+  await learner.sees('Worth another look');
+  await learner.press('Done');
+  await learner.sees('Start a drill');
 });
