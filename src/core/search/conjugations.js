@@ -143,10 +143,14 @@ const VERBS = [
  */
 
 /** @param {string} base @param {string} from @param {Row[]} rows @returns {Rule[]} */
-const rules = (base, from, rows) =>
-  rows.flatMap(([name, endings, becomes = FINAL]) =>
-    (endings?.split(' ') ?? []).map((to) => ({ name, base, from, to, becomes })),
+function rules(base, from, rows) {
+  /** @type {Rule[]} */
+  const all = [];
+  rows.forEach(({ 0: name, 1: endings, 2: becomes = FINAL }) =>
+    endings?.split(' ').forEach((to) => all.push({ name, base, from, to, becomes })),
   );
+  return all;
+}
 
 /** @param {[string, Verb]} verb */
 const verbRules = ([base, verb]) =>

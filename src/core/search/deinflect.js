@@ -15,34 +15,66 @@ const MAX_STEPS = 200;
 /** Stands for the class of the text as typed, which may be any form. */
 const ANY_CLASS = '';
 
-/** @type {Map<string, Map<string, Rule[]>> | undefined} */
-let rulesByClassAndEnd;
+/**
+ * The rules that fit a word with some ending, in the table's order, and the same for each
+ * character that may come before that ending.
+ * @typedef {{ rules: Rule[], longer: Map<number, RuleTree> }} RuleTree
+ */
 
-/** Files each rule under the class that it gives, and the last character that it leaves. */
-function fileRules() {
-  const all = conjugationRules();
-  const typed = all.filter(
-    ({ name, becomes }) => name || becomes === MASU_STEM || WORD_CLASSES.includes(becomes),
-  );
-  /** @param {Rule[]} rules */
-  function byEnd(rules) {
-    const ends = new Set(['', ...rules.map(({ to }) => to.slice(-1))]);
-    return new Map(
-      [...ends].map((end) => [end, rules.filter(({ to }) => !to || to.slice(-1) === end)]),
-    );
-  }
-  const filed = new Map([[ANY_CLASS, byEnd(typed)]]);
-  for (const wordClass of new Set(all.map(({ becomes }) => becomes))) {
-    filed.set(wordClass, byEnd(all.filter(({ becomes }) => becomes === wordClass)));
-  }
-  return filed;
+/** @param {RuleTree} tree @param {Rule} rule */
+function addToAll(tree, rule) {
+  tree.rules.push(rule);
+  if (tree.longer.size) tree.longer.forEach((branch) => addToAll(branch, rule));
 }
+
+/** Files a rule under the class that it gives, and the ending that it leaves. @param {Map<string, RuleTree>} trees @param {string} wordClass @param {Rule} rule */
+function fileRule(trees, wordClass, rule) {
+  /** @type {RuleTree | undefined} */
+  let tree = trees.get(wordClass);
+  if (!tree) trees.set(wordClass, (tree = { rules: [], longer: new Map() }));
+  for (let at = rule.to.length - 1; at >= 0; at--) {
+    const code = rule.to.charCodeAt(at);
+    /** @type {RuleTree | undefined} */
+    let branch = tree.longer.get(code);
+    if (!branch) tree.longer.set(code, (branch = { rules: tree.rules.slice(), longer: new Map() }));
+    tree = branch;
+  }
+  addToAll(tree, rule);
+}
+
+const IS_WORD_CLASS = new Set(WORD_CLASSES);
+
+function fileRules() {
+  /** @type {Map<string, RuleTree>} */
+  const trees = new Map();
+  let endings = '';
+  conjugationRules().forEach((rule) => {
+    const { name, becomes } = rule;
+    fileRule(trees, becomes, rule);
+    if (name || becomes === MASU_STEM || IS_WORD_CLASS.has(becomes))
+      fileRule(trees, ANY_CLASS, rule);
+    endings += rule.to;
+  });
+  return { trees, characters: new Set(endings) };
+}
+
+/** @type {ReturnType<typeof fileRules> | undefined} */
+let filed;
+
+/** Whether any ending is written with it. @param {string} character */
+export const isInEndings = (character) => (filed ??= fileRules()).characters.has(character);
 
 /** The rules that may have given this word of this class. @param {string} wordClass @param {string} word */
 function rulesFor(wordClass, word) {
-  rulesByClassAndEnd ??= fileRules();
-  const byEnd = rulesByClassAndEnd.get(wordClass);
-  return byEnd?.get(word.slice(-1)) ?? byEnd?.get('') ?? [];
+  let tree = (filed ??= fileRules()).trees.get(wordClass);
+  if (!tree) return [];
+  for (let at = word.length - 1; at >= 0; at--) {
+    /** @type {RuleTree | undefined} */
+    const branch = tree.longer.get(word.charCodeAt(at));
+    if (!branch) break;
+    tree = branch;
+  }
+  return tree.rules;
 }
 
 /**
@@ -66,25 +98,33 @@ export function nameOf(chain) {
 /** した is all ending, and is する. But った is not る: a regular ending needs a stem. @param {Rule} rule */
 export const needsStem = ({ from, base }) => from.length <= 1 && base !== 'cop';
 
+/** @param {{ word: string, wordClass: string }[]} found @param {string} word @param {string} wordClass */
+function isAmong(found, word, wordClass) {
+  for (let at = 0; at < found.length; at++) {
+    if (found[at].wordClass === wordClass && found[at].word === word) return true;
+  }
+  return false;
+}
+
 /**
  * Takes endings off in every way that the rules allow, the shortest chain first.
  * @param {string} text Folded.
  */
 export function chainsOf(text) {
   const found = [{ word: text, wordClass: ANY_CLASS, chain: /** @type {Rule[]} */ ([]) }];
-  const seen = new Set();
   for (let step = 0; step < found.length && step < MAX_STEPS; step++) {
     const { word, wordClass, chain } = found[step];
-    for (const rule of rulesFor(wordClass, word)) {
-      if (!word.endsWith(rule.to)) continue;
+    const rules = rulesFor(wordClass, word);
+    for (let at = 0; at < rules.length; at++) {
+      const rule = rules[at];
       const stem = word.slice(0, word.length - rule.to.length);
-      const key = `${rule.base}:${stem}${rule.from}`;
-      if ((!stem && needsStem(rule)) || seen.has(key)) continue;
-      seen.add(key);
-      found.push({ word: stem + rule.from, wordClass: rule.base, chain: [rule, ...chain] });
+      if (!stem && needsStem(rule)) continue;
+      const before = stem + rule.from;
+      if (isAmong(found, before, rule.base)) continue;
+      found.push({ word: before, wordClass: rule.base, chain: [rule].concat(chain) });
     }
   }
-  return found.filter(({ word, wordClass }) => word !== text && WORD_CLASSES.includes(wordClass));
+  return found.filter(({ word, wordClass }) => IS_WORD_CLASS.has(wordClass) && word !== text);
 }
 
 /** The forms that a beginner meets first. */

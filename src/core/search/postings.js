@@ -35,16 +35,38 @@ export function encodePostings(numbers) {
   return text;
 }
 
-/** @param {string} text @param {number} [most] How many are wanted. */
-export function decodePostings(text, most = Infinity) {
+/** @param {string} text */
+export function decodePostings(text) {
   const numbers = [];
   let number = 0;
   let weight = 1;
-  for (let at = 0; at < text.length && numbers.length < most; at++) {
+  for (let at = 0; at < text.length; at++) {
     const digit = text.charCodeAt(at) - FIRST_CHARACTER;
     number += (digit % BASE) * weight;
     weight = digit < BASE ? 1 : weight * BASE;
     if (digit < BASE) numbers.push(number);
+  }
+  return numbers;
+}
+
+/**
+ * Only some of `decodePostings`, without the work of listing the rest.
+ * @param {string} text @param {number[]} places Ascending.
+ */
+export function postingsAt(text, places) {
+  const numbers = places.slice();
+  let number = 0;
+  let weight = 1;
+  for (let at = 0, place = 0, found = 0; found < numbers.length; at++) {
+    const digit = text.charCodeAt(at) - FIRST_CHARACTER;
+    if (digit >= BASE) {
+      number += (digit - BASE) * weight;
+      weight *= BASE;
+      continue;
+    }
+    number += digit * weight;
+    weight = 1;
+    if (place++ === places[found]) numbers[found++] = number;
   }
   return numbers;
 }

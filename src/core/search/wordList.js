@@ -1,7 +1,7 @@
 // The lists that tell whether a guess is a Japanese word. Most guesses are wrong, and a fingerprint
 // tells so with one `indexOf`. Words that start alike share a list, so a text needs few of them.
 import { hashOf } from './indexKeys.js';
-import { decodePostings, encodePostings } from './postings.js';
+import { encodePostings, postingsAt } from './postings.js';
 
 /** How many characters of a word choose its list. */
 export const KEY_LENGTH = 2;
@@ -11,11 +11,20 @@ const FIRST_CHARACTER = '!'.charCodeAt(0);
 const PRINTABLE = 94;
 const FINGERPRINT_LENGTH = 2;
 
-/** @param {string} word Folded. */
-export const wordKey = (word) => `W${(hashOf(word.slice(0, KEY_LENGTH)) >>> 8) % LISTS}`;
+/** Each key is made once, since a text asks for thousands. @type {string[]} */
+const KEYS = new Array(LISTS);
 
-/** @param {number} hash */
-const fingerprintOf = (hash) =>
+/** @param {number} hash Of a word's first characters. */
+export function keyOfHash(hash) {
+  const number = (hash >>> 8) % LISTS;
+  return (KEYS[number] ??= `W${number}`);
+}
+
+/** @param {string} word Folded. */
+export const wordKey = (word) => keyOfHash(hashOf(word.slice(0, KEY_LENGTH)));
+
+/** A word is only listed where this is. @param {number} hash */
+export const fingerprintOf = (hash) =>
   String.fromCharCode(
     FIRST_CHARACTER + (hash % PRINTABLE),
     FIRST_CHARACTER + ((hash >>> 8) % PRINTABLE),
@@ -28,6 +37,9 @@ const fingerprintOf = (hash) =>
 export const encodeWordList = (words) =>
   `${words.map(({ word }) => fingerprintOf(hashOf(word))).join('')} ${encodePostings(words.map(({ posting }) => posting))}`;
 
+/** @param {string} list */
+export const fingerprintsIn = (list) => list.slice(0, list.indexOf(' '));
+
 /** @type {number[]} */
 const NONE = [];
 
@@ -38,14 +50,10 @@ const NONE = [];
  */
 export function postingsOfWord(list, hash) {
   const fingerprint = fingerprintOf(hash);
-  let at = list.indexOf(fingerprint);
-  if (at < 0) return NONE;
-  const end = list.indexOf(' ');
+  const all = fingerprintsIn(list);
   const places = [];
-  for (; at >= 0 && at < end; at = list.indexOf(fingerprint, at + 1)) {
+  for (let at = all.indexOf(fingerprint); at >= 0; at = all.indexOf(fingerprint, at + 1)) {
     if (at % FINGERPRINT_LENGTH === 0) places.push(at / FINGERPRINT_LENGTH);
   }
-  if (!places.length) return NONE;
-  const postings = decodePostings(list.slice(end + 1), places[places.length - 1] + 1);
-  return places.map((place) => postings[place]);
+  return places.length ? postingsAt(list.slice(all.length + 1), places) : NONE;
 }

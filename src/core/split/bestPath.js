@@ -5,25 +5,23 @@ const BEAM = 8;
 
 /**
  * The cheapest way through a text, by Viterbi's method.
- * @param {Piece[]} pieces Enough of them to cover the text in at least one way.
- * @param {number} length
+ * @param {Piece[][]} startingAt The pieces by their start, enough to cover the text in at least one way.
  * @param {(before: Piece | null, piece: Piece | null) => number} joinCost Null is an end of the text.
  * @returns {Piece[]}
  */
-export function bestPath(pieces, length, joinCost) {
+export function bestPath(startingAt, joinCost) {
   /** @typedef {{ piece: Piece | null, total: number, before: Step | null }} Step */
-  /** @type {Piece[][]} */
-  const startingAt = Array.from({ length }, () => []);
-  for (const piece of pieces) startingAt[piece.start].push(piece);
+  const { length } = startingAt;
   /** @type {Step[][]} */
   const endingAt = Array.from({ length: length + 1 }, () => []);
   endingAt[0].push({ piece: null, total: 0, before: null });
 
-  /** @param {number} at @param {Piece | null} piece @returns {Step} */
-  function stepTo(at, piece) {
+  /** @param {Step[]} steps @param {Piece | null} piece @returns {Step} */
+  function stepTo(steps, piece) {
     let total = Infinity;
     let before = null;
-    for (const step of endingAt[at]) {
+    for (let at = 0; at < steps.length; at++) {
+      const step = steps[at];
       const cost = step.total + joinCost(step.piece, piece);
       if (cost >= total) continue;
       total = cost;
@@ -33,16 +31,22 @@ export function bestPath(pieces, length, joinCost) {
   }
 
   const least = new Float64Array(length + 1).fill(Infinity);
-  for (let at = 0; at < length; at++) {
-    endingAt[at] = endingAt[at].filter(({ total }) => total < least[at] + BEAM);
-    for (const piece of startingAt[at]) {
-      const step = stepTo(at, piece);
-      endingAt[piece.end].push(step);
-      if (step.total < least[piece.end]) least[piece.end] = step.total;
+  /** @param {number} at */
+  function leave(at) {
+    const limit = least[at] + BEAM;
+    const steps = endingAt[at].filter(({ total }) => total < limit);
+    const pieces = startingAt[at];
+    for (let index = 0; index < pieces.length; index++) {
+      const { end } = pieces[index];
+      const step = stepTo(steps, pieces[index]);
+      endingAt[end].push(step);
+      if (step.total < least[end]) least[end] = step.total;
     }
   }
+
+  for (let at = 0; at < length; at++) leave(at);
   const path = [];
-  for (let step = stepTo(length, null).before; step?.piece; step = step.before) {
+  for (let step = stepTo(endingAt[length], null).before; step?.piece; step = step.before) {
     path.push(step.piece);
   }
   return path.reverse();

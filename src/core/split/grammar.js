@@ -40,7 +40,7 @@ export function roleOf({ pos }, inflection) {
 
 /**
  * The cost of a role after another, with `rest` for those not named.
- * @type {Partial<Record<Role, Partial<Record<Role | 'rest', number>>>>}
+ * @type {Record<Role, Partial<Record<Role | 'rest', number>>>}
  */
 const AFTER = {
   particle: { break: 5, opening: 2, particle: 1, prefix: 6, stem: 4, exclamation: 2 },
@@ -57,8 +57,17 @@ const AFTER = {
   prefix: { noun: 2, exclamation: 7, rest: 1 },
 };
 
-/** @param {Role} before @param {Role} role */
-export const joinCost = (before, role) => AFTER[role]?.[before] ?? AFTER[role]?.rest ?? 0;
+const ROLES = /** @type {Role[]} */ (Object.keys(AFTER));
+
+/** `AFTER` with every gap filled, by the role and then the one before it. */
+export const JOIN_COSTS = Object.fromEntries(
+  ROLES.map((role) => [
+    role,
+    Object.fromEntries(
+      ROLES.map((before) => [before, AFTER[role][before] ?? AFTER[role].rest ?? 0]),
+    ),
+  ]),
+);
 
 /**
  * Forms that look like words of their own, which are then likelier: 進め, 多く, なくす.
@@ -90,7 +99,8 @@ const FORM_OF_COPULA = 3;
  */
 export function endingCost(chain) {
   let cost = 0;
-  for (const { name, base, to } of chain) {
+  for (let at = 0; at < chain.length; at++) {
+    const { name, base, to } = chain[at];
     if (base === 'n' || name === 'question' || to === 'をする') return Infinity;
     cost += base === 'cop' ? FORM_OF_COPULA : (RARER_FORMS[name] ?? ANY_ENDING);
   }

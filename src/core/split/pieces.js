@@ -2,21 +2,20 @@
 /** @import { Entry } from '../dictionary/entry.js' */
 /** @import { Searchable } from '../search/terms.js' */
 /** @import { Role } from './grammar.js' */
+/** @import { Match } from './matches.js' */
 /** @import { Passage } from './passage.js' */
 /** @import { Inflection, Span } from './spans.js' */
-import { isEverydayWord } from '../dictionary/entry.js';
-import { EDGE, LINE, lineAt } from '../search/terms.js';
 import { counterReading } from '../text/counts.js';
-import { isHiragana } from '../text/kana.js';
 import { readByContext } from './contextRules.js';
 import { roleOf } from './grammar.js';
+import { findMatches, HAS_KATAKANA } from './matches.js';
 import { readByFurigana, SCRIPT } from './passage.js';
 import { isReadAs } from './readings.js';
 
 /**
  * What splitting reads of an entry.
- * @typedef {Searchable & Pick<Entry, 'id' | 'headword' | 'reading' | 'level'>
- *   & { pos: string[], isRareForm: (term: string) => boolean, hasKanaSense: () => boolean,
+ * @typedef {Omit<Searchable, 'classes'> & Pick<Entry, 'id' | 'headword' | 'reading' | 'level'>
+ *   & { pos: string[], wordClasses: string[], isRareForm: (term: string) => boolean, hasKanaSense: () => boolean,
  *   whole: () => Entry }} Known
  *
  * @typedef {object} Piece
@@ -28,19 +27,9 @@ import { isReadAs } from './readings.js';
  */
 
 const COST = {
-  /** 写真を撮る is better met as its words. It is still offered with each of them. */
-  rareExpression: 12,
-  otherSpelling: 2,
-  rareSpelling: 8,
-  otherScript: 7,
-  /** A kanji word in kana, by its length: き is seldom 木. */
-  inKana: [0, 8, 3, 1.5],
-  oftenInKana: 0.5,
-  rareInKana: 3,
   againstFurigana: 12,
   againstContext: 5,
   splitFurigana: 3,
-  shortLoanword: 3,
   number: 4,
   unknown: 22,
   name: 11.5,
@@ -55,64 +44,49 @@ const COST = {
 const LIKE_A_SURNAME =
   /^[山川田中大小高上下松竹木石森西北原内井村青前][田川村山本木井野原島崎橋沢中下口]$/;
 
-/** The commonest words are all about as frequent. */
-const COMMONEST = 30;
-
-/** @param {Passage} passage @param {Span} span @param {Known} known @param {number} line */
-function spellingCost({ written, scripts }, { start, end, term }, known, line) {
-  const { headword, reading } = known;
-  const text = written.slice(start, end);
-  const isLead = line === LINE.lead;
-  const other = isLead ? 0 : known.isRareForm(term) ? COST.rareSpelling : COST.otherSpelling;
-  if (/[^ぁ-ー]/.test(term)) return other;
-  const isKatakana = scripts[start] === SCRIPT.katakana;
-  if (isKatakana !== /^[ァ-ヺ]/.test(reading)) {
-    // アテナ is a name, and not 宛名.
-    const isKanjiWord = isKatakana && headword !== reading && !known.hasKanaSense();
-    return other + COST.otherScript * (isKanjiWord ? 2 : 1);
-  }
-  if (isKatakana) {
-    const isPart = scripts[start - 1] === SCRIPT.katakana || scripts[end] === SCRIPT.katakana;
-    return other + (isPart && text.length < 3 ? COST.shortLoanword : 0);
-  }
-  // Half in katakana, it is the end of one word and the start of the next.
-  if (/[ァ-ヺ]/.test(text) && !/[ァ-ヺ]/.test(reading)) return other + 2 * COST.otherScript;
-  const rare = isEverydayWord(known) ? 0 : COST.rareInKana;
-  if (headword === reading) return other + rare;
-  const isOften = term.length > 1 && known.level && known.hasKanaSense();
-  return other + rare + (isOften ? COST.oftenInKana : COST.inKana[Math.min(term.length, 3)]);
+/**
+ * Two katakana among more, or a word half in katakana: the end of one word and the start of the next.
+ * @param {Passage} passage @param {number} start @param {number} end
+ */
+function isFragment({ written, scripts }, start, end) {
+  if (scripts[start] !== SCRIPT.katakana) return HAS_KATAKANA.test(written.slice(start, end));
+  return (
+    end - start < 3 && (scripts[start - 1] === SCRIPT.katakana || scripts[end] === SCRIPT.katakana)
+  );
 }
 
-/** @param {Passage} passage @param {Span} span @param {(posting: number) => Known | undefined} knownAt @param {Piece[]} pieces */
-function addWords(passage, span, knownAt, pieces) {
-  const { start, end, term, inflection } = span;
-  const text = passage.folded.slice(start, end);
-  const above = passage.furigana.length ? readByFurigana(passage, start, end) : null;
-  const isKanji = passage.scripts[start] === SCRIPT.kanji;
-  const hint = above ?? (isKanji && readByContext(passage.written, start, end));
-  const needle = EDGE + term + EDGE;
-  const splits = Number(passage.furigana[start] === null) + Number(passage.furigana[end] === null);
-  for (const posting of span.postings) {
-    const known = knownAt(posting);
-    const position = known?.terms.indexOf(needle) ?? -1;
-    if (!known || position < 0) continue;
-    if (inflection && !` ${known.classes} `.includes(` ${inflection.wordClass} `)) continue;
-    const word = { known, term, inflection };
-    const role = roleOf(known, inflection);
-    let cost = Math.log(known.freqRank + COMMONEST);
-    if (known.pos[0] === 'exp' && !isEverydayWord(known) && !isHiragana(term)) {
-      cost += COST.rareExpression;
-    }
-    cost += spellingCost(passage, span, known, lineAt(known.terms, position));
+/** The next that conjugates in this way. @param {Match[]} matches @param {Inflection | null} inflection @param {number} at */
+function nextFitting(matches, inflection, at) {
+  if (!inflection) return at;
+  while (at < matches.length && !matches[at].known.wordClasses.includes(inflection.wordClass)) at++;
+  return at;
+}
+
+/** @param {Passage} passage @param {Span} span @param {Inflection | null} inflection @param {Match[]} matches @param {Piece[]} pieces */
+function addWords(passage, span, inflection, matches, pieces) {
+  const { written, folded, scripts, furigana } = passage;
+  const { start } = span;
+  const { end } = inflection ?? span;
+  const { term } = span.lookup;
+  let at = nextFitting(matches, inflection, 0);
+  if (at === matches.length) return;
+  const above = furigana.length ? readByFurigana(passage, start, end) : null;
+  const hint = above ?? (scripts[start] === SCRIPT.kanji && readByContext(written, start, end));
+  const text = hint ? folded.slice(start, end) : '';
+  const splits = (furigana[start] === null ? 1 : 0) + (furigana[end] === null ? 1 : 0);
+  const asFragment = isFragment(passage, start, end);
+  for (; at < matches.length; at = nextFitting(matches, inflection, at + 1)) {
+    const match = matches[at];
+    const word = { known: match.known, term, inflection };
+    const role = inflection ? roleOf(match.known, inflection) : match.role;
+    let cost = asFragment ? match.costAsFragment : match.cost;
     cost += (inflection?.cost ?? 0) + COST.splitFurigana * splits;
-    if (passage.scripts[start] === SCRIPT.digit) cost += COST.number;
+    if (scripts[start] === SCRIPT.digit) cost += COST.number;
     if (hint && hint !== text && !isReadAs(word, text, hint)) {
       cost += above ? COST.againstFurigana : COST.againstContext;
     }
     pieces.push({ start, end, cost, role, word });
-    if (role === 'noun' && known.pos.some((code) => code.endsWith('suf'))) {
-      pieces.push({ start, end, cost, role: 'suffix', word });
-    }
+    if (!inflection && match.isAlsoSuffix) pieces.push({ start, end, cost, role: 'suffix', word });
   }
 }
 
@@ -168,6 +142,14 @@ function otherPieces({ written, scripts }) {
  */
 export function findPieces(passage, spans, knownAt) {
   const pieces = otherPieces(passage);
-  for (const span of spans) addWords(passage, span, knownAt, pieces);
+  spans.forEach((span) => {
+    const { start, lookup, inflections } = span;
+    const isKatakana = passage.scripts[start] === SCRIPT.katakana;
+    const matches = (lookup.matches ??= findMatches(lookup, isKatakana, knownAt));
+    if (!inflections) return addWords(passage, span, null, matches, pieces);
+    for (let at = 0; at < inflections.length; at++) {
+      addWords(passage, span, inflections[at], matches, pieces);
+    }
+  });
   return pieces;
 }

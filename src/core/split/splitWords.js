@@ -6,7 +6,7 @@ import { counterReading, readNumeral } from '../text/counts.js';
 import { isHiragana } from '../text/kana.js';
 import { bestPath } from './bestPath.js';
 import { readByContext } from './contextRules.js';
-import { joinCost } from './grammar.js';
+import { JOIN_COSTS } from './grammar.js';
 import { readByFurigana, SCRIPT } from './passage.js';
 import { findPieces, NUMERAL } from './pieces.js';
 import { isReadAs, usualReading } from './readings.js';
@@ -53,8 +53,8 @@ function joinCostIn(passage) {
       ? end - start === 1
       : word?.term.length === 1 && (role === 'noun' || role === 'verb');
   return (before, piece) => {
-    const cost = joinCost(before?.role ?? 'break', piece?.role ?? 'break');
-    if (!before || !piece) return cost;
+    if (!before || !piece) return JOIN_COSTS[piece?.role ?? 'break'][before?.role ?? 'break'];
+    const cost = JOIN_COSTS[piece.role][before.role];
     if (piece.role === 'stem' && before.word?.term === 'の') return cost + STEM_AFTER_NO;
     if (before.role === 'number') return isCounter(passage, piece) ? KNOWN_COUNTER : cost;
     if (scripts[piece.start] !== SCRIPT.kanji || scripts[piece.start - 1] !== SCRIPT.kanji) {
@@ -85,7 +85,7 @@ function readCount({ written, folded }, start, { end, role, word }) {
  * @param {Piece[]} likely The best piece, and those that are nearly as good.
  */
 function sureReading(passage, start, likely) {
-  const [{ end }] = likely;
+  const { end } = likely[0];
   const text = passage.folded.slice(start, end);
   if (isHiragana(text)) return text;
   const given = readByFurigana(passage, start, end) ?? readByContext(passage.written, start, end);
@@ -95,20 +95,21 @@ function sureReading(passage, start, likely) {
     const counted = readCount(passage, start, likely[0]);
     if (counted !== undefined || isCount) return counted ?? null;
   }
-  const [best, ...rivals] = likely.map(({ word }) => word && usualReading(word, text));
-  return rivals.every((reading) => reading === best) ? best : null;
+  const readings = likely.map(({ word }) => word && usualReading(word, text));
+  return readings.every((reading) => reading === readings[0]) ? readings[0] : null;
 }
 
-/** Each entry once. @param {Piece[]} pieces @returns {TextWord['candidates']} */
-const toCandidates = (pieces) =>
-  pieces
-    .flatMap(({ word }) => word ?? [])
-    .filter((word, at, all) => all.findIndex(({ known }) => known.id === word.known.id) === at)
-    .slice(0, MOST_CANDIDATES)
-    .map(({ known, inflection }) => ({
-      id: known.id,
-      form: inflection && nameOf(inflection.chain),
-    }));
+/** Each entry once. @param {Piece[]} pieces */
+function toCandidates(pieces) {
+  /** @type {TextWord['candidates']} */
+  const candidates = [];
+  for (let at = 0; at < pieces.length && candidates.length < MOST_CANDIDATES; at++) {
+    const { word } = pieces[at];
+    if (!word || candidates.some(({ id }) => id === word.known.id)) continue;
+    candidates.push({ id: word.known.id, form: word.inflection && nameOf(word.inflection.chain) });
+  }
+  return candidates;
+}
 
 /**
  * Chooses the likeliest words of a whole passage. docs/search.md says how.
@@ -118,15 +119,15 @@ const toCandidates = (pieces) =>
  * @returns {TextWord[]}
  */
 export function splitWords(passage, spans, knownAt) {
-  const pieces = findPieces(passage, spans, knownAt);
-  const join = joinCostIn(passage);
-  const path = bestPath(pieces, passage.folded.length, join);
   /** @type {Piece[][]} */
-  const wordsAt = [];
-  for (const piece of pieces) if (piece.word) (wordsAt[piece.start] ??= []).push(piece);
+  const startingAt = Array.from({ length: passage.folded.length }, () => []);
+  findPieces(passage, spans, knownAt).forEach((piece) => startingAt[piece.start].push(piece));
+  const join = joinCostIn(passage);
+  const path = bestPath(startingAt, join);
 
   /** @param {number} start @param {number} end */
-  const wordsOver = (start, end) => wordsAt[start]?.filter((piece) => piece.end === end) ?? [];
+  const wordsOver = (start, end) =>
+    startingAt[start].filter((piece) => piece.end === end && piece.word);
   /** @param {Piece | null} number @param {Piece | null} piece */
   const isCount = (number, piece) =>
     number?.role === 'number' &&
@@ -136,13 +137,14 @@ export function splitWords(passage, spans, knownAt) {
   /** Set phrases that are made of several words of the path: 腕を組む. */
   const ends = new Set(path.map(({ end }) => end));
   const idioms = path.flatMap(({ start, end }) =>
-    (wordsAt[start] ?? []).filter(
+    startingAt[start].filter(
       (piece) => piece.end > end + 1 && ends.has(piece.end) && piece.word?.known.pos[0] === 'exp',
     ),
   );
 
   return path.flatMap((best, index) => {
-    const [before = null, after = null] = [path[index - 1], path[index + 1]];
+    const before = index ? path[index - 1] : null;
+    const after = path[index + 1] ?? null;
     if (!best.word || isCount(best, after)) return [];
     const { end } = best;
     const start = before && isCount(before, best) ? before.start : best.start;
@@ -156,8 +158,8 @@ export function splitWords(passage, spans, knownAt) {
       .sort((a, b) => a.extra - b.extra);
     /** @param {number} margin */
     const within = (margin) =>
-      [best].concat(rivals.filter(({ extra }) => extra < margin).map(({ piece }) => piece));
-    const reading = sureReading(passage, start, within(MARGIN.doubt));
+      rivals.filter(({ extra }) => extra < margin).map(({ piece }) => piece);
+    const reading = sureReading(passage, start, [best].concat(within(MARGIN.doubt)));
 
     const text = passage.folded.slice(start, end);
     const counts =
@@ -168,14 +170,11 @@ export function splitWords(passage, spans, knownAt) {
           );
     // 三月 and 1人 are words of their own, but 3月 is a number and a counter like any other.
     const isOwnWord = !/^\d/.test(text) || NATIVE_COUNT.test(reading ?? '');
-    const [first, ...others] = within(MARGIN.offered);
-    const candidates = toCandidates([
-      ...(isOwnWord ? [...counts, first] : [first, ...counts]),
-      ...idioms.filter(
-        (idiom) => best.role !== 'particle' && idiom.start <= start && end <= idiom.end,
-      ),
-      ...others,
-    ]);
+    const phrases = idioms.filter(
+      (idiom) => best.role !== 'particle' && idiom.start <= start && end <= idiom.end,
+    );
+    const leading = isOwnWord ? counts.concat(best) : [best].concat(counts);
+    const candidates = toCandidates(leading.concat(phrases, within(MARGIN.offered)));
     return { start: passage.offsets[start], end: passage.offsets[end], candidates, reading };
   });
 }

@@ -79,19 +79,25 @@ const unpackTexts = (terms, texts) => texts.map((text) => unpackText(terms, text
 /** @param {string} terms @param {any} form */
 const formText = (terms, form) => unpackText(terms, Array.isArray(form) ? form[0] : form);
 
+/** @param {EntryRow} row */
+const senseLines = ({ packed }) => packed.split('\n').slice(1);
+
+/** One sense, without splitting the rest. @param {EntryRow} row @param {number} index */
+const senseAt = ({ packed }, index) => JSON.parse(packed.split('\n', index + 2)[index + 1]);
+
 /** Reads the line of forms, and leaves the forms themselves and the senses packed. @param {EntryRow} row */
 function openRow({ terms, packed }) {
-  const lines = packed.split('\n');
-  const [
-    spellings,
-    readings,
-    headword = 0,
-    reading = 0,
-    mainSense = 0,
-    level = 0,
-    listMeaning = null,
-    courseMeaning = null,
-  ] = JSON.parse(lines[0]);
+  // By index, since an array pattern runs an iterator, which is slow without a JIT.
+  const {
+    0: spellings,
+    1: readings,
+    2: headword = 0,
+    3: reading = 0,
+    4: mainSense = 0,
+    5: level = 0,
+    6: listMeaning = null,
+    7: courseMeaning = null,
+  } = JSON.parse(packed.slice(0, packed.indexOf('\n')));
   return {
     headword: formText(terms, spellings[headword] ?? readings[headword - spellings.length]),
     reading: formText(terms, readings[reading]),
@@ -101,7 +107,6 @@ function openRow({ terms, packed }) {
     mainSense,
     spellings: /** @type {any[]} */ (spellings),
     readings: /** @type {any[]} */ (readings),
-    senseLines: lines.slice(1),
   };
 }
 
@@ -136,7 +141,7 @@ export function unpackEntry(row) {
     reading,
     spellings: packed.spellings.map(unpackSpelling),
     readings: packed.readings.map(unpackReading),
-    senses: packed.senseLines.map(unpackSense),
+    senses: senseLines(row).map(unpackSense),
     courseMeaning,
     listMeaning,
     level,
@@ -152,10 +157,9 @@ export function unpackEntry(row) {
  * @returns {Glance}
  */
 export function unpackGlance(row, shown) {
-  const { headword, reading, level, courseMeaning, mainSense, spellings, readings, senseLines } =
-    openRow(row);
+  const { headword, reading, level, courseMeaning, mainSense, spellings, readings } = openRow(row);
   const index = shown === 'main' ? mainSense : shown;
-  const sense = JSON.parse(senseLines[index]);
+  const sense = senseAt(row, index);
   return {
     id: row.id,
     headword,
@@ -165,34 +169,61 @@ export function unpackGlance(row, shown) {
     courseMeaning,
     glosses: unpackTexts(row.terms, sense[0]),
     tags: unpackCodes(sense[2]),
-    pos: unpackCodes((index === 0 ? sense : JSON.parse(senseLines[0]))[1]),
+    pos: unpackCodes((index === 0 ? sense : senseAt(row, 0))[1]),
     forms: () => [...spellings, ...readings].map((form) => formText(row.terms, form)),
     senses: () => unpackEntry(row).senses,
   };
 }
 
-/** What splitting a text reads of each of its many candidates. @param {EntryRow} row @returns {Known} */
-export function unpackKnown(row) {
-  const { id, freqRank, common, classes, terms } = row;
-  const { headword, reading, level, mainSense, spellings, readings, senseLines } = openRow(row);
-  return {
-    id,
-    freqRank,
-    common,
-    classes,
-    terms,
-    headword,
-    reading,
-    level,
-    pos: unpackCodes(JSON.parse(senseLines[mainSense])[1]),
-    isRareForm: (term) =>
-      [...spellings, ...readings].some(
+/** There are few lists of codes, so entries share them. @type {Map<string, string[]>} */
+const SHARED_CODES = new Map();
+
+function sharedCodes(packed = '') {
+  let codes = SHARED_CODES.get(packed);
+  if (!codes) SHARED_CODES.set(packed, (codes = unpackCodes(packed)));
+  return codes;
+}
+
+/** A class, since a text has thousands of these, and each would otherwise keep its own functions. */
+class KnownRow {
+  /** @param {EntryRow} row */
+  constructor(row) {
+    const { headword, reading, level, mainSense } = openRow(row);
+    this.row = row;
+    this.id = row.id;
+    this.freqRank = row.freqRank;
+    this.common = row.common;
+    this.terms = row.terms;
+    this.headword = headword;
+    this.reading = reading;
+    this.level = level;
+    this.wordClasses = sharedCodes(row.classes);
+    this.pos = sharedCodes(senseAt(row, mainSense)[1]);
+  }
+
+  /** @param {string} term */
+  isRareForm(term) {
+    const { spellings, readings } = openRow(this.row);
+    return spellings
+      .concat(readings)
+      .some(
         (form) =>
           Array.isArray(form) &&
-          !isUsualForm({ tags: unpackCodes(form[1]) }) &&
-          toHiragana(formText(terms, form)) === term,
-      ),
-    hasKanaSense: () => senseLines.some((line) => unpackCodes(JSON.parse(line)[2]).includes('uk')),
-    whole: () => unpackEntry(row),
-  };
+          !isUsualForm({ tags: sharedCodes(form[1]) }) &&
+          toHiragana(formText(this.terms, form)) === term,
+      );
+  }
+
+  hasKanaSense() {
+    return senseLines(this.row).some(
+      (line) => line.includes('uk') && sharedCodes(JSON.parse(line)[2]).includes('uk'),
+    );
+  }
+
+  whole() {
+    return unpackEntry(this.row);
+  }
 }
+
+/** What splitting a text reads of each of its many candidates. @param {EntryRow} row @returns {Known} */
+export const unpackKnown = (row) => new KnownRow(row);

@@ -1,5 +1,6 @@
 /** @import { Segment } from '../../core/dictionary/entry.js' */
 /** @import { Known } from '../../core/split/pieces.js' */
+/** @import { Lookup } from '../../core/split/spans.js' */
 /** @import { TextWord } from '../../core/split/splitWords.js' */
 /** @import { Database } from '../database.js' */
 import { postingOf } from '../../core/search/postings.js';
@@ -12,14 +13,14 @@ import { unpackKnown } from './packedEntry.js';
 /** About what a long article needs. */
 const MOST_KEPT = 5000;
 
-/** @type {WeakMap<Database, { lists: Map<string, string>, known: Map<number, Known> }>} */
+/** @type {WeakMap<Database, { lists: Map<string, string>, lookups: Map<string, Lookup>, known: Map<number, Known> }>} */
 const READ = new WeakMap();
 
 /** The paragraphs of a text have most of their words in common. @param {Database} db */
 function recentlyRead(db) {
   const kept = READ.get(db);
   if (kept && kept.known.size < MOST_KEPT) return kept;
-  const fresh = { lists: new Map(), known: new Map() };
+  const fresh = { lists: new Map(), lookups: new Map(), known: new Map() };
   READ.set(db, fresh);
   return fresh;
 }
@@ -31,19 +32,19 @@ function recentlyRead(db) {
  * @returns {Promise<TextWord[]>}
  */
 export async function splitText(db, segments) {
-  const { lists, known } = recentlyRead(db);
+  const { lists, lookups, known } = recentlyRead(db);
   const passage = toPassage(segments);
   const endings = findEndings(passage);
   const keys = keysFor(passage, endings).filter((key) => !lists.has(key));
-  for (const [key, list] of await readLists(db, keys)) lists.set(key, list);
+  (await readLists(db, keys)).forEach((list, key) => lists.set(key, list));
 
-  const spans = findSpans(passage, endings, lists);
-  const postings = new Set(spans.flatMap((span) => span.postings));
-  for (const row of await readRows(
-    db,
-    [...postings].filter((posting) => !known.has(posting)),
-  )) {
-    known.set(postingOf(row), unpackKnown(row));
-  }
+  const spans = findSpans(passage, endings, lists, lookups);
+  /** @type {Set<number>} */
+  const unread = new Set();
+  spans.forEach(({ lookup }) => {
+    if (!lookup.matches)
+      lookup.postings.forEach((posting) => known.has(posting) || unread.add(posting));
+  });
+  (await readRows(db, [...unread])).forEach((row) => known.set(postingOf(row), unpackKnown(row)));
   return splitWords(passage, spans, (posting) => known.get(posting));
 }
