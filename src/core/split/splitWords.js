@@ -128,11 +128,16 @@ export function splitWords(passage, spans, knownAt) {
   /** @param {number} start @param {number} end */
   const wordsOver = (start, end) =>
     startingAt[start].filter((piece) => piece.end === end && piece.word);
+  /** Furigana can tie a bare number to a word that is no counter: 八時半 is 八 and 時半. @param {Piece} number @param {Piece} piece */
+  const isReadTogether = (number, { start, end }) =>
+    !number.word &&
+    passage.furigana[start] === null &&
+    readByFurigana(passage, number.start, end) !== null;
   /** @param {Piece | null} number @param {Piece | null} piece */
   const isCount = (number, piece) =>
     number?.role === 'number' &&
     piece?.word &&
-    (piece.role === 'counter' || readAsCounter(passage, piece));
+    (piece.role === 'counter' || readAsCounter(passage, piece) || isReadTogether(number, piece));
 
   /** Set phrases that are made of several words of the path: 腕を組む. */
   const ends = new Set(path.map(({ end }) => end));

@@ -3,9 +3,10 @@
 /** @import { Match } from '../../core/search/rank.js' */
 /** @import { SearchResult } from '../../core/search/result.js' */
 /** @import { Database } from '../database.js' */
+import { cautionOf, isEverydayWord } from '../../core/dictionary/entry.js';
 import { findCandidates, lookupFor, needlesFor } from '../../core/search/candidates.js';
 import { postingOf } from '../../core/search/postings.js';
-import { probesFor } from '../../core/search/probes.js';
+import { BAND, probesFor } from '../../core/search/probes.js';
 import { queryState } from '../../core/search/query.js';
 import { bestMatches, matchEntry, MAX_RESULTS, showBothSides } from '../../core/search/rank.js';
 import { senseShown, toResult } from '../../core/search/result.js';
@@ -15,11 +16,19 @@ import { unpackGlance } from './packedEntry.js';
 /** A few more than are shown, since some candidates turn out not to match. */
 const READ_FIRST = MAX_RESULTS + 5;
 
-/** @param {Match<EntryRow>[]} matches */
-export const toResults = (matches) =>
-  showBothSides(bestMatches(matches)).map((match) =>
-    toResult(unpackGlance(match.entry, senseShown(match)), match),
-  );
+/**
+ * Nobody asked for a slang, dated or rare word that only has the query in it, so it ends its band.
+ * @param {Match<EntryRow>[]} matches
+ */
+export function toResults(matches) {
+  const rows = showBothSides(bestMatches(matches)).map((match) => {
+    const glance = unpackGlance(match.entry, senseShown(match));
+    const { band } = match.probe;
+    const isOdd = band >= BAND.prefix && !isEverydayWord(glance) && Boolean(cautionOf(glance));
+    return { result: toResult(glance, match), turn: Math.max(band, BAND.near) + (isOdd ? 0.5 : 0) };
+  });
+  return rows.sort((a, b) => a.turn - b.turn).map(({ result }) => result);
+}
 
 /**
  * Looks up English, Japanese or romaji. docs/search.md has the rules and how the index works.

@@ -31,6 +31,24 @@ describe('order', () => {
     expect(await headwords(db, 'eat')).toEqual(['食う', '喫', '食事', '食者', '外食', '肉']);
   });
 
+  test('an uncommon word with a caution ends its band, unless it is the query', async () => {
+    const db = dictionaryOf(
+      ['三人 ３人 さんにん', 'three people'],
+      ['３人婚 さんにんこん', 'three-person marriage', { ...RARE, tags: ['rare'] }],
+      ['三人乗り ３人乗り さんにんのり', 'three on one bike', RARE],
+      ['第３人称 だいさんにんしょう', 'third person', RARE],
+      ['３人婚式 さんにんこんしき', 'wedding of three', RARE],
+    );
+    expect(await headwords(db, '3人')).toEqual([
+      '三人',
+      '３人婚式',
+      '三人乗り',
+      '３人婚',
+      '第３人称',
+    ]);
+    expect(await headwords(db, '3人婚')).toEqual(['３人婚', '３人婚式']);
+  });
+
   test.each([
     [
       'a first sense before a later one',

@@ -56,6 +56,13 @@ test.each([
   expect((await split(text)).map(({ reading }) => reading ?? '?').join(' ')).toBe(readings);
 });
 
+test('a number stays in the word that shares its furigana', async () => {
+  const db = modelDictionary([modelEntry('時半 じはん', 'half past', { pos: 'n-suf' })]);
+  expect(await split('八時半[はちじはん]', db)).toMatchObject([
+    { text: '八時半', reading: 'はちじはん', entries: [{ headword: '時半' }] },
+  ]);
+});
+
 describe('with homographs', () => {
   const db = modelDictionary([
     modelEntry('市場 いちば', 'market', { tatoebaCount: 2 }),
