@@ -6,7 +6,7 @@ import { App } from '../src/App.js';
 import { device } from './native/device.js';
 
 export const PATIENT = { timeout: 20_000 };
-const NOTICE_SLIDE_MS = 100;
+const NOTICE_TIMERS_MS = 100;
 const QUIET_TURNS = 30;
 
 // The fake phone answers between one step and the next, as a real one does, and so outside act().
@@ -23,11 +23,11 @@ export const sees = async (text) =>
   expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeOnTheScreen();
 
 /**
- * Waits until a notice has slid in and the app sends no more SQL. A read that outlived its app would
+ * Waits until a notice's timers have run and the app sends no more SQL. A read that outlived its app would
  * wait for ever on a closed file, and hold up all later work on that file.
  */
 export async function letAppRest() {
-  await setTimeout(NOTICE_SLIDE_MS);
+  await setTimeout(NOTICE_TIMERS_MS);
   let quietTurns = 0;
   device.beforeStatement(() => (quietTurns = 0));
   while (quietTurns++ < QUIET_TURNS) await setImmediate();

@@ -4,11 +4,9 @@
 import _ from 'lodash';
 import { fingerprint } from '../fingerprint.js';
 import { kanjiLevels, wordsByKanji } from './kanjiLevels.js';
-import { usefulMeanings } from './usefulMeanings.js';
 
 const KANJI_IN_A_LESSON = 10;
 const KANJI_IN_A_PREVIEW = 6;
-const MEANINGS_IN_A_TITLE = 3;
 const ID_LENGTH = 8;
 
 /**
@@ -46,7 +44,6 @@ export function addKanjiLessons(vocabulary, level, content) {
   const { course, characters } = content;
   const levels = kanjiLevels(content);
   const taught = characters.kanji.filter(({ character }) => levels.get(character) === level);
-  const entries = _.keyBy(taught, 'character');
 
   // Lessons are counted from this level's first, so those of easier levels are below 0.
   const first = _.findIndex(course.wordLessons, { level });
@@ -65,13 +62,13 @@ export function addKanjiLessons(vocabulary, level, content) {
     const even = Math.floor(((at + 1) * vocabulary.length) / runs.length) - 1;
     const met = _.min(keys.map(firstUse)) ?? 0;
     after = Math.max(after, even, met < vocabulary.length ? met : 0);
-    const meanings = keys.flatMap((key) => usefulMeanings(entries[key].meanings).slice(0, 1));
+    const before = _.sumBy(runs.slice(0, at), 'length');
     /** @type {BuildLesson} */
     const lesson = {
       // Named after what it holds, so that an id never passes to other kanji.
       id: `${level.toLowerCase()}-kanji-${fingerprint([], [...keys].sort()).slice(0, ID_LENGTH)}`,
       type: 'kanji',
-      title: `Kanji: ${_.uniq(meanings).slice(0, MEANINGS_IN_A_TITLE).join(', ')}`,
+      title: `Kanji ${before + 1} to ${before + keys.length}`,
       preview: keys.slice(0, KANJI_IN_A_PREVIEW),
       keys,
     };
