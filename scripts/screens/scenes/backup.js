@@ -16,6 +16,4 @@ export default async function backup({ page, learner, picture }) {
   await picture('backup-refused', 'not a Kotoba Note backup');
   await choose('testing/formats/backup-2.jsonl');
   await picture('backup-restore', 'Restore this backup?');
-  await learner.press('Restore');
-  await picture('backup-restored', 'Earlier data');
 }
