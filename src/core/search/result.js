@@ -55,7 +55,8 @@ function senseNotTaught({ courseMeaning, senses }, { entry, position, probe }) {
   if (!courseMeaning || probe.romaji || probe.band >= BAND.prefix) return null;
   const term = termAt(entry.terms, position);
   const taught = fold(courseMeaning);
-  if (hasJapanese(term) || taught.includes(term)) return null;
+  // Without its last letter, "study" is also in "studies".
+  if (hasJapanese(term) || taught.includes(term.replace(/(?<=...)[ey]$/, ''))) return null;
   const all = senses();
   const index = all.findIndex(({ glosses }) => glosses.some((gloss) => bare(gloss) === term));
   const isTaught = index < 0 || all[index].glosses.some((gloss) => taught.includes(bare(gloss)));
