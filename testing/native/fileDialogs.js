@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { rejection } from './bridge.js';
 
 const CACHE = '/app data/Caches';
+const DOCUMENTS = '/app data/Documents';
 
 const fresh = () => ({
   /** The file that the next "open" dialog chooses, as `{ name, bytes }`. Null cancels it. */
@@ -71,7 +72,9 @@ export const documentPickerModule = {
 const write = (path, ...parts) => void fileDialogs.readable.set(path, Buffer.concat(parts));
 
 export const fileSystemModule = {
-  getConstants: () => ({ CachesDirectoryPath: CACHE }),
+  getConstants: () => ({ CachesDirectoryPath: CACHE, DocumentDirectoryPath: DOCUMENTS }),
+  exists: async (path) => fileDialogs.readable.has(path),
+  readFile: async (path) => read(path).toString('base64'),
   stat: async (path) => ({ size: read(path).length }),
   read: async (path, length, at) => read(path).toString('base64', at, at + length),
   copyFile: async (from, to) => write(to, read(from)),

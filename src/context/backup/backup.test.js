@@ -102,6 +102,21 @@ describe.each([
     expect(learnerFiles()).toHaveLength(2);
   });
 
+  test.each([
+    ['cannot be read', () => (keyValueStore.failReads = true)],
+    ['is lost', () => keyValueStore.values.clear()],
+    ['is cut short', () => keyValueStore.values.set('learnerFile', '{"current":{"fi')],
+    ['names no file', () => keyValueStore.values.set('learnerFile', 'null')],
+  ])('the restored data opens when the value that names it %s', async (_, harm) => {
+    const app = await startWithCards(NOON, os);
+    for (let again = 0; again < 2; again += 1) await restore(app);
+    await app.grade(GOOD);
+    const restored = await dump(app.databases.learner);
+    harm();
+    expect(await dump((await startApp()).databases.learner)).toEqual(restored);
+    expect(learnerFiles()).toEqual(['learner-2.db', 'learner-3.db']);
+  });
+
   test('a kill at any step of a restore leaves the old data or the new', async () => {
     const finished = await startWithCards(NOON, os);
     const before = await everything(finished);
@@ -222,4 +237,7 @@ test('the file that 0.1.0 moved on to is still found', async () => {
   await app.dispatch(launch());
   expect(learnerFiles()).toEqual(['learner-3.db', 'learner.db']);
   expect(app.streak).toBe(1);
+
+  keyValueStore.failReads = true;
+  expect((await dump((await startApp()).databases.learner)).card).toEqual([]);
 });

@@ -1,8 +1,7 @@
 import { isDamage } from '../../core/faults.js';
-import { logError } from '../../platform/log.js';
 import { migrate } from '../../data/learner/migrations.js';
 import { discardLearner, openLearner } from '../../platform/sqlite';
-import { FIRST_PLACE, nextPlace, readPlaces, writePlaces } from './learnerPlaces.js';
+import { findCurrentPlace, nextPlace, readPlaces, writePlaces } from './learnerPlaces.js';
 
 /** @import { Place, Places } from './learnerPlaces.js' */
 
@@ -43,11 +42,7 @@ export async function setLearnerFileAside() {
  * @returns {Promise<import('../../data/database.js').Database>}
  */
 export async function openLearnerDatabase(onDamage) {
-  const { current } = await readPlaces().catch((error) => {
-    logError('finding the learner file', error);
-    return { current: FIRST_PLACE };
-  });
-  const db = await openFileAt(current);
+  const db = await openFileAt(await findCurrentPlace());
 
   /** @param {Error} error @returns {never} */
   function report(error) {

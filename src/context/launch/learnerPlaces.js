@@ -1,3 +1,5 @@
+import { logError } from '../../platform/log.js';
+import { readSpareCopy, writeSpareCopy } from '../../platform/spareCopy';
 import { readValue, writeValue } from '../../platform/storage';
 
 /**
@@ -19,17 +21,60 @@ const KEY = 'learnerFile';
 const SETTINGS_KEYS = ['settings', 'settings.b', 'settings.c'];
 
 /** @type {Place} */
-export const FIRST_PLACE = { fileNumber: 1, settingsKey: SETTINGS_KEYS[0] };
+const FIRST_PLACE = { fileNumber: 1, settingsKey: SETTINGS_KEYS[0] };
 
-/** @returns {Promise<Places>} */
-export async function readPlaces() {
-  const stored = JSON.parse((await readValue(KEY)) ?? '1');
+/** @param {string} text @returns {Places} */
+function parsePlaces(text) {
+  const stored = JSON.parse(text);
   // 0.1.0 stored only the file's number.
-  return typeof stored === 'number' ? { current: { ...FIRST_PLACE, fileNumber: stored } } : stored;
+  if (Number.isInteger(stored)) return { current: { ...FIRST_PLACE, fileNumber: stored } };
+  if (!Number.isInteger(stored?.current?.fileNumber)) throw new Error(`${KEY} names no file.`);
+  return stored;
+}
+
+/**
+ * A spare copy stands in where the value is lost or unreadable, since the first file may be out of date.
+ * @returns {Promise<Places>}
+ */
+export async function readPlaces() {
+  try {
+    return parsePlaces((await readValue(KEY)) ?? (await readSpareCopy(KEY)) ?? '1');
+  } catch (error) {
+    const spare = await readSpareCopy(KEY);
+    if (spare === null) throw error;
+    logError('finding the learner file', error);
+    return parsePlaces(spare);
+  }
+}
+
+/** A failure can wait: each launch tries again. @param {Places} places */
+async function updateSpareCopy(places) {
+  const text = JSON.stringify(places);
+  try {
+    if ((await readSpareCopy(KEY)) !== text) await writeSpareCopy(KEY, text);
+  } catch (error) {
+    logError('copying the place of the learner file', error);
+  }
 }
 
 /** @param {Places} places */
-export const writePlaces = (places) => writeValue(KEY, JSON.stringify(places));
+export async function writePlaces(places) {
+  await writeValue(KEY, JSON.stringify(places));
+  await updateSpareCopy(places);
+}
+
+/** The place to open, even while no value can be read: with no spare copy, the data never moved. */
+export async function findCurrentPlace() {
+  try {
+    const places = await readPlaces();
+    if (places.replaced || places.current.fileNumber > 1) await updateSpareCopy(places);
+    return places.current;
+  } catch (error) {
+    if ((await readSpareCopy(KEY)) !== null) throw error;
+    logError('finding the learner file', error);
+    return FIRST_PLACE;
+  }
+}
 
 /**
  * A place that is not in use. Numbers only go up, so it is never that of a file that was set aside.
