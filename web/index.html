@@ -27,15 +27,14 @@
       } catch {
         // With storage blocked, the system's theme applies.
       }
+      function sayNotLoaded() {
+        document.getElementById('loading').textContent =
+          'The app did not load. Check your connection, then reload the page.';
+      }
+      addEventListener('vite:preloadError', sayNotLoaded);
       addEventListener(
         'error',
-        ({ target }) => {
-          if (target.tagName !== 'SCRIPT') return;
-          addEventListener('load', () => {
-            document.getElementById('loading').textContent =
-              'The app did not load. Check your connection, then reload the page.';
-          });
-        },
+        ({ target }) => target.tagName === 'SCRIPT' && addEventListener('load', sayNotLoaded),
         true,
       );
     </script>

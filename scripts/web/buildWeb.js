@@ -36,7 +36,7 @@ export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
     build: {
       outDir: resolve(outFolder),
       emptyOutDir: true,
-      // One bundle, all of it needed offline.
+      // The app is one script, all of it needed offline.
       chunkSizeWarningLimit: Infinity,
       // React Native code, ours and the libraries', has JSX in .js files.
       rolldownOptions: {

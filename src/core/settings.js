@@ -1,5 +1,7 @@
+import omit from 'lodash/omit.js';
 import { isDay } from './days.js';
 import { TRACKS } from './lessons/tracks.js';
+import { streakOf } from './review/streak.js';
 
 /**
  * @typedef {object} Preferences
@@ -99,3 +101,7 @@ export function checkSettings(stored) {
     ...Object.fromEntries(valid.map(([field]) => [field, stored[field]])),
   };
 }
+
+/** @param {Settings} settings */
+export const preferencesOf = (settings) =>
+  /** @type {Preferences} */ (omit(settings, Object.keys(streakOf(settings))));

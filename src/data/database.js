@@ -7,7 +7,8 @@
  * @typedef {object} Database
  * @property {(sql: string, params?: SqlValue[]) => Promise<any[]>} query Reads rows. Android binds
  *   every parameter here as text, and null as '', so compare with a column or CAST it.
- * @property {(statements: Statement[]) => Promise<void>} batch Writes all of them, or none.
+ * @property {(statements: Statement[], onProgress?: (fraction: number) => void) => Promise<void>} batch
+ *   Writes all of them, or none.
  * @property {() => Promise<void>} close
  */
 

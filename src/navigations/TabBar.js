@@ -1,8 +1,22 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, SPACE } from '../context/theme/theme.js';
 import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AppText } from '../components/ui/AppText.js';
 import { Tappable } from '../components/ui/Tappable.js';
+
+const ICONS = {
+  Home: House,
+  Dictionary: Search,
+  Learn: GraduationCap,
+  Review: Layers,
+  News: Newspaper,
+};
 
 /** "Dictionary" fits a small phone beside four other tabs up to here. */
 const MAX_LABEL_SCALE = 1.25;
@@ -11,8 +25,26 @@ const MAX_LABEL_SCALE = 1.25;
 const spokenPlace = (index, count) =>
   Platform.OS === 'ios' ? `tab, ${index + 1} of ${count}` : undefined;
 
+/** @param {{ name: keyof typeof ICONS, focused: boolean }} props */
+function Face({ name, focused }) {
+  const { colors } = useTheme();
+  const color = focused ? 'primary' : 'muted';
+  const Icon = ICONS[name];
+  return (
+    <>
+      <Icon color={colors[color]} size={24} aria-hidden />
+      <AppText variant="caption" color={color} bold={focused} maxScale={MAX_LABEL_SCALE}>
+        {name}
+      </AppText>
+    </>
+  );
+}
+
+/** The bar is drawn again at every step of navigation, and after every search. */
+const TabFace = memo(Face);
+
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
-export function TabBar({ state, descriptors, navigation, insets }) {
+export function TabBar({ state, navigation, insets }) {
   const { colors, textScale } = useTheme();
   const look = {
     backgroundColor: colors.surface,
@@ -26,7 +58,6 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name, params }, index) => {
           const focused = index === state.index;
-          const color = focused ? 'primary' : 'muted';
           function open() {
             navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
             if (!focused) navigation.navigate(name, params);
@@ -44,10 +75,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
                 focused && { borderColor: colors.vermilion },
               ]}
             >
-              {descriptors[key].options.tabBarIcon?.({ focused, color: colors[color], size: 24 })}
-              <AppText variant="caption" color={color} bold={focused} maxScale={MAX_LABEL_SCALE}>
-                {name}
-              </AppText>
+              <TabFace name={/** @type {keyof typeof ICONS} */ (name)} focused={focused} />
             </Tappable>
           );
         })}

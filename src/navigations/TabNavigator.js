@@ -1,9 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import House from 'lucide-react-native/icons/house';
-import Layers from 'lucide-react-native/icons/layers';
-import Newspaper from 'lucide-react-native/icons/newspaper';
-import Search from 'lucide-react-native/icons/search';
 import { useCallback } from 'react';
 import { useReminder } from '../context/reminder/useReminder.js';
 import { TabBar } from './TabBar.js';
@@ -17,14 +12,6 @@ import { guardScreen } from './guardScreen.js';
 /** @type {ReturnType<typeof createBottomTabNavigator<import('./routes.js').TabParams>>} */
 const Tab = createBottomTabNavigator();
 
-/**
- * @param {import('lucide-react-native').LucideIcon} Icon
- * @returns {import('@react-navigation/bottom-tabs').BottomTabNavigationOptions}
- */
-const withIcon = (Icon) => ({
-  tabBarIcon: ({ color, size }) => <Icon color={color} size={size} aria-hidden />,
-});
-
 /** @param {import('./routes.js').StackProps<'Tabs'>} props */
 export function TabNavigator({ navigation }) {
   useReminder(useCallback(() => navigation.popTo('Tabs', { screen: 'Review' }), [navigation]));
@@ -35,11 +22,11 @@ export function TabNavigator({ navigation }) {
       screenLayout={guardScreen}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} options={withIcon(House)} />
-      <Tab.Screen name="Dictionary" component={DictionaryScreen} options={withIcon(Search)} />
-      <Tab.Screen name="Learn" component={LearnScreen} options={withIcon(GraduationCap)} />
-      <Tab.Screen name="Review" component={ReviewScreen} options={withIcon(Layers)} />
-      <Tab.Screen name="News" component={NewsScreen} options={withIcon(Newspaper)} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Dictionary" component={DictionaryScreen} />
+      <Tab.Screen name="Learn" component={LearnScreen} />
+      <Tab.Screen name="Review" component={ReviewScreen} />
+      <Tab.Screen name="News" component={NewsScreen} />
     </Tab.Navigator>
   );
 }

@@ -69,7 +69,7 @@ async function open(options) {
   );
   return {
     query: (sql, params) => inTurn(name, () => execute(file, sql, params)),
-    batch: (statements) => inTurn(name, () => transact(file, statements)),
+    batch: (statements, onProgress) => inTurn(name, () => transact(file, statements, onProgress)),
     close: () => inTurn(name, () => called((done, fail) => file.close(done, fail))),
   };
 }
@@ -79,11 +79,15 @@ async function open(options) {
  * full disk ends the transaction, it would commit the remaining statements one by one.
  * @param {SQLiteDatabase} file
  * @param {Statement[]} statements
+ * @param {(fraction: number) => void} [onProgress]
  */
-async function transact(file, statements) {
+async function transact(file, statements, onProgress) {
   await execute(file, 'BEGIN');
   try {
-    for (const [sql, params] of statements) await execute(file, sql, params);
+    for (const [done, [sql, params]] of statements.entries()) {
+      onProgress?.(done / statements.length);
+      await execute(file, sql, params);
+    }
     await execute(file, 'COMMIT');
   } catch (error) {
     // Fails when SQLite has already rolled back, and the first error is the one that explains.

@@ -20,7 +20,7 @@ const fileOf = ({ version }) => `/content-${version}.db`;
 /** @param {string} file @returns {Database} */
 const databaseFor = (file) => ({
   query: (sql, params = []) => call('query', { file, sql, params }),
-  batch: (statements) => call('batch', { file, statements }),
+  batch: (statements, onProgress) => call('batch', { file, statements }, onProgress),
   close: () => call('close', { file }),
 });
 

@@ -1,5 +1,6 @@
 // SQLite runs here because only a worker may hold files in the browser's private file system.
 import initSqlite from '@sqlite.org/sqlite-wasm';
+import zipObject from 'lodash/zipObject.js';
 
 /**
  * @import { Database as Connection, SAHPoolUtil, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
@@ -7,6 +8,7 @@ import initSqlite from '@sqlite.org/sqlite-wasm';
  * @typedef {typeof commands} Commands
  */
 
+const STATEMENTS_A_REPORT = 20;
 const POOL_ATTEMPTS = 20;
 const POOL_RETRY_MS = 100;
 /** For both dictionaries, a learner file and its journal, and SQLite's temporary files. */
@@ -184,14 +186,23 @@ const commands = {
   },
 
   /** @param {{ file: string, sql: string, params: SqlValue[] }} args */
-  query: ({ file, sql, params }) => connectionTo(file).selectObjects(sql, bindable(params)),
+  query({ file, sql, params }) {
+    // Not `selectObjects`, which decodes a column's name again for each cell.
+    const columnNames = /** @type {string[]} */ ([]);
+    return connectionTo(file)
+      .exec({ sql, bind: bindable(params), columnNames, returnValue: 'resultRows' })
+      .map((row) => zipObject(columnNames, row));
+  },
 
-  /** @param {{ file: string, statements: Statement[] }} args */
-  batch({ file, statements }) {
+  /** @param {{ file: string, statements: Statement[] }} args @param {(fraction: number) => void} onProgress */
+  batch({ file, statements }, onProgress) {
     const connection = connectionTo(file);
     connection.exec('BEGIN');
     try {
-      for (const [sql, params] of statements) connection.exec({ sql, bind: bindable(params) });
+      for (const [done, [sql, params]] of statements.entries()) {
+        if (done > 0 && done % STATEMENTS_A_REPORT === 0) onProgress(done / statements.length);
+        connection.exec({ sql, bind: bindable(params) });
+      }
       connection.exec('COMMIT');
     } catch (error) {
       try {

@@ -1,4 +1,4 @@
-import { useCard } from '../../context/deck/deckQueries.js';
+import { useCard, useTally } from '../../context/deck/deckQueries.js';
 import { useSubject } from '../../context/dictionary/dictionaryQueries.js';
 import { itemId } from '../../core/item.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
@@ -22,8 +22,10 @@ import { ItemActions } from './ItemActions.js';
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
   const subject = /** @type {SubjectOf<Kind> | null | undefined} */ (useSubject(item));
   const card = useCard(item);
-  // Both hooks hold their last answer while the next is read.
-  const isRead = card !== undefined && (!subject || itemId(subject) === itemId(item));
+  // Asked for here already, so that the footer comes with both its buttons.
+  const tally = useTally([item]);
+  // The hooks hold their last answer while the next is read.
+  const isRead = tally && card !== undefined && (!subject || itemId(subject) === itemId(item));
   const newCard = subject ? { ...subject, ...extrasOf?.(subject) } : card;
   return (
     <Screen

@@ -6,20 +6,20 @@ import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { countOfItems } from '../../core/lessons/lesson.js';
 import { AppText } from '../ui/AppText.js';
 import { LessonPreview } from './LessonPreview.js';
-import { Tappable } from '../ui/Tappable.js';
+import { RuledRow } from '../ui/RuledRow.js';
 
 const NUMBER_SQUARE = 40;
 
-/** @param {{ lesson: import('../../context/lessons/lessonReads.js').LessonStatus, onOpen: (lessonId: string) => void }} props */
+/** @param {{ lesson: import('../../context/lessons/lessonStatus.js').LessonStatus, onOpen: (lessonId: string) => void }} props */
 function Row({ lesson: { id, type, number, title, preview, percent, size: count }, onOpen }) {
   const { colors, largeText } = useTheme();
   const isDone = percent === 100;
   const size = countOfItems(count, type);
   return (
-    <Tappable
+    <RuledRow
       aria-label={`Lesson ${number}: ${title}, ${size}, ${percent}%`}
       onPress={() => onOpen(id)}
-      style={[styles.row, { borderColor: colors.hairline }]}
+      style={styles.row}
     >
       <View
         style={[
@@ -53,21 +53,14 @@ function Row({ lesson: { id, type, number, title, preview, percent, size: count 
           </AppText>
         </View>
       </View>
-    </Tappable>
+    </RuledRow>
   );
 }
 
 export const LessonRow = memo(Row);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-  },
+  row: { paddingVertical: SPACE.md },
   number: {
     width: NUMBER_SQUARE,
     height: NUMBER_SQUARE,

@@ -7,6 +7,9 @@ import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { MAX_QUERY_LENGTH } from '../../core/search/query.js';
 import { IconButton } from './IconButton.js';
 
+/** How long after the last letter a search begins. */
+export const TYPING_PAUSE_MS = 150;
+
 /** Far past the query limit, so it still shows; it only keeps a huge paste from stalling the box. */
 const MAX_TEXT_LENGTH = 10 * MAX_QUERY_LENGTH;
 

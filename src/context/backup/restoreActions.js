@@ -8,8 +8,7 @@ import { openLearnerDatabase } from '../launch/learnerDatabase.js';
 import { readPlaces, writePlaces } from '../launch/learnerPlaces.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted } from '../review/reviewSlice.js';
-import { settingsRead } from '../settings/settingsSlice.js';
-import { readSettings } from '../settings/storedSettings.js';
+import { loadSettings } from '../settings/settingsActions.js';
 import { TOPICS } from '../store/api.js';
 import { saveChange } from '../store/saveChange.js';
 import { backupMoved } from './backupSlice.js';
@@ -29,7 +28,7 @@ const reopen =
       dispatch(launchMoved({ phase: 'failed', problem: 'learnerDamaged', detail: message })),
     );
     await before.close();
-    dispatch(settingsRead(await readSettings()));
+    await dispatch(loadSettings());
     dispatch(sittingRestarted(Date.now()));
     await dispatch(recount());
   };

@@ -7,7 +7,7 @@ import {
   watchStorageState,
 } from '../../platform/lastingStorage';
 import { reportError } from '../host/errors.js';
-import { useQueueCounts, useSettings } from '../store/storeHooks.js';
+import { useQueueCounts, useStreak } from '../store/storeHooks.js';
 
 export const useStorageState = () => useSyncExternalStore(watchStorageState, getStorageState);
 
@@ -18,7 +18,7 @@ export const install = () => installApp().catch((error) => reportError('install 
  * made, and never at load: a browser is readier to agree then, and so is a learner.
  */
 export function useIsProgressAtRisk() {
-  const { lastStudyAt } = useSettings();
+  const { lastStudyAt } = useStreak();
   const hasCards = !isDeckEmpty(useQueueCounts());
   const [atFirst] = useState({ lastStudyAt, hasCards });
   const hasGrown = lastStudyAt !== atFirst.lastStudyAt || (hasCards && !atFirst.hasCards);

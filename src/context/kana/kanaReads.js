@@ -3,7 +3,7 @@ import { kanaKeys } from '../../core/kana/kanaChart.js';
 import { lessonsOf } from '../../core/kana/kanaLessons.js';
 import { getTallies } from '../../data/learner/answerTally.js';
 import { findWritten } from '../../data/learner/writing.js';
-import { withStatus } from '../lessons/lessonReads.js';
+import { readCourseProgress, withStatus } from '../lessons/lessonStatus.js';
 
 /**
  * How far the learner has come with a script.
@@ -15,7 +15,9 @@ export async function readKanaProgress({ learner }, script) {
   const [tallies, written, lessons] = await Promise.all([
     getTallies(learner, items),
     findWritten(learner, kanaKeys(script)),
-    withStatus(learner, lessonsOf(script)),
+    readCourseProgress(learner).then((progress) =>
+      withStatus(learner, lessonsOf(script), progress),
+    ),
   ]);
   return {
     script,

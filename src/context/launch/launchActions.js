@@ -10,12 +10,13 @@ import { downloadMoved } from './downloadSlice.js';
 import { launchMoved } from './launchSlice.js';
 import { setLearnerFileAside } from './learnerDatabase.js';
 import { openLearnerEvenIfFull } from './learnerWhenFull.js';
+import { readHomeAhead } from '../home/homeQueries.js';
+import { api } from '../store/api.js';
 import { notify } from '../host/notices.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted } from '../review/reviewSlice.js';
 import { saveChange } from '../store/saveChange.js';
-import { settingsRead } from '../settings/settingsSlice.js';
-import { readSettings } from '../settings/storedSettings.js';
+import { loadSettings } from '../settings/settingsActions.js';
 import { catchUpStudy } from '../review/streakActions.js';
 
 /**
@@ -45,14 +46,18 @@ const openEverything = () =>
     try {
       dispatch(launchMoved({ phase: 'opening' }));
       // First for the theme, and again in case another tab changed them while this one waited.
-      dispatch(settingsRead(await readSettings()));
-      await becomeSoleInstance(() => dispatch(launchMoved({ phase: 'openElsewhere' })));
-      dispatch(settingsRead(await readSettings()));
+      await Promise.all([
+        dispatch(loadSettings()),
+        becomeSoleInstance(() => dispatch(launchMoved({ phase: 'openElsewhere' }))),
+      ]);
       await Promise.allSettled(Object.values(databases).map((db) => db.close()));
-      await prepareDatabases((download) => {
-        dispatch(downloadMoved(download));
-        dispatch(launchMoved({ phase: 'downloading' }));
-      });
+      await Promise.all([
+        dispatch(loadSettings()),
+        prepareDatabases((download) => {
+          dispatch(downloadMoved(download));
+          dispatch(launchMoved({ phase: 'downloading' }));
+        }),
+      ]);
 
       step = 'learner';
       const learner = await openLearnerEvenIfFull((error) => dispatch(failure('learner', error)));
@@ -66,7 +71,8 @@ const openEverything = () =>
       databases.content = db;
 
       dispatch(sittingRestarted(Date.now()));
-      await dispatch(recount());
+      dispatch(api.util.resetApiState());
+      await Promise.all([dispatch(recount()), dispatch(readHomeAhead())]);
       if (getState().launch.phase === 'failed') return;
       dispatch(launchMoved({ phase: 'ready', content: info }));
       if (learner.isFull) {

@@ -51,7 +51,7 @@ export async function openLearnerDatabase(onDamage) {
   }
   return {
     query: (sql, params) => db.query(sql, params).catch(report),
-    batch: (statements) => db.batch(statements).catch(report),
+    batch: (...args) => db.batch(...args).catch(report),
     close: db.close,
   };
 }

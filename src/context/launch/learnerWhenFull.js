@@ -28,7 +28,7 @@ export async function openLearnerEvenIfFull(onDamage) {
     isFull: true,
     db: {
       query: (sql, params) => (real ?? copy).query(sql, params),
-      batch: async (statements) => (real ??= await openLearnerDatabase(onDamage)).batch(statements),
+      batch: async (...args) => (real ??= await openLearnerDatabase(onDamage)).batch(...args),
       close: () => copy.close().then(real?.close),
     },
   };

@@ -1,7 +1,7 @@
 import { finishReport } from '../../core/lessons/finishReport.js';
 import { withoutCards } from '../../data/learner/cards.js';
 import {
-  getLessonProgress,
+  getFinishedLessons,
   saveFinishedLesson,
   saveLessonPosition,
 } from '../../data/learner/progress.js';
@@ -33,7 +33,7 @@ export const moveInLesson = (lessonId, position) =>
 export const finishLesson = ({ id, type }, cards) =>
   saveChange(['lessons', 'cards'], async (dispatch, getState, { databases: { learner } }) => {
     const visit = visitTo(id, getState());
-    const wasFinished = (await getLessonProgress(learner, [id]))[id]?.completedAt;
+    const wasFinished = (await getFinishedLessons(learner)).has(id);
     const added = wasFinished ? [] : await withoutCards(learner, cards);
     await saveFinishedLesson(learner, visit, added);
     // Undoing an earlier grade would now take back a day of streak that the lesson has earned.

@@ -31,8 +31,10 @@ export const gradeCard = (grade, shown) =>
     const review = await saveReview(databases.learner, current.card, grade, now);
     // A grade that is only corrected still counts for its own day.
     if (undone) await dispatch(recordStudy(undone.at));
-    const streakBefore = await dispatch(recordStudy(now));
-    const queue = await dispatch(nextInQueue({}));
+    const [queue, streakBefore] = await Promise.all([
+      dispatch(nextInQueue({})),
+      dispatch(recordStudy(now)),
+    ]);
     dispatch(cardGraded({ queue, lastGrade: { review, streakBefore } }));
   });
 

@@ -1,13 +1,18 @@
 import { recount } from '../review/recount.js';
 import { saveChange } from '../store/saveChange.js';
 import { settingsRead } from './settingsSlice.js';
-import { changeStoredSettings } from './storedSettings.js';
+import { changeStoredSettings, readSettings } from './storedSettings.js';
 
 /**
  * New values, or a way to get them from the stored ones, so that quick steps all count.
  * @typedef {Partial<import('../../core/settings.js').Preferences>} Values
  * @typedef {Values | ((stored: import('../../core/settings.js').Settings) => Values)} SettingsChange
  */
+
+/** @returns {import('../store/store.js').Thunk} */
+export const loadSettings = () => async (dispatch) => {
+  dispatch(settingsRead(await readSettings()));
+};
 
 /** @param {SettingsChange} change */
 export const changeSettings = (change) =>

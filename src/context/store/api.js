@@ -18,7 +18,5 @@ export const api = createApi({
   baseQuery: /** @type {typeof fakeBaseQuery<Error>} */ (fakeBaseQuery)(),
   // Every read depends on 'content', which changes when the full dictionary arrives.
   tagTypes: [...TOPICS, 'content'],
-  // SQLite is the cache. An answer that no screen shows would only go stale as the day turns.
-  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

@@ -1,4 +1,7 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { streakOf } from '../../core/review/streak.js';
+import { preferencesOf } from '../../core/settings.js';
 
 /** @import { AppDispatch, AppState } from './store.js' */
 
@@ -8,7 +11,19 @@ export const useAppDispatch = useDispatch;
 /** @type {import('react-redux').TypedUseSelectorHook<AppState>} */
 export const useAppSelector = useSelector;
 
-export const useSettings = () => useAppSelector((state) => state.settings.values);
+const selectPreferences = createSelector(
+  (/** @type {AppState} */ state) => state.settings.values,
+  preferencesOf,
+);
+
+/**
+ * Leaves out the streak, which every grade changes, so that a grade draws no other screen again.
+ * @returns {import('../../core/settings.js').Preferences}
+ */
+export const useSettings = () => useAppSelector(selectPreferences, shallowEqual);
+
+export const useStreak = () =>
+  useAppSelector(({ settings }) => streakOf(settings.values), shallowEqual);
 
 /** Only for screens, which are drawn after the launch has counted the queue. */
 export function useQueueCounts() {

@@ -16,18 +16,31 @@ function toLesson({ id, type, track, number, title, preview, keys }) {
 }
 
 /**
- * A track's lessons in order.
+ * Some of a track's lessons, in order.
  * @param {Database} db
  * @param {Track} track
- * @param {{ after: number, count: number }} [part] Only so many, after the lesson of this number.
+ * @param {{ after: number, count: number }} part So many, after the lesson of this number.
  */
-export async function getLessons(db, track, { after, count } = { after: 0, count: -1 }) {
+export async function getSomeLessons(db, track, { after, count }) {
   const rows = await db.query(`${LESSONS} WHERE track = ? AND number > ? ORDER BY number LIMIT ?`, [
     track,
     after,
     count,
   ]);
   return rows.map(toLesson);
+}
+
+/**
+ * Learn, the deck's filter and Progress each read whole tracks again after every change to a card.
+ * @type {WeakMap<Database, Partial<Record<Track, Lesson[]>>>}
+ */
+const TRACKS_READ = new WeakMap();
+
+/** A track's lessons in order. @param {Database} db @param {Track} track */
+export async function getLessons(db, track) {
+  const read = TRACKS_READ.get(db) ?? {};
+  TRACKS_READ.set(db, read);
+  return (read[track] ??= await getSomeLessons(db, track, { after: 0, count: -1 }));
 }
 
 /**
@@ -45,6 +58,9 @@ export async function getLesson(db, id, track = 'N5') {
 
 /** @param {Database} db @param {Track} track @returns {Promise<string[]>} In order. */
 export async function getLessonIds(db, track) {
-  const rows = await db.query('SELECT id FROM lesson WHERE track = ? ORDER BY number', [track]);
-  return rows.map(({ id }) => id);
+  const [{ ids }] = await db.query(
+    'SELECT group_concat(id, ?) AS ids FROM (SELECT id FROM lesson WHERE track = ? ORDER BY number)',
+    [LIST_BREAK, track],
+  );
+  return ids?.split(LIST_BREAK) ?? [];
 }

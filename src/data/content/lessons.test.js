@@ -1,7 +1,7 @@
 import { buildTiny } from '../../../testing/content/buildTiny.js';
 import { scratchFolder } from '../../../testing/content/scratchFolder.js';
 import { wordItem } from '../../core/item.js';
-import { getLesson, getLessonIds, getLessons } from './lessons.js';
+import { getLesson, getLessonIds, getLessons, getSomeLessons } from './lessons.js';
 import { getSubjects } from './subjects.js';
 
 const scratch = scratchFolder();
@@ -35,7 +35,7 @@ test('JFT borrows lessons from the levels, under its own numbers', async () => {
   const borrowed = lessons.find(({ id }) => id === 'n5-first-words');
   expect(borrowed.number).toBe(lessons.find(({ type }) => type === 'phrases').number + 1);
   expect(await getLesson(full, 'n5-first-words', 'JFT')).toEqual(borrowed);
-  expect(await getLessons(full, 'JFT', { after: borrowed.number - 1, count: 1 })).toEqual([
+  expect(await getSomeLessons(full, 'JFT', { after: borrowed.number - 1, count: 1 })).toEqual([
     borrowed,
   ]);
 });

@@ -85,7 +85,7 @@ export const reschedule = (ids, schedule, knownAt) =>
 
 /**
  * @param {Database} db @param {string} columns @param {Item[]} items
- * @returns {Promise<any[]>} Of the items' cards. An aggregate gives several rows, to be added up.
+ * @returns {Promise<any[]>} Of the items' cards.
  */
 export async function selectCards(db, columns, items) {
   const reads = Object.entries(groupBy(items, 'kind')).map(([kind, ofKind]) =>
@@ -99,19 +99,38 @@ export async function selectCards(db, columns, items) {
   return (await Promise.all(reads)).flat();
 }
 
+/** Any text as SQL. A NUL would end the statement. @param {string} text */
+const literal = (text) =>
+  /['\0]/.test(text)
+    ? `'${text.replace(/'/g, "''").replace(/\0/g, "'||char(0)||'")}'`
+    : `'${text}'`;
+
+/**
+ * A condition for the items' cards. The keys stand in the statement: a level has too many to bind.
+ * @param {Item[]} items
+ */
+export function isAmong(items) {
+  const ofKinds = Object.entries(groupBy(items, 'kind')).map(
+    ([kind, ofKind]) =>
+      `kind = ${literal(kind)} AND key IN (${ofKind.map(({ key }) => literal(key))})`,
+  );
+  return `(${ofKinds.join(' OR ') || 0})`;
+}
+
 /**
  * Which of the items have a card.
  * @param {Database} db @param {Item[]} items
  * @returns {Promise<Set<string>>} By `itemId`.
  */
-export async function findInDeck(db, items) {
-  // One text costs much less to hand over than a row for each of a level's words.
-  const rows = await selectCards(db, "kind, group_concat(key, '\t') AS keys", items);
-  return new Set(
-    rows.flatMap(({ kind, keys }) =>
-      (keys?.split('\t') ?? []).map((/** @type {string} */ key) => itemId({ kind, key })),
-    ),
+export const findInDeck = async (db, items) =>
+  new Set((await selectCards(db, 'kind, key', items)).map(itemId));
+
+/** As `findInDeck`, and quick for a whole level. @type {typeof findInDeck} */
+export async function findCourseItemsInDeck(db, items) {
+  const [{ ids }] = await db.query(
+    `SELECT group_concat(kind || ':' || key, '\t') AS ids FROM card WHERE ${isAmong(items)}`,
   );
+  return new Set(ids?.split('\t'));
 }
 
 /**
@@ -145,7 +164,7 @@ export async function getCard(db, item) {
 export const getHistory = (db, cardId, count) =>
   db.query(
     `SELECT id, grade, day, new_interval AS newInterval FROM review_log WHERE card_id = ?
-      ORDER BY id DESC LIMIT ?`,
+      ORDER BY reviewed_at DESC, id DESC LIMIT ?`,
     [cardId, count],
   );
 

@@ -1,7 +1,6 @@
-import groupBy from 'lodash/groupBy.js';
 import { shiftDay, startOfDay } from '../../core/days.js';
 import { OFTEN_MISSED, searchTexts } from '../../core/deck/filter.js';
-import { CARD_COLUMNS, STANDING } from './cards.js';
+import { CARD_COLUMNS, isAmong, STANDING } from './cards.js';
 import { IS_KNOWN } from './known.js';
 
 /**
@@ -28,19 +27,6 @@ const orderOf = ({ order, status }) =>
 const SEARCHED = `headword || '\t' || reading || '\t' || meaning || '\t' || coalesce(sense, '')
   || '\t' || coalesce(note, '')`;
 
-/**
- * Levels are the dictionary's, and change with it, so no card stores one. A level's keys are ours
- * and too many to bind, so they stand in the statement.
- * @param {Item[]} items
- */
-function isAmong(items) {
-  const ofKinds = Object.entries(groupBy(items, 'kind')).map(([kind, ofKind]) => {
-    const keys = ofKind.map(({ key }) => `'${key.replace(/'/g, "''")}'`);
-    return `kind = '${kind}' AND key IN (${keys.join(',')})`;
-  });
-  return `(${ofKinds.join(' OR ') || 0})`;
-}
-
 /** @param {Selection} selection @returns {{ where: string, params: SqlValue[] }} */
 function whereOf({ text, kind, status, levelItems, today }) {
   const { anywhere, inReading } = searchTexts(text);
@@ -59,6 +45,7 @@ function whereOf({ text, kind, status, levelItems, today }) {
     }[status],
     // Most cards are words. The plus keeps SQLite from collecting and sorting them all.
     kind !== 'all' && `${kind === 'word' ? '+' : ''}kind = ?`,
+    // Levels are the dictionary's, and change with it, so no card stores one.
     levelItems && isAmong(levelItems),
     holdsText.length && `(${holdsText.join(' OR ')})`,
   ];

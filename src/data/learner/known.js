@@ -1,10 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
-import sumBy from 'lodash/sumBy.js';
 import { dayOf } from '../../core/days.js';
 import { knownSchedule, lastKnownDay, LEARNT_DAYS, spreadKnown } from '../../core/deck/known.js';
 import { itemId } from '../../core/item.js';
-import { insertCards, reschedule, selectCards, writeIn } from './cards.js';
+import { insertCards, isAmong, reschedule, selectCards, writeIn } from './cards.js';
 import { getForecast } from './forecast.js';
 
 /**
@@ -19,15 +18,13 @@ export const IS_KNOWN = 'known_at IS NOT NULL AND reps = 0';
 /**
  * How far the learner is with some items. `unseen` ones have no card, or a new one.
  * @param {Database} db @param {Item[]} items
+ * @returns {Promise<{ size: number, unseen: number, known: number, learnt: number }>}
  */
 export async function tallyItems(db, items) {
-  const rows = await selectCards(
-    db,
-    `total(state <> 'new') AS begun, total(${IS_KNOWN}) AS known,
-      total(interval_days >= ${LEARNT_DAYS}) AS learnt`,
-    items,
+  const [{ begun, known, learnt }] = await db.query(
+    `SELECT total(state <> 'new') AS begun, total(${IS_KNOWN}) AS known,
+      total(interval_days >= ${LEARNT_DAYS}) AS learnt FROM card WHERE ${isAmong(items)}`,
   );
-  const [begun, known, learnt] = ['begun', 'known', 'learnt'].map((name) => sumBy(rows, name));
   return { size: items.length, unseen: items.length - begun, known, learnt };
 }
 

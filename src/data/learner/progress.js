@@ -1,11 +1,8 @@
-import keyBy from 'lodash/keyBy.js';
 import { SOURCE } from '../../core/review/card.js';
-import { selectIn } from '../database.js';
 import { insertCard } from './cards.js';
 
 /**
  * @import { Database, Statement } from '../database.js'
- * @import { LessonProgress } from '../../core/lessons/lessonProgress.js'
  * @import { Track } from '../../core/lessons/tracks.js'
  * @import { NewCard } from '../../core/review/card.js'
  *
@@ -13,26 +10,32 @@ import { insertCard } from './cards.js';
  * @typedef {{ lessonId: string, target: Track, now: number }} Visit
  */
 
-/**
- * Those of the lessons that have been begun, by id.
- * @param {Database} db @param {string[]} lessonIds
- * @returns {Promise<Record<string, LessonProgress | undefined>>}
- */
-export async function getLessonProgress(db, lessonIds) {
-  const select = `SELECT lesson_id AS lessonId, position, furthest, completed_at AS completedAt
-    FROM lesson_progress WHERE lesson_id`;
-  return keyBy(await selectIn(db, select, lessonIds), 'lessonId');
+/** The page to resume at, from 0. @param {Database} db @param {string} lessonId @returns {Promise<number>} */
+export async function getLessonPosition(db, lessonId) {
+  const [row] = await db.query('SELECT position FROM lesson_progress WHERE lesson_id = ?', [
+    lessonId,
+  ]);
+  return row?.position ?? 0;
+}
+
+/** @param {Database} db @returns {Promise<Set<string>>} Their ids. */
+export async function getFinishedLessons(db) {
+  // One text costs much less to hand over than a row for each.
+  const [{ ids }] = await db.query(
+    "SELECT group_concat(lesson_id, '\t') AS ids FROM lesson_progress WHERE completed_at IS NOT NULL",
+  );
+  return new Set(ids?.split('\t'));
 }
 
 /**
  * The unfinished lessons in which a page has been turned, the latest first. A time that is still to
  * come is from a wrong clock, and goes last.
  * @param {Database} db @param {number} now
- * @returns {Promise<{ lessonId: string, target: Track | null }[]>} Format 1 kept no target.
+ * @returns {Promise<{ lessonId: string, target: Track | null, furthest: number }[]>} Format 1 kept no target.
  */
 export const getHalfDoneLessons = (db, now) =>
   db.query(
-    `SELECT lesson_id AS lessonId, target FROM lesson_progress
+    `SELECT lesson_id AS lessonId, target, furthest FROM lesson_progress
       WHERE completed_at IS NULL AND furthest > 0
       ORDER BY opened_at > CAST(? AS INTEGER), opened_at DESC`,
     [now],

@@ -3,8 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FaceLines } from '../../components/deck/FaceLines.js';
-import { Tappable } from '../../components/ui/Tappable.js';
-import { SPACE } from '../../context/theme/theme.js';
+import { RuledRow } from '../../components/ui/RuledRow.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { cardStatus } from '../../core/deck/cardStatus.js';
 import { OFTEN_MISSED } from '../../core/deck/filter.js';
@@ -25,12 +24,12 @@ function Row({ card, now, isChosen, onPress, onLongPress }) {
   const Box = isChosen ? SquareCheck : Square;
   const isSelecting = isChosen !== undefined;
   return (
-    <Tappable
+    <RuledRow
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isChosen}
       onPress={() => onPress(card)}
       onLongPress={() => onLongPress(card)}
-      style={[styles.row, { borderColor: colors.hairline }]}
+      style={styles.row}
     >
       {isSelecting && (
         <Box
@@ -45,19 +44,13 @@ function Row({ card, now, isChosen, onPress, onLongPress }) {
         remark={card.lapses >= OFTEN_MISSED ? `Missed ${card.lapses}× · ${text}` : text}
         isUrgent={isDue}
       />
-    </Tappable>
+    </RuledRow>
   );
 }
 
 export const CardRow = memo(Row);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    borderTopWidth: 1,
-  },
+  row: { borderTopWidth: 1, borderBottomWidth: 0 },
   box: { flexShrink: 0 },
 });

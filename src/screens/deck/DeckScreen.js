@@ -5,7 +5,7 @@ import { Button } from '../../components/ui/Button.js';
 import { List } from '../../components/ui/List.js';
 import { Message } from '../../components/ui/Message.js';
 import { Screen } from '../../components/ui/Screen.js';
-import { SearchBox } from '../../components/ui/SearchBox.js';
+import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
 import { useDeckPage } from '../../context/deck/deckQueries.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
@@ -24,7 +24,6 @@ import { useSelection } from './useSelection.js';
  * @import { Card } from '../../core/review/card.js'
  */
 
-const TYPING_PAUSE_MS = 150;
 const FIRST_PAGE = 40;
 
 /** @param {import('../../navigations/routes.js').StackProps<'Deck'>} props */

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { AppText } from '../../components/ui/AppText.js';
-import { RuledRow } from './RuledRow.js';
+import { AnswerRow } from './AnswerRow.js';
 
 /**
  * @param {object} props
@@ -9,7 +9,7 @@ import { RuledRow } from './RuledRow.js';
  * @param {(id: string) => void} props.onOpen
  */
 const Row = ({ phrase: { id, text, reading, romaji, meaning }, showRomaji, onOpen }) => (
-  <RuledRow onPress={() => onOpen(id)}>
+  <AnswerRow onPress={() => onOpen(id)}>
     <AppText variant="caption" color="green" bold>
       Phrase
     </AppText>
@@ -20,7 +20,7 @@ const Row = ({ phrase: { id, text, reading, romaji, meaning }, showRomaji, onOpe
       </AppText>
     )}
     <AppText>{meaning}</AppText>
-  </RuledRow>
+  </AnswerRow>
 );
 
 export const PhraseRow = memo(Row);

@@ -4,7 +4,7 @@ import { SPACE } from '../../context/theme/theme.js';
 import { romanize } from '../../core/text/romanize.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Badges } from '../../components/dictionary/Badges.js';
-import { RuledRow } from './RuledRow.js';
+import { AnswerRow } from './AnswerRow.js';
 
 /**
  * @param {object} props
@@ -22,7 +22,7 @@ function Row({ result, showRomaji, onOpen }) {
     .filter(Boolean)
     .join(' · ');
   return (
-    <RuledRow onPress={() => onOpen(result)}>
+    <AnswerRow onPress={() => onOpen(result)}>
       <View style={styles.top}>
         <View style={styles.writing}>
           <AppText variant="listWord" style={styles.wraps}>
@@ -47,7 +47,7 @@ function Row({ result, showRomaji, onOpen }) {
           {howMatched}
         </AppText>
       ) : null}
-    </RuledRow>
+    </AnswerRow>
   );
 }
 

@@ -5,7 +5,7 @@ import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
-import { useNextLesson } from '../../context/lessons/lessonQueries.js';
+import { useHome } from '../../context/home/homeQueries.js';
 import { useAppSelector, useQueueCounts, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { dayOf } from '../../core/days.js';
@@ -27,7 +27,7 @@ import { Welcome } from './Welcome.js';
 function Today({ navigation }) {
   const { targetLevel } = useSettings();
   const counts = useQueueCounts();
-  const lesson = useNextLesson();
+  const { lesson, hasWeakCards = false } = useHome() ?? {};
   const ready = cardsReady(counts);
 
   const reviewButton = ready > 0 && (
@@ -66,7 +66,7 @@ function Today({ navigation }) {
         <StorageNotice onHowToInstall={() => navigation.navigate('Backup')} />
         <CardsPanel nextLesson={lesson?.type} />
         {(lesson?.type !== 'kana' || !isDeckEmpty(counts)) && (
-          <PracticeLinks navigation={navigation} />
+          <PracticeLinks navigation={navigation} hasWeakCards={hasWeakCards} />
         )}
         {lesson && <NextLessonPanel lesson={lesson}>{reviewButton && studyButton}</NextLessonPanel>}
         {lesson === null && (

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { countOfItems } from '../../core/lessons/lesson.js';
 
-/** @param {{ lesson: import('../../context/lessons/lessonReads.js').LessonStatus, children: React.ReactNode }} props */
+/** @param {{ lesson: import('../../context/lessons/lessonStatus.js').LessonStatus, children: React.ReactNode }} props */
 export function NextLessonPanel({ lesson, children }) {
   const [firstWord, ...otherWords] = lesson.preview;
   return (

@@ -4,16 +4,14 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
-import { useWeakCards } from '../../context/tests/testQueries.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { isDeckEmpty } from '../../core/review/queue.js';
 
 /**
  * One quiet row: the mock tests, with import before the first card, or revision for weak ones.
- * @param {Pick<import('../../navigations/routes.js').TabProps<'Home'>, 'navigation'>} props
+ * @param {Pick<import('../../navigations/routes.js').TabProps<'Home'>, 'navigation'> & { hasWeakCards: boolean }} props
  */
-export function PracticeLinks({ navigation }) {
-  const weakCards = useWeakCards();
+export function PracticeLinks({ navigation, hasWeakCards }) {
   const counts = useQueueCounts();
   return (
     <View style={styles.row}>
@@ -33,7 +31,7 @@ export function PracticeLinks({ navigation }) {
           style={styles.link}
         />
       )}
-      {Boolean(weakCards?.length) && (
+      {hasWeakCards && (
         <Button
           kind="plain"
           icon={Repeat}

@@ -1,0 +1,80 @@
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { StarterNotice } from '../../components/dictionary/StarterNotice.js';
+import { KanjiOffer } from '../../components/kanji/KanjiOffer.js';
+import { List } from '../../components/ui/List.js';
+import { useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { AnswerNote } from './AnswerNote.js';
+import { PhraseRow } from './PhraseRow.js';
+import { ResultRow } from './ResultRow.js';
+
+/**
+ * @typedef {import('../../core/search/answer.js').Answer & { text: string }} Answer
+ * @typedef {ReturnType<typeof import('../../core/search/answer.js').withPhrases>} Rows
+ * @typedef {import('../../navigations/routes.js').TabProps<'Dictionary'>['navigation']} Navigation
+ */
+
+const ROWS_ON_A_TALL_PHONE = 10;
+
+// Not keyboardDismissMode: in a browser that takes the focus away on any scroll, even the app's own.
+export const KEYBOARD_BEHAVIOUR = { onScrollBeginDrag: Keyboard.dismiss };
+
+/** @param {{ answer: Answer, rows: Rows, navigation: Navigation }} props */
+function Answers({ answer, rows, navigation }) {
+  const { showRomaji } = useSettings();
+  const list = useRef(/** @type {import('react-native').FlatList<Rows[number]> | null} */ (null));
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [answer.text]);
+
+  const openWord = useCallback(
+    (/** @type {{ id: number, sense: number | null }} */ { id, sense }) => {
+      Keyboard.dismiss();
+      navigation.navigate('Word', sense === null ? { id } : { id, sense });
+    },
+    [navigation],
+  );
+  const openPhrase = useCallback(
+    (/** @type {string} */ id) => {
+      Keyboard.dismiss();
+      navigation.navigate('Phrase', { id });
+    },
+    [navigation],
+  );
+  return (
+    <List
+      ref={list}
+      testID="results"
+      data={rows}
+      renderItem={({ item }) =>
+        'text' in item ? (
+          <PhraseRow phrase={item} showRomaji={showRomaji} onOpen={openPhrase} />
+        ) : (
+          <ResultRow result={item} showRomaji={showRomaji} onOpen={openWord} />
+        )
+      }
+      keyExtractor={rowKey}
+      initialNumToRender={ROWS_ON_A_TALL_PHONE}
+      windowSize={3}
+      {...KEYBOARD_BEHAVIOUR}
+      ListHeaderComponent={
+        <>
+          <KanjiOffer text={answer.text} />
+          <AnswerNote respelled={answer.respelled} byWord={answer.byWord && !('text' in rows[0])} />
+        </>
+      }
+      ListFooterComponent={Footer}
+    />
+  );
+}
+
+/** Not drawn again for each letter typed, only for each answer. */
+export const AnswerList = memo(Answers);
+
+/** By position, so that the next search refills the rows instead of building new ones. */
+const rowKey = (/** @type {unknown} */ _, /** @type {number} */ index) => String(index);
+
+const Footer = () => <StarterNotice style={styles.notice} />;
+
+const styles = StyleSheet.create({ notice: { margin: SPACE.lg } });
