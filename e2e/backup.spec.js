@@ -38,6 +38,25 @@ async function openBackupScreen(learner) {
 
 const pagesOf = ({ buffer }) => buffer.toString().split('\n').slice(1);
 
+test('restored data still opens once the browser has lost its IndexedDB', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.start(site.url);
+  await openBackupScreen(learner);
+  await choose(learner, { buffer: FIXTURE });
+  await learner.press('Restore');
+  await learner.sees('The backup has been restored.');
+  const holdings = await page.getByText(/^You have [1-9]/).textContent();
+
+  await page.evaluate(
+    () => new Promise((resolve) => (indexedDB.deleteDatabase('kotoba').onsuccess = resolve)),
+  );
+  await page.reload();
+  await learner.sees(new RegExp(holdings.match(/^You have \d+ cards and \d+ reviews/)[0]));
+});
+
 test('backup, wipe and restore gives the same tables, and can be taken back', async ({
   page,
   site,

@@ -1,5 +1,6 @@
+import memoize from 'lodash/memoize.js';
 import { Children } from 'react';
-import { Platform, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { JAPANESE_FONT, TYPE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { LiveText } from './LiveText.js';
@@ -17,14 +18,34 @@ const quotesJapanese = (children) =>
  * Android 7 and 8 draw anything under 700 as regular. From 700, though, Android looks for a bold file
  * of a bundled font, and without one uses the system's, which has Chinese shapes.
  * @param {boolean} [bold] @param {boolean} [inJapaneseFont]
- * @returns {import('react-native').TextStyle | null}
  */
 function weightOf(bold, inJapaneseFont) {
-  if (Platform.OS !== 'android') return bold ? { fontWeight: '600' } : null;
+  if (Platform.OS !== 'android') return bold ? '600' : null;
   // Stated, since nested text inherits its parent's weight.
-  if (inJapaneseFont) return { fontWeight: '400' };
-  return bold ? { fontWeight: '700' } : null;
+  if (inJapaneseFont) return '400';
+  return bold ? '700' : null;
 }
+
+/**
+ * @param {{ variant: keyof typeof TYPE, ink: string, zoom: number, fontWeight: ReturnType<typeof weightOf>,
+ *   centered?: boolean, inJapaneseFont: boolean }} look
+ */
+function createStyle({ variant, ink, zoom, fontWeight, centered, inJapaneseFont }) {
+  const type = TYPE[variant];
+  return StyleSheet.create({
+    text: {
+      color: ink,
+      fontSize: type.fontSize * zoom,
+      lineHeight: type.lineHeight * zoom,
+      ...(fontWeight && { fontWeight }),
+      ...(inJapaneseFont && { fontFamily: JAPANESE_FONT, includeFontPadding: false }),
+      ...(centered && { textAlign: 'center' }),
+    },
+  }).text;
+}
+
+/** A browser takes a style sheet's class much faster than the same style given inline. */
+const styleOf = memoize(createStyle, (look) => Object.values(look).join());
 
 /**
  * @typedef {object} AppTextProps
@@ -53,19 +74,13 @@ export function AppText({
   const type = TYPE[variant];
   const zoom = Math.min(textZoom, maxScale ?? Infinity);
   const inJapaneseFont = type.japanese || quotesJapanese(rest.children);
+  const fontWeight = weightOf(bold ?? type.bold, inJapaneseFont);
   const Base = Platform.OS === 'ios' && 'aria-live' in rest ? LiveText : Text;
   return (
     <Base
       maxFontSizeMultiplier={maxScale}
       style={[
-        {
-          color: colors[color],
-          fontSize: type.fontSize * zoom,
-          lineHeight: type.lineHeight * zoom,
-        },
-        weightOf(bold ?? type.bold, inJapaneseFont),
-        inJapaneseFont && { fontFamily: JAPANESE_FONT, includeFontPadding: false },
-        centered && { textAlign: 'center' },
+        styleOf({ variant, ink: colors[color], zoom, fontWeight, centered, inJapaneseFont }),
         style,
       ]}
       {...(type.japanese && SPOKEN_AS_JAPANESE)}

@@ -34,7 +34,7 @@ export const changeDeck = (change) =>
  */
 export const withdrawUndoOf = (cardIds) => async (dispatch, getState) => {
   const { lastGrade } = getState().review;
-  if (lastGrade && cardIds.includes(lastGrade.review.before.id)) dispatch(undoWithdrawn());
+  if (lastGrade && cardIds.includes(lastGrade.before.id)) dispatch(undoWithdrawn());
 };
 
 /** Resolves with how many had no card yet. @param {import('../../core/review/card.js').NewCard[]} cards */

@@ -116,8 +116,7 @@ describe('the daily limit', () => {
     ['a clock set back', (app) => app.comeBackAt('2027-02-27 09:00').then(() => app)],
     [
       'removing a card',
-      (app) =>
-        app.dispatch(removeFromDeck([app.state.review.lastGrade.review.before.id])).then(() => app),
+      (app) => app.dispatch(removeFromDeck([app.state.review.lastGrade.before.id])).then(() => app),
     ],
   ])('is not refilled by %s', async (_, act) => {
     const app = await startWithCards('2027-03-01 09:00');

@@ -3,7 +3,7 @@ import { saveReview, undoReview } from '../../data/learner/reviews.js';
 import { inTurn } from '../store/inTurn.js';
 import { saveChange } from '../store/saveChange.js';
 import { nextInQueue, recount } from './recount.js';
-import { cardGraded, gradeUndone, reviewLeft, reviewOpened } from './reviewSlice.js';
+import { cardGraded, gradeUndone, reviewLeft, reviewOpened, streakNoted } from './reviewSlice.js';
 import { changeStreak, recordStudy } from './streakActions.js';
 
 /** From here on the queue keeps to today's cards, even past midnight. */
@@ -31,18 +31,15 @@ export const gradeCard = (grade, shown) =>
     const review = await saveReview(databases.learner, current.card, grade, now);
     // A grade that is only corrected still counts for its own day.
     if (undone) await dispatch(recordStudy(undone.at));
-    const [queue, streakBefore] = await Promise.all([
-      dispatch(nextInQueue({})),
-      dispatch(recordStudy(now)),
-    ]);
-    dispatch(cardGraded({ queue, lastGrade: { review, streakBefore } }));
+    // The next card does not wait for the streak, which a launch can make good from the logs.
+    dispatch(cardGraded({ queue: await dispatch(nextInQueue({})), review }));
+    dispatch(streakNoted(await dispatch(recordStudy(now))));
   });
 
 export const undoGrade = () =>
   saveChange(['cards', 'reviews'], async (dispatch, getState, { databases }) => {
-    const { lastGrade } = getState().review;
-    if (!lastGrade) return;
-    const { review, streakBefore } = lastGrade;
+    const { lastGrade: review, streakBefore } = getState().review;
+    if (!review || !streakBefore) return;
     await undoReview(databases.learner, review);
     // After midnight the day could not be earned again.
     if (review.day === dayOf(Date.now())) await dispatch(changeStreak(() => streakBefore));

@@ -4,6 +4,7 @@ import { AGAIN } from '../../core/review/scheduler.js';
 
 /**
  * @import { PayloadAction } from '@reduxjs/toolkit'
+ * @import { Streak } from '../../core/review/streak.js'
  * @import { Review } from '../../data/learner/reviews.js'
  *
  * @typedef {object} ShownCard
@@ -15,14 +16,13 @@ import { AGAIN } from '../../core/review/scheduler.js';
  * @property {import('../../core/review/queue.js').QueueCounts | null} counts Null when they cannot be read.
  * @property {ShownCard | null} current
  *
- * @typedef {{ review: Review, streakBefore: import('../../core/review/streak.js').Streak }} LastGrade
- *
  * @typedef {object} Sitting
  * @property {string | null} sittingDay Whose cards Review offers, while it is the open tab.
  * @property {number} activeAt
  * @property {boolean} isFresh Whether the card in front is left over from an earlier sitting.
  * @property {import('../../core/review/accuracy.js').Tally} tally
- * @property {LastGrade | null} lastGrade
+ * @property {Review | null} lastGrade
+ * @property {Streak | null} streakBefore What undoing the last grade goes back to.
  * @property {Review | null} undone Its card is owed another showing.
  * @property {number} turn Goes up whenever a card should lie face down, so that one showing takes one grade.
  *
@@ -47,17 +47,20 @@ const slice = createSlice({
     activeAt: 0,
     isFresh: true,
     turn: 0,
+    streakBefore: null,
     ...NO_GRADES,
   }),
   reducers: {
     /** @param {PayloadAction<Queue>} action */
     queueRead: (state, action) => ({ ...state, ...action.payload, isFresh: false }),
-    /** @param {PayloadAction<{ queue: Queue, lastGrade: LastGrade }>} action */
+    /** @param {PayloadAction<{ queue: Queue, review: Review }>} action */
     cardGraded(state, action) {
-      const { queue, lastGrade } = action.payload;
-      count(state, lastGrade.review, 1);
-      Object.assign(state, queue, { lastGrade, undone: null, activeAt: lastGrade.review.at });
+      const { queue, review } = action.payload;
+      count(state, review, 1);
+      Object.assign(state, queue, { lastGrade: review, undone: null, activeAt: review.at });
     },
+    /** @param {PayloadAction<Streak>} action */
+    streakNoted: (state, action) => ({ ...state, streakBefore: action.payload }),
     /** @param {PayloadAction<{ queue: Queue, undone: Review }>} action */
     gradeUndone(state, action) {
       const { queue, undone } = action.payload;
@@ -87,6 +90,7 @@ const slice = createSlice({
 export const {
   queueRead,
   cardGraded,
+  streakNoted,
   gradeUndone,
   undoWithdrawn,
   reviewOpened,

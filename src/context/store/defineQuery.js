@@ -44,8 +44,10 @@ export function defineQuery(name, read, topics = [], { isKept = false } = {}) {
   }
 
   /** @param {any} arg @returns {Thunk<unknown>} */
-  const readAhead = (arg) => async (dispatch) =>
-    dispatch(/** @type {any} */ (endpoint.initiate(arg, { subscribe: false, forceRefetch: true })));
+  const readAhead =
+    (arg) =>
+    async (_dispatch, _getState, { dispatchOutOfTurn }) =>
+      dispatchOutOfTurn(endpoint.initiate(arg, { subscribe: false }));
   return Object.assign(useQuery, { readAhead });
 }
 

@@ -16,6 +16,7 @@ import { api } from './api.js';
  * @property {Databases} databases
  * @property {{ last: Promise<unknown> }} turns For `inTurn`.
  * @property {boolean} hasTurn
+ * @property {(action: any) => unknown} dispatchOutOfTurn For RTK Query, which knows a store by its own `dispatch`.
  *
  * @typedef {{ [Slice in keyof typeof reducer]: ReturnType<(typeof reducer)[Slice]> }} AppState
  * @typedef {import('@reduxjs/toolkit').ThunkDispatch<AppState, Services, import('@reduxjs/toolkit').UnknownAction>} AppDispatch
@@ -39,8 +40,13 @@ const reducer = {
 /** @param {Databases} databases */
 export function createAppStore(databases) {
   /** @type {Services} */
-  const services = { databases, turns: { last: Promise.resolve() }, hasTurn: false };
-  return configureStore({
+  const services = {
+    databases,
+    turns: { last: Promise.resolve() },
+    hasTurn: false,
+    dispatchOutOfTurn: (action) => store.dispatch(action),
+  };
+  const store = configureStore({
     reducer,
     // In development these checks would walk every lesson of a level on each action.
     middleware: (defaults) =>
@@ -52,4 +58,5 @@ export function createAppStore(databases) {
     // By default an answer would wait for the next frame before React heard of it.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
+  return store;
 }

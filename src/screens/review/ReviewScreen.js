@@ -21,7 +21,9 @@ import { Summary } from './Summary.js';
 export function ReviewScreen({ navigation }) {
   const dispatch = useAppDispatch();
   const counts = useQueueCounts();
-  const { current, turn, lastGrade } = useAppSelector((state) => state.review);
+  const current = useAppSelector(({ review }) => review.current);
+  const turn = useAppSelector(({ review }) => review.turn);
+  const canUndo = useAppSelector(({ review }) => review.lastGrade !== null);
 
   // Not its focus: a look at a word does not end the sitting.
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index].name === 'Review');
@@ -35,7 +37,7 @@ export function ReviewScreen({ navigation }) {
     <IconButton
       label="Undo the last grade"
       icon={Undo2}
-      disabled={!lastGrade}
+      disabled={!canUndo}
       onPress={() => dispatch(undoGrade())}
     />
   );
@@ -46,7 +48,7 @@ export function ReviewScreen({ navigation }) {
         title="Review"
         action={
           <>
-            {lastGrade && undo}
+            {canUndo && undo}
             <Button kind="plain" icon={Library} label="Deck" onPress={openDeck} />
           </>
         }
