@@ -70,11 +70,69 @@ test.each(
       ROWS.map((row) => [...row].reverse()),
       '|',
     )}`,
+    'a short sentence before each word': table(
+      ROWS.map(([w, r, m]) => [`${w}です。`, `${r}です。`, 'This is it.', w, r, m]),
+    ),
+    'lessons between the words': table([
+      HEADER,
+      ['Lesson 1'],
+      ROWS[0],
+      ['第2課'],
+      ...ROWS.slice(1),
+    ]),
+    'two tables side by side': table([
+      [...HEADER, '', ...HEADER],
+      ..._.chunk(ROWS, 2).map(([a, b]) => [...a, '', ...b]),
+    ]),
+    'a web table’s broken cells': `#\tごい\tVocabulary\tType\tMeaning\n${ROWS.map(([w, r], at) => `${at + 1}\t${w}\tromaji\n${r}\tNoun\ta thing`).join('\n')}`,
+    'Migaku’s pitch marks': ROWS.map(([w, r]) => `${w}[${r};h]`).join('\n'),
     'bracket furigana': '食[た]べる\n学[がっ] 校[こう]\nテレビ\n猫缶詰機[ねこかんづめき]',
     ruby: '<ruby>食<rp>(</rp><rt>た</rt><rp>)</rp></ruby>べる\n学校\nﾃﾚﾋﾞ\n<ruby>猫缶詰機<rt>ねこかんづめき</rt></ruby>',
   }),
 )('a list with %s gives the same words', async (_name, text) => {
   expect(await wordsOf(text)).toEqual(WORDS);
+});
+
+test.each(
+  Object.entries({
+    'Anki’s export of cards': (w, r, m) => `${w}\t${w}<hr id=answer>${r}<br>${m}`,
+    'the reading before the meaning': (w, r, m) => `${w}\t${r} - ${m}`,
+    'the reading after the meaning': (w, r, m) => `${w}\t${m} (${r})`,
+    'the reading under the meaning': (w, r, m) => `${w}\t${m}<br>${r}`,
+    'the reading in brackets': (w, r, m) => `${w}（${r}）\t${m}`,
+    'the kanji in brackets': (w, r, m) => `${r} (${w})\t${m}`,
+    'wide spaces': (w, r, m) => `${w}\u3000${r}\u3000${m}`,
+    'wide commas': (w, r, m) => `${w}、${r}、${m}`,
+    'bullets and colons': (w, r, m) => `・${w}（${r}）：${m}`,
+    'a dictionary’s brackets': (w, r, m) => `${w}【${r}】${m}`,
+    'numbers and Markdown': (w, r, m) => `12 **${w}** (${r}) — ${m}`,
+    'English first': (w, r, m) => `${m} = ${w} (${r})`,
+    'a line for each side': (w, r, m) => `${w}\n${r}\n${m}\n`,
+    'the meaning’s line first': (w, r, m) => `${m}\n${w}\n${r}`,
+  }),
+)('a list with %s gives the same cards', async (_name, write) => {
+  const rows = [['方', 'かた', 'that'], ['方', 'ほう', 'that'], ROWS[2], ROWS[3]];
+  const text = rows.map((row) => write(...row)).join('\n');
+  expect(await cardsOf(text)).toEqual(await cardsOf(table(rows)));
+});
+
+test.each([
+  ['テレビ,television\n学校,school', ['テレビ', '学校']],
+  ['テレビ\nホテル', ['テレビ', 'ホテル']],
+  ['テレビ - TV\nシャツ (shatsu) shirt', ['テレビ', 'シャツ']],
+  ['犬、猫、鳥', ['犬', '猫', '鳥']],
+  ['犬, 猫, 鳥', ['犬', '猫', '鳥']],
+  ['犬,dog,猫,cat\n鳥,bird,魚,fish', ['犬', '猫', '鳥', '魚']],
+  ['犬,dog,犬の絵,a dog’s picture\n猫,cat,黒い猫,a black cat', ['犬', '猫']],
+  [
+    'Japanese,English,犬,dog\nEnglish,Japanese,cat,猫\nJapanese,English,鳥,bird',
+    ['犬', '猫', '鳥'],
+  ],
+  ['きます,come\nきます,wear', ['来る', '着る']],
+])('%j has the words %j', async (text, headwords) => {
+  expect(await cardsOf(text)).toMatchObject(
+    headwords.map((headword) => ({ kind: 'word', headword })),
+  );
 });
 
 test('columns are found in any order, with or without a header, between any separator', async () => {
@@ -111,6 +169,7 @@ test.each([
   ['お 茶[ちゃ]', 'お茶'],
   ['お茶[ちゃ]', 'お茶'],
   ['受付け,うけつけ', '受付'],
+  ['あげます Ⅱ,あげます,give', 'あげる'],
   ['はし,bridge', '橋'],
   ['あめ,rain', '雨'],
   ['漢字,かんじ,kanji', '漢字'],
@@ -119,15 +178,19 @@ test.each([
   expect(await cardsOf(text)).toMatchObject([{ kind: 'word', headword }]);
 });
 
-test.each(['方,かた', '方(かた)', '方[かた]'])(
-  '%s is told from 方 (ほう) by its reading',
-  async (text) => {
-    expect(await wordsOf(`${text}\n${text.replace('かた', 'ほう')}`)).toEqual([
-      'word 方 かた',
-      'word 方 ほう',
-    ]);
-  },
-);
+test.each([
+  '方,かた',
+  '方(かた)',
+  '方[かた]',
+  '方,かた②',
+  '方,kata,that',
+  '方 (かた, kata) - that',
+])('%s is told from 方 (ほう) by its reading', async (text) => {
+  expect(await wordsOf(`${text}\n${text.replace('かた', 'ほう').replace('kata', 'hō')}`)).toEqual([
+    'word 方 かた',
+    'word 方 ほう',
+  ]);
+});
 
 test.each(['食べる,のめる,a slip', '犬 が 好き', 'はい、猫です'])(
   '%s is no word, and is kept as written',

@@ -22,6 +22,9 @@ function textOfHtml(html) {
   return text;
 }
 
+/** As Migaku writes it: 学校[がっこう;h]. */
+const PITCH_IN_FURIGANA = /(\[[ぁ-ヺー]+);[a-z\d,]*\]/g;
+
 /** A cell that a spreadsheet would run as a formula, or one that looks like such a cell guarded. */
 export const FORMULA = /^'*[=+\-@\t\r]/;
 
@@ -34,6 +37,7 @@ export function cellText(cell, isHtml) {
   const shown = isHtml && /[<&]/.test(unguarded) ? textOfHtml(unguarded) : unguarded;
   return shown
     .replace(/\[(?:sound|anki):[^\][]*\]|[\0\u200B\uFEFF]/g, '')
+    .replace(PITCH_IN_FURIGANA, '$1]')
     .replace(/\{\{c\d+::([^{}]*?)(?:::[^{}]*)?\}\}/g, '$1')
     .trim();
 }

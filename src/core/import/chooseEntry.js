@@ -1,10 +1,16 @@
 import maxBy from 'lodash/maxBy.js';
+import { isEverydayWord, studySenses } from '../dictionary/entry.js';
 import { fold } from '../search/fold.js';
 import { RANK_LIMIT } from '../search/postings.js';
+import { isKana } from './cells.js';
+import { readingHints } from './notation.js';
 
 /**
  * @import { Entry } from '../dictionary/entry.js'
  * @import { Guess } from './notation.js'
+ * @import { ListRow } from './row.js'
+ *
+ * @typedef {ReturnType<typeof import('./notation.js').readNotation>} Notation
  */
 
 const AFFIX_CLASSES = {
@@ -54,21 +60,23 @@ function fits(entry, { term, forms, readings, wordClass }) {
 }
 
 /**
- * The entry that a row means. The first guess that any entry fits decides, and among those entries
- * the evidence counts in the order below.
- * @param {import('./readList.js').ListRow} row
- * @param {ReturnType<typeof import('./notation.js').readNotation>} notation
+ * The entry that a row means. The first group of guesses that any entry fits decides, and among those
+ * entries the evidence counts in the order below.
+ * @param {ListRow} row @param {Notation} notation
  * @param {(term: string) => Entry[]} entriesOf Those that may have a term.
  */
-export function chooseEntry(row, { guesses, hints, affix }, entriesOf) {
-  for (const guess of guesses) {
-    const fitting = entriesOf(guess.term).filter((entry) => fits(entry, guess));
-    if (fitting.length === 1) return fitting[0];
+export function chooseEntry(row, { guesses, affix }, entriesOf) {
+  for (const group of guesses) {
+    const fitting = group.flatMap((guess) =>
+      entriesOf(guess.term).flatMap((entry) => (fits(entry, guess) ? { entry, guess } : [])),
+    );
+    if (fitting.length === 1) return fitting[0].entry;
     if (!fitting.length) continue;
 
     const wanted = stemsOf(row.meaning);
-    /** @param {Entry} entry */
-    function score(entry) {
+    const hints = readingHints(row);
+    /** @param {(typeof fitting)[number]} candidate */
+    function score({ entry, guess }) {
       const isHeadword = fold(entry.headword) === guess.term;
       const evidence = [
         [...entry.readings, ...entry.spellings].some(
@@ -77,10 +85,12 @@ export function chooseEntry(row, { guesses, hints, affix }, entriesOf) {
         agreement(entry, wanted),
         affix &&
           entry.senses.some(({ pos }) => pos.some((code) => AFFIX_CLASSES[affix].includes(code))),
-        entry.common || entry.level,
+        isEverydayWord(entry),
+        // "Horn" is a lesser sense of 角 (かく), and the main one of 角 (つの).
+        agreement({ ...entry, listMeaning: null, senses: studySenses(entry).slice(0, 1) }, wanted),
         // パン is bread, and ぱん is not written so.
         isHeadword && (row.word.includes(entry.headword) ? 2 : 1),
-        guess.readings.includes(fold(entry.reading)),
+        [...guess.readings, ...hints].includes(fold(entry.reading)),
       ];
       const rank = evidence.reduce(
         (/** @type {number} */ sum, piece) => 3 * sum + (piece === 2 ? 2 : Number(Boolean(piece))),
@@ -88,7 +98,28 @@ export function chooseEntry(row, { guesses, hints, affix }, entriesOf) {
       );
       return rank - entry.freqRank / RANK_LIMIT;
     }
-    return maxBy(fitting, score);
+    return maxBy(fitting, score)?.entry;
   }
   return undefined;
+}
+
+/**
+ * The kana of a row that has no kanji, if its entry so far is none or means something else.
+ * @param {ListRow} row @param {Notation} notation @param {Entry | undefined} entry
+ */
+export function kanaInDoubt(row, { guesses }, entry) {
+  const term = guesses[0]?.[0]?.term ?? '';
+  if (!isKana(term)) return null;
+  const wanted = stemsOf(row.meaning);
+  return !entry || (wanted.size && agreement(entry, wanted) < 2) ? term : null;
+}
+
+/**
+ * Nearly any few kana are the reading of some rare word, so one is taken only where most of the
+ * row's meaning is its own, or the row gives none.
+ * @param {ListRow} row @param {Entry[]} homophones The most useful first.
+ */
+export function chooseHomophone(row, homophones) {
+  const wanted = stemsOf(row.meaning);
+  return homophones.find((entry) => !row.meaning || agreement(entry, wanted) === 2);
 }

@@ -1,13 +1,15 @@
 import maxBy from 'lodash/maxBy.js';
 import meanBy from 'lodash/meanBy.js';
+import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
-import { fold, hasJapanese } from '../search/fold.js';
+import { hasJapanese } from '../reading/lookups.js';
+import { fold } from '../search/fold.js';
 import { readRomaji } from '../search/romaji.js';
 import { hasKanji } from '../text/markup.js';
 import { cellText, partFurigana } from './cells.js';
 
 /**
- * @typedef {'word' | 'reading' | 'meaning' | 'note' | 'item'} Role
+ * @typedef {'word' | 'reading' | 'romaji' | 'meaning' | 'note' | 'item'} Role
  * @typedef {Partial<Record<Role, number>>} Columns
  */
 
@@ -17,10 +19,8 @@ export const ITEM_COLUMN = 'Kotoba item';
 /** The first that fits counts, so "Word reading" is a reading. @type {[Role | 'other', RegExp][]} */
 const HEADINGS = [
   ['item', new RegExp(`^${ITEM_COLUMN}$`, 'i')],
-  [
-    'other',
-    /sentence|example|audio|sound|image|romaji|\b(tags?|gu?id|id|type|class)\b|^(例文|品詞)/,
-  ],
+  ['other', /sentence|example|audio|sound|image|\b(tags?|gu?id|id|type|class)\b|^(例文|品詞)/],
+  ['romaji', /romaji|^ろーま字$/],
   [
     'reading',
     /reading|kana|pronunciation|yomi|^(読み方?|よみ(かた)?|ふりがな|ひらがな|かな|仮名)$/,
@@ -45,25 +45,24 @@ function roleOf(heading) {
 }
 
 /**
- * "漢字, かんじ, kanji" is a word and not a header, so with Japanese in it a row must name two roles
- * in Japanese.
+ * "仮名, かな, Japanese kana" is a word and not a header, so with Japanese in it a row must name two
+ * roles in Japanese, or three in English.
  * @param {string[]} cells
  */
 function isHeader(cells) {
-  const japanese = cells.filter(hasJapanese);
-  const roles = new Set((japanese.length ? japanese : cells).map(roleOf).filter(Boolean));
-  return roles.size >= 2;
+  const [japanese, english] = partition(cells, hasJapanese).map(
+    (names) => new Set(names.map(roleOf).filter(Boolean)).size,
+  );
+  return japanese >= 2 || english >= (cells.some(hasJapanese) ? 3 : 2);
 }
 
 /**
  * How many rows stand above the words: a header with its title, or any without Japanese.
  * @param {string[][]} rows
  */
-function findTop(rows) {
+export function findTop(rows) {
   const header = rows.slice(0, ROWS_ABOVE_HEADER).findIndex(isHeader);
-  const first = rows.findIndex((cells) =>
-    cells.some((cell) => hasJapanese(cell.normalize('NFKC'))),
-  );
+  const first = rows.findIndex((cells) => cells.some(hasJapanese));
   // Only a title stands above a header. Further down, one like it starts a second list.
   const isTitle = (/** @type {string[]} */ cells) =>
     !cells.some(hasJapanese) || cells.filter((cell) => cell.trim()).length === 1;
@@ -74,7 +73,7 @@ function findTop(rows) {
 }
 
 /** What a column's cells look like, each trait as a share of the filled ones. @param {string[]} cells */
-function profile(cells) {
+export function profile(cells) {
   const filled = cells.filter(Boolean).map((cell) => cell.normalize('NFKC'));
   /** @param {(cell: string) => unknown} test */
   const share = (test) => (filled.length ? filled.filter(test).length / filled.length : 0);
@@ -88,7 +87,9 @@ function profile(cells) {
     readable: share((cell) => !hasKanji(partFurigana(cell).reading ?? firstLine(cell))),
     english: share((cell) => /\p{sc=Latin}{2}|\p{sc=Cyrillic}|\p{sc=Hangul}/u.test(cell)),
     isCode: share((cell) => /[\d_]|[a-z][A-Z]/.test(cell)) > 0.6,
-    isRomaji: share((cell) => cell.length < 30 && readRomaji(fold(cell)).whole.length) > 0.9,
+    isRomaji:
+      share((cell) => cell.length < 30 && readRomaji(fold(firstLine(cell))).whole.length) > 0.9,
+    isSentence: share((cell) => /(?:[。?!]|\w \S+\.)$/.test(firstLine(cell))) > 0.5,
     isLong: meanBy(filled, (cell) => firstLine(cell).length) > LONGEST_WORDS,
   };
 }
@@ -138,9 +139,9 @@ export function findColumns({ rows, names, isHtml, ankiColumns }) {
   give(
     'word',
     (column) => isJapanese(column) && !(column.role === 'other' && 'reading' in columns),
-    ({ isLong, english, varied, kanji, filled }) =>
+    ({ isLong, isSentence, english, varied, kanji, filled }) =>
       8 * Number(varied > 0.3) +
-      4 * Number(!isLong && english < 0.5) +
+      4 * Number(!isLong && !isSentence && english < 0.5) +
       2 * Number(kanji > 0.2 && filled > 0.3) +
       Number(filled > 0.9 && varied > 0.7),
   );
@@ -148,16 +149,19 @@ export function findColumns({ rows, names, isHtml, ankiColumns }) {
     'reading',
     (column) =>
       isJapanese(column) && column.readable > 0.7 && column.english < 0.5 && column.varied > 0.5,
-    ({ isLong }) => Number(!isLong),
+    ({ isLong, isSentence }) => Number(!isLong && !isSentence),
   );
+  give('romaji', ({ role }) => role === 'romaji');
   give('meaning', ({ role }) => role === 'meaning');
   give(
     'meaning',
     ({ role, filled, english, isCode }) => role !== 'other' && filled && (english > 0.5 || !isCode),
     (column) =>
-      4 * Number(column.english > 0.5 && !column.isCode) +
-      3 * Number(!column.isRomaji) +
-      fullness(column),
+      8 * Number(column.english > 0.5 && !column.isCode) +
+      4 * Number(!column.isRomaji) +
+      fullness(column) -
+      Number(column.isSentence) / 2,
   );
+  give('romaji', ({ isRomaji, english }) => isRomaji && english > 0.5);
   return { top, header, columns };
 }

@@ -9,6 +9,11 @@ export const LIMITS = `${MAX_ROWS.toLocaleString('en-US')} rows and ${MAX_MEGABY
 export const tooLarge = () =>
   new ListError(`This list is too large: the limit is ${LIMITS}. Split it, and import each part.`);
 
+/** The header may be a row too. @param {unknown[]} rows @throws {ListError} */
+export function checkLength(rows) {
+  if (rows.length > MAX_ROWS + 1) throw tooLarge();
+}
+
 const FROM_ANKI =
   'This is an Anki package. In Anki, choose File, Export, “Notes in Plain Text”, and import that file.';
 const FROM_SPREADSHEET =

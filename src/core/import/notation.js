@@ -1,5 +1,6 @@
 import { deinflect } from '../search/deinflect.js';
 import { fold } from '../search/fold.js';
+import { readRomaji } from '../search/romaji.js';
 import { hasKanji } from '../text/markup.js';
 import { isKana } from './cells.js';
 
@@ -13,10 +14,19 @@ import { isKana } from './cells.js';
  */
 
 const ASIDE = /[([【〔<]([^()[\]【】〔〕<>]*)[)\]】〕>]/g;
-const PLACEHOLDER = /[~〜…*]|\.{3}|^-|-$/g;
+/** Placeholders, a verb's group (I to III), and the dot before okurigana. */
+const NOTATION = /[~〜…*]|\.{3}|^-|-$|(?<=す) *I{1,3} *$|(?<=[ぁ-ゖ])\.(?=[ぁ-ゖ])/g;
+/** As in たべる② and たꜜべる. */
+const PITCH = /[\dꜛꜜ↑↓\\]/g;
 const ALTERNATIVES = /[;/|=]/;
 /** These also stand inside phrases, so what they part counts only if it is all one word. */
 const LOOSE_BREAK = /[\s,、・]+/;
+
+/** Kana that stand before or after a meaning, as on the back of a card, with what sets them apart. */
+export const KANA_BESIDE_MEANING =
+  /(?:^[(（【[]?|\s*[(（【[;:–—-]\s*(?=[ぁ-ヺー]+[)）】\]]?$))([ぁ-ゖァ-ヺー]+)(?:$|[\s)）】\];:：,–—-]+)/;
+/** As in "(taberu) to eat" and "写る; to be photographed". */
+const FIRST_WORDS = /^\(?([^();]{1,30}?)(?:$|[);]| [-–—])/;
 
 /** Textbooks list 食べます, 勉強する and きれいな. Any other form is more likely a phrase to be kept. */
 const LISTED_FORMS = ['polite', 'with する', 'polite with する'];
@@ -29,7 +39,7 @@ const LISTED_ENDINGS = [
 ];
 
 /** @param {string} text */
-const folded = (text) => fold(text.replace(PLACEHOLDER, ''));
+const folded = (text) => fold(text.replace(NOTATION, ''));
 
 /** Without its asides and then with them: 行(な)う is 行う or 行なう. @param {string} text */
 const variantsOf = (text) =>
@@ -48,22 +58,36 @@ const dictionaryForms = (text) => [
   ),
 ];
 
-/** The reading that is written into 食べる(たべる) or 食(た)べる. @param {string} word */
-function readingsWithin(word) {
-  const asides = [...word.matchAll(ASIDE)].map(([, inner]) => inner);
-  return [...asides, word.replace(/\p{sc=Han}+\(([^()]*)\)/gu, '$1')].map(folded).filter(isKana);
+/**
+ * What is perhaps another form of a row's word: 食べる(たべる), 食(た)べる, Japanese beside the
+ * meaning, or romaji.
+ * @param {import('./row.js').ListRow} row
+ */
+export function readingHints(row) {
+  const word = row.word.normalize('NFKC');
+  const starts = [row.romaji, row.reading, row.meaning].flatMap(
+    (text) => text.match(FIRST_WORDS)?.[1] ?? [],
+  );
+  return [
+    ...[...word.matchAll(ASIDE)].flatMap(([, inner]) => inner.split(LOOSE_BREAK)),
+    word.replace(/\p{sc=Han}+\(([^()]*)\)/gu, '$1'),
+    ...variantsOf(word).slice(1),
+    row.meaning.match(KANA_BESIDE_MEANING)?.[1] ?? '',
+    ...starts,
+    ...starts.flatMap((text) => readRomaji(fold(text)).whole.map(({ kana }) => kana)),
+  ].map(folded);
 }
 
 /**
- * What a row may mean, the likeliest first.
- * @param {Pick<import('./readList.js').ListRow, 'word' | 'reading'>} row
- * @returns {{ guesses: Guess[], hints: string[], affix: 'prefix' | 'suffix' | null }} `hints` are
- *   perhaps its reading.
+ * What a row may mean.
+ * @param {import('./row.js').ListRow} row
+ * @returns {{ guesses: Guess[][], affix: 'prefix' | 'suffix' | null }} The likeliest first. Those in
+ *   one group are as likely as each other: きます is 着る or 来る.
  */
 export function readNotation(row) {
   let [word, reading] = [row.word, row.reading].map((text) => text.normalize('NFKC'));
   if (!hasKanji(word) && hasKanji(reading.replace(ASIDE, ''))) [word, reading] = [reading, word];
-  const given = variantsOf(reading)
+  const given = variantsOf(reading.replace(PITCH, ''))
     .flatMap((variant) => [variant, ...variant.split(LOOSE_BREAK)])
     .map(folded)
     .filter(isKana);
@@ -82,21 +106,23 @@ export function readNotation(row) {
     ...more,
   });
   const guesses = [
-    ...terms.map((term) => guess(term)),
-    ...terms
-      .flatMap(dictionaryForms)
-      .map(({ word: term, wordClass }) => guess(term, { wordClass })),
+    ...terms.map((term) => [guess(term)]),
+    ...terms.map((form) =>
+      dictionaryForms(form).map(({ word: term, wordClass }) => guess(term, { wordClass })),
+    ),
     ...variants
       .map((variant) => variant.split(LOOSE_BREAK).map(folded).filter(Boolean))
       .filter((forms) => forms.length > 1)
-      .map((forms) => guess(forms[0], { forms })),
+      .map((forms) => [guess(forms[0], { forms })]),
     // 受付け is found by its reading, and held to its kanji.
     ...terms
       .filter(hasKanji)
-      .flatMap((form) => readings.map((term) => guess(term, { forms: [form], readings: [term] }))),
-  ].filter(({ term }) => term);
+      .flatMap((form) =>
+        readings.map((term) => [guess(term, { forms: [form], readings: [term] })]),
+      ),
+  ].map((group) => group.filter(({ term }) => term));
 
   const bare = word.replace(ASIDE, '').trim();
   const affix = /^[~〜-]/.test(bare) ? 'suffix' : /[~〜-]$/.test(bare) ? 'prefix' : null;
-  return { guesses, hints: [...readingsWithin(word), ...terms.slice(1)], affix };
+  return { guesses, affix };
 }

@@ -1,8 +1,8 @@
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
-import { hasJapanese } from '../search/fold.js';
+import { hasJapanese } from '../reading/lookups.js';
 import { cellText } from './cells.js';
-import { ListError, MAX_BYTES, MAX_ROWS, tooLarge } from './listText.js';
+import { checkLength, ListError, MAX_BYTES, tooLarge } from './listText.js';
 
 /**
  * @typedef {object} Table
@@ -24,11 +24,16 @@ const ROWS_SAMPLED = 200;
 const MARKDOWN_FENCE = /^```\w*$/gm;
 
 /** A rule, such as the one under a Markdown table's header, is as good as empty. @param {string[]} cells */
-const isFilled = (cells) => cells.some((cell) => /[^\s:=_-]/.test(cell));
+export const isFilled = (cells) => cells.some((cell) => /[^\s:=_-]/.test(cell));
 
-/** Japanese with no English beside it, as a cell has when its row is cut at the right places. @param {string} cell */
+const BRACKETED = /[(（[][^()（）[\]]*[)）\]]/g;
+
+/**
+ * Japanese with no English or open bracket beside it, as a cell has when its row is cut at the right places.
+ * @param {string} cell
+ */
 const isAllJapanese = (cell) =>
-  hasJapanese(cell) && !/[a-z]{2}|["\t]/.test(cellText(cell, true).replace(/\([^()]*\)/g, ''));
+  hasJapanese(cell) && !/[a-z]{2}|["\t(（[]/.test(cellText(cell, true).replace(BRACKETED, ''));
 
 /**
  * Counting separators would not do: meanings are full of commas and semicolons, and a list of one
@@ -85,8 +90,7 @@ export function readTable(list) {
   const named = NAMED_SEPARATORS.get(settings.separator?.trim().toLowerCase());
   const delimiter = named ?? findSeparator(text, SEPARATORS);
   const rows = parseRows(passed + text, delimiter).filter(isFilled);
-  // The header may be a row too.
-  if (rows.length > MAX_ROWS + 1) throw tooLarge();
+  checkLength(rows);
   return {
     rows,
     isHtml: !/^\s*false/i.test(settings.html ?? ''),

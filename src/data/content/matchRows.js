@@ -1,19 +1,23 @@
 /** @import { Entry } from '../../core/dictionary/entry.js' */
-/** @import { ListRow } from '../../core/import/readList.js' */
+/** @import { ListRow } from '../../core/import/row.js' */
 /** @import { Item } from '../../core/item.js' */
 /** @import { NewCard } from '../../core/review/card.js' */
 /** @import { Database } from '../database.js' */
 import chunk from 'lodash/chunk.js';
-import { chooseEntry } from '../../core/import/chooseEntry.js';
+import { chooseEntry, chooseHomophone, kanaInDoubt } from '../../core/import/chooseEntry.js';
 import { readNotation } from '../../core/import/notation.js';
+import { ownCard, withReadingApart } from '../../core/import/ownCard.js';
 import { itemId } from '../../core/item.js';
+import { fold } from '../../core/search/fold.js';
 import { hashOf } from '../../core/search/indexKeys.js';
 import { postingOf } from '../../core/search/postings.js';
 import { postingsOfWord, wordKey } from '../../core/search/wordList.js';
 import { wordFace } from '../../core/subject.js';
 import { readLists, readRows } from './dictionaryTables.js';
+import { getEntries } from './entries.js';
 import { ENTRIES_A_READ, getFaces } from './faces.js';
 import { unpackEntry } from './packedEntry.js';
+import { searchDictionary } from './search.js';
 
 /**
  * Reads at once all the entries that may have any of the terms.
@@ -33,20 +37,22 @@ async function lookUp(db, terms) {
   return (term) => postings.get(term)?.flatMap((posting) => entries.get(posting) ?? []) ?? [];
 }
 
+/**
+ * The word lists leave out the readings of rare nouns, which only a search finds.
+ * @param {Database} db @param {string} kana Folded.
+ */
+async function findHomophones(db, kana) {
+  const ids = (await searchDictionary(db, kana))
+    .filter(({ reading }) => fold(reading) === kana)
+    .map(({ id }) => id);
+  return getEntries(db, ids);
+}
+
 /** @param {ListRow} row @returns {Item} */
 function namedItem({ item }) {
   const [kind, key] = item.split(/:(.*)/s);
   return /** @type {Item} */ ({ kind, key: key ?? '' });
 }
-
-/** Two words that are written alike and read differently are two cards. @param {ListRow} row @returns {NewCard} */
-const ownCard = ({ word, reading, meaning }) => ({
-  kind: 'own',
-  key: reading && reading !== word ? `${word} (${reading})` : word,
-  headword: word,
-  reading,
-  meaning,
-});
 
 /**
  * The cards of the rows that an exported deck names. A row whose word has been changed since is
@@ -74,11 +80,21 @@ async function namedCards(db, rows) {
 export async function matchRows(db, rows) {
   const named = await namedCards(db, rows);
   const notations = rows.map((row, at) => (named[at] ? null : readNotation(row)));
-  const terms = notations.flatMap((notation) => notation?.guesses.map(({ term }) => term) ?? []);
-  const entriesOf = await lookUp(db, [...new Set(terms)]);
-  return rows.map((row, at) => {
-    const notation = notations[at];
-    const entry = notation && chooseEntry(row, notation, entriesOf);
-    return { ...(named[at] ?? (entry ? wordFace(entry) : ownCard(row))), note: row.note || null };
-  });
+  const guesses = notations.flatMap((notation) => notation?.guesses.flat() ?? []);
+  const entriesOf = await lookUp(db, [...new Set(guesses.map(({ term }) => term))]);
+
+  /** @param {ListRow} row @param {ReturnType<typeof readNotation>} notation */
+  async function match(row, notation) {
+    const listed = chooseEntry(row, notation, entriesOf);
+    const kana = kanaInDoubt(row, notation, listed);
+    const entry = (kana && chooseHomophone(row, await findHomophones(db, kana))) || listed;
+    return entry ? wordFace(entry) : ownCard(withReadingApart(row));
+  }
+  return Promise.all(
+    rows.map(async (row, at) => {
+      const notation = notations[at];
+      const card = /** @type {NewCard} */ (notation ? await match(row, notation) : named[at]);
+      return { ...card, note: row.note || null };
+    }),
+  );
 }

@@ -1,0 +1,28 @@
+import { modelDictionary, modelEntry } from '../../../testing/content/modelDictionary.js';
+import { readList } from '../../core/import/readList.js';
+import { matchRows } from './matchRows.js';
+
+const RARE = { common: false };
+const db = modelDictionary([
+  modelEntry('交渉 こうしょう', 'negotiations'),
+  modelEntry('工廠 こうしょう', 'arsenal', RARE),
+  modelEntry('松毬 まつかさ', 'pine cone', RARE),
+  modelEntry('角 かく', 'angle / horn (in heraldry)', { tatoebaCount: 100 }),
+  modelEntry('角 つの', 'horn; antler'),
+  modelEntry('Ｔシャツ ティーシャツ', 'T-shirt'),
+]);
+
+test.each([
+  ['まつかさ', 'word 松毬 まつかさ'],
+  ['まつかさ,a pine cone', 'word 松毬 まつかさ'],
+  ['まつかさ,my neighbour', 'own まつかさ '],
+  ['こうしょう,arsenal', 'word 工廠 こうしょう'],
+  ['こうしょう', 'word 交渉 こうしょう'],
+  ['こうしょう,Verhandlung', 'word 交渉 こうしょう'],
+  ['角,horn', 'word 角 つの'],
+  ['Tシャツ T-shirt', 'word Ｔシャツ ティーシャツ'],
+])('%s is %s', async (text, card) => {
+  const { rows, rowOf } = readList(text);
+  const [{ kind, headword, reading }] = await matchRows(db, rows.map(rowOf));
+  expect(`${kind} ${headword} ${reading}`).toBe(card);
+});
