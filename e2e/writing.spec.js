@@ -64,6 +64,18 @@ test.describe('on the full dictionary', () => {
     await learner.sees('Correct. Now stroke 4');
   });
 
+  test('a pair of kana is written one square at a time', async ({ page, site, learner }) => {
+    await learner.start(site.url);
+    await learner.openTab('Learn');
+    await learner.press(/^Hiragana chart/);
+    await learner.press(/^えい ei/);
+    await learner.sees('Draw stroke 1 of 4.');
+    for (const stroke of await modelOf('え')) await draw(page, stroke);
+    await learner.sees('The second kana follows');
+    for (const stroke of await modelOf('い')) await draw(page, stroke);
+    await learner.sees('Done: 4 of 4 strokes right first time.');
+  });
+
   testAccess('kana, kanji and writing are', async ({ page, site, learner, check }) => {
     await learner.start(site.url);
     await learner.openTab('Learn');

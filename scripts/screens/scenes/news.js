@@ -3,7 +3,7 @@ export default async function news({ page, learner, picture }) {
   await learner.openTab('News');
   await picture('news', 'Practice texts are not news');
   await learner.press(/My first ramen shop/);
-  await picture('article', 'You know');
+  await picture('article', 'New words only');
   await learner.tap(page.getByRole('img', { name: /^先週/ }).getByText('入', { exact: true }));
   await picture('word-sheet', /Add to flashcards|In deck/);
   await learner.press('Close');

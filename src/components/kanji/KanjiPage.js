@@ -7,6 +7,7 @@ import { shortMeaning, showReading } from '../../core/kanji/kanji.js';
 import { countOf } from '../../core/text/wording.js';
 import { Badges } from '../dictionary/Badges.js';
 import { Headword } from '../japanese/Headword.js';
+import { WordLine } from '../reading/WordLine.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { Panel } from '../ui/Panel.js';
@@ -16,13 +17,13 @@ import { LinkRow } from './LinkRow.js';
 
 /** @import { Kanji, KanjiReading } from '../../core/kanji/kanji.js' */
 
-const READINGS_ON_A_CARD = 3;
-const READING_WIDTH = 88;
+const READINGS_IN_AN_ANSWER = 3;
+const READING_WIDTH = 96;
 
 /** @param {{ word: import('../../core/item.js').Face }} props */
-const WordLines = ({ word }) => (
+const WordAndMeaning = ({ word }) => (
   <View style={styles.fill}>
-    <AppText variant="inline">{`${word.headword}【${word.reading}】`}</AppText>
+    <WordLine word={word} variant="inline" />
     <AppText variant="small" color="muted">
       {word.meaning}
     </AppText>
@@ -45,7 +46,7 @@ function Readings({ title, readings }) {
                 <AppText variant="inline" color="primary" style={!largeText && styles.reading}>
                   {showReading(text)}
                 </AppText>
-                <WordLines word={word} />
+                <WordAndMeaning word={word} />
               </View>
             </LinkRow>
           ),
@@ -77,8 +78,8 @@ export const KanjiAnswer = ({ kanji }) => (
       </AppText>
     </Panel>
     <BothReadings
-      on={kanji.on.slice(0, READINGS_ON_A_CARD)}
-      kun={kanji.kun.slice(0, READINGS_ON_A_CARD)}
+      on={kanji.on.slice(0, READINGS_IN_AN_ANSWER)}
+      kun={kanji.kun.slice(0, READINGS_IN_AN_ANSWER)}
     />
   </>
 );
@@ -130,7 +131,7 @@ export function KanjiPage({ kanji }) {
         <Section title="Example words">
           {words.map((word) => (
             <LinkRow key={word.key} item={word}>
-              <WordLines word={word} />
+              <WordAndMeaning word={word} />
             </LinkRow>
           ))}
         </Section>

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/store/storeHooks.js';
@@ -21,9 +22,12 @@ export function SheetEntry({ word, form, onOpen }) {
   const { showRomaji } = useSettings();
   const meaning = mainMeaning(word);
   const senses = studySenses(word);
+  const shown = meaning.split('; ');
   const others = senses
+    .filter((sense) => summarizeSense(sense) !== meaning)
+    .map((sense) => ({ ...sense, glosses: difference(sense.glosses, shown) }))
+    .filter(({ glosses }) => glosses.length > 0)
     .map(summarizeSense)
-    .filter((sense) => sense !== meaning)
     .slice(0, MOST_SENSES);
   const classes = (word.course?.pos ?? senses[0].pos).map((code) => word.tagNames[code] ?? code);
   return (
@@ -57,7 +61,7 @@ export function SheetEntry({ word, form, onOpen }) {
       </View>
       {others.length > 0 && (
         <AppText variant="small" color="muted">
-          {others.join(' · ')}
+          Also: {others.join(' · ')}
         </AppText>
       )}
     </>

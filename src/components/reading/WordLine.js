@@ -4,7 +4,7 @@ import { AppText } from '../ui/AppText.js';
 
 /**
  * A headword with its reading, and whatever else belongs on that line.
- * @param {{ word: { headword: string, reading: string }, variant: 'listWord' | 'sentence', children?: React.ReactNode }} props
+ * @param {{ word: { headword: string, reading: string }, variant: 'listWord' | 'sentence' | 'inline', children?: React.ReactNode }} props
  */
 export const WordLine = ({ word: { headword, reading }, variant, children }) => (
   <View style={styles.line}>

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../context/theme/theme.js';
+import { View } from 'react-native';
 import { Sentence } from '../japanese/Sentence.js';
+import { WordLine } from '../reading/WordLine.js';
 import { AppText } from '../ui/AppText.js';
 
 /**
@@ -8,27 +8,15 @@ import { AppText } from '../ui/AppText.js';
  * @param {{ question: import('../../core/tests/question.js').Question }} props
  */
 export function SolutionLine({ question: { prompt, solution = prompt } }) {
-  const { word, reading, lines, english } = solution;
+  const { word, reading, lines, english, note } = solution;
   return (
     <View>
-      {word && (
-        <View style={styles.word}>
-          <AppText variant="listWord">{word}</AppText>
-          {reading && (
-            <AppText variant="inline" color="muted">
-              {reading}
-            </AppText>
-          )}
-        </View>
-      )}
+      {word && <WordLine word={{ headword: word, reading: reading ?? word }} variant="listWord" />}
       {lines?.map((segments, index) => (
         <Sentence key={index} segments={segments} />
       ))}
       {english && <AppText>{english}</AppText>}
+      {note && <AppText color="muted">{note}</AppText>}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  word: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
-});

@@ -103,7 +103,7 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
       </AppText>
       <AppText variant="small" color="muted" centered maxScale={MAX_SCALE}>
         {isUntouched && hasGuide && (shapeNote ?? (kana?.example && kana.notes[0]))}
-        {at > 0 && attempt === NEW_ATTEMPT && 'The small kana follows, in a square of its own.'}
+        {at > 0 && attempt === NEW_ATTEMPT && 'The second kana follows, in a square of its own.'}
       </AppText>
     </View>
   );

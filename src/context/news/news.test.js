@@ -9,7 +9,7 @@ import { getEntries } from '../../data/content/entries.js';
 import { addToDeck } from '../deck/deckActions.js';
 import { readFurigana, readLookups } from '../reading/readingReads.js';
 import { deleteArticle, keepNews, keepOwnText, noteRead } from './newsActions.js';
-import { readArticle, readKnownShare, readListings } from './newsReads.js';
+import { readArticle, readStudiedShare, readListings } from './newsReads.js';
 
 const items = (from, to, fields) =>
   readFeed(
@@ -57,19 +57,23 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     ]);
   });
 
-  test('a word is known once its card is passed, and particles do not count', async () => {
+  test('a word counts as studied once its card is passed, and particles do not count', async () => {
     const body = '電車と電車と電車と友達';
     const key = await app.dispatch(keepOwnText({ title: body, body }));
     const [train] = await readLookups(app.databases, [{ text: body }]);
     const entries = await getEntries(app.databases.content, [train.candidates[0].id]);
     await app.dispatch(addToDeck(entries.map(wordFace)));
-    expect(await readKnownShare(app.databases, key)).toBe(0);
+    expect(await readStudiedShare(app.databases, key)).toBe(0);
 
     await app.grade(GOOD);
-    expect(await readKnownShare(app.databases, key)).toBe(75);
+    expect(await readStudiedShare(app.databases, key)).toBe(75);
     const { unlearnt } = await readFurigana(app.databases, [{ text: body }]);
     expect(unlearnt.filter(({ reading }) => reading)).toEqual([
       { text: '友達', reading: 'ともだち' },
     ]);
+
+    const long = ['電車です。'.repeat(2500), '友達です。'.repeat(7500)].join('\n');
+    const longKey = await app.dispatch(keepOwnText({ title: '電車', body: long }));
+    expect(await readStudiedShare(app.databases, longKey)).toBe(25);
   });
 });

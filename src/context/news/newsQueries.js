@@ -1,9 +1,9 @@
 import { defineQuery } from '../store/defineQuery.js';
-import { readArticle, readKnownShare, readListings } from './newsReads.js';
+import { readArticle, readStudiedShare, readListings } from './newsReads.js';
 
 export const useListings = defineQuery('listings', readListings, ['articles']);
 
 /** An update must not change the text under the learner's eyes, so this names no topic. */
 export const useArticle = defineQuery('article', readArticle);
 
-export const useKnownShare = defineQuery('knownShare', readKnownShare, ['cards']);
+export const useStudiedShare = defineQuery('studiedShare', readStudiedShare, ['cards']);

@@ -2,12 +2,13 @@
 /** @import { Databases } from '../store/store.js' */
 import sumBy from 'lodash/sumBy.js';
 import { practiceArticle, storedArticle } from '../../core/news/article.js';
+import { sampleOf } from '../../core/reading/blocks.js';
 import { parseMarkup, plainText } from '../../core/text/markup.js';
 import { percentOf } from '../../core/text/wording.js';
 import { getReading, listReadings } from '../../data/content/readings.js';
 import { getVocabulary } from '../../data/content/vocabulary.js';
 import { getArticle, getReadPractice, listArticles } from '../../data/learner/articles.js';
-import { findLearnt } from '../../data/learner/learntWords.js';
+import { findStudied } from '../../data/learner/studiedWords.js';
 
 /** @param {Databases} databases @param {Source} source @returns {Promise<Listing[]>} */
 export async function readListings({ content, learner }, source) {
@@ -31,31 +32,20 @@ export async function readArticle({ content, learner }, key) {
   return stored && storedArticle(key, stored);
 }
 
-/**
- * The last text's words, by dictionary. Each added card asks for the share again, and a long text
- * takes seconds to split.
- * @type {WeakMap<object, { text: string, words: Awaited<ReturnType<typeof getVocabulary>> }>}
- */
-const lastSplit = new WeakMap();
+/** Splitting costs by the character, and a longer sample would move the share by a few points only. */
+const CHARACTERS_SAMPLED = 400;
 
 /**
- * The percentage of an article's running words that are learnt, or null if it has none.
+ * About what percentage of an article's running words the learner has studied.
  * @param {Databases} databases @param {ArticleKey} key
  */
-export async function readKnownShare(databases, key) {
-  const { content, learner } = databases;
+export async function readStudiedShare(databases, key) {
   const blocks = (await readArticle(databases, key))?.blocks ?? [];
-  const text = blocks.map(({ segments }) => plainText(segments)).join('\n');
-  const last = lastSplit.get(content);
-  const words = last?.text === text ? last.words : await getVocabulary(content, blocks);
-  lastSplit.set(content, { text, words });
-  if (!words.length) return null;
-  const learnt = await findLearnt(
-    learner,
+  const words = await getVocabulary(databases.content, sampleOf(blocks, CHARACTERS_SAMPLED));
+  const studied = await findStudied(
+    databases.learner,
     words.map(({ id }) => id),
   );
-  return percentOf(
-    sumBy(words, ({ id, count }) => (learnt.has(id) ? count : 0)),
-    sumBy(words, 'count'),
-  );
+  const count = sumBy(words, (word) => (studied.has(word.id) ? word.count : 0));
+  return count && percentOf(count, sumBy(words, 'count'));
 }

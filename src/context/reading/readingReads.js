@@ -4,7 +4,7 @@ import { addFurigana, hasFurigana, hideFurigana, spokenText } from '../../core/r
 import { lookupsOf } from '../../core/reading/lookups.js';
 import { plainText } from '../../core/text/markup.js';
 import { splitText } from '../../data/content/splitText.js';
-import { findLearnt } from '../../data/learner/learntWords.js';
+import { findStudied } from '../../data/learner/studiedWords.js';
 
 /** @param {Databases} databases @param {Segment[]} segments */
 export const readLookups = async ({ content }, segments) =>
@@ -12,16 +12,16 @@ export const readLookups = async ({ content }, segments) =>
 
 /**
  * A text with its furigana, which are the dictionary's where it came with none; and the same with
- * only those of words not yet learnt.
+ * only those of words not yet studied.
  * @param {Databases} databases @param {Segment[]} given
  */
 export async function readFurigana({ content, learner }, given) {
   const words = await splitText(content, given);
   const all = hasFurigana(given) ? given : addFurigana(plainText(given), words);
   const ids = words.flatMap(({ candidates }) => candidates[0]?.id ?? []);
-  const learnt = await findLearnt(learner, ids);
-  const learntWords = words.filter(({ candidates }) => learnt.has(candidates[0]?.id));
-  return { all, unlearnt: hideFurigana(all, learntWords) };
+  const studied = await findStudied(learner, ids);
+  const studiedWords = words.filter(({ candidates }) => studied.has(candidates[0]?.id));
+  return { all, unlearnt: hideFurigana(all, studiedWords) };
 }
 
 /** What to hand the voice. @param {Databases} databases @param {Segment[]} segments */

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { sentencesIn } from '../../core/reading/blocks.js';
 import { sliceSegments } from '../../core/reading/ranges.js';
-import { sentencesOf } from '../../core/reading/sentences.js';
-import { plainText } from '../../core/text/markup.js';
 import { reportError } from '../host/errors.js';
 import { useSpeech } from '../speech/SpeechProvider.js';
 import { useAppDispatch } from '../store/storeHooks.js';
@@ -16,13 +15,7 @@ export function useReadAloud(blocks) {
   const dispatch = useAppDispatch();
   const speech = useSpeech();
   const { say, stop: stopVoice } = speech;
-  const sentences = useMemo(
-    () =>
-      blocks.flatMap(({ segments }, block) =>
-        sentencesOf(plainText(segments)).map((range) => ({ ...range, block })),
-      ),
-    [blocks],
-  );
+  const sentences = useMemo(() => sentencesIn(blocks), [blocks]);
   const [place, setPlace] = useState(/** @type {number | null} */ (null));
   const [isSpeaking, setSpeaking] = useState(false);
   const turn = useRef(0);

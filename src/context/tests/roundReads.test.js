@@ -87,6 +87,19 @@ describe('daily revision', () => {
     expect(await weakOn(shiftDay(today, 1))).toEqual([]);
   });
 
+  test('a card with no meaning is neither asked nor offered as a blank option', async () => {
+    for (const card of cards.slice(4)) await change(card, "lapses = 1, meaning = ''");
+    await change(cards[0], 'lapses = 1');
+    expect(await weakOn(today)).toEqual([0]);
+    const [{ options }] = await readRevision(databases, true, seededRandom(1));
+    expect(options.sort()).toEqual(
+      cards
+        .slice(0, 4)
+        .map(({ meaning }) => meaning)
+        .sort(),
+    );
+  });
+
   test('an own card, and one for a lesser sense, are asked for what they teach', async () => {
     await change(cards[0], 'lapses = 1');
     await change(cards[1], "lapses = 1, sense = 'a lesser sense'");

@@ -12,7 +12,7 @@ export const questionsOn = ({ questions }, random) =>
     item: null,
     ask: 'According to the text',
     prompt: { english: ask },
-    solution: { english: `${ask}\n${right}` },
+    solution: { english: ask, note: right },
     optionsIn: 'english',
     ...mixOptions(right, wrong, random),
   }));

@@ -1,4 +1,5 @@
 /** @import { Segment } from '../dictionary/entry.js' */
+import sumBy from 'lodash/sumBy.js';
 import { plainText } from '../text/markup.js';
 import { sliceSegments } from './ranges.js';
 import { LONGEST_SENTENCE, sentencesOf } from './sentences.js';
@@ -36,4 +37,23 @@ export function blocksOf(paragraph, translation) {
         ? { segments, endsParagraph: false }
         : { segments, endsParagraph: true, translation },
     );
+}
+
+/** Each sentence, with the place of its block. @param {Block[]} blocks */
+export const sentencesIn = (blocks) =>
+  blocks.flatMap(({ segments }, block) =>
+    sentencesOf(plainText(segments)).map((range) => ({ ...range, block })),
+  );
+
+/**
+ * Sentences from all through a text, of about so many characters in all, or the whole of a short one.
+ * @param {Block[]} blocks @param {number} length
+ * @returns {{ segments: Segment[] }[]}
+ */
+export function sampleOf(blocks, length) {
+  const sentences = sentencesIn(blocks);
+  const stride = sumBy(sentences, ({ start, end }) => end - start) / length;
+  return sentences
+    .filter((_, at) => Math.floor(at / stride) > Math.floor((at - 1) / stride))
+    .map((sentence) => ({ segments: sliceSegments(blocks[sentence.block].segments, sentence) }));
 }

@@ -12,7 +12,9 @@ import { itemId } from '../../core/item.js';
 const FACE = 'kind, key, headword, reading, meaning, sense';
 const WEAKNESS = 'lapses + ifnull(mistakes - right_in_a_row, 0)';
 const COLUMNS = `${FACE}, ${WEAKNESS} AS weakness`;
-const IS_WEAK = `suspended = 0 AND ${WEAKNESS} > 0 AND ifnull(right_in_a_row = 0 OR answered_at
+/** An import of bare words makes cards that have no meaning to ask for, or to offer. */
+const HAS_MEANING = "meaning <> ''";
+const IS_WEAK = `suspended = 0 AND ${HAS_MEANING} AND ${WEAKNESS} > 0 AND ifnull(right_in_a_row = 0 OR answered_at
   NOT BETWEEN CAST(?1 AS INTEGER) AND CAST(?2 AS INTEGER), 1)`;
 
 // Each walks an index from its worst end, so a large deck costs no more than a small one.
@@ -35,4 +37,4 @@ export async function getWeakCards(db, { from, to }, most) {
 
 /** @param {Database} db @param {number} most @returns {Promise<WeakCard[]>} */
 export const getLatestCards = (db, most) =>
-  db.query(`SELECT ${FACE} FROM card ORDER BY id DESC LIMIT ?`, [most]);
+  db.query(`SELECT ${FACE} FROM card WHERE ${HAS_MEANING} ORDER BY id DESC LIMIT ?`, [most]);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badges } from '../../components/dictionary/Badges.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Choice } from '../../components/ui/Choice.js';
-import { useKnownShare } from '../../context/news/newsQueries.js';
+import { useStudiedShare } from '../../context/news/newsQueries.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
@@ -16,10 +16,10 @@ export function ArticleHeader({ article }) {
   const dispatch = useAppDispatch();
   const { furigana } = useSettings();
   const { source, id, level } = article;
-  const share = useKnownShare({ source, id });
+  const share = useStudiedShare({ source, id });
   const facts = [
     source !== 'practice' && dateOf(article),
-    typeof share === 'number' && `You know ${share}% of its words`,
+    share && `Words studied: about ${share}%`,
   ];
   return (
     <View style={styles.header}>

@@ -24,6 +24,15 @@ const GROUPS = {
   repeated: { name: 'repeated', text: 'These are in the list more than once, and get one card.' },
 };
 
+const HEADINGS_NAMED = 3;
+
+/** They become no cards, so the learner is told of them. @param {string[]} headings */
+function nameHeadings(headings) {
+  const named = headings.slice(0, HEADINGS_NAMED).map((heading) => `“${heading}”`);
+  const more = headings.length > named.length ? ' and others' : '';
+  return `${countOf(headings.length, 'heading')}: ${named.join(', ')}${more}`;
+}
+
 const OWN_LABEL = 'Add the words that were not found';
 
 /**
@@ -57,7 +66,7 @@ export function ListPreview({ name, preview: { headings, groups, cards }, onAdd,
         </AppText>
         <AppText variant="small" color="muted">
           {name} has {countOf(rowCount, 'row')}
-          {headings.length > 0 && `, under the heading “${headings.slice(-3).join(' / ')}”`}.
+          {headings.length > 0 && ` and ${nameHeadings(headings)}`}.
         </AppText>
       </View>
       {groups.own.length > 0 && (
@@ -109,7 +118,7 @@ export function ListPreview({ name, preview: { headings, groups, cards }, onAdd,
         data={groups[shown]}
         renderItem={({ item }) => (
           <View accessible style={[styles.row, { borderColor: colors.hairline }]}>
-            <FaceLines card={item} remark="" />
+            <FaceLines card={item} remark={item.meaning ? '' : 'No meaning given'} />
           </View>
         )}
         keyExtractor={(_, index) => String(index)}

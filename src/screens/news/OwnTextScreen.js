@@ -1,9 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
+import { DiscardGuard } from '../../components/ui/DiscardGuard.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { keepOwnText } from '../../context/news/newsActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
@@ -26,11 +25,7 @@ export function OwnTextScreen({ navigation }) {
   const [saved, setSaved] = useState(
     /** @type {import('../../core/news/article.js').ArticleKey | false} */ (false),
   );
-  const [leaving, setLeaving] = useState(
-    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
-  );
 
-  usePreventRemove(!saved && text.trim() !== '', ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (saved) navigation.replace('Article', saved);
   }, [navigation, saved]);
@@ -82,14 +77,7 @@ export function OwnTextScreen({ navigation }) {
           style={[styles.input, look]}
         />
       </View>
-      <ConfirmDialog
-        isOpen={leaving !== null}
-        title="Discard this text?"
-        text="It has not been saved."
-        confirmLabel="Discard text"
-        onConfirm={() => leaving && navigation.dispatch(leaving)}
-        onClose={() => setLeaving(null)}
-      />
+      <DiscardGuard isOn={!saved && text.trim() !== ''} what="text" />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Page, Screen } from '../../components/ui/Screen.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Toggle } from '../../components/ui/Toggle.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
-import { beginTest } from '../../context/tests/mockTestActions.js';
+import { beginTest, discardTest } from '../../context/tests/mockTestActions.js';
 import { useAttempts } from '../../context/tests/testQueries.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
 import { PASS_PERCENT, QUESTION_COUNTS, SECONDS_A_QUESTION } from '../../core/tests/mockTest.js';
@@ -27,7 +27,9 @@ export function TestSetupScreen({ navigation, route }) {
     isBeginning.current = true;
     const id = await dispatch(beginTest({ track, count, isTimed }));
     isBeginning.current = false;
-    if (id) navigation.navigate('Test', { id });
+    if (!id) return;
+    if (navigation.isFocused()) navigation.navigate('Test', { id });
+    else dispatch(discardTest(id));
   }
 
   return (

@@ -1,11 +1,11 @@
 import { selectIn } from '../database.js';
 
 /**
- * Which of the words the learner can read: passed at their last review, or marked as known. Both give an interval.
+ * Which of the words were passed at their last review, or marked as known. Both give an interval.
  * @param {import('../database.js').Database} db @param {number[]} entryIds
  * @returns {Promise<Set<number>>}
  */
-export async function findLearnt(db, entryIds) {
+export async function findStudied(db, entryIds) {
   const rows = await selectIn(
     db,
     "SELECT key FROM card WHERE kind = 'word' AND interval_days > 0 AND key",
