@@ -1,10 +1,13 @@
 // What people really do: tap twice, leave early, turn the phone.
 import { expect, FULL_APP, installVoices, JAPANESE_VOICE, setClock, test } from './support/test.js';
 
-const TABERU = '?word/1358280';
-
 /** Longer than a double tap, so that the step before is no part of it. */
 const PAUSE_MS = 600;
+
+async function startAtTaberu(learner, site) {
+  await learner.start(site.url);
+  await learner.page.goto(`${site.url}?word/1358280`);
+}
 
 test.describe('a double tap', () => {
   test.use({ hasTouch: true });
@@ -43,8 +46,7 @@ test.describe('a double tap', () => {
         await page.waitForTimeout(PAUSE_MS);
       }
 
-      await learner.start(site.url);
-      await page.goto(site.url + TABERU);
+      await startAtTaberu(learner, site);
       await doubleTap('Add to flashcards');
       await expect(learner.button('In deck')).toBeVisible();
 
@@ -90,58 +92,58 @@ test('quick taps on a stepper all count, and Welcome’s answers outlast a detou
   await expect(page.getByRole('group', { name: 'New cards a day' })).toHaveText('15');
 });
 
-test('a glance at a lesson does not move Home, and a new target moves Home and Learn', async ({
-  page,
-  site,
-  learner,
-}) => {
-  await learner.start(site.url);
-  await learner.press('Start lesson');
-  await learner.press('Next');
-  await learner.sees('2 / 14');
-  await learner.press('Back');
-  await learner.openTab('Learn');
-  await learner.choose('N3');
-  await learner.sees(/of \d{3} lessons/);
-  await learner.press(/^Lesson 1:/);
-  await learner.press('Back');
-  await learner.openTab('Home');
-  await expect(page.getByRole('heading', { name: 'Greetings' })).toBeVisible();
+test.describe('among the lessons', () => {
+  test.beforeEach(({ site, learner }) => learner.start(site.url));
 
-  await learner.press('Settings');
-  await learner.choose('JFT');
-  await learner.choose('N1');
-  await learner.press('Back');
-  await expect(learner.button('Start lesson')).toBeVisible();
-  await learner.openTab('Learn');
-  await expect(page.getByRole('radio', { name: 'N1' })).toBeChecked();
-});
+  test('a glance at a lesson does not move Home, and a new target moves Home and Learn', async ({
+    page,
+    learner,
+  }) => {
+    await learner.press('Start lesson');
+    await learner.press('Next');
+    await learner.sees('2 / 14');
+    await learner.press('Back');
+    await learner.openTab('Learn');
+    await learner.choose('N3');
+    await learner.sees(/of \d{3} lessons/);
+    await learner.press(/^Lesson 1:/);
+    await learner.press('Back');
+    await learner.openTab('Home');
+    await expect(page.getByRole('heading', { name: 'Greetings' })).toBeVisible();
 
-test('a list that was still scrolling when it was left is whole on return', async ({
-  page,
-  site,
-  learner,
-}) => {
-  await learner.start(site.url);
-  await learner.openTab('Learn');
-  await learner.choose('N1');
-  await learner.sees(/of \d{3} lessons/);
-  const rowInView = () => document.elementFromPoint(180, 320)?.closest('button')?.ariaLabel;
-  await page.mouse.move(180, 320);
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    expect(await page.evaluate(rowInView)).toMatch(/^Lesson [6-9]\d:/);
-  }).toPass({ intervals: [100] });
-  await page.evaluate(async () => {
-    const row = document.elementFromPoint(180, 320).closest('button');
-    row.scrollIntoView({ block: 'start' });
-    await new Promise(requestAnimationFrame);
-    row.click();
+    await learner.press('Settings');
+    await learner.choose('JFT');
+    await learner.choose('N1');
+    await learner.press('Back');
+    await expect(learner.button('Start lesson')).toBeVisible();
+    await learner.openTab('Learn');
+    await expect(page.getByRole('radio', { name: 'N1' })).toBeChecked();
   });
-  await learner.sees(/^1 \/ \d+/);
-  await page.waitForTimeout(PAUSE_MS);
-  await learner.press('Back');
-  await expect.poll(() => page.evaluate(rowInView)).toMatch(/^Lesson [6-9]\d:/);
+
+  test('a list that was still scrolling when it was left is whole on return', async ({
+    page,
+    learner,
+  }) => {
+    await learner.openTab('Learn');
+    await learner.choose('N1');
+    await learner.sees(/of \d{3} lessons/);
+    const rowInView = () => document.elementFromPoint(180, 320)?.closest('button')?.ariaLabel;
+    await page.mouse.move(180, 320);
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      expect(await page.evaluate(rowInView)).toMatch(/^Lesson [6-9]\d:/);
+    }).toPass({ intervals: [100] });
+    await page.evaluate(async () => {
+      const row = document.elementFromPoint(180, 320).closest('button');
+      row.scrollIntoView({ block: 'start' });
+      await new Promise(requestAnimationFrame);
+      row.click();
+    });
+    await learner.sees(/^1 \/ \d+/);
+    await page.waitForTimeout(PAUSE_MS);
+    await learner.press('Back');
+    await expect.poll(() => page.evaluate(rowInView)).toMatch(/^Lesson [6-9]\d:/);
+  });
 });
 
 test.describe('with cards', () => {
@@ -200,8 +202,7 @@ test('on a day with nothing due, Home says what keeps the streak', async ({
   learner,
 }) => {
   await setClock(page, '2027-03-01T09:00');
-  await learner.start(site.url);
-  await page.goto(site.url + TABERU);
+  await startAtTaberu(learner, site);
   await learner.press('Add to flashcards');
   await learner.press('Back');
   await learner.reviewAll('Easy');
@@ -213,8 +214,7 @@ test('on a day with nothing due, Home says what keeps the streak', async ({
 
 test('speech stops when its screen is left', async ({ page, site, learner }) => {
   await installVoices(page, [JAPANESE_VOICE]);
-  await learner.start(site.url);
-  await page.goto(site.url + TABERU);
+  await startAtTaberu(learner, site);
   await learner.press('Speak the sentence');
   await page.waitForFunction(() => window.spoken.length);
   await page.evaluate(() => (speechSynthesis.cancel = () => (window.wasStopped = true)));
@@ -230,8 +230,7 @@ test.describe('on the full dictionary', () => {
     site,
     learner,
   }) => {
-    await learner.start(site.url);
-    await page.goto(site.url + TABERU);
+    await startAtTaberu(learner, site);
     const link = page.getByRole('link', { name: /^Tatoeba/ }).first();
     const above = await link.locator('xpath=preceding-sibling::*[1]').boundingBox();
     expect((await link.boundingBox()).y).toBeGreaterThanOrEqual(above.y + above.height);

@@ -3,7 +3,6 @@ import { rightPlace, wrongPlace } from '../testing/answerKey.js';
 import { testAccess } from './support/access.js';
 import { expect, installVoices, instant, JAPANESE_VOICE, test as base } from './support/test.js';
 
-const test = base.extend({ candidate: ({ learner }, use) => use(new Candidate(learner)) });
 const NO_VOICE = /^Listening questions are left out/;
 const ATTEMPTS = 'SELECT finished_at IS NOT NULL AS finished, score, passed FROM test_attempt';
 
@@ -14,15 +13,28 @@ async function sit(candidate, { right = 0, wrong = 0 }) {
   }
 }
 
-/** Begins a timed test, and then stops the clock, with nearly all of the first question to go. */
-async function beginTimed({ page, site, learner, candidate }) {
-  await page.clock.install({ time: instant('2027-01-05T09:00') });
-  await learner.start(site.url);
-  await candidate.begin({ isTimed: true });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
-  // From here the second question has exactly 30 seconds.
-  await sit(candidate, { right: 1 });
-}
+const test = base.extend({ candidate: ({ learner }, use) => use(new Candidate(learner)) });
+
+/** Starts on the first question of an N5 test. */
+const begunTest = test.extend({
+  async candidate({ site, learner, candidate }, use) {
+    await learner.start(site.url);
+    await candidate.begin();
+    await use(candidate);
+  },
+});
+
+/** Starts on the second question of a timed test, with the clock stopped at exactly 30 seconds. */
+const timedTest = test.extend({
+  async candidate({ page, site, learner, candidate }, use) {
+    await page.clock.install({ time: instant('2027-01-05T09:00') });
+    await learner.start(site.url);
+    await candidate.begin({ isTimed: true });
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await sit(candidate, { right: 1 });
+    await use(candidate);
+  },
+});
 
 const setHidden = (page, isHidden) =>
   page.evaluate((hidden) => {
@@ -61,68 +73,57 @@ test('acceptance check 6: six right of ten is a pass, and “Add wrong” makes 
   expect(await storedSql('learner', 'SELECT count(*) AS cards FROM card')).toEqual([{ cards: 4 }]);
 });
 
-test('acceptance check 7: a question left for 30 seconds is wrong, and the test goes on', async ({
-  page,
-  site,
-  learner,
-  candidate,
-}) => {
-  await beginTimed({ page, site, learner, candidate });
-  await page.clock.runFor(29_900);
-  await expect(page.getByRole('timer')).toHaveText('1');
-  await expect(candidate.place).toHaveText('2 / 10');
-  await page.clock.runFor(100);
-  await expect(candidate.place).toHaveText('3 / 10');
-  await learner.sees('Time ran out on the last question.');
+timedTest(
+  'acceptance check 7: a question left for 30 seconds is wrong, and the test goes on',
+  async ({ page, learner, candidate }) => {
+    await page.clock.runFor(29_900);
+    await expect(page.getByRole('timer')).toHaveText('1');
+    await expect(candidate.place).toHaveText('2 / 10');
+    await page.clock.runFor(100);
+    await expect(candidate.place).toHaveText('3 / 10');
+    await learner.sees('Time ran out on the last question.');
 
-  await page.clock.runFor(1000);
-  await page.clock.resume();
-  await sit(candidate, { right: 8 });
-  await learner.seesFigure('Score', '9/10');
-  await learner.sees(/^Time ran out$/);
-  await learner.press('Add wrong to flashcards');
-  await learner.sees('1 card added');
-});
+    await page.clock.runFor(1000);
+    await page.clock.resume();
+    await sit(candidate, { right: 8 });
+    await learner.seesFigure('Score', '9/10');
+    await learner.sees(/^Time ran out$/);
+    await learner.press('Add wrong to flashcards');
+    await learner.sees('1 card added');
+  },
+);
 
-test('a tap at the moment of a time-out does not answer the next question', async ({
-  page,
-  site,
-  learner,
-  candidate,
-}) => {
-  await beginTimed({ page, site, learner, candidate });
-  await page.clock.runFor(30_100);
-  await expect(candidate.place).toHaveText('3 / 10');
-  await candidate.options.first().click();
-  await page.clock.runFor(1000);
-  await expect(candidate.place).toHaveText('3 / 10');
-  await candidate.options.last().click();
-  await expect(candidate.place).toHaveText('4 / 10');
-});
+timedTest(
+  'a tap at the moment of a time-out does not answer the next question',
+  async ({ page, candidate }) => {
+    await page.clock.runFor(30_100);
+    await expect(candidate.place).toHaveText('3 / 10');
+    await candidate.options.first().click();
+    await page.clock.runFor(1000);
+    await expect(candidate.place).toHaveText('3 / 10');
+    await candidate.options.last().click();
+    await expect(candidate.place).toHaveText('4 / 10');
+  },
+);
 
-test('in the background, or behind the question on leaving, only the present question runs out', async ({
-  page,
-  site,
-  learner,
-  candidate,
-}) => {
-  await beginTimed({ page, site, learner, candidate });
-  await setHidden(page, true);
-  await page.clock.runFor(100_000);
-  await setHidden(page, false);
-  await expect(candidate.place).toHaveText('3 / 10');
-  await expect(page.getByRole('timer')).toHaveText('30');
+timedTest(
+  'in the background, or behind the question on leaving, only the present question runs out',
+  async ({ page, learner, candidate }) => {
+    await setHidden(page, true);
+    await page.clock.runFor(100_000);
+    await setHidden(page, false);
+    await expect(candidate.place).toHaveText('3 / 10');
+    await expect(page.getByRole('timer')).toHaveText('30');
 
-  await learner.press('Back');
-  await page.clock.runFor(100_000);
-  await learner.press('Cancel');
-  await expect(candidate.place).toHaveText('4 / 10');
-  await expect(page.getByRole('timer')).toHaveText('30');
-});
+    await learner.press('Back');
+    await page.clock.runFor(100_000);
+    await learner.press('Cancel');
+    await expect(candidate.place).toHaveText('4 / 10');
+    await expect(page.getByRole('timer')).toHaveText('30');
+  },
+);
 
-test('a double tap on an option answers one question', async ({ site, learner, candidate }) => {
-  await learner.start(site.url);
-  await candidate.begin();
+begunTest('a double tap on an option answers one question', async ({ candidate }) => {
   await candidate.options.first().dblclick({ delay: 40 });
   await expect(candidate.place).toHaveText('2 / 10');
   await candidate.answer(0);
@@ -133,52 +134,42 @@ for (const [kind, goBack] of [
   ['the arrow', ({ learner }) => learner.press('Back')],
   ['the browser’s Back', ({ page }) => page.evaluate(() => history.back())],
 ]) {
-  test(`${kind} asks before leaving, and a test that is left is deleted`, async ({
-    page,
-    site,
-    learner,
-    candidate,
-    storedSql,
-  }) => {
-    await learner.start(site.url);
-    await candidate.begin();
-    await candidate.answer(0);
-    for (let times = 0; times < 3; times += 1) {
+  begunTest(
+    `${kind} asks before leaving, and a test that is left is deleted`,
+    async ({ page, learner, candidate, storedSql }) => {
+      await candidate.answer(0);
+      for (let times = 0; times < 3; times += 1) {
+        await goBack({ page, learner });
+        await learner.sees('Leave this test?');
+        await page.keyboard.press('1');
+        await learner.press('Cancel');
+        await expect(page.getByText('Leave this test?')).toBeHidden();
+        await expect(candidate.place).toHaveText('2 / 10');
+        await expect(page).toHaveURL(/\?test\/1$/);
+      }
       await goBack({ page, learner });
-      await learner.sees('Leave this test?');
-      await page.keyboard.press('1');
-      await learner.press('Cancel');
-      await expect(page.getByText('Leave this test?')).toBeHidden();
-      await expect(candidate.place).toHaveText('2 / 10');
-      await expect(page).toHaveURL(/\?test\/1$/);
-    }
-    await goBack({ page, learner });
-    await learner.press('Leave the test');
-    await learner.sees('Your N5 scores will be listed here.');
-    await expect(page).toHaveURL(/\?tests/);
-    expect(await storedSql('learner', ATTEMPTS)).toEqual([]);
-  });
+      await learner.press('Leave the test');
+      await learner.sees('Your N5 scores will be listed here.');
+      await expect(page).toHaveURL(/\?tests/);
+      expect(await storedSql('learner', ATTEMPTS)).toEqual([]);
+    },
+  );
 }
 
-test('a test that is killed stays stored, hidden and out of every figure', async ({
-  page,
-  site,
-  learner,
-  candidate,
-  storedSql,
-}) => {
-  await learner.start(site.url);
-  await candidate.begin();
-  await sit(candidate, { wrong: 2 });
-  await page.reload();
-  await learner.sees('This test was not finished');
-  await learner.press('Set up a new test');
-  await learner.sees('Your N5 scores will be listed here.');
-  await page.goto(`${site.url}?result/1`);
-  await learner.sees('There is no such result');
-  expect(await storedSql('learner', ATTEMPTS)).toEqual([{ finished: 0, score: 0, passed: 0 }]);
-  expect(await storedSql('learner', 'SELECT * FROM answer_tally')).toEqual([]);
-});
+begunTest(
+  'a test that is killed stays stored, hidden and out of every figure',
+  async ({ page, site, learner, candidate, storedSql }) => {
+    await sit(candidate, { wrong: 2 });
+    await page.reload();
+    await learner.sees('This test was not finished');
+    await learner.press('Set up a new test');
+    await learner.sees('Your N5 scores will be listed here.');
+    await page.goto(`${site.url}?result/1`);
+    await learner.sees('There is no such result');
+    expect(await storedSql('learner', ATTEMPTS)).toEqual([{ finished: 0, score: 0, passed: 0 }]);
+    expect(await storedSql('learner', 'SELECT * FROM answer_tally')).toEqual([]);
+  },
+);
 
 test('wrong answers can be tried again, and come back in revision, which moves no card', async ({
   site,
@@ -232,6 +223,30 @@ test('with no voice, listening is left out and the learner is told once', async 
   await page.goto(site.url);
   await candidate.begin({ level: 'JFT' });
   expect(await page.getByText(NO_VOICE).count()).toBe(0);
+});
+
+test('a test that is still being drawn when its setup is left does not open', async ({
+  page,
+  site,
+  learner,
+  storedSql,
+}) => {
+  // With no voices, the browser's list of them is waited for.
+  await installVoices(page, []);
+  await page.clock.install();
+  await learner.start(site.url);
+  await learner.press('Mock test');
+  await learner.choose('JFT');
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await learner.press('Start the test');
+  await learner.press('Back');
+  await page.clock.resume();
+  await learner.sees(NO_VOICE);
+  await learner.press('Settings');
+  await learner.choose('Dark');
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await expect(page).toHaveURL(/\?settings$/);
+  expect(await storedSql('learner', ATTEMPTS)).toEqual([]);
 });
 
 testAccess('tests and practice are', async ({ page, site, learner, check }) => {

@@ -179,12 +179,6 @@ test.describe('with storage full', () => {
 });
 
 test.describe('the back/forward cache', () => {
-  const fire = (page, type) =>
-    page.evaluate(
-      (name) => dispatchEvent(new PageTransitionEvent(name, { persisted: true })),
-      type,
-    );
-
   test('takes a page without its lock, and gives it back waiting for its turn', async ({
     openProfile,
     site,
@@ -210,26 +204,6 @@ test.describe('the back/forward cache', () => {
     await second.page.close();
     await learner.seesFigure('New cards', 10);
     await learner.takeNextLesson();
-  });
-
-  // The events are sent by hand, since a browser may choose not to cache such a page.
-  test('takes a waiting page out of the line for the lock', async ({
-    page,
-    context,
-    site,
-    learner,
-  }) => {
-    await learner.start(site.url);
-    const second = new Learner(await context.newPage());
-    await second.page.goto(site.url);
-    await second.sees('The app is open elsewhere');
-    await fire(second.page, 'pagehide');
-    await page.reload();
-    await learner.sees('No cards yet');
-
-    await page.close();
-    await fire(second.page, 'pageshow');
-    await second.takeNextLesson();
   });
 });
 

@@ -14,8 +14,7 @@ const BROAD_CLASSES = /** @type {const} */ ([
 ]);
 
 /** @param {string[]} pos */
-export const broadClass = ([code]) =>
-  BROAD_CLASSES.find(([codes]) => codes.test(code))?.[1] ?? 'particle';
+const broadClass = ([code]) => BROAD_CLASSES.find(([codes]) => codes.test(code))?.[1] ?? 'particle';
 
 /**
  * The course's words, each with its lesson and the group within which options are drawn.

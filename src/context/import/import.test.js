@@ -120,6 +120,7 @@ test.each([
   ['テレビ,television\n学校,school', ['テレビ', '学校']],
   ['テレビ\nホテル', ['テレビ', 'ホテル']],
   ['テレビ - TV\nシャツ (shatsu) shirt', ['テレビ', 'シャツ']],
+  ['百 = 100\n四日 - 4th of the month', ['百', '四日']],
   ['犬、猫、鳥', ['犬', '猫', '鳥']],
   ['犬, 猫, 鳥', ['犬', '猫', '鳥']],
   ['犬,dog,猫,cat\n鳥,bird,魚,fish', ['犬', '猫', '鳥', '魚']],
@@ -296,8 +297,10 @@ test('a long list shows progress, and takes a statement for fifty rows or more',
     previewList(text, (fraction) => void progress.push(fraction)),
   );
   const batch = jest.spyOn(app.databases.learner, 'batch');
-  await app.dispatch(importCards(cards, 'known'));
+  const saved = [];
+  await app.dispatch(importCards(cards, 'known', (fraction) => void saved.push(fraction)));
   expect(progress).toHaveLength(5);
+  expect(saved).toEqual(expect.arrayContaining([0.25, 0.5]));
   expect(batch.mock.calls.map(([statements]) => statements.length)).toEqual([40]);
   expect(await getEveryCard(app.databases.learner)).toHaveLength(2200);
 });

@@ -14,7 +14,9 @@ import { readPreview } from './importReads.js';
 
 /**
  * @import { NewCard } from '../../core/review/card.js'
+ * @import { Database } from '../../data/database.js'
  * @import { Thunk } from '../store/store.js'
+ * @import { OnProgress } from './importReads.js'
  *
  * What an import did, and so what undoing it takes back.
  * @typedef {{ added: NewCard[], marked: NewCard[] }} Receipt
@@ -27,7 +29,7 @@ export async function chooseList() {
 }
 
 /**
- * @param {string} text @param {import('./importReads.js').OnProgress} onProgress
+ * @param {string} text @param {OnProgress} onProgress
  * @returns {Thunk<import('./importReads.js').Preview>}
  */
 export const previewList =
@@ -35,18 +37,33 @@ export const previewList =
   (_dispatch, _getState, { databases }) =>
     readPreview(databases, text, onProgress);
 
-/** All of the cards, or none. @param {NewCard[]} cards @param {'new' | 'known'} as */
-export const importCards = (cards, as) =>
-  changeDeck(async (_dispatch, _getState, { databases: { learner } }) => {
+/**
+ * The same file, whose writes say how far they are.
+ * @param {Database} db @param {OnProgress} [onProgress] @returns {Database}
+ */
+const reporting = (db, onProgress) => ({
+  ...db,
+  batch: (statements) => db.batch(statements, onProgress),
+});
+
+/**
+ * All of the cards, or none.
+ * @param {NewCard[]} cards @param {'new' | 'known'} as @param {OnProgress} [onProgress]
+ */
+export const importCards = (cards, as, onProgress) =>
+  changeDeck(async (_dispatch, _getState, { databases }) => {
+    const learner = reporting(databases.learner, onProgress);
     if (as === 'known') return saveKnown(learner, cards, SOURCE.import, Date.now());
     const added = await withoutCards(learner, cards);
     await addCards(learner, added, SOURCE.import, Date.now());
     return /** @type {Receipt} */ ({ added, marked: [] });
   });
 
-/** @param {Receipt} receipt */
-export const undoImport = ({ added, marked }) =>
-  changeDeck((_dispatch, _getState, { databases }) => undoKnown(databases.learner, marked, added));
+/** @param {Receipt} receipt @param {OnProgress} [onProgress] */
+export const undoImport = ({ added, marked }, onProgress) =>
+  changeDeck((_dispatch, _getState, { databases }) =>
+    undoKnown(reporting(databases.learner, onProgress), marked, added),
+  );
 
 /** @returns {Thunk} */
 export const exportDeck =

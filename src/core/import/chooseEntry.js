@@ -17,6 +17,7 @@ const AFFIX_CLASSES = {
   prefix: ['pref', 'n-pref', 'adj-pn'],
   suffix: ['suf', 'n-suf', 'ctr', 'aux-v', 'aux-adj'],
 };
+const MOST = 0.5;
 const SMALL_WORDS = new Set(
   'to a an the of be in on at for or and with by as one something someone etc'.split(' '),
 );
@@ -29,8 +30,8 @@ const stemsOf = (text) =>
       .map((word) => word.replace(/s$/, '').slice(0, 5)),
   );
 
-/** 0 to 2: none, some or most of the list's meaning is the entry's. @param {Entry} entry @param {Set<string>} wanted */
-function agreement(entry, wanted) {
+/** How much of the list's meaning is the entry's, from 0 to 1. @param {Entry} entry @param {Set<string>} wanted */
+function shareOfMeaning(entry, wanted) {
   const glosses = [
     entry.courseMeaning,
     entry.listMeaning,
@@ -38,7 +39,13 @@ function agreement(entry, wanted) {
   ];
   const stems = stemsOf(glosses.join(' '));
   const shared = [...wanted].filter((stem) => stems.has(stem)).length;
-  return shared && (2 * shared >= wanted.size ? 2 : 1);
+  return shared && shared / wanted.size;
+}
+
+/** The same from 0 to 2: none, some or most. @param {Entry} entry @param {Set<string>} wanted */
+function agreement(entry, wanted) {
+  const share = shareOfMeaning(entry, wanted);
+  return share && (share >= MOST ? 2 : 1);
 }
 
 /** @param {string} text */
@@ -104,22 +111,27 @@ export function chooseEntry(row, { guesses, affix }, entriesOf) {
 }
 
 /**
- * The kana of a row that has no kanji, if its entry so far is none or means something else.
+ * The kana of a row that has no kanji, if its entry so far is none or may mean something else.
  * @param {ListRow} row @param {Notation} notation @param {Entry | undefined} entry
  */
 export function kanaInDoubt(row, { guesses }, entry) {
   const term = guesses[0]?.[0]?.term ?? '';
   if (!isKana(term)) return null;
   const wanted = stemsOf(row.meaning);
-  return !entry || (wanted.size && agreement(entry, wanted) < 2) ? term : null;
+  return !entry || (wanted.size && shareOfMeaning(entry, wanted) < 1) ? term : null;
 }
 
 /**
- * Nearly any few kana are the reading of some rare word, so one is taken only where most of the
- * row's meaning is its own, or the row gives none.
- * @param {ListRow} row @param {Entry[]} homophones The most useful first.
+ * Nearly any few kana are the reading of some rare word. So one is taken only where the row gives no
+ * meaning, or most of that is its own; and over an entry that also has most, only with all of it.
+ * @param {ListRow} row @param {Entry | undefined} entry So far.
+ * @param {Entry[]} homophones The most useful first.
  */
-export function chooseHomophone(row, homophones) {
+export function chooseHomophone(row, entry, homophones) {
   const wanted = stemsOf(row.meaning);
-  return homophones.find((entry) => !row.meaning || agreement(entry, wanted) === 2);
+  const least = entry && shareOfMeaning(entry, wanted) >= MOST ? 1 : MOST;
+  const fitting = homophones.filter(
+    (other) => !row.meaning || shareOfMeaning(other, wanted) >= least,
+  );
+  return maxBy(fitting, (other) => shareOfMeaning(other, wanted)) ?? entry;
 }

@@ -33,6 +33,8 @@ const HEADINGS = [
   ],
 ];
 
+/** Any past these are not looked at. */
+export const MOST_COLUMNS = 100;
 const LONGEST_HEADING = 30;
 const ROWS_ABOVE_HEADER = 10;
 const ROWS_SAMPLED = 300;
@@ -50,7 +52,7 @@ function roleOf(heading) {
  * @param {string[]} cells
  */
 function isHeader(cells) {
-  const [japanese, english] = partition(cells, hasJapanese).map(
+  const [japanese, english] = partition(cells.slice(0, MOST_COLUMNS), hasJapanese).map(
     (names) => new Set(names.map(roleOf).filter(Boolean)).size,
   );
   return japanese >= 2 || english >= (cells.some(hasJapanese) ? 3 : 2);
@@ -104,7 +106,7 @@ export function findColumns({ rows, names, isHtml, ankiColumns }) {
   const { top, header } = names ? { top: 0, header: names } : findTop(rows);
   const step = Math.ceil((rows.length - top) / ROWS_SAMPLED) || 1;
   const sample = range(top, rows.length, step).map((row) => rows[row]);
-  let free = range(Math.min(maxBy(sample, 'length')?.length ?? 0, 100))
+  let free = range(Math.min(maxBy(sample, 'length')?.length ?? 0, MOST_COLUMNS))
     .filter((index) => !ankiColumns.includes(index))
     .map((index) => ({
       index,

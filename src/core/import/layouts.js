@@ -4,7 +4,7 @@ import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import unzip from 'lodash/unzip.js';
 import { hasJapanese } from '../reading/lookups.js';
-import { findTop, profile } from './columns.js';
+import { findTop, MOST_COLUMNS, profile } from './columns.js';
 import { isFilled } from './table.js';
 
 /** @typedef {string[][]} Rows */
@@ -86,7 +86,7 @@ function kindOf(cells) {
  */
 function stackTables(rows) {
   const { top, header } = findTop(rows);
-  const sample = rows.slice(top, top + ROWS_SAMPLED);
+  const sample = rows.slice(top, top + ROWS_SAMPLED).map((cells) => cells.slice(0, MOST_COLUMNS));
   const kinds = unzip(sample).map((cells) => kindOf(cells.map((cell) => cell?.trim() ?? '')));
   const word = kinds.findIndex((kind) => kind === 'kanji' || kind === 'kana');
   /** @param {string[]} list @param {number} width */

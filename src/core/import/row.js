@@ -20,10 +20,10 @@ const JAPANESE = `${KANJI}ぁ-ゖァ-ヺーｦ-ﾟ`;
 const FOREIGN = '\\p{sc=Latin}\\p{sc=Cyrillic}\\p{sc=Hangul}';
 const MARKS = '\\-–—:：=＝,，、/→';
 
-/** As in "犬 dog", "Tシャツ - T-shirt" and "犬 (いぬ, inu) dog". */
+/** As in "犬 dog", "Tシャツ - T-shirt", "十 = 10" and "犬 (いぬ, inu) dog". */
 const WORD_THEN_MEANING = new RegExp(
   `^([^\\s${JAPANESE}]*[${JAPANESE}](?:[^${FOREIGN}(（]|[(（][^()（）]*[)）])*?)` +
-    `(?:[\\s${MARKS}]+|(?<=[)）】\\]])|(?=[(（]))([(（]?[${FOREIGN}].*)$`,
+    `(?:[\\s${MARKS}]+|(?<=[)）】\\]])|(?=[(（]))((?:[(（]?[${FOREIGN}]|(?<=[-–—:：=] ?)\\d).*)$`,
   'u',
 );
 /** As in "dog = 犬" and "inu 犬", but not "CD プレーヤー". */

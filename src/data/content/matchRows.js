@@ -87,7 +87,7 @@ export async function matchRows(db, rows) {
   async function match(row, notation) {
     const listed = chooseEntry(row, notation, entriesOf);
     const kana = kanaInDoubt(row, notation, listed);
-    const entry = (kana && chooseHomophone(row, await findHomophones(db, kana))) || listed;
+    const entry = kana ? chooseHomophone(row, listed, await findHomophones(db, kana)) : listed;
     return entry ? wordFace(entry) : ownCard(withReadingApart(row));
   }
   return Promise.all(

@@ -6,6 +6,8 @@ const RARE = { common: false };
 const db = modelDictionary([
   modelEntry('交渉 こうしょう', 'negotiations'),
   modelEntry('工廠 こうしょう', 'arsenal', RARE),
+  modelEntry('高層 こうそう', 'high-rise'),
+  modelEntry('高僧 こうそう', 'high priest', RARE),
   modelEntry('松毬 まつかさ', 'pine cone', RARE),
   modelEntry('角 かく', 'angle / horn (in heraldry)', { tatoebaCount: 100 }),
   modelEntry('角 つの', 'horn; antler'),
@@ -19,6 +21,8 @@ test.each([
   ['こうしょう,arsenal', 'word 工廠 こうしょう'],
   ['こうしょう', 'word 交渉 こうしょう'],
   ['こうしょう,Verhandlung', 'word 交渉 こうしょう'],
+  ['こうそう,high priest', 'word 高僧 こうそう'],
+  ['こうそう,high building', 'word 高層 こうそう'],
   ['角,horn', 'word 角 つの'],
   ['Tシャツ T-shirt', 'word Ｔシャツ ティーシャツ'],
 ])('%s is %s', async (text, card) => {

@@ -18,7 +18,7 @@ export const packStrokes = (strokes) =>
   );
 
 /** @param {string} packed @returns {Stroke[]} */
-export const unpackStrokes = (packed) =>
+const unpackStrokes = (packed) =>
   JSON.parse(packed).map((/** @type {number[]} */ steps) => {
     let [x, y] = [0, 0];
     return chunk(steps, 2).map(([dx, dy]) => [(x += dx) / GRID, (y += dy) / GRID]);
