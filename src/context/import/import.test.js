@@ -124,6 +124,7 @@ test.each([
   ['犬、猫、鳥', ['犬', '猫', '鳥']],
   ['犬, 猫, 鳥', ['犬', '猫', '鳥']],
   ['犬,dog,猫,cat\n鳥,bird,魚,fish', ['犬', '猫', '鳥', '魚']],
+  ['No., Word, Meaning, Word, Meaning, Week\n1,犬,dog,猫,cat,3\n2,鳥,bird,,,3', ['犬', '猫', '鳥']],
   ['犬,dog,犬の絵,a dog’s picture\n猫,cat,黒い猫,a black cat', ['犬', '猫']],
   [
     'Japanese,English,犬,dog\nEnglish,Japanese,cat,猫\nJapanese,English,鳥,bird',

@@ -1,5 +1,5 @@
 // Lists that are not laid out as one word a row.
-import chunk from 'lodash/chunk.js';
+import meanBy from 'lodash/meanBy.js';
 import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import unzip from 'lodash/unzip.js';
@@ -13,7 +13,6 @@ const FEWEST_IN_A_SERIES = 3;
 /** Of a list's line ends, the share that must part a word from a meaning. With romaji it is two in three. */
 const LEAST_ALTERNATION = 0.6;
 const ROWS_SAMPLED = 50;
-const WIDEST_TABLE = 8;
 
 /** As in "犬、猫、鳥". @param {Rows} rows */
 function partSeries(rows) {
@@ -79,35 +78,50 @@ function kindOf(cells) {
   return isLong || isSentence ? 'sentence' : kanji > 0.2 ? 'kanji' : 'kana';
 }
 
+/** Where the tables start, by the heading that each has over its words. @param {string[]} header @param {number} word */
+function tablesByHeading(header, word) {
+  const names = header.map((name) => name.trim());
+  const words = range(names.length).filter((at) => names[at] && names[at] === names[word]);
+  const width = words[1] - word;
+  const first = names.findIndex((name, at) => name && name === names[at + width]);
+  return width > 1 ? { width, starts: words.map((at) => at - word + first) } : null;
+}
+
 /**
- * A sheet made for print has several tables side by side. An example beside its word looks much the
- * same, but has another heading, or the word in it.
- * @param {Rows} rows
+ * The same by what the columns hold. An example beside its word looks like a second table, but has
+ * the word in it.
+ * @param {Rows} sample @param {string[]} kinds @param {number} word
  */
+function tablesByContent(sample, kinds, word) {
+  /** @param {number} width */
+  const quotesWord = (width) =>
+    meanBy(sample, (cells) => Number(cells[word + width]?.includes(cells[word].trim()[0]) ?? 0)) >
+    0.5;
+  const width = range(2, kinds.length - word).find(
+    (tried) =>
+      kinds.slice(tried).includes('latin') &&
+      kinds.slice(tried).every((kind, at) => kind === kinds[at]) &&
+      !quotesWord(tried),
+  );
+  return width ? { width, starts: range(0, kinds.length, width) } : null;
+}
+
+/** A sheet made for print has several tables side by side. @param {Rows} rows */
 function stackTables(rows) {
   const { top, header } = findTop(rows);
   const sample = rows.slice(top, top + ROWS_SAMPLED).map((cells) => cells.slice(0, MOST_COLUMNS));
   const kinds = unzip(sample).map((cells) => kindOf(cells.map((cell) => cell?.trim() ?? '')));
   const word = kinds.findIndex((kind) => kind === 'kanji' || kind === 'kana');
-  /** @param {string[]} list @param {number} width */
-  const repeats = (list, width) => list.slice(width).every((value, at) => value === list[at]);
-  /** @param {number} width */
-  const quotesWord = (width) =>
-    sample.filter((cells) => cells[word + width]?.includes(cells[word][0])).length >
-    sample.length / 2;
-  const width = range(2, WIDEST_TABLE).find(
-    (tried) =>
-      word >= 0 &&
-      kinds.slice(tried).includes('latin') &&
-      word + tried < kinds.length &&
-      repeats(kinds, tried) &&
-      repeats(header ?? [], tried) &&
-      !quotesWord(tried),
-  );
-  if (!width) return rows;
+  if (word < 0) return rows;
+  const tables = header?.[word]?.trim()
+    ? tablesByHeading(header, word)
+    : tablesByContent(sample, kinds, word);
+  if (!tables) return rows;
+  /** @param {string[]} cells */
+  const part = (cells) => tables.starts.map((start) => cells.slice(start, start + tables.width));
   return [
-    ...rows.slice(0, top).map((cells) => (cells === header ? cells.slice(0, width) : cells)),
-    ...rows.slice(top).flatMap((cells) => chunk(cells, width).filter(isFilled)),
+    ...rows.slice(0, top).map((cells) => (cells === header ? part(cells)[0] : cells)),
+    ...rows.slice(top).flatMap(part).filter(isFilled),
   ];
 }
 
