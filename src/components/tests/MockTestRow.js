@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { trackName } from '../../core/lessons/tracks.js';
 import { AppText } from '../ui/AppText.js';
-import { Tappable } from '../ui/Tappable.js';
+import { RuledRow } from '../ui/RuledRow.js';
 
 /**
  * The way to a track's mock tests, for the head of its list of lessons.
@@ -16,25 +16,21 @@ export function MockTestRow({ track }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
-    <Tappable
+    <RuledRow
       onPress={() => navigation.dispatch(StackActions.push('Tests', { level: track }))}
-      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
+      style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <ClipboardCheck size={20} color={colors.primary} aria-hidden />
       <AppText bold color="primary" style={styles.label}>
         {trackName(track)} mock test
       </AppText>
       <ChevronRight size={20} color={colors.muted} aria-hidden />
-    </Tappable>
+    </RuledRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
     marginTop: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderWidth: 1,

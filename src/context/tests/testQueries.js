@@ -1,9 +1,7 @@
 import { getAttempts } from '../../data/learner/testAttempts.js';
 import { defineQuery } from '../store/defineQuery.js';
-import { useQueueCounts } from '../store/storeHooks.js';
-import { dayOf } from '../../core/days.js';
 import { readResult } from './readResult.js';
-import { readLessonRound, readRevision, readWeakCards } from './roundReads.js';
+import { readLessonRound, readRevision } from './roundReads.js';
 
 export const ATTEMPTS_SHOWN = 20;
 
@@ -19,8 +17,3 @@ export const useResult = defineQuery('testResult', readResult, ['tests']);
 // A round names no topic, since its own answers must not draw it again.
 export const useLessonRound = defineQuery('lessonRound', readLessonRound);
 export const useRevision = defineQuery('revision', readRevision);
-
-const useWeakCardsOn = defineQuery('weakCards', readWeakCards, ['cards', 'reviews', 'answers']);
-
-/** Those that today's revision would ask. */
-export const useWeakCards = () => useWeakCardsOn(dayOf(useQueueCounts().now));

@@ -4,6 +4,8 @@ import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import unzip from 'lodash/unzip.js';
 import { hasJapanese } from '../reading/lookups.js';
+import { hasKanji } from '../text/markup.js';
+import { isKana } from './cells.js';
 import { findTop, MOST_COLUMNS, profile } from './columns.js';
 import { isFilled } from './table.js';
 
@@ -25,6 +27,9 @@ function partSeries(rows) {
 /** A meaning may quote Japanese, but does not start with it. @param {string} line */
 const isWordLine = (line) => hasJapanese(line.split(/[a-z]{3}/i, 1)[0]);
 
+/** Whether a line may be the reading of the one before. @param {string} before @param {string} line */
+const isSameWord = (before, line) => line === before || (hasKanji(before) && isKana(line.trim()));
+
 /** Each word on a line, with its meaning on the next lines or on the one before. @param {Rows} rows */
 function joinAlternateLines(rows) {
   if (rows.some((cells) => cells.length > 1)) return rows;
@@ -37,8 +42,10 @@ function joinAlternateLines(rows) {
   /** @type {string[][]} */
   const groups = [];
   lines.forEach((line, at) => {
-    if (at === 0 || (isWord[at] !== isWord[at - 1] && isWord[at] === startsWithWord))
-      groups.push([]);
+    const before = lines[at - 1];
+    const isNextWord = at > 0 && isWord[at] && isWord[at - 1] && !isSameWord(before, line);
+    const isTurn = isWord[at] !== isWord[at - 1] && isWord[at] === startsWithWord;
+    if (at === 0 || isNextWord || isTurn) groups.push([]);
     groups[groups.length - 1].push(line);
   });
   return groups.map((group) => partition(group, isWordLine).map((side) => side.join('\n')));
