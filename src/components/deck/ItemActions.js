@@ -2,15 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
 import { itemId } from '../../core/item.js';
 import { DeckToggle } from './DeckToggle.js';
-import { KnownButton } from './KnownButton.js';
+import { TalliedKnownButton } from './KnownButton.js';
 
 /**
  * The footer of an item's screen: one row, where the two fit.
- * @param {{ newCard: import('../../core/review/card.js').NewCard }} props
+ * @param {{ newCard: import('../../core/review/card.js').NewCard, tally: import('./KnownButton.js').Tally }} props
  */
-export const ItemActions = ({ newCard }) => (
+export const ItemActions = ({ newCard, tally }) => (
   <View style={styles.row}>
-    <KnownButton key={itemId(newCard)} scope={[newCard]} style={styles.known} />
+    <TalliedKnownButton
+      tally={tally}
+      key={itemId(newCard)}
+      scope={[newCard]}
+      style={styles.known}
+    />
     <View style={styles.main}>
       <DeckToggle newCard={newCard} />
     </View>

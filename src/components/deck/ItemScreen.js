@@ -22,7 +22,6 @@ import { ItemActions } from './ItemActions.js';
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
   const subject = /** @type {SubjectOf<Kind> | null | undefined} */ (useSubject(item));
   const card = useCard(item);
-  // Asked for here already, so that the footer comes with both its buttons.
   const tally = useTally([item]);
   // The hooks hold their last answer while the next is read.
   const isRead = tally && card !== undefined && (!subject || itemId(subject) === itemId(item));
@@ -31,7 +30,11 @@ export function ItemScreen({ title, item, onBack, extrasOf, children }) {
     <Screen
       title={title}
       onBack={onBack}
-      footer={isRead && subject !== undefined && newCard && <ItemActions newCard={newCard} />}
+      footer={
+        isRead &&
+        subject !== undefined &&
+        newCard && <ItemActions newCard={newCard} tally={tally} />
+      }
     >
       {isRead && subject && <Page key={item.key}>{children(subject)}</Page>}
       {isRead && subject === null && (

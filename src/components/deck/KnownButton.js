@@ -8,25 +8,38 @@ import { countOf } from '../../core/text/wording.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 
-/** @import { Item } from '../../core/item.js' */
+/**
+ * @import { Item } from '../../core/item.js'
+ *
+ * @typedef {object} Props
+ * @property {import('../../core/review/card.js').NewCard[] | import('../../core/lessons/tracks.js').Track} scope
+ * @property {string} [label]
+ * @property {import('react-native').ViewProps['style']} [style]
+ *
+ * @typedef {NonNullable<ReturnType<typeof useTally>>} Tally
+ */
 
 /**
  * "I know this", and then its undo. It asks first where more than one card would change, and is not
  * there once every card has been graded. Give it a `key` where its scope can change.
- * @param {object} props
- * @param {import('../../core/review/card.js').NewCard[] | import('../../core/lessons/tracks.js').Track} props.scope
- * @param {string} [props.label]
- * @param {import('react-native').ViewProps['style']} [props.style]
+ * @param {Props} props
  */
-export function KnownButton({ scope, label = 'I know this', style }) {
+export function KnownButton(props) {
+  const { scope } = props;
+  const tally = useTally(
+    typeof scope === 'string' ? scope : scope.map(({ kind, key }) => ({ kind, key })),
+  );
+  return tally && <TalliedKnownButton {...props} tally={tally} />;
+}
+
+/** For a screen that has read the tally with the rest, so that nothing moves for the button. @param {Props & { tally: Tally }} props */
+export function TalliedKnownButton({ scope, tally, label = 'I know this', style }) {
   const dispatch = useAppDispatch();
-  const isTrack = typeof scope === 'string';
-  const tally = useTally(isTrack ? scope : scope.map(({ kind, key }) => ({ kind, key })));
   const [isAsking, setAsking] = useState(false);
   const [isBusy, setBusy] = useState(false);
   // What this button marked. Undo leaves alone what was known before, for as long as it is here.
   const [marked, setMarked] = useState(/** @type {Item[] | null} */ (null));
-  if (!tally || tally.unseen + tally.known === 0) return null;
+  if (tally.unseen + tally.known === 0) return null;
 
   const isUndo = tally.unseen === 0;
   const count = isUndo ? Math.min(marked?.length ?? Infinity, tally.known) : tally.unseen;

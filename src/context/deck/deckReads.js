@@ -1,5 +1,5 @@
 import { dayOf } from '../../core/days.js';
-import { LEVELS } from '../../core/levels.js';
+import { TRACKS } from '../../core/lessons/tracks.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { getCard, getHistory } from '../../data/learner/cards.js';
 import { countCards, listCardIds, listCards } from '../../data/learner/deckList.js';
@@ -34,8 +34,10 @@ export async function readDeckPage({ content, learner }, { filter, limit }) {
 }
 
 /** @param {Databases} databases @param {DeckFilter} filter */
-export const readDeckCount = async ({ content, learner }, filter) =>
-  countCards(learner, await selectionOf(content, filter));
+export const readDeckCount = async ({ content, learner }, filter) => ({
+  filter,
+  count: await countCards(learner, await selectionOf(content, filter)),
+});
 
 /** @param {Databases} databases @param {DeckFilter} filter */
 export const readDeckIds = async ({ content, learner }, filter) =>
@@ -53,7 +55,7 @@ export const readTally = async ({ content, learner }, scope) =>
 
 /** @param {Databases} databases @param {string} today */
 export async function readProgress(databases, today) {
-  const levels = LEVELS.map(async (level) => ({ level, ...(await readTally(databases, level)) }));
+  const levels = TRACKS.map(async (level) => ({ level, ...(await readTally(databases, level)) }));
   return {
     levels: await Promise.all(levels),
     forecast: await getForecast(databases.learner, today, FORECAST_DAYS),

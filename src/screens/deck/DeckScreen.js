@@ -61,7 +61,8 @@ export function DeckScreen({ navigation }) {
     [navigation],
   );
   // Doubling keeps the cost of a long scroll in step with its length.
-  const readMore = () => page?.hasMore && setAsked({ ...asked, limit: 2 * page.cards.length });
+  const readMore = () =>
+    !isFiltering && page?.hasMore && setAsked({ ...asked, limit: 2 * page.cards.length });
 
   function toggleFilters() {
     setFiltering(!isFiltering);
@@ -88,7 +89,7 @@ export function DeckScreen({ navigation }) {
     <>
       <SearchBox label="Search your deck" hint="Search your deck" text={text} onChange={type} />
       <ListBar
-        filter={page?.filter}
+        page={page}
         selection={selection}
         isFiltering={isFiltering}
         onFilter={toggleFilters}
@@ -96,7 +97,7 @@ export function DeckScreen({ navigation }) {
       {isFiltering && <FilterPanel filter={asked.filter} onChange={narrow} />}
     </>
   );
-  const nothingFits = page && (
+  const nothingFits = page?.cards.length === 0 && (
     <View style={styles.padded}>
       <Message title="No cards match" text={filterNames(page.filter).join(' · ')}>
         <Button
@@ -136,7 +137,8 @@ export function DeckScreen({ navigation }) {
       <List
         ref={list}
         testID="cards"
-        data={page?.cards}
+        // The filters fill a phone's screen, so rows under them would be drawn at each choice for nothing.
+        data={isFiltering ? [] : page?.cards}
         renderItem={({ item }) => (
           <CardRow
             card={item}
@@ -148,9 +150,9 @@ export function DeckScreen({ navigation }) {
         )}
         keyExtractor={({ id }) => String(id)}
         ListHeaderComponent={header}
-        ListEmptyComponent={nothingFits}
+        ListEmptyComponent={nothingFits || undefined}
         onEndReached={readMore}
-        windowSize={5}
+        windowSize={3}
         onScrollBeginDrag={Keyboard.dismiss}
       />
     </Screen>

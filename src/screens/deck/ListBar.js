@@ -9,32 +9,48 @@ import { SPACE } from '../../context/theme/theme.js';
 import { filterNames } from '../../core/deck/filter.js';
 import { countOf } from '../../core/text/wording.js';
 
-/** @import { DeckFilter } from '../../core/deck/filter.js' */
+/**
+ * @import { DeckFilter } from '../../core/deck/filter.js'
+ * @typedef {Awaited<ReturnType<typeof import('../../context/deck/deckReads.js').readDeckPage>>} DeckPage
+ */
+
+/** @param {{ filter: DeckFilter, count: number }} counted */
+const describe = ({ filter, count }) =>
+  [countOf(count, 'card'), ...filterNames(filter)].join(' · ');
 
 /** @param {{ filter: DeckFilter }} props */
 function Count({ filter }) {
-  const count = useDeckCount(filter);
-  return count !== undefined && [countOf(count, 'card'), ...filterNames(filter)].join(' · ');
+  const counted = useDeckCount(filter);
+  return counted && describe(counted);
 }
+
+/** A page that holds all the cards spares a second pass over the deck. @param {DeckPage} page */
+const countOfPage = ({ filter, cards, hasMore }) =>
+  hasMore ? <Count filter={filter} /> : describe({ filter, count: cards.length });
 
 /**
  * How many cards are listed or selected, and the ways to change that.
  * @param {object} props
- * @param {DeckFilter | undefined} props.filter Of the cards that are listed, once they are.
+ * @param {DeckPage | undefined} props.page
  * @param {ReturnType<typeof import('./useSelection.js').useSelection>} props.selection
  * @param {boolean} props.isFiltering
  * @param {() => void} props.onFilter
  */
-export function ListBar({ filter, selection: { chosen, choose }, isFiltering, onFilter }) {
+export function ListBar({ page, selection: { chosen, choose }, isFiltering, onFilter }) {
   const dispatch = useAppDispatch();
   async function chooseAll() {
-    const cards = filter && (await dispatch(findDeckIds(filter)));
+    const cards = page && (await dispatch(findDeckIds(page.filter)));
     if (cards) choose(cards);
+  }
+  function select() {
+    if (isFiltering) onFilter();
+    if (chosen) chooseAll();
+    else choose([]);
   }
   return (
     <View style={styles.bar}>
       <AppText variant="small" color="muted" aria-live="polite" style={styles.count}>
-        {chosen ? `${countOf(chosen.size, 'card')} selected` : filter && <Count filter={filter} />}
+        {chosen ? `${countOf(chosen.size, 'card')} selected` : page && countOfPage(page)}
       </AppText>
       <View style={styles.buttons}>
         <Button
@@ -48,7 +64,7 @@ export function ListBar({ filter, selection: { chosen, choose }, isFiltering, on
         <Button
           kind="plain"
           label={chosen ? 'Select all' : 'Select'}
-          onPress={chosen ? chooseAll : () => choose([])}
+          onPress={select}
           style={styles.button}
         />
       </View>

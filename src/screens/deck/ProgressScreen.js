@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { KnownButton } from '../../components/deck/KnownButton.js';
+import { TalliedKnownButton } from '../../components/deck/KnownButton.js';
 import { Badges } from '../../components/dictionary/Badges.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
@@ -10,11 +10,13 @@ import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { dayOf } from '../../core/days.js';
 import { LEARNT_DAYS } from '../../core/deck/known.js';
+import { trackName } from '../../core/lessons/tracks.js';
 import { percentOf } from '../../core/text/wording.js';
 import { ForecastChart } from './ForecastChart.js';
 
-/** @param {{ level: import('../../core/levels.js').Level, size: number, unseen: number, learnt: number }} props */
-function LevelProgress({ level, size, unseen, learnt }) {
+/** @param {{ level: import('../../core/lessons/tracks.js').Track } & import('../../components/deck/KnownButton.js').Tally} props */
+function LevelProgress({ level, ...tally }) {
+  const { size, unseen, learnt } = tally;
   const percent = percentOf(learnt, size || 1);
   const [all, done, begun] = [size, learnt, size - unseen - learnt].map((count) =>
     count.toLocaleString('en-US'),
@@ -28,8 +30,13 @@ function LevelProgress({ level, size, unseen, learnt }) {
         </AppText>
         <AppText bold>{percent}%</AppText>
       </View>
-      <ProgressBar label={`${level} learnt`} percent={percent} />
-      <KnownButton scope={level} label={`I know ${level}`} style={styles.known} />
+      <ProgressBar label={`${trackName(level)} learnt`} percent={percent} />
+      <TalliedKnownButton
+        scope={level}
+        tally={tally}
+        label={`I know ${trackName(level)}`}
+        style={styles.known}
+      />
     </View>
   );
 }
