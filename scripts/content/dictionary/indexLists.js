@@ -27,8 +27,12 @@ import { encodeWordList, wordKey } from '../../../src/core/search/wordList.js';
 /**
  * A gram in more entries than this is frequent. Higher numbers make a smaller index and a slower
  * search. Most searches are answered by the starts of terms, so those lists are kept short.
+ * @param {string} gram
  */
-const MOST_LISTED = { startOfTerm: 64, elsewhere: 192 };
+function mostListed(gram) {
+  if (gram[0] === EDGE) return 64;
+  return hasJapanese(gram) ? 128 : 192;
+}
 
 /** @typedef {Searchable & { id: number, words: string[], english: string[], kanji: string[] }} Indexed */
 /** @typedef {[key: string, list: string]} List */
@@ -105,7 +109,7 @@ function asOneText(entries) {
     const line = lineAt(entryAt(position).terms, position - starts[owners[position]]);
     return placeOf(
       { band: BAND.substring, lesser: false, distance: 0, rivalsExact: false },
-      entryAt(position),
+      postingOf(entryAt(position)),
       line,
     );
   }
@@ -152,8 +156,7 @@ function* gramLists(entries) {
         if (!frequent.has(tailOf(gram))) continue;
         // An entry's first position is on its most prominent line.
         const firsts = _.sortedUniqBy(positions, entryAt);
-        const most = gram[0] === EDGE ? MOST_LISTED.startOfTerm : MOST_LISTED.elsewhere;
-        if (firsts.length <= most || isLongestGram(gram) || (start && next === EDGE)) {
+        if (firsts.length <= mostListed(gram) || isLongestGram(gram) || (start && next === EDGE)) {
           yield [gram, postingsAt(firsts)];
           continue;
         }

@@ -77,8 +77,12 @@ const CAUTIONS = [
   ['dated', ['dated', 'obs', 'arch']],
   ['rare', ['rare']],
 ];
+const CAUTION_TAGS = new Set(CAUTIONS.flatMap(([, tags]) => tags));
 
-const GLOSSES_IN_A_SUMMARY = 3;
+/** @param {string} tag */
+const isCautionTag = (tag) => CAUTION_TAGS.has(tag);
+
+export const GLOSSES_IN_A_SUMMARY = 3;
 
 /** @param {Pick<Entry, 'common' | 'level'>} entry */
 export const isEverydayWord = ({ common, level }) => common || level !== null;
@@ -94,7 +98,7 @@ export const isOffensive = (sense) => sense.tags.some((tag) => OFFENSIVE_TAGS.in
 
 /** @param {Pick<Sense, 'tags'>} sense */
 export const cautionOf = ({ tags }) =>
-  tags.length
+  tags.some(isCautionTag)
     ? CAUTIONS.find(([, codes]) => codes.some((code) => tags.includes(code)))?.[0]
     : undefined;
 

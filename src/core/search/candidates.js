@@ -1,7 +1,7 @@
 /** @import { Probe } from './probes.js' */
 import { isHiragana } from '../text/kana.js';
 import { bestKey, bucketOfSound, gramsIn, hashOf } from './indexKeys.js';
-import { decodePostings, isCommon, postingsInBucket, rankOf } from './postings.js';
+import { decodePostings, postingsInBucket } from './postings.js';
 import { BAND } from './probes.js';
 import { placeOf } from './rank.js';
 import { LINE } from './terms.js';
@@ -54,11 +54,10 @@ function intersect(a, b) {
  * @returns {(lookup: Lookup) => number[]} Entries among which are all that the probe matches best.
  */
 function postingsFrom(lists) {
-  const shortestFirst = Array.from(lists, ([key, list]) => ({
-    key,
-    list,
-    postings: /** @type {number[] | null} */ (null),
-  })).sort((a, b) => a.list.length - b.list.length);
+  /** @type {{ key: string, list: string, postings: number[] | null }[]} */
+  const shortestFirst = [];
+  lists.forEach((list, key) => shortestFirst.push({ key, list, postings: null }));
+  shortestFirst.sort((a, b) => a.list.length - b.list.length);
   return ({ probe, keys, pick }) => {
     if (pick) return pick(lists.get(keys[0]) ?? '');
     const finished = lists.get(bestKey(probe.text));
@@ -91,8 +90,7 @@ export function findCandidates(lookups, lists) {
     // Most candidates have this probe alone, and share the one array.
     const probes = [probe];
     for (const posting of postingsFor(lookup)) {
-      const entry = { freqRank: rankOf(posting), common: isCommon(posting) };
-      const bestPlace = placeOf(probe, entry, LINE.lead);
+      const bestPlace = placeOf(probe, posting, LINE.lead);
       const known = byPosting.get(posting);
       if (known) {
         known.probes = [...known.probes, probe];
@@ -113,10 +111,9 @@ const MOST_NEEDLES = 3;
  * @param {Candidate[]} candidates
  */
 export function needlesFor(candidates) {
-  const probes = new Set();
-  for (const candidate of candidates) for (const probe of candidate.probes) probes.add(probe);
-  if ([...probes].some(({ pattern }) => pattern)) return [];
-  const texts = [...new Set([...probes].map(({ text }) => text))];
+  const probes = [...new Set(candidates.map(({ probes }) => probes))].flat();
+  if (probes.some(({ pattern }) => pattern)) return [];
+  const texts = [...new Set(probes.map(({ text }) => text))];
   // Whatever has " eat" has "eat".
   const needles = texts.filter(
     (text) => !texts.some((part) => part !== text && text.includes(part)),

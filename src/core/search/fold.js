@@ -7,6 +7,10 @@ const HAS_JAPANESE = new RegExp(`[${JAPANESE}]`, 'u');
 /** Controls, zero-width and direction marks, variation selectors and halves of a character. */
 const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}\p{Variation_Selector}\uFFFD]/gu;
 
+/** Plain words, as most queries and terms are. Folding changes only their case or their kana. */
+const PLAIN_LATIN = /^[a-z0-9]+(?: [a-z0-9]+)*$/i;
+const PLAIN_JAPANESE = /^[ぁ-ゖァ-ヶー々一-鿿]+$/;
+
 const QUOTED = /^(?:"(.+)"|'(.+)'|「(.+)」|『(.+)』|« ?(.+?) ?»)$/;
 const END_PUNCTUATION = /^[ .,~〜]+|[ .,;:!?。、~〜]+$/g;
 const LEADING_ARTICLE = /^(?:to|an?|the) (?=.)/;
@@ -27,6 +31,8 @@ const squeeze = (text) => text.replace(/ {2,}/g, ' ').trim();
  * @param {string} text
  */
 export function fold(text) {
+  if (PLAIN_JAPANESE.test(text)) return toHiragana(text);
+  if (PLAIN_LATIN.test(text)) return text.toLowerCase();
   const visible = text
     .replace(/[^\S\uFEFF]/g, ' ')
     .replace(INVISIBLE, '')

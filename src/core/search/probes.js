@@ -39,17 +39,16 @@ const UNFINISHED_READINGS_TRIED = 3;
 const MAX_GUESSES = 40;
 
 /** @param {number} band @param {string} text @param {Partial<Probe>} [details] @returns {Probe} */
-const probe = (band, text, details) => ({
+const probe = (band, text, details = {}) => ({
   band,
   text,
-  pattern: null,
-  romaji: false,
-  lesser: false,
-  distance: 0,
-  rivalsExact: false,
-  classes: null,
-  form: null,
-  ...details,
+  pattern: details.pattern ?? null,
+  romaji: details.romaji ?? false,
+  lesser: details.lesser ?? false,
+  distance: details.distance ?? 0,
+  rivalsExact: details.rivalsExact ?? false,
+  classes: details.classes ?? null,
+  form: details.form ?? null,
 });
 
 /** @param {number} band @param {string} term @param {Partial<Probe>} [details] */

@@ -1,6 +1,6 @@
 /** @import { Probe } from './probes.js' */
 /** @import { Searchable } from './terms.js' */
-import { RANK_LIMIT } from './postings.js';
+import { isCommon, postingOf, RANK_LIMIT, rankOf } from './postings.js';
 import { BAND } from './probes.js';
 import { LINE, lineAt } from './terms.js';
 
@@ -40,10 +40,11 @@ const OTHER_SIDE_BY = 3;
  * The order of the results as one number, the lowest first: band, then common before uncommon,
  * then a main match before a lesser one, then frequency.
  * @param {Pick<Probe, 'band' | 'lesser' | 'distance' | 'rivalsExact'>} probe
- * @param {Pick<Searchable, 'common' | 'freqRank'>} entry
+ * @param {number} posting
  * @param {number} line Of the term that matched.
  */
-export function placeOf({ band, lesser, distance, rivalsExact }, { common, freqRank }, line) {
+export function placeOf({ band, lesser, distance, rivalsExact }, posting, line) {
+  const common = isCommon(posting);
   const isMain = line < LINE.minor;
   const isRival = rivalsExact && common && isMain;
   let half = isRival ? 0 : 2 * band + (common ? 0 : 1);
@@ -53,7 +54,8 @@ export function placeOf({ band, lesser, distance, rivalsExact }, { common, freqR
   const group = (half * GROUPS_IN_A_BAND) / 2 + (lesser ? 2 : 0) + (isMain ? 0 : 1);
   const rarer =
     band < BAND.prefix && isMain ? RARER_BY_LINE[Math.min(line + distance, LINE.minor)] : 1;
-  return group * PLACES_IN_A_GROUP + (BASIC_WORDS + freqRank) * rarer * (isRival ? FAR_RARER : 1);
+  const rarity = (BASIC_WORDS + rankOf(posting)) * rarer * (isRival ? FAR_RARER : 1);
+  return group * PLACES_IN_A_GROUP + rarity;
 }
 
 /**
@@ -73,7 +75,7 @@ export function matchEntry(entry, probes) {
     if (probe.classes && !classes.split(' ').some((code) => probe.classes?.includes(code)))
       continue;
     const line = lineAt(terms, position);
-    const place = placeOf(probe, entry, line);
+    const place = placeOf(probe, postingOf(entry), line);
     if (!best || place < best.place) best = { entry, probe, position, line, place };
   }
   return best;

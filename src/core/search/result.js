@@ -24,10 +24,10 @@ import { LINE, termAt } from './terms.js';
  */
 
 /**
- * As much of an entry as a row needs: the glosses of the sense that it shows, and on demand all its
- * spellings, readings and senses.
+ * As much of an entry as a row needs: the tags of the sense that it shows, and on demand that
+ * sense's first glosses and all the spellings, readings and senses.
  * @typedef {Pick<Entry, 'id' | 'headword' | 'reading' | 'level' | 'common' | 'courseMeaning'>
- *   & { glosses: string[], tags: string[], pos: string[], forms: () => string[], senses: () => Entry['senses'] }} Glance
+ *   & { tags: string[], pos: string[], glosses: () => string[], forms: () => string[], senses: () => Entry['senses'] }} Glance
  */
 
 /** Which sense the row shows. @param {Match} match */
@@ -54,9 +54,10 @@ const bare = (gloss) => englishTerms(fold(gloss)).short;
 function senseNotTaught({ courseMeaning, senses }, { entry, position, probe }) {
   if (!courseMeaning || probe.romaji || probe.band >= BAND.prefix) return null;
   const term = termAt(entry.terms, position);
+  if (hasJapanese(term)) return null;
   const taught = fold(courseMeaning);
   // Without its last letter, "study" is also in "studies".
-  if (hasJapanese(term) || taught.includes(term.replace(/(?<=...)[ey]$/, ''))) return null;
+  if (taught.includes(term.replace(/(?<=...)[ey]$/, ''))) return null;
   const all = senses();
   const index = all.findIndex(({ glosses }) => glosses.some((gloss) => bare(gloss) === term));
   const isTaught = index < 0 || all[index].glosses.some((gloss) => taught.includes(bare(gloss)));
@@ -73,7 +74,9 @@ export function toResult(glance, match) {
   const shown = senseShown(match);
   const other = shown === 'main' ? senseNotTaught(glance, match) : null;
   const sense = shown === 'main' ? (other?.index ?? null) : shown;
-  const meaning = (sense === null && courseMeaning) || summarizeSense(other ?? glance);
+  const meaning =
+    (sense === null && courseMeaning) ||
+    summarizeSense(other ?? { glosses: glance.glosses(), tags: glance.tags });
   const matchedAs = otherFormMatched(glance, match);
   return {
     id,

@@ -24,15 +24,18 @@ const DIGITS = 6;
 const FIELD_BREAK = '\r';
 const RECORD_BREAK = '\f';
 
-/** All rows come back as one text, which costs much less to hand over than a row each. */
+/**
+ * All rows come back as one text, which costs much less to hand over than a row each. The ranks
+ * count 1, 2, 3 without a gap, so the table also serves to step through the list that is asked for.
+ */
 const RECORDS = `
-  WITH RECURSIVE place(at) AS (
-    SELECT 1 UNION ALL SELECT at + ${DIGITS} FROM place WHERE at + ${DIGITS} < CAST(? AS INTEGER)
-  )
-  SELECT group_concat(at) AS places, group_concat(id) AS ids,
-    group_concat(record, '${RECORD_BREAK}') AS records
-  FROM place CROSS JOIN entry
-  ON freq_rank = CAST(substr(CAST(? AS BLOB), at, ${DIGITS}) AS INTEGER) - ${PADDING}`;
+  SELECT group_concat(place.freq_rank) AS places, group_concat(entry.id) AS ids,
+    group_concat(entry.record, '${RECORD_BREAK}') AS records
+  FROM entry AS place CROSS JOIN entry
+  ON entry.freq_rank = CAST(
+    substr(CAST(? AS BLOB), place.freq_rank * ${DIGITS} + 1, -${DIGITS}) AS INTEGER
+  ) - ${PADDING}
+  WHERE place.freq_rank <= CAST(? AS INTEGER)`;
 
 /** @param {Pick<EntryRow, 'classes' | 'terms' | 'packed'>} row */
 export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed].join(FIELD_BREAK);
@@ -55,21 +58,22 @@ export function rowOf(posting, id, record) {
  * The entries of these postings, in the same order. Their ranks travel as one string, so that one
  * statement reads any number of them.
  * @param {Database} db
- * @param {number[]} postings
+ * @param {number[]} postings Each one once.
  * @param {string[]} [needles] Leaves out the entries that have none of these texts.
  * @returns {Promise<EntryRow[]>}
  */
 export async function readRows(db, postings, needles = []) {
   if (!postings.length) return [];
   const ranks = postings.map((posting) => PADDING + rankOf(posting)).join('');
-  const filter = needles.map(() => 'instr(record, ?)').join(' OR ');
-  const sql = filter ? `${RECORDS} WHERE ${filter}` : RECORDS;
-  const [{ places, ids, records }] = await db.query(sql, [ranks.length, ranks, ...needles]);
+  const filter = needles.map(() => 'instr(entry.record, ?)').join(' OR ');
+  const sql = filter ? `${RECORDS} AND (${filter})` : RECORDS;
+  const { places, ids, records } = (await db.query(sql, [ranks, postings.length, ...needles]))[0];
   if (!records) return [];
-  const [placeOf, idOf] = [places, ids].map((numbers) => JSON.parse(`[${numbers}]`));
+  const placeOf = JSON.parse(`[${places}]`);
+  const idOf = JSON.parse(`[${ids}]`);
   return String(records)
     .split(RECORD_BREAK)
-    .map((record, row) => rowOf(postings[(placeOf[row] - 1) / DIGITS], idOf[row], record));
+    .map((record, row) => rowOf(postings[placeOf[row] - 1], idOf[row], record));
 }
 
 /** More than the dictionary takes. Only the pages that are read count as memory. */

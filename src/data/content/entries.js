@@ -11,7 +11,7 @@ import { unpackEntry } from './packedEntry.js';
  * @returns {Promise<Entry[]>} In the order of `ids`, without those that the dictionary lacks.
  */
 export async function getEntries(db, ids) {
-  const buckets = ids.map(bucketOfId);
+  const buckets = [...new Set(ids)].map(bucketOfId);
   const lists = await readLists(
     db,
     buckets.map(({ key }) => key),
@@ -19,5 +19,6 @@ export async function getEntries(db, ids) {
   const postings = buckets.flatMap(({ key, fingerprint }) =>
     postingsInBucket(lists.get(key) ?? '', fingerprint),
   );
-  return (await readRows(db, postings)).map((row) => unpackEntry(row));
+  const rows = new Map((await readRows(db, postings)).map((row) => [row.id, row]));
+  return ids.flatMap((id) => rows.get(id) ?? []).map(unpackEntry);
 }

@@ -2,14 +2,14 @@
 /** @import { Glance } from '../../core/search/result.js' */
 /** @import { Known } from '../../core/split/pieces.js' */
 /** @import { EntryRow } from './dictionaryTables.js' */
-import { isUsualForm } from '../../core/dictionary/entry.js';
+import { GLOSSES_IN_A_SUMMARY, isUsualForm } from '../../core/dictionary/entry.js';
 import { toHiragana, toKatakana } from '../../core/text/kana.js';
 import { LEVELS } from '../../core/levels.js';
 import { nthTerm, splitTerms } from '../../core/search/terms.js';
 
-// An entry is packed as JSON arrays: one line for its forms, then one for each sense. Empty fields
-// at the end of an array are left off. Text that the row's terms already hold is its number there,
-// counted down from -1 for katakana.
+// An entry is packed as JSON arrays, one a line: what a row of the results shows, with the first
+// sense; then the forms; then each further sense. Empty fields at the end of an array are left off.
+// Text that the row's terms already hold is its number there, counted down from -1 for katakana.
 
 /** @param {unknown[]} fields */
 function withoutEmptyEnd(fields) {
@@ -20,8 +20,20 @@ function withoutEmptyEnd(fields) {
 /** @param {string[]} codes */
 const packCodes = (codes) => codes.join(' ');
 
-/** @param {string} [codes] */
-const unpackCodes = (codes) => (codes ? codes.split(' ') : []);
+/** There are few lists of codes, so entries share them. @type {Map<string, string[]>} */
+const SHARED_CODES = new Map();
+
+function unpackCodes(packed = '') {
+  let codes = SHARED_CODES.get(packed);
+  if (!codes) SHARED_CODES.set(packed, (codes = packed ? packed.split(' ') : []));
+  return codes;
+}
+
+/**
+ * Most entries have no forms but these two, and 0 stands for their line.
+ * @param {string | number} headword @param {string | number} reading
+ */
+const impliedForms = (headword, reading) => [headword === reading ? [] : [headword], [reading]];
 
 /**
  * @param {Omit<Entry, 'freqRank'>} entry
@@ -50,21 +62,24 @@ export function packEntry(entry, terms, mainSense) {
       note ?? 0,
       onlyFor.length && onlyFor.map(pack),
     ]);
-  /** @param {Spelling[]} forms @param {string} text */
-  const placeAmong = (forms, text) => forms.findIndex((form) => form.text === text);
 
-  const { spellings, readings, senses } = entry;
+  const [firstSense, ...further] = entry.senses.map(packSense);
   const head = withoutEmptyEnd([
-    spellings.map(packForm),
-    readings.map(packForm),
-    placeAmong([...spellings, ...readings], entry.headword),
-    placeAmong(readings, entry.reading),
-    senses.indexOf(mainSense),
+    firstSense,
+    pack(entry.reading),
+    pack(entry.headword),
     entry.level ? LEVELS.indexOf(entry.level) + 1 : 0,
-    entry.listMeaning,
-    entry.courseMeaning,
+    entry.courseMeaning ?? 0,
+    entry.senses.indexOf(mainSense),
   ]);
-  return [head, ...senses.map(packSense)].map((line) => JSON.stringify(line)).join('\n');
+  const forms = withoutEmptyEnd([
+    entry.spellings.map(packForm),
+    entry.readings.map(packForm),
+    entry.listMeaning,
+  ]);
+  const implied = impliedForms(pack(entry.headword), pack(entry.reading));
+  const isImplied = JSON.stringify(forms) === JSON.stringify(implied);
+  return [head, isImplied ? 0 : forms, ...further].map((line) => JSON.stringify(line)).join('\n');
 }
 
 /** @param {string} terms @param {string | number} text */
@@ -79,41 +94,54 @@ const unpackTexts = (terms, texts) => texts.map((text) => unpackText(terms, text
 /** @param {string} terms @param {any} form */
 const formText = (terms, form) => unpackText(terms, Array.isArray(form) ? form[0] : form);
 
-/** @param {EntryRow} row */
-const senseLines = ({ packed }) => packed.split('\n').slice(1);
-
-/** One sense, without splitting the rest. @param {EntryRow} row @param {number} index */
-const senseAt = ({ packed }, index) => JSON.parse(packed.split('\n', index + 2)[index + 1]);
-
-/** Reads the line of forms, and leaves the forms themselves and the senses packed. @param {EntryRow} row */
+/** Reads the first line, and leaves its sense packed. @param {EntryRow} row */
 function openRow({ terms, packed }) {
   // By index, since an array pattern runs an iterator, which is slow without a JIT.
   const {
-    0: spellings,
-    1: readings,
+    0: firstSense,
+    1: reading = 0,
     2: headword = 0,
-    3: reading = 0,
-    4: mainSense = 0,
-    5: level = 0,
-    6: listMeaning = null,
-    7: courseMeaning = null,
+    3: level,
+    4: courseMeaning,
+    5: mainSense = 0,
   } = JSON.parse(packed.slice(0, packed.indexOf('\n')));
   return {
-    headword: formText(terms, spellings[headword] ?? readings[headword - spellings.length]),
-    reading: formText(terms, readings[reading]),
+    headword: unpackText(terms, headword),
+    reading: unpackText(terms, reading),
     level: level ? LEVELS[level - 1] : null,
-    listMeaning,
-    courseMeaning,
+    courseMeaning: courseMeaning || null,
     mainSense,
-    spellings: /** @type {any[]} */ (spellings),
-    readings: /** @type {any[]} */ (readings),
+    firstSense: /** @type {any[]} */ (firstSense),
   };
 }
+
+/** A later line, without splitting the rest. @param {EntryRow} row @param {number} line @returns {any[]} */
+const readLine = ({ packed }, line) => JSON.parse(packed.split('\n', line + 1)[line]);
+
+/** @typedef {Pick<Entry, 'headword' | 'reading'>} Lead */
+
+/** @param {EntryRow} row @param {Lead} lead @returns {any[]} */
+const formsLine = (row, { headword, reading }) =>
+  readLine(row, 1) || impliedForms(headword, reading);
+
+/** The spellings and then the readings, still packed. @param {EntryRow} row @param {Lead} lead @returns {any[]} */
+function formsOf(row, lead) {
+  const line = formsLine(row, lead);
+  return line[0].concat(line[1]);
+}
+
+/** @param {EntryRow} row @param {any[]} firstSense @param {number} index */
+const senseAt = (row, firstSense, index) => (index ? readLine(row, index + 1) : firstSense);
 
 /** @param {EntryRow} row @returns {Entry} */
 export function unpackEntry(row) {
   const { id, freqRank, common, terms } = row;
-  const { headword, reading, level, listMeaning, courseMeaning, ...packed } = openRow(row);
+  const { headword, reading, level, courseMeaning, firstSense } = openRow(row);
+  const [spellings, readings, listMeaning = null] = formsLine(row, { headword, reading });
+  const further = row.packed
+    .split('\n')
+    .slice(2)
+    .map((line) => JSON.parse(line));
   /** @param {any} form @returns {Spelling} */
   const unpackSpelling = (form) => ({
     text: formText(terms, form),
@@ -124,9 +152,8 @@ export function unpackEntry(row) {
     ...unpackSpelling(form),
     onlyFor: Array.isArray(form) && form[2] ? unpackTexts(terms, form[2]) : null,
   });
-  /** @param {string} line @returns {Sense} */
-  function unpackSense(line) {
-    const [glosses, pos, tags, note, onlyFor = []] = JSON.parse(line);
+  /** @param {any[]} sense @returns {Sense} */
+  function unpackSense([glosses, pos, tags, note, onlyFor = []]) {
     return {
       glosses: unpackTexts(terms, glosses),
       pos: unpackCodes(pos),
@@ -139,9 +166,9 @@ export function unpackEntry(row) {
     id,
     headword,
     reading,
-    spellings: packed.spellings.map(unpackSpelling),
-    readings: packed.readings.map(unpackReading),
-    senses: senseLines(row).map(unpackSense),
+    spellings: spellings.map(unpackSpelling),
+    readings: readings.map(unpackReading),
+    senses: [firstSense, ...further].map(unpackSense),
     courseMeaning,
     listMeaning,
     level,
@@ -157,38 +184,32 @@ export function unpackEntry(row) {
  * @returns {Glance}
  */
 export function unpackGlance(row, shown) {
-  const { headword, reading, level, courseMeaning, mainSense, spellings, readings } = openRow(row);
-  const index = shown === 'main' ? mainSense : shown;
-  const sense = senseAt(row, index);
+  const open = openRow(row);
+  const index = shown === 'main' ? open.mainSense : shown;
+  const sense = senseAt(row, open.firstSense, index);
   return {
     id: row.id,
-    headword,
-    reading,
-    level,
+    headword: open.headword,
+    reading: open.reading,
+    level: open.level,
     common: row.common,
-    courseMeaning,
-    glosses: unpackTexts(row.terms, sense[0]),
+    courseMeaning: open.courseMeaning,
     tags: unpackCodes(sense[2]),
-    pos: unpackCodes((index === 0 ? sense : senseAt(row, 0))[1]),
-    forms: () => [...spellings, ...readings].map((form) => formText(row.terms, form)),
+    pos: unpackCodes(open.firstSense[1]),
+    glosses: () => unpackTexts(row.terms, sense[0].slice(0, GLOSSES_IN_A_SUMMARY)),
+    forms: () => formsOf(row, open).map((form) => formText(row.terms, form)),
     senses: () => unpackEntry(row).senses,
   };
 }
 
-/** There are few lists of codes, so entries share them. @type {Map<string, string[]>} */
-const SHARED_CODES = new Map();
-
-function sharedCodes(packed = '') {
-  let codes = SHARED_CODES.get(packed);
-  if (!codes) SHARED_CODES.set(packed, (codes = unpackCodes(packed)));
-  return codes;
-}
+/** The tag uk, among the tags that follow a sense's glosses and word classes. */
+const KANA_TAG = /\],"[^"]*","(?:[^"]* )?uk[ "]/;
 
 /** A class, since a text has thousands of these, and each would otherwise keep its own functions. */
 class KnownRow {
   /** @param {EntryRow} row */
   constructor(row) {
-    const { headword, reading, level, mainSense } = openRow(row);
+    const { headword, reading, level, mainSense, firstSense } = openRow(row);
     this.row = row;
     this.id = row.id;
     this.freqRank = row.freqRank;
@@ -197,27 +218,22 @@ class KnownRow {
     this.headword = headword;
     this.reading = reading;
     this.level = level;
-    this.wordClasses = sharedCodes(row.classes);
-    this.pos = sharedCodes(senseAt(row, mainSense)[1]);
+    this.wordClasses = unpackCodes(row.classes);
+    this.pos = unpackCodes(senseAt(row, firstSense, mainSense)[1]);
   }
 
   /** @param {string} term */
   isRareForm(term) {
-    const { spellings, readings } = openRow(this.row);
-    return spellings
-      .concat(readings)
-      .some(
-        (form) =>
-          Array.isArray(form) &&
-          !isUsualForm({ tags: sharedCodes(form[1]) }) &&
-          toHiragana(formText(this.terms, form)) === term,
-      );
+    return formsOf(this.row, this).some(
+      (form) =>
+        Array.isArray(form) &&
+        !isUsualForm({ tags: unpackCodes(form[1]) }) &&
+        toHiragana(formText(this.terms, form)) === term,
+    );
   }
 
   hasKanaSense() {
-    return senseLines(this.row).some(
-      (line) => line.includes('uk') && sharedCodes(JSON.parse(line)[2]).includes('uk'),
-    );
+    return KANA_TAG.test(this.row.packed);
   }
 
   whole() {

@@ -46,19 +46,18 @@ export async function searchDictionary(db, text) {
   const byPosting = findCandidates(lookups, lists);
   const candidates = [...byPosting.values()].sort((a, b) => a.bestPlace - b.bestPlace);
 
-  /** @param {Candidate[]} some @param {string[]} [needles] */
-  async function match(some, needles) {
+  /** Many candidates do not match at all, and SQLite drops those. @param {Candidate[]} some */
+  async function match(some) {
     const postings = some.map(({ posting }) => posting);
-    const rows = await readRows(db, postings, needles);
+    const rows = await readRows(db, postings, needlesFor(some));
     return rows
       .map((row) => matchEntry(row, byPosting.get(postingOf(row))?.probes ?? []))
       .filter((found) => found !== undefined);
   }
   const likeliest = await match(candidates.slice(0, READ_FIRST));
 
-  // Of the rest, only those that could still displace a result are read. Most do not match at all,
-  // and SQLite drops those.
+  // Of the rest, only those that could still displace a result are read.
   const lastPlace = bestMatches(likeliest)[MAX_RESULTS - 1]?.place ?? Infinity;
   const rest = candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace);
-  return toResults([...likeliest, ...(await match(rest, needlesFor(rest)))]);
+  return toResults([...likeliest, ...(await match(rest))]);
 }
