@@ -82,7 +82,7 @@ const CAUTION_TAGS = new Set(CAUTIONS.flatMap(([, tags]) => tags));
 /** @param {string} tag */
 const isCautionTag = (tag) => CAUTION_TAGS.has(tag);
 
-export const GLOSSES_IN_A_SUMMARY = 3;
+const GLOSSES_IN_A_SUMMARY = 3;
 
 /** @param {Pick<Entry, 'common' | 'level'>} entry */
 export const isEverydayWord = ({ common, level }) => common || level !== null;
@@ -98,7 +98,7 @@ export const isOffensive = (sense) => sense.tags.some((tag) => OFFENSIVE_TAGS.in
 
 /** @param {Pick<Sense, 'tags'>} sense */
 export const cautionOf = ({ tags }) =>
-  tags.some(isCautionTag)
+  tags.length && tags.some(isCautionTag)
     ? CAUTIONS.find(([, codes]) => codes.some((code) => tags.includes(code)))?.[0]
     : undefined;
 
@@ -116,12 +116,24 @@ export function studySenses({ headword, reading, senses }) {
   return [...(fitting.length ? fitting : senses)].sort((a, b) => harshness(a) - harshness(b));
 }
 
-/** The label is part of the text, so that it goes wherever the meaning does. @param {Pick<Sense, 'glosses' | 'tags'>} sense */
-export function summarizeSense(sense) {
-  const summary = sense.glosses.slice(0, GLOSSES_IN_A_SUMMARY).join('; ');
-  const caution = cautionOf(sense);
-  return caution ? `(${caution}) ${summary}` : summary;
+/**
+ * The label is part of the text, so that it goes wherever the meaning does.
+ * @template T
+ * @param {T[]} glosses
+ * @param {string[]} tags
+ * @param {(gloss: T) => string} textOf Asked only for those that are shown.
+ */
+export function summarizeGlosses(glosses, tags, textOf) {
+  const caution = cautionOf({ tags });
+  let summary = caution ? `(${caution}) ` : '';
+  for (let at = 0; at < glosses.length && at < GLOSSES_IN_A_SUMMARY; at++) {
+    summary += at ? `; ${textOf(glosses[at])}` : textOf(glosses[at]);
+  }
+  return summary;
 }
+
+/** @param {Pick<Sense, 'glosses' | 'tags'>} sense */
+export const summarizeSense = ({ glosses, tags }) => summarizeGlosses(glosses, tags, String);
 
 /**
  * The one line that rows and cards lead with.

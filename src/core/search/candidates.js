@@ -10,6 +10,8 @@ import { postingsOfWord, wordKey } from './wordList.js';
 
 /** Each further list costs more to read than the few entries that it would rule out. */
 const LISTS_INTERSECTED = 4;
+/** So many entries cost less to read than one more list. */
+const FEW = 4;
 
 /**
  * Where the index has a probe's entries: among others in one list, from which `pick` takes them,
@@ -49,12 +51,17 @@ function intersect(a, b) {
   });
 }
 
+/** @typedef {{ key: string, list: string, postings: number[] | null }} List */
+
+/** @param {List} found */
+const decoded = (found) => (found.postings ??= decodePostings(found.list));
+
 /**
  * @param {Map<string, string>} lists
  * @returns {(lookup: Lookup) => number[]} Entries among which are all that the probe matches best.
  */
 function postingsFrom(lists) {
-  /** @type {{ key: string, list: string, postings: number[] | null }[]} */
+  /** @type {List[]} */
   const shortestFirst = [];
   lists.forEach((list, key) => shortestFirst.push({ key, list, postings: null }));
   shortestFirst.sort((a, b) => a.list.length - b.list.length);
@@ -64,11 +71,12 @@ function postingsFrom(lists) {
     if (finished) return decodePostings(finished);
     if (!keys.some((key) => lists.has(key))) return [];
     // Any gram in the text narrows it, also one that was read for another probe.
-    return shortestFirst
-      .filter(({ key }) => probe.text.includes(key))
-      .slice(0, LISTS_INTERSECTED)
-      .map((found) => (found.postings ??= decodePostings(found.list)))
-      .reduce(intersect);
+    const fitting = shortestFirst.filter(({ key }) => probe.text.includes(key));
+    let postings = decoded(fitting[0]);
+    for (let at = 1; at < fitting.length && at < LISTS_INTERSECTED; at++) {
+      if (postings.length > FEW) postings = intersect(postings, decoded(fitting[at]));
+    }
+    return postings;
   };
 }
 
@@ -111,7 +119,9 @@ const MOST_NEEDLES = 3;
  * @param {Candidate[]} candidates
  */
 export function needlesFor(candidates) {
-  const probes = [...new Set(candidates.map(({ probes }) => probes))].flat();
+  /** @type {Probe[]} */
+  const probes = [];
+  new Set(candidates.map((candidate) => candidate.probes)).forEach((some) => probes.push(...some));
   if (probes.some(({ pattern }) => pattern)) return [];
   const texts = [...new Set(probes.map(({ text }) => text))];
   // Whatever has " eat" has "eat".

@@ -143,17 +143,17 @@ function distanceOf(chain) {
   return isPlain ? 0 : 1;
 }
 
-/** お and ご before a verb's stem or a する noun, with what then follows. @type {[RegExp, string][]} */
+/** After お or ご: a verb's stem or a する noun, and what then follows. @type {[RegExp, string][]} */
 const COURTESIES = [
-  [/^[おご御](.+?)(?:ください|下さい)(?:ませ)?$/, 'honorific request'],
-  [/^[おご御](.+?)にな(?:る|った|って|りま.+)$/, 'honorific'],
-  [/^[おご御](.+?)(?:する|(?:いた|致)?しま.+|して(?:おり|い)ま.+)$/, 'humble'],
+  [/^(.+?)(?:ください|下さい)(?:ませ)?$/, 'honorific request'],
+  [/^(.+?)にな(?:る|った|って|りま.+)$/, 'honorific'],
+  [/^(.+?)(?:する|(?:いた|致)?しま.+|して(?:おり|い)ま.+)$/, 'humble'],
 ];
 
 /** お待ちください, ご連絡いたします. @param {string} text @returns {Guess[]} */
 const courtesies = (text) =>
   COURTESIES.flatMap(([pattern, form]) => {
-    const stem = pattern.exec(text)?.[1];
+    const stem = pattern.exec(text.slice(1))?.[1];
     if (!stem) return [];
     const verbs = chainsOf(stem).filter(({ chain }) => nameOf(chain) === BARE_STEM);
     return [...verbs, { word: stem, wordClass: 'vs' }].map(({ word, wordClass }) => ({
@@ -165,12 +165,12 @@ const courtesies = (text) =>
   });
 
 /** @param {string} text Folded. @returns {Guess[]} */
-export const deinflect = (text) => [
-  ...courtesies(text),
-  ...chainsOf(text).map(({ word, wordClass, chain }) => ({
+export function deinflect(text) {
+  const guesses = chainsOf(text).map(({ word, wordClass, chain }) => ({
     word,
     wordClass,
     form: nameOf(chain),
     distance: distanceOf(chain),
-  })),
-];
+  }));
+  return /^[おご御]/.test(text) ? courtesies(text).concat(guesses) : guesses;
+}

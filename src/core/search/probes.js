@@ -72,24 +72,22 @@ function unmarkedLength(kana, details) {
 
 /** @param {string} text @param {Partial<Probe>} [source] */
 function conjugationProbes(text, { romaji = false, lesser = false } = {}) {
-  return deinflect(text)
-    .slice(0, MAX_GUESSES)
-    .flatMap(({ word, wordClass, form, distance }) => {
-      const rivalsExact = distance === 0 && form !== BARE_STEM;
-      const details = {
-        romaji,
-        lesser,
-        classes: [wordClass],
-        form,
-        distance: distance > 1 ? distance : 0,
-        rivalsExact,
-      };
-      return [
-        wholeTerm(form === BARE_STEM ? BAND.near : BAND.conjugated, word, details),
-        // The noun before する is where long vowels are: "benkyo shimasu".
-        ...(romaji && wordClass === 'vs' ? unmarkedLength(word, details) : []),
-      ];
-    });
+  /** @type {Probe[]} */
+  const probes = [];
+  for (const { word, wordClass, form, distance } of deinflect(text).slice(0, MAX_GUESSES)) {
+    const details = {
+      romaji,
+      lesser,
+      classes: [wordClass],
+      form,
+      distance: distance > 1 ? distance : 0,
+      rivalsExact: distance === 0 && form !== BARE_STEM,
+    };
+    probes.push(wholeTerm(form === BARE_STEM ? BAND.near : BAND.conjugated, word, details));
+    // The noun before する is where long vowels are: "benkyo shimasu".
+    if (romaji && wordClass === 'vs') probes.push(...unmarkedLength(word, details));
+  }
+  return probes;
 }
 
 /** @param {string} folded */

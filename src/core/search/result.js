@@ -25,9 +25,9 @@ import { LINE, termAt } from './terms.js';
 
 /**
  * As much of an entry as a row needs: the tags of the sense that it shows, and on demand that
- * sense's first glosses and all the spellings, readings and senses.
+ * sense's summary and all the spellings, readings and senses.
  * @typedef {Pick<Entry, 'id' | 'headword' | 'reading' | 'level' | 'common' | 'courseMeaning'>
- *   & { tags: string[], pos: string[], glosses: () => string[], forms: () => string[], senses: () => Entry['senses'] }} Glance
+ *   & { tags: string[], pos: string[], summary: () => string, forms: () => string[], senses: () => Entry['senses'] }} Glance
  */
 
 /** Which sense the row shows. @param {Match} match */
@@ -75,8 +75,7 @@ export function toResult(glance, match) {
   const other = shown === 'main' ? senseNotTaught(glance, match) : null;
   const sense = shown === 'main' ? (other?.index ?? null) : shown;
   const meaning =
-    (sense === null && courseMeaning) ||
-    summarizeSense(other ?? { glosses: glance.glosses(), tags: glance.tags });
+    (sense === null && courseMeaning) || (other ? summarizeSense(other) : glance.summary());
   const matchedAs = otherFormMatched(glance, match);
   return {
     id,

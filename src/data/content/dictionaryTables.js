@@ -13,7 +13,9 @@ import { selectIn } from '../database.js';
  */
 export async function readLists(db, keys) {
   const rows = await selectIn(db, 'SELECT key, list FROM posting WHERE key', keys);
-  return new Map(rows.map(({ key, list }) => [key, list]));
+  const lists = new Map();
+  rows.forEach(({ key, list }) => lists.set(key, list));
+  return lists;
 }
 
 /** Added to a rank, it gives every one the same number of digits. */
@@ -36,6 +38,9 @@ const RECORDS = `
     substr(CAST(? AS BLOB), place.freq_rank * ${DIGITS} + 1, -${DIGITS}) AS INTEGER
   ) - ${PADDING}
   WHERE place.freq_rank <= CAST(? AS INTEGER)`;
+
+/** The statement for each number of needles. @type {string[]} */
+const WITH_NEEDLES = [RECORDS];
 
 /** @param {Pick<EntryRow, 'classes' | 'terms' | 'packed'>} row */
 export const recordOf = ({ classes, terms, packed }) => [classes, terms, packed].join(FIELD_BREAK);
@@ -64,9 +69,9 @@ export function rowOf(posting, id, record) {
  */
 export async function readRows(db, postings, needles = []) {
   if (!postings.length) return [];
-  const ranks = postings.map((posting) => PADDING + rankOf(posting)).join('');
-  const filter = needles.map(() => 'instr(entry.record, ?)').join(' OR ');
-  const sql = filter ? `${RECORDS} AND (${filter})` : RECORDS;
+  const ranks = postings.reduce((text, posting) => text + (PADDING + rankOf(posting)), '');
+  const sql = (WITH_NEEDLES[needles.length] ??=
+    `${RECORDS} AND (${needles.map(() => 'instr(entry.record, ?)').join(' OR ')})`);
   const { places, ids, records } = (await db.query(sql, [ranks, postings.length, ...needles]))[0];
   if (!records) return [];
   const placeOf = JSON.parse(`[${places}]`);

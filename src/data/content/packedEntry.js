@@ -2,7 +2,7 @@
 /** @import { Glance } from '../../core/search/result.js' */
 /** @import { Known } from '../../core/split/pieces.js' */
 /** @import { EntryRow } from './dictionaryTables.js' */
-import { GLOSSES_IN_A_SUMMARY, isUsualForm } from '../../core/dictionary/entry.js';
+import { isUsualForm, summarizeGlosses } from '../../core/dictionary/entry.js';
 import { toHiragana, toKatakana } from '../../core/text/kana.js';
 import { LEVELS } from '../../core/levels.js';
 import { nthTerm, splitTerms } from '../../core/search/terms.js';
@@ -22,10 +22,14 @@ const packCodes = (codes) => codes.join(' ');
 
 /** There are few lists of codes, so entries share them. @type {Map<string, string[]>} */
 const SHARED_CODES = new Map();
+/** @type {string[]} */
+const NO_CODES = [];
 
-function unpackCodes(packed = '') {
+/** @param {string} [packed] */
+function unpackCodes(packed) {
+  if (!packed) return NO_CODES;
   let codes = SHARED_CODES.get(packed);
-  if (!codes) SHARED_CODES.set(packed, (codes = packed ? packed.split(' ') : []));
+  if (!codes) SHARED_CODES.set(packed, (codes = packed.split(' ')));
   return codes;
 }
 
@@ -95,7 +99,8 @@ const unpackTexts = (terms, texts) => texts.map((text) => unpackText(terms, text
 const formText = (terms, form) => unpackText(terms, Array.isArray(form) ? form[0] : form);
 
 /** Reads the first line, and leaves its sense packed. @param {EntryRow} row */
-function openRow({ terms, packed }) {
+function openRow(row) {
+  const { terms } = row;
   // By index, since an array pattern runs an iterator, which is slow without a JIT.
   const {
     0: firstSense,
@@ -104,10 +109,11 @@ function openRow({ terms, packed }) {
     3: level,
     4: courseMeaning,
     5: mainSense = 0,
-  } = JSON.parse(packed.slice(0, packed.indexOf('\n')));
+  } = readLine(row, 0);
+  const kana = unpackText(terms, reading);
   return {
-    headword: unpackText(terms, headword),
-    reading: unpackText(terms, reading),
+    headword: headword === reading ? kana : unpackText(terms, headword),
+    reading: kana,
     level: level ? LEVELS[level - 1] : null,
     courseMeaning: courseMeaning || null,
     mainSense,
@@ -115,8 +121,13 @@ function openRow({ terms, packed }) {
   };
 }
 
-/** A later line, without splitting the rest. @param {EntryRow} row @param {number} line @returns {any[]} */
-const readLine = ({ packed }, line) => JSON.parse(packed.split('\n', line + 1)[line]);
+/** One line, without splitting the rest. @param {EntryRow} row @param {number} line @returns {any[]} */
+function readLine({ packed }, line) {
+  let start = 0;
+  for (let passed = 0; passed < line; passed++) start = packed.indexOf('\n', start) + 1;
+  const end = packed.indexOf('\n', start);
+  return JSON.parse(packed.slice(start, end < 0 ? packed.length : end));
+}
 
 /** @typedef {Pick<Entry, 'headword' | 'reading'>} Lead */
 
@@ -187,6 +198,7 @@ export function unpackGlance(row, shown) {
   const open = openRow(row);
   const index = shown === 'main' ? open.mainSense : shown;
   const sense = senseAt(row, open.firstSense, index);
+  const tags = unpackCodes(sense[2]);
   return {
     id: row.id,
     headword: open.headword,
@@ -194,9 +206,9 @@ export function unpackGlance(row, shown) {
     level: open.level,
     common: row.common,
     courseMeaning: open.courseMeaning,
-    tags: unpackCodes(sense[2]),
+    tags,
     pos: unpackCodes(open.firstSense[1]),
-    glosses: () => unpackTexts(row.terms, sense[0].slice(0, GLOSSES_IN_A_SUMMARY)),
+    summary: () => summarizeGlosses(sense[0], tags, (gloss) => unpackText(row.terms, gloss)),
     forms: () => formsOf(row, open).map((form) => formText(row.terms, form)),
     senses: () => unpackEntry(row).senses,
   };

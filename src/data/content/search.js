@@ -21,13 +21,18 @@ const READ_FIRST = MAX_RESULTS + 5;
  * @param {Match<EntryRow>[]} matches
  */
 export function toResults(matches) {
-  const rows = showBothSides(bestMatches(matches)).map((match) => {
+  /** @type {SearchResult[]} */
+  const results = [];
+  /** @type {SearchResult[]} */
+  const odd = [];
+  showBothSides(bestMatches(matches)).forEach((match, at, all) => {
     const glance = unpackGlance(match.entry, senseShown(match));
     const { band } = match.probe;
-    const isOdd = band >= BAND.prefix && !isEverydayWord(glance) && Boolean(cautionOf(glance));
-    return { result: toResult(glance, match), turn: Math.max(band, BAND.near) + (isOdd ? 0.5 : 0) };
+    const isOdd = band >= BAND.prefix && cautionOf(glance) && !isEverydayWord(glance);
+    (isOdd ? odd : results).push(toResult(glance, match));
+    if (odd.length && all[at + 1]?.probe.band !== band) results.push(...odd.splice(0));
   });
-  return rows.sort((a, b) => a.turn - b.turn).map(({ result }) => result);
+  return results;
 }
 
 /**
@@ -39,10 +44,10 @@ export function toResults(matches) {
 export async function searchDictionary(db, text) {
   if (queryState(text) !== 'ready') return [];
   const lookups = probesFor(text).map(lookupFor);
-  const lists = await readLists(
-    db,
-    lookups.flatMap(({ keys }) => keys),
-  );
+  /** @type {string[]} */
+  const keys = [];
+  lookups.forEach((lookup) => keys.push(...lookup.keys));
+  const lists = await readLists(db, keys);
   const byPosting = findCandidates(lookups, lists);
   const candidates = [...byPosting.values()].sort((a, b) => a.bestPlace - b.bestPlace);
 
@@ -55,9 +60,10 @@ export async function searchDictionary(db, text) {
       .filter((found) => found !== undefined);
   }
   const likeliest = await match(candidates.slice(0, READ_FIRST));
+  if (candidates.length <= READ_FIRST) return toResults(likeliest);
 
   // Of the rest, only those that could still displace a result are read.
   const lastPlace = bestMatches(likeliest)[MAX_RESULTS - 1]?.place ?? Infinity;
   const rest = candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace);
-  return toResults([...likeliest, ...(await match(rest))]);
+  return toResults(rest.length ? likeliest.concat(await match(rest)) : likeliest);
 }
