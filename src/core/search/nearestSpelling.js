@@ -18,29 +18,35 @@ export const encodeVocabulary = (words) =>
 /** @param {string} word */
 const slipsAllowed = (word) => (word.length < TWO_SLIPS_FROM ? 1 : 2);
 
-/** The lists that may hold what was meant. @param {string} word */
+/** The lists that may hold what was meant. Two slips must leave the first letter. @param {string} word */
 export function vocabularyKeysFor(word) {
   if (!/^[a-z]+$/.test(word) || word.length < SHORTEST || word.length > LONGEST) return [];
-  const slips = slipsAllowed(word);
-  return Array.from({ length: 2 * slips + 1 }, (_, at) => word.length - slips + at).flatMap(
-    (length) => LETTERS.map((letter) => vocabularyKey(letter, length)),
-  );
+  const keys = [];
+  for (let more = -slipsAllowed(word); more <= slipsAllowed(word); more++) {
+    const letters = Math.abs(more) > 1 ? [word[0]] : LETTERS;
+    keys.push(...letters.map((letter) => vocabularyKey(letter, word.length + more)));
+  }
+  return keys;
 }
 
 /**
  * Whether so many letters added, dropped, changed or swapped make one word the other.
  * @param {string} a @param {string} b @param {number} slips
+ * @param {number} inA @param {number} inB How many letters of each are dealt with.
  * @returns {boolean}
  */
-function isWithin(a, b, slips) {
-  if (a === b) return true;
-  if (!slips || Math.abs(a.length - b.length) > slips) return false;
-  let at = 0;
-  while (a[at] === b[at]) at++;
-  /** @param {number} inA @param {number} inB */
-  const skipping = (inA, inB) => isWithin(a.slice(at + inA), b.slice(at + inB), slips - 1);
-  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at];
-  return skipping(1, 0) || skipping(0, 1) || skipping(1, 1) || (isSwap && skipping(2, 2));
+function isWithin(a, b, slips, inA = 0, inB = 0) {
+  if (Math.abs(a.length - inA - (b.length - inB)) > slips) return false;
+  for (; inA < a.length && a[inA] === b[inB]; inA++) inB++;
+  if (inA >= a.length && inB >= b.length) return true;
+  if (!slips) return false;
+  const isSwap = a[inA] === b[inB + 1] && a[inA + 1] === b[inB];
+  return (
+    isWithin(a, b, slips - 1, inA + 1, inB) ||
+    isWithin(a, b, slips - 1, inA, inB + 1) ||
+    isWithin(a, b, slips - 1, inA + 1, inB + 1) ||
+    (isSwap && isWithin(a, b, slips - 1, inA + 2, inB + 2))
+  );
 }
 
 /**
@@ -50,13 +56,21 @@ function isWithin(a, b, slips) {
  * @returns {string} The word itself if it is spelt well, or if nothing is near it.
  */
 export function nearestSpelling(word, lists) {
-  const listed = vocabularyKeysFor(word).flatMap((key) => lists.get(key)?.split(' ') ?? []);
+  // One slip at the start leaves the rest as it is, so most lists need not be split.
+  const rest = word.slice(2);
+  const listed = vocabularyKeysFor(word)
+    .map((key) => lists.get(key) ?? '')
+    .filter((list) => list[0] === word[0] || list.includes(rest))
+    .join(' ')
+    .split(' ');
   /** @param {string} entry */
   const unlikeliness = (entry) => Number(entry.slice(-1)) + (entry[0] === word[0] ? 0 : 10);
   for (let slips = 0; slips <= slipsAllowed(word); slips++) {
     const [nearest] = listed
       .filter(
-        (entry) => (slips < 2 || entry[0] === word[0]) && isWithin(entry.slice(0, -1), word, slips),
+        (entry) =>
+          (entry[0] === word[0] || (slips === 1 && entry.includes(rest))) &&
+          isWithin(entry.slice(0, -1), word, slips),
       )
       .sort((a, b) => unlikeliness(a) - unlikeliness(b));
     if (nearest) return nearest.slice(0, -1);

@@ -3,6 +3,9 @@
 /** No join makes up for more than this, so a dearer way to the same place is dropped. */
 const BEAM = 8;
 
+/** No join costs less, so a piece that is too dear even with it need not be joined. */
+export const BEST_JOIN = -5;
+
 /**
  * The cheapest way through a text, by Viterbi's method.
  * @param {Piece[][]} startingAt The pieces by their start, enough to cover the text in at least one way.
@@ -30,14 +33,15 @@ export function bestPath(startingAt, joinCost) {
     return { piece, total: total + (piece?.cost ?? 0), before };
   }
 
-  const least = new Float64Array(length + 1).fill(Infinity);
+  const least = new Float64Array(length + 1).fill(Infinity, 1);
   /** @param {number} at */
   function leave(at) {
     const limit = least[at] + BEAM;
     const steps = endingAt[at].filter(({ total }) => total < limit);
     const pieces = startingAt[at];
     for (let index = 0; index < pieces.length; index++) {
-      const { end } = pieces[index];
+      const { end, cost } = pieces[index];
+      if (least[at] + cost + BEST_JOIN >= least[end] + BEAM) continue;
       const step = stepTo(steps, pieces[index]);
       endingAt[end].push(step);
       if (step.total < least[end]) least[end] = step.total;

@@ -4,7 +4,7 @@
 import { nameOf } from '../search/deinflect.js';
 import { counterReading, readNumeral } from '../text/counts.js';
 import { isHiragana } from '../text/kana.js';
-import { bestPath } from './bestPath.js';
+import { BEST_JOIN, bestPath } from './bestPath.js';
 import { readByContext } from './contextRules.js';
 import { JOIN_COSTS } from './grammar.js';
 import { readByFurigana, SCRIPT } from './passage.js';
@@ -26,7 +26,7 @@ const MARGIN = { offered: 9, doubt: 1.5 };
 
 /** Two kanji side by side are seldom two words, unless one is an affix. */
 const LONE_KANJI = 2;
-const KNOWN_COUNTER = -5;
+const KNOWN_COUNTER = BEST_JOIN;
 /** What follows の is a noun: 魂の叫び. */
 const STEM_AFTER_NO = 4;
 
