@@ -31,7 +31,7 @@ import { encodeWordList, wordKey } from '../../../src/core/search/wordList.js';
  */
 function mostListed(gram) {
   if (gram[0] === EDGE) return 64;
-  return hasJapanese(gram) ? 128 : 192;
+  return hasJapanese(gram) ? 128 : 256;
 }
 
 /** @typedef {Searchable & { id: number, words: string[], english: string[], kanji: string[] }} Indexed */

@@ -49,28 +49,6 @@ export function decodePostings(text) {
   return numbers;
 }
 
-/**
- * Only some of `decodePostings`, without the work of listing the rest.
- * @param {string} text @param {number[]} places Ascending.
- */
-export function postingsAt(text, places) {
-  const numbers = places.slice();
-  let number = 0;
-  let weight = 1;
-  for (let at = 0, place = 0, found = 0; found < numbers.length; at++) {
-    const digit = text.charCodeAt(at) - FIRST_CHARACTER;
-    if (digit >= BASE) {
-      number += (digit - BASE) * weight;
-      weight *= BASE;
-      continue;
-    }
-    number += digit * weight;
-    weight = 1;
-    if (place++ === places[found]) numbers[found++] = number;
-  }
-  return numbers;
-}
-
 /** A bucket's list holds each posting under a fingerprint. @param {number} fingerprint @param {number} posting */
 export const underFingerprint = (fingerprint, posting) => fingerprint * POSTING_LIMIT + posting;
 
