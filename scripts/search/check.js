@@ -13,7 +13,9 @@ const MAX_STATEMENTS = 3;
 const MISSES_SHOWN = 25;
 
 /** The share of each check that must pass. */
-const NEEDED = { learners: 117 / 120, otherQueries: 0.95, byRomaji: 0.999, all: 1 };
+const NEEDED = { queries: 0.95, byRomaji: 0.999, all: 1 };
+/** A third of slips.tsv is misspelt. @type {Record<string, number>} */
+const NEEDED_BY_FILE = { 'learners.tsv': 117 / 120, 'faults.tsv': 1, 'slips.tsv': 0.88 };
 
 const db = await openDictionary();
 if ((await getContentInfo(db)).kind !== 'full') {
@@ -32,7 +34,7 @@ function report(label, total, misses, needed) {
 }
 
 for (const [name, rows] of readLabelledQueries()) {
-  const needed = name === 'learners.tsv' ? NEEDED.learners : NEEDED.otherQueries;
+  const needed = NEEDED_BY_FILE[name] ?? NEEDED.queries;
   report(`Quality, ${name}`, rows.length, await findMisses(db, rows), needed);
 }
 

@@ -12,6 +12,15 @@ const WEIGHT_OF_A_LEVEL = 3;
 /** Uses in a million words that a listed or common word is assumed to have on top of its counts. */
 const ASSUMED_USES = { N5: 20, N4: 10, N3: 5, N2: 2, N1: 1, common: 0.5 };
 
+/**
+ * The same for a rare word that JMdict has an example of. It is more for a set phrase, which
+ * nothing counts: お腹が空く.
+ */
+const ASSUMED_WITH_EXAMPLE = { word: 0.05, phrase: 0.25 };
+
+/** What nobody wants to meet by chance, though JMdict gives it no label: 三人殺し. */
+const GRIM = /\b(?:murder|homicide|killing|massacre|suicide|rape|torture|corpse|sexual|porn)/;
+
 /** Rare words tie unless one is about this many times more frequent. */
 const RARE_WORD_STEP = 4;
 
@@ -100,9 +109,13 @@ export function sortByUsefulness(entries, wordCounts) {
     const standing = entry.level ?? (entry.common ? 'common' : null);
     if (standing) return (counted + ASSUMED_USES[standing]) * WEIGHT_OF_A_LEVEL ** easeOf(entry);
     // Slang and the like is there for whoever types all of it, but is put in nobody's way.
-    if (cautionOf(studySenses(entry)[0])) return -1;
+    const [sense] = studySenses(entry);
+    if (cautionOf(sense)) return -1;
+    const kind = sense.pos.includes('exp') ? 'phrase' : 'word';
+    const uses = counted + (entry.sentences.length ? ASSUMED_WITH_EXAMPLE[kind] : 0);
+    if (!uses && GRIM.test(sense.glosses[0])) return -1;
     // Small counts are mostly chance, so they are only told apart roughly.
-    return RARE_WORD_STEP ** Math.floor(Math.log(counted) / Math.log(RARE_WORD_STEP));
+    return RARE_WORD_STEP ** Math.floor(Math.log(uses) / Math.log(RARE_WORD_STEP));
   }
   return _.sortBy(entries, [
     (entry) => -usefulness(entry),

@@ -24,9 +24,9 @@ const FEW = 4;
 
 /** @param {Probe} probe @returns {Lookup} */
 export function lookupFor(probe) {
-  const { band, text, form, romaji, pattern } = probe;
+  const { band, text, form, slip, romaji, pattern } = probe;
   const term = text.slice(1, -1);
-  if (form && !pattern) {
+  if (slip || (form && !pattern)) {
     return { probe, keys: [wordKey(term)], pick: (list) => postingsOfWord(list, hashOf(term)) };
   }
   if (romaji && band < BAND.prefix) {

@@ -46,7 +46,25 @@ const NOUN_ENDINGS = /** @type {const} */ ([
   [/^(\w+(?:[aiueo]\w|[cgvzl]))e$/, '$1ing'],
   [/^(\w{3,}(?:t|ss))e?$/, '$1ion'],
   [/^(\w{3,}[rvzt])e$/, '$1ation'],
+  [/^(\w{3,}[mtx])$/, '$1ation'],
+  [/^(\w{3,})y$/, '$1ication'],
+  [/^(\w{4,})$/, '$1ment'],
+  [/^(\w{3,}[sv])e$/, '$1al'],
+  [/^(\w{3,}[^\We])e?$/, '$1ance'],
+  [/^(\w{2,})de$/, '$1sion'],
+  [/duce$/, 'duction'],
+  [/ceed$/, 'cess'],
+  [/mit$/, 'mission'],
+  [/scribe$/, 'scription'],
   [/plain$/, 'planation'],
+  [/nounce$/, 'nunciation'],
+  [/arry$/, 'arriage'],
+]);
+
+const QUALITIES = /** @type {const} */ ([
+  [/^(\w{2,}[^\Wy])$/, '$1ness'],
+  [/^(\w{4,})y$/, '$1iness'],
+  [/gry$/, 'ger'],
 ]);
 
 /** British spellings, each with the American one, which every gloss has. */
@@ -86,6 +104,9 @@ export const adjectivesOf = (term) => (/e(?:r|st)$/.test(term) ? rewrite(term, C
 /** "cooking" for "cook", since 料理 has only the noun among its glosses. @param {string} term */
 export const nounsOf = (term) => rewrite(term, NOUN_ENDINGS);
 
+/** "sickness" for "sick" and "hunger" for "hungry", where Japanese uses a noun. @param {string} term */
+export const qualitiesOf = (term) => rewrite(term, QUALITIES);
+
 /** @param {string} term */
 export const americanSpellingsOf = (term) => rewrite(term, BRITISH_SPELLINGS);
 
@@ -114,5 +135,12 @@ const PLAIN_WORDS = new Map(
   }),
 );
 
-/** @param {string} term */
-export const plainWordsFor = (term) => [PLAIN_WORDS.get(term) ?? []].flat();
+/** "my friend" is 友達 too. @param {string} term */
+export const plainWordsFor = (term) =>
+  [PLAIN_WORDS.get(term) ?? /^(?:my|your) (\w+)$/.exec(term)?.[1] ?? []].flat();
+
+/** "thank you" for "thankyou", among much that is nothing. @param {string} term */
+export const partedInTwo = (term) =>
+  /^[a-z]{5,20}$/.test(term)
+    ? [...term.slice(3)].map((_, at) => `${term.slice(0, at + 2)} ${term.slice(at + 2)}`)
+    : [];

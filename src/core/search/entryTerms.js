@@ -21,6 +21,9 @@ const MARKED_CLASSES = ['prt', 'suf', 'pref', 'n-suf', 'n-pref', 'ctr', 'adj-pn'
 const HELPING_WORDS =
   /^(?:be|get|become|older|elder|younger) (?=\w{4,}$)|(?<=^\w{4,}) (?:for|to|at)$/;
 
+/** What a gloss says of a thing of Japan, and a learner does not: "Shinto shrine". */
+const OF_JAPAN = /^(?:shinto|buddhist|japanese(?: style)?) (?=\w{3,}$)/;
+
 /** The kana that the shown romaji spells, if not the reading: こんにちわ. @param {SourceEntry} entry */
 function asSaid(entry) {
   const spelled = readRomaji(fold(romanize(entry.reading, entry))).whole.map(({ kana }) => kana);
@@ -97,6 +100,15 @@ function mainGlosses(entry, firstSense) {
   ];
 }
 
+/**
+ * Japanese has a set phrase for many an English adjective: お腹が空く is simply "hungry".
+ * @param {Sense} sense @returns {PlacedTerm[]}
+ */
+function statesOf({ glosses }) {
+  const state = /^(?:be|get|become) (\w{4,})$/.exec(termsOf(glosses[0]).short)?.[1];
+  return state ? [[LINE.lead, state]] : [];
+}
+
 /** @param {SourceEntry} entry @returns {PlacedTerm[]} */
 function englishGlossTerms(entry) {
   const firstSense = mainSenseOf(entry);
@@ -113,9 +125,11 @@ function englishGlossTerms(entry) {
       placed(
         [mainLine(steps), short],
         [mainLine(steps + 1), short.replace(HELPING_WORDS, '')],
+        [LINE.main, short.replace(OF_JAPAN, '')],
         [LINE.minor, full],
       ),
     ),
+    ...(firstSense.pos.includes('exp') ? statesOf(firstSense) : []),
     ...entry.senses.flatMap((sense, index) =>
       (sense === firstSense ? [] : sense.glosses)
         .map(termsOf)

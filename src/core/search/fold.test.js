@@ -30,6 +30,14 @@ test.each(['が', 'きゃ', 'っ', '%', '_', "'", '"', '\\', '?', '。', '😀',
   (text) => expect(fold(text)).toBe(text),
 );
 
+test('plain words fold as they do when padded, which takes the long way', () => {
+  const plain = fc.string({ unit: fc.constantFrom(...'aZ9 ぁゖァヶヴー々一鿿'), minLength: 1 });
+  fc.assert(
+    fc.property(plain, (text) => fold(text) === fold(`\u200B${text}`)),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
 test('leaves nothing that the stored terms or index keys use as a mark', () => {
   const anyText = fc.string({ unit: 'binary', maxLength: 20 });
   fc.assert(

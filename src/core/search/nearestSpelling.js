@@ -77,3 +77,9 @@ export function nearestSpelling(word, lists) {
   }
   return word;
 }
+
+/** "untill" and "until". @param {string} a @param {string} b */
+export function differInDoubling(a, b) {
+  const [first, second] = [a, b].map((word) => word.replace(/(.)\1/g, '$1'));
+  return a !== b && first === second;
+}

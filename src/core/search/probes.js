@@ -6,12 +6,15 @@ import {
   americanSpellingsOf,
   isIrregularForm,
   nounsOf,
+  partedInTwo,
   plainWordsFor,
+  qualitiesOf,
   singularsOf,
   verbsOf,
 } from './english.js';
 import { englishTerms, fold, hasJapanese } from './fold.js';
 import { readRomaji } from './romaji.js';
+import { slipsOf, withDoubledConsonant } from './slips.js';
 import { plainSpellingsOf, withoutNotation } from './spellings.js';
 import { EDGE } from './terms.js';
 import { withAnyLength } from './vowelLength.js';
@@ -29,6 +32,7 @@ export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4,
  * @property {boolean} lesser Reads the query in a less likely way.
  * @property {number} distance Gives way to rarer words of its band, the more the higher this is.
  * @property {boolean} rivalsExact Puts a common word before an exact match that is far rarer.
+ * @property {boolean} slip Supposes a slip in Japanese. As a rival, it finds only common words.
  * @property {string[] | null} classes The entry must have one of them.
  * @property {string | null} form The conjugation that it undoes.
  */
@@ -47,6 +51,7 @@ const probe = (band, text, details = {}) => ({
   lesser: details.lesser ?? false,
   distance: details.distance ?? 0,
   rivalsExact: details.rivalsExact ?? false,
+  slip: details.slip ?? false,
   classes: details.classes ?? null,
   form: details.form ?? null,
 });
@@ -105,6 +110,12 @@ function romajiProbes(folded) {
       ...(departures ? [] : [probe(BAND.substring, kana, details)]),
     ];
   });
+  // A doubled consonant is hard to hear: "gakou" is likelier 学校 than 画工.
+  if (whole.length && !folded.includes(' ')) {
+    const details = { romaji: true, slip: true, rivalsExact: true, distance: 2 };
+    const doubled = withDoubledConsonant(whole[0].kana);
+    probes.push(...doubled.map((kana) => wholeTerm(BAND.near, kana, details)));
+  }
   for (const { kana, departures, next } of unfinished.slice(0, UNFINISHED_READINGS_TRIED)) {
     const details = { romaji: true, lesser: departures > 0 };
     probes.push(...next.map((more) => probe(BAND.prefix, EDGE + kana + more, details)));
@@ -142,7 +153,8 @@ function englishProbes(folded) {
       ...(isIrregularForm(full) && { rivalsExact: true, distance: 1 }),
     }),
     ...each(BAND.conjugated, adjectivesOf(full), ADJECTIVES),
-    ...each(BAND.conjugated, nounsOf(full), SURU_NOUNS),
+    ...each(BAND.conjugated, nounsOf(full), { ...SURU_NOUNS, rivalsExact: true }),
+    ...each(BAND.conjugated, qualitiesOf(full), { classes: ['n'], rivalsExact: true }),
     probe(BAND.wordStart, ` ${full}`),
     ...partsOfTerms(full),
   ];
@@ -172,4 +184,21 @@ export function probesFor(query) {
       : englishProbes(folded)),
     ...(/[a-zà-ū]/.test(bare) ? romajiProbes(bare) : []),
   ].sort((a, b) => a.band - b.band);
+}
+
+/**
+ * What else a query may be that is no word: Japanese with a slip, or two English words run together.
+ * @param {string} folded
+ */
+export function slipProbesFor(folded) {
+  const romaji = !hasJapanese(folded);
+  const japanese = slipsOf(folded)
+    .flatMap((kana) => [
+      wholeTerm(BAND.near, kana),
+      ...conjugationProbes(kana).filter(({ rivalsExact }) => rivalsExact),
+    ])
+    .map(({ text, classes, form }) =>
+      probe(BAND.near, text, { romaji, slip: true, classes, form }),
+    );
+  return [...partedInTwo(folded).map((term) => wholeTerm(BAND.exact, term)), ...japanese];
 }

@@ -1,3 +1,4 @@
+/** @import { Level } from '../levels.js' */
 /** @import { Probe } from './probes.js' */
 /** @import { Searchable } from './terms.js' */
 import { isCommon, postingOf, RANK_LIMIT, rankOf } from './postings.js';
@@ -71,7 +72,7 @@ export function matchEntry(entry, probes) {
   for (const probe of probes) {
     if (best && probe.band > Math.max(best.probe.band, BAND.near)) break;
     const position = probe.pattern ? terms.search(probe.pattern) : terms.indexOf(probe.text);
-    if (position < 0) continue;
+    if (position < 0 || (probe.slip && probe.rivalsExact && !entry.common)) continue;
     if (probe.classes && !classes.split(' ').some((code) => probe.classes?.includes(code)))
       continue;
     const line = lineAt(terms, position);
@@ -90,6 +91,13 @@ export const bestMatches = (matches) =>
     .sort((a, b) => a.place - b.place || a.entry.freqRank - b.entry.freqRank)
     .slice(0, MAX_RESULTS);
 
+/** @template T @param {T[]} items @param {number} from @param {number} to */
+function movedUp(items, from, to) {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+}
+
 /**
  * Moves up the best common word of the side that lost, so that the many verbs for "take" leave
  * room for 竹.
@@ -101,8 +109,19 @@ export function showBothSides(best) {
     ({ probe, entry }) =>
       probe.band === BAND.exact && entry.common && probe.romaji !== best[0].probe.romaji,
   );
-  if (at < OTHER_SIDE_BY) return best;
-  const shown = [...best];
-  shown.splice(OTHER_SIDE_BY - 1, 0, ...shown.splice(at, 1));
-  return shown;
+  return at < OTHER_SIDE_BY ? best : movedUp(best, at, OTHER_SIDE_BY - 1);
+}
+
+/**
+ * JMdict does not mark every beginner's word as common. Such a word still leads when it is the best
+ * exact match: "obasan" is おばさん before おばあさん.
+ * @template {Searchable} T
+ * @param {Match<T>[]} best
+ * @param {(entry: T) => Level | null} levelOf
+ */
+export function leadWithBeginnersWord(best, levelOf) {
+  const at = best.findIndex(({ probe }) => probe.band === BAND.exact);
+  if (at <= 0 || best[at].entry.common || best[at].line !== LINE.lead) return best;
+  const level = levelOf(best[at].entry);
+  return level === 'N5' || level === 'N4' ? movedUp(best, at, 0) : best;
 }

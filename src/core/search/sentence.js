@@ -1,5 +1,7 @@
 // Telling a sentence in the search box from a word that is half typed, and from nonsense.
 /** @import { TextWord } from '../split/splitWords.js' */
+/** @import { SearchResult } from './result.js' */
+import { isHiragana } from '../text/kana.js';
 import { readRomaji } from './romaji.js';
 
 const PARTICLE_OR_COUNT =
@@ -7,15 +9,34 @@ const PARTICLE_OR_COUNT =
 const ENDS_IN_PARTICLE = /..(?:[はがにでともへの]|から|まで|です.?)$/;
 const ROMAJI_PARTICLE = / (?:wa|ha|ga|w?o|ni|de|to|mo|h?e|no|ka|kara|made|desu)(?: |$)/;
 
+const LAST_PARTICLE = /(?:..[はをへ]| (?:wa|ga|w?o|ni|de|to|mo|e|no))$/;
+
 /**
- * Whether a query that starts some entries is still likelier to be several words: 水を, "eki de".
+ * Whether the nouns that are the whole query are so by chance: "kyou wa" is not 共和.
  * @param {string} folded
- * @param {{ common: boolean }[]} started
+ * @param {SearchResult[]} whole
  */
-export const looksLikeSentence = (folded, started) =>
-  PARTICLE_OR_COUNT.test(folded) ||
-  ROMAJI_PARTICLE.test(folded) ||
-  (ENDS_IN_PARTICLE.test(folded) && started.length > 0 && !started.some(({ common }) => common));
+const isWordAndParticle = (folded, whole) =>
+  LAST_PARTICLE.test(folded) &&
+  whole.every(
+    ({ pos, level, common, romaji }) =>
+      pos[0] === 'n' && !level && (romaji || (!common && isHiragana(folded))),
+  );
+
+/**
+ * Whether a query that finds some entries is still likelier to be several words: 水を, "eki de".
+ * @param {string} folded
+ * @param {SearchResult[]} found
+ */
+export function looksLikeSentence(folded, found) {
+  const whole = found.filter((result) => result.whole);
+  if (whole.length) return isWordAndParticle(folded, whole);
+  return (
+    PARTICLE_OR_COUNT.test(folded) ||
+    ROMAJI_PARTICLE.test(folded) ||
+    (ENDS_IN_PARTICLE.test(folded) && found.length > 0 && !found.some(({ common }) => common))
+  );
+}
 
 /** @type {Record<string, string>} */
 const PARTICLES = { wa: 'は', e: 'へ', o: 'を', dewa: 'では', niwa: 'には' };

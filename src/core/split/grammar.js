@@ -90,6 +90,10 @@ const RARER_FORMS = {
 };
 const ANY_ENDING = 0.5;
 
+/** みず is seldom 見ず. */
+const LITERARY_NEGATIVE = /^[ずぬ]$/;
+const LITERARY = 4;
+
 /** です and でしょう have entries of their own, which say more than "a form of だ". */
 const FORM_OF_COPULA = 3;
 
@@ -102,6 +106,7 @@ export function endingCost(chain) {
   for (let at = 0; at < chain.length; at++) {
     const { name, base, to } = chain[at];
     if (base === 'n' || name === 'question' || to === 'をする') return Infinity;
+    if (LITERARY_NEGATIVE.test(to)) cost += LITERARY;
     cost += base === 'cop' ? FORM_OF_COPULA : (RARER_FORMS[name] ?? ANY_ENDING);
   }
   return cost;

@@ -75,7 +75,8 @@ function toMatch(known, term, isKatakana, line) {
   return {
     known,
     role,
-    isAlsoSuffix: role === 'noun' && known.pos.some(isSuffixCode),
+    isAlsoSuffix:
+      role === 'noun' ? known.pos.some(isSuffixCode) : role === 'prefix' && known.hasSuffixSense(),
     cost: rarity + (spelling + whole),
     costAsFragment: rarity + (spelling + fragment),
   };

@@ -9,6 +9,7 @@ import { counterReading } from '../text/counts.js';
 import { readByContext } from './contextRules.js';
 import { roleOf } from './grammar.js';
 import { findMatches, HAS_KATAKANA } from './matches.js';
+import { fullNameAt, isLikeSurname, isTitleAt } from './names.js';
 import { readByFurigana, SCRIPT } from './passage.js';
 import { isReadAs } from './readings.js';
 
@@ -16,7 +17,7 @@ import { isReadAs } from './readings.js';
  * What splitting reads of an entry.
  * @typedef {Omit<Searchable, 'classes'> & Pick<Entry, 'id' | 'headword' | 'reading' | 'level'>
  *   & { pos: string[], wordClasses: string[], isRareForm: (term: string) => boolean, hasKanaSense: () => boolean,
- *   whole: () => Entry }} Known
+ *   hasSuffixSense: () => boolean, whole: () => Entry }} Known
  *
  * @typedef {object} Piece
  * @property {number} start
@@ -35,14 +36,11 @@ const COST = {
   name: 11.5,
   nameKanji: 8,
   surname: 10.5,
+  fullName: 11,
   beforeTitle: -9,
   foreignName: 15,
   foreignKana: 3.5,
 };
-
-/** 山田 is far more often a person than a rice field in the hills. */
-const LIKE_A_SURNAME =
-  /^[山川田中大小高上下松竹木石森西北原内井村青前][田川村山本木井野原島崎橋沢中下口]$/;
 
 /**
  * Two katakana among more, or a word half in katakana: the end of one word and the start of the next.
@@ -92,9 +90,6 @@ function addWords(passage, span, inflection, matches, pieces) {
 
 export const NUMERAL = '(?:\\d+(?:[,.]\\d+)*|[〇一二三四五六七八九十百千万億兆])+';
 
-/** What shows that the kanji before it are a name. */
-const TITLE =
-  /^(?:さん|さま|様|氏|くん|君|ちゃん|先生|選手|容疑者|被告|監督|首相|大臣|知事|社長|教授)/;
 const LONGEST_NAME = 4;
 
 /** Numbers, names and whatever else may be no word of the dictionary. @param {Passage} passage */
@@ -124,11 +119,13 @@ function otherPieces({ written, scripts }) {
     ) {
       add(at, 1, 'number', COST.number);
     }
+    const fullName = scripts[at + 2] === SCRIPT.kanji && fullNameAt(written, at);
+    if (fullName) add(at, fullName.length, 'noun', COST.fullName);
     for (let length = 1; length <= LONGEST_NAME; length++) {
       if (scripts[at + length - 1] !== SCRIPT.kanji) break;
-      const titled = TITLE.test(written.slice(at + length, at + length + 3));
+      const titled = isTitleAt(written, at + length);
       const cost = COST.name + COST.nameKanji * length + (titled ? COST.beforeTitle : 0);
-      const isSurname = length === 2 && LIKE_A_SURNAME.test(written.slice(at, at + length));
+      const isSurname = length === 2 && isLikeSurname(written.slice(at, at + length));
       add(at, length, 'noun', isSurname ? Math.min(cost, COST.surname) : cost);
     }
   }

@@ -216,6 +216,8 @@ export function unpackGlance(row, shown) {
 
 /** The tag uk, among the tags that follow a sense's glosses and word classes. */
 const KANA_TAG = /\],"[^"]*","(?:[^"]* )?uk[ "]/;
+/** The classes suf and n-suf, among those that follow a sense's glosses. */
+const SUFFIX_CLASS = /\],"[^"]*suf[ "]/;
 
 /** A class, since a text has thousands of these, and each would otherwise keep its own functions. */
 class KnownRow {
@@ -246,6 +248,10 @@ class KnownRow {
 
   hasKanaSense() {
     return KANA_TAG.test(this.row.packed);
+  }
+
+  hasSuffixSense() {
+    return SUFFIX_CLASS.test(this.row.packed);
   }
 
   whole() {

@@ -1,5 +1,6 @@
 /** @import { Candidate } from '../../core/search/candidates.js' */
 /** @import { EntryRow } from './dictionaryTables.js' */
+/** @import { Probe } from '../../core/search/probes.js' */
 /** @import { Match } from '../../core/search/rank.js' */
 /** @import { SearchResult } from '../../core/search/result.js' */
 /** @import { Database } from '../database.js' */
@@ -8,7 +9,13 @@ import { findCandidates, lookupFor, needlesFor } from '../../core/search/candida
 import { postingOf } from '../../core/search/postings.js';
 import { BAND, probesFor } from '../../core/search/probes.js';
 import { queryState } from '../../core/search/query.js';
-import { bestMatches, matchEntry, MAX_RESULTS, showBothSides } from '../../core/search/rank.js';
+import {
+  bestMatches,
+  leadWithBeginnersWord,
+  matchEntry,
+  MAX_RESULTS,
+  showBothSides,
+} from '../../core/search/rank.js';
 import { senseShown, toResult } from '../../core/search/result.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { unpackGlance } from './packedEntry.js';
@@ -25,7 +32,8 @@ export function toResults(matches) {
   const results = [];
   /** @type {SearchResult[]} */
   const odd = [];
-  showBothSides(bestMatches(matches)).forEach((match, at, all) => {
+  const best = leadWithBeginnersWord(bestMatches(matches), (row) => unpackGlance(row, 0).level);
+  showBothSides(best).forEach((match, at, all) => {
     const glance = unpackGlance(match.entry, senseShown(match));
     const { band } = match.probe;
     const isOdd = band >= BAND.prefix && cautionOf(glance) && !isEverydayWord(glance);
@@ -41,9 +49,15 @@ export function toResults(matches) {
  * @param {string} text
  * @returns {Promise<SearchResult[]>} The best 50 at most.
  */
-export async function searchDictionary(db, text) {
-  if (queryState(text) !== 'ready') return [];
-  const lookups = probesFor(text).map(lookupFor);
+export const searchDictionary = async (db, text) =>
+  queryState(text) === 'ready' ? searchByProbes(db, probesFor(text)) : [];
+
+/**
+ * @param {Database} db
+ * @param {Probe[]} probes In order of band.
+ */
+export async function searchByProbes(db, probes) {
+  const lookups = probes.map(lookupFor);
   /** @type {string[]} */
   const keys = [];
   lookups.forEach((lookup) => keys.push(...lookup.keys));

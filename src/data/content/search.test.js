@@ -31,6 +31,40 @@ describe('order', () => {
     expect(await headwords(db, 'eat')).toEqual(['食う', '喫', '食事', '食者', '外食', '肉']);
   });
 
+  test('of uncounted words, one with an example is first, and a grim one last', async () => {
+    const db = modelDictionary([
+      modelEntry('三人殺し さんにんごろし', 'triple murder', RARE),
+      modelEntry('三人称 さんにんしょう', 'third person', RARE),
+      modelEntry('三人組 さんにんぐみ', 'trio', { ...RARE, sentences: [{}] }),
+    ]);
+    expect(await headwords(db, '三人')).toEqual(['三人組', '三人称', '三人殺し']);
+  });
+
+  test.each([
+    ['obasan', ['おばさん', 'aunt', { ...RARE, level: 'N5' }], ['おばあさん', 'grandmother']],
+    ['gakou', ['学校 がっこう', 'school'], ['画工 がこう', 'painter', RARE]],
+    ['shrine', ['神社 じんじゃ', 'Shinto shrine'], ['殿堂 でんどう', 'palace; hall; shrine', RARE]],
+    [
+      'to marry',
+      ['結婚 けっこん', 'marriage', { pos: 'n vs' }],
+      ['娶る めとる', 'to marry', { ...RARE, pos: 'v5r' }],
+    ],
+    [
+      'hungry',
+      ['空腹 くうふく', 'hunger'],
+      ['飢える うえる', 'to starve; to famish; to be hungry'],
+    ],
+    [
+      'thirsty',
+      ['喉が渇く のどがかわく', 'to be thirsty', { ...RARE, pos: 'exp' }],
+      ['渇 かつ', 'dry; thirsty', RARE],
+    ],
+    ['my friend', ['友達 ともだち', 'friend'], ['モナミ', 'my friend', RARE]],
+  ])('%s leads with the word that a learner means', async (text, meant, other) => {
+    const found = await headwords(dictionaryOf(other, meant), text);
+    expect(found).toEqual([meant, other].map(([forms]) => forms.split(' ')[0]));
+  });
+
   test('an uncommon word with a caution ends its band, unless it is the query', async () => {
     const db = dictionaryOf(
       ['三人 ３人 さんにん', 'three people'],

@@ -4,12 +4,18 @@
 /** @import { Database } from '../database.js' */
 import keyBy from 'lodash/keyBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { isEverydayWord } from '../../core/dictionary/entry.js';
 import { deinflect } from '../../core/search/deinflect.js';
 import { fold, hasJapanese } from '../../core/search/fold.js';
-import { nearestSpelling, vocabularyKeysFor } from '../../core/search/nearestSpelling.js';
+import {
+  differInDoubling,
+  nearestSpelling,
+  vocabularyKeysFor,
+} from '../../core/search/nearestSpelling.js';
 import { isPartlyInKana, kanjiIn, kanjiKey } from '../../core/search/partKana.js';
 import { keyWordsOf } from '../../core/search/phrases.js';
 import { decodePostings } from '../../core/search/postings.js';
+import { slipProbesFor } from '../../core/search/probes.js';
 import { queryState } from '../../core/search/query.js';
 import { MAX_RESULTS } from '../../core/search/rank.js';
 import { entryResult } from '../../core/search/result.js';
@@ -18,10 +24,12 @@ import { plainText } from '../../core/text/markup.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { getEntries } from './entries.js';
 import { unpackEntry } from './packedEntry.js';
-import { searchDictionary } from './search.js';
+import { searchByProbes, searchDictionary } from './search.js';
 import { splitText } from './splitText.js';
 
 const MOST_ENGLISH_WORDS = 8;
+const MOST_SLIPS = 3;
+const PARTICLE = /^(?:[はがをにでともへのか]|から|まで|より|って)$/;
 const ENGLISH_SENTENCE = /^[a-z0-9,.'!?-]+(?: [a-z0-9,.'!?-]+)+$/;
 
 /** @param {Database} db @param {Segment[]} segments @returns {Promise<Answer['results']>} */
@@ -74,6 +82,10 @@ async function wordsPartlyInKana(db, folded) {
   });
 }
 
+/** がつこう, "ganbate", "thankyou". @param {Database} db @param {string} folded */
+const wordsWithSlip = async (db, folded) =>
+  (await searchByProbes(db, slipProbesFor(folded))).filter(isEverydayWord).slice(0, MOST_SLIPS);
+
 /** @param {Database} db @param {string} folded */
 async function respell(db, folded) {
   const words = folded.split(' ');
@@ -111,18 +123,26 @@ async function answerJapanese(db, text, partial) {
   const inKana = await wordsPartlyInKana(db, folded);
   const isWord = (inKana.length || partial.length) && !looksLikeSentence(folded, partial);
   const words = isWord ? [] : await wordsOfSentence(db, [{ text }]);
-  return answerOf(followedBy(words, [...inKana, ...partial]));
+  // Any kana can be cut into words, so only a word and its particle are likelier than a slip.
+  const slips =
+    words.length === 2 && PARTICLE.test(words[1].asTyped ?? '')
+      ? []
+      : await wordsWithSlip(db, folded);
+  return answerOf(followedBy(slips.length ? slips : words, [...inKana, ...partial]));
 }
 
 /** @param {Database} db @param {string} folded @param {SearchResult[]} partial */
 async function answerLatin(db, folded, partial) {
   const isSpaced = partial.length ? looksLikeSentence(folded, partial) : folded.includes(' ');
-  const spaced = isSpaced ? await wordsOfRomaji(db, folded) : [];
-  if (spaced.length || partial.length) return answerOf(followedBy(spaced, partial));
+  const meant = isSpaced ? await wordsOfRomaji(db, folded) : await wordsWithSlip(db, folded);
+  if (meant.length) return answerOf(followedBy(meant, partial));
 
   const respelled = await respell(db, folded);
-  const results = respelled === folded ? [] : await searchDictionary(db, respelled);
-  if (results.length) return answerOf(results, { respelled });
+  // "nitrobe" is a rare word half typed, but "untill" is hardly the start of "untilled".
+  const isTypo = partial.length ? differInDoubling(folded, respelled) : respelled !== folded;
+  const results = isTypo ? await searchDictionary(db, respelled) : [];
+  if (results.length) return answerOf(followedBy(results, partial), { respelled });
+  if (partial.length) return answerOf(partial);
   if (!folded.includes(' ')) return answerOf(await wordsOfRomaji(db, folded));
   const words = uniqBy(await wordsOfEnglish(db, folded), 'id');
   return answerOf(words, { byWord: words.length > 0 });
@@ -137,7 +157,8 @@ async function answerLatin(db, folded, partial) {
 export async function searchAnything(db, text) {
   const results = await searchDictionary(db, text);
   const folded = queryState(text) === 'ready' ? fold(text) : '';
-  const isHalfTyped = results.some(({ common }) => common) && !looksLikeSentence(folded, results);
-  if (!folded || isHalfTyped || results.some(({ whole }) => whole)) return answerOf(results);
+  const isWord =
+    results.some(({ whole, common }) => whole || common) && !looksLikeSentence(folded, results);
+  if (!folded || isWord) return answerOf(results);
   return hasJapanese(folded) ? answerJapanese(db, text, results) : answerLatin(db, folded, results);
 }

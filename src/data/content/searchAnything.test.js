@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
+import { modelDictionary, modelEntry } from '../../../testing/content/modelDictionary.js';
 import { withPhrases } from '../../core/search/answer.js';
 import { findPhrases } from '../../core/search/phrases.js';
 import { readPhraseIndex } from './phrases.js';
@@ -17,6 +18,8 @@ test.each([
   ['Watashi wa gakusei desu.', ['私', 'は', '学生', 'です']],
   ['gakko e ikimasu', ['学校', 'へ', '行く']],
   ['koohii o nomimasu', ['コーヒー', 'を', '飲む']],
+  ['mizu o', ['水', 'を']],
+  ['いぬが', ['犬', 'が']],
   ['1500円', ['円']],
 ])('%s is listed word by word', async (text, words) => {
   expect((await headwords(text)).slice(0, words.length)).toEqual(words);
@@ -40,7 +43,55 @@ test.each([
 });
 
 test.each([
+  ['がつこう', '学校'],
+  ['でんしや', '電車'],
+  ['ちよつと', 'ちょっと'],
+  ['おとおさん', 'お父さん'],
+  ['つずく', '続く'],
+  ['ともたち', '友達'],
+  ['まつてください', '待つ'],
+  ['kipu', '切符'],
+  ['wakata', '分かる'],
+  ['tabemas', '食べる'],
+  ['doshte', 'どうして'],
+  ['gomenasai', 'ごめんなさい'],
+  ['postoffice', '郵便局'],
+])('%s, with a slip, is %s', async (text, word) => {
+  expect((await headwords(text))[0]).toBe(word);
+});
+
+describe('beside rare words', () => {
+  const rare = { common: false };
+  const model = modelDictionary([
+    modelEntry('は', 'topic', { pos: 'prt', level: 'N5' }),
+    modelEntry('今日 きょう', 'today', { level: 'N5' }),
+    modelEntry('電話 でんわ', 'telephone', { level: 'N5' }),
+    modelEntry('でん', 'legend'),
+    modelEntry('まで', 'until'),
+    modelEntry('窒素 ちっそ', 'nitrogen'),
+    modelEntry('共和 きょうわ', 'republicanism'),
+    modelEntry('教派 きょうは', 'sect', rare),
+    modelEntry('不耕 ふこう', 'untilled', rare),
+    modelEntry('ニトロベンゼン', 'nitrobenzene', rare),
+  ]);
+
+  test.each([
+    ['kyou wa', ['今日', 'は', '共和', '教派']],
+    ['きょうは', ['今日', 'は', '教派']],
+    ['kyouwa', ['共和']],
+    ['den wa', ['電話']],
+    ['untill', ['まで', '不耕']],
+    ['nitrobe', ['ニトロベンゼン']],
+  ])('%s gives %j', async (text, words) => {
+    const { results } = await searchAnything(model, text);
+    expect(results.map(({ headword }) => headword)).toEqual(words);
+  });
+});
+
+test.each([
   ['hosptial', 'hospital'],
+  ['ohspital', 'hospital'],
+  ['ospital', null],
   ['libary', 'library'],
   ['tommorow', 'tomorrow'],
   ['post ofice', 'post office'],

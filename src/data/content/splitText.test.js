@@ -36,6 +36,9 @@ test.each([
 
 test.each([
   ['山田さんが来た', 'さん が 来た'],
+  ['大谷翔平が来た', 'が 来た'],
+  ['村上春樹の本', 'の 本'],
+  ['鈴木一郎先生', '先生'],
   ['ロドリゲスは学生だ', 'は 学生 だ'],
   ['𩸽😀を食べる', 'を 食べる'],
 ])('leaves the name or unknown run of %s plain', async (text, words) => {
@@ -61,6 +64,26 @@ test('a number stays in the word that shares its furigana', async () => {
   expect(await split('八時半[はちじはん]', db)).toMatchObject([
     { text: '八時半', reading: 'はちじはん', entries: [{ headword: '時半' }] },
   ]);
+});
+
+describe('a half after a count', () => {
+  const half = modelEntry('半 はん', 'half / and a half', { pos: 'n-pref' });
+  half.senses[1].pos = ['n-suf'];
+  const db = modelDictionary([
+    half,
+    modelEntry('時 じ', "o'clock", { pos: 'ctr' }),
+    modelEntry('時間 じかん', 'hour'),
+    modelEntry('時半 じはん', 'half past', { pos: 'suf' }),
+    modelEntry('間半 まなか', 'half a ken'),
+  ]);
+
+  test.each([
+    ['三時間半', ['さんじかん', 'はん']],
+    ['八時半', ['はちじはん']],
+    ['4時半', ['よじはん']],
+  ])('%s is read %j', async (text, readings) => {
+    expect((await split(text, db)).map(({ reading }) => reading)).toEqual(readings);
+  });
 });
 
 describe('with homographs', () => {
