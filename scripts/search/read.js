@@ -9,7 +9,8 @@ await answerLines(async (text) => {
   const words = (await splitText(db, [{ text }])).map(({ start, end, candidates, reading }) => ({
     start,
     end,
-    ...candidates[0],
+    id: candidates[0].id,
+    form: candidates[0].form,
     reading,
   }));
   return { text, words };

@@ -35,8 +35,8 @@ export function encodePostings(numbers) {
   return text;
 }
 
-/** @param {string} text */
-export function decodePostings(text) {
+/** @param {string} text @param {number} limit It stops at the first number that reaches this. */
+export function decodePostings(text, limit = Infinity) {
   const numbers = [];
   let number = 0;
   let weight = 1;
@@ -44,7 +44,9 @@ export function decodePostings(text) {
     const digit = text.charCodeAt(at) - FIRST_CHARACTER;
     number += (digit % BASE) * weight;
     weight = digit < BASE ? 1 : weight * BASE;
-    if (digit < BASE) numbers.push(number);
+    if (digit >= BASE) continue;
+    if (number >= limit) break;
+    numbers.push(number);
   }
   return numbers;
 }
@@ -54,6 +56,6 @@ export const underFingerprint = (fingerprint, posting) => fingerprint * POSTING_
 
 /** @param {string} list @param {number} fingerprint */
 export const postingsInBucket = (list, fingerprint) =>
-  decodePostings(list)
-    .filter((number) => Math.floor(number / POSTING_LIMIT) === fingerprint)
+  decodePostings(list, underFingerprint(fingerprint + 1, 0))
+    .filter((number) => number >= underFingerprint(fingerprint, 0))
     .map((number) => number % POSTING_LIMIT);

@@ -16,7 +16,7 @@ import { isReadAs } from './readings.js';
 /**
  * What splitting reads of an entry.
  * @typedef {Omit<Searchable, 'classes'> & Pick<Entry, 'id' | 'headword' | 'reading' | 'level'>
- *   & { pos: string[], wordClasses: string[], isRareForm: (term: string) => boolean, hasKanaSense: () => boolean,
+ *   & { pos: string[], firstClass: string, wordClasses: string[], isRareForm: (term: string) => boolean, hasKanaSense: () => boolean,
  *   hasSuffixSense: () => boolean, whole: () => Entry }} Known
  *
  * @typedef {object} Piece

@@ -15,7 +15,8 @@ import { isReadAs, usualReading } from './readings.js';
  * @typedef {object} TextWord
  * @property {number} start In UTF-16 units of the text as given.
  * @property {number} end
- * @property {{ id: number, form: string | null }[]} candidates The likeliest first.
+ * @property {(Pick<Known, 'id' | 'level' | 'firstClass'> & { form: string | null })[]} candidates
+ *   The likeliest first.
  * @property {string | null} reading Of the whole word as it stands, in hiragana, where it is sure.
  */
 
@@ -106,7 +107,13 @@ function toCandidates(pieces) {
   for (let at = 0; at < pieces.length && candidates.length < MOST_CANDIDATES; at++) {
     const { word } = pieces[at];
     if (!word || candidates.some(({ id }) => id === word.known.id)) continue;
-    candidates.push({ id: word.known.id, form: word.inflection && nameOf(word.inflection.chain) });
+    const { id, level, firstClass } = word.known;
+    candidates.push({
+      id,
+      level,
+      firstClass,
+      form: word.inflection && nameOf(word.inflection.chain),
+    });
   }
   return candidates;
 }

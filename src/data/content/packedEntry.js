@@ -232,6 +232,7 @@ class KnownRow {
     this.headword = headword;
     this.reading = reading;
     this.level = level;
+    this.firstClass = unpackCodes(firstSense[1])[0];
     this.wordClasses = unpackCodes(row.classes);
     this.pos = unpackCodes(senseAt(row, firstSense, mainSense)[1]);
   }

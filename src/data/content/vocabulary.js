@@ -1,6 +1,5 @@
 /** @import { Segment } from '../../core/dictionary/entry.js' */
 import { plainText } from '../../core/text/markup.js';
-import { getEntries } from './entries.js';
 import { splitText } from './splitText.js';
 
 /** Few statements for a long text, yet none so slow that the screen stands still. */
@@ -24,15 +23,14 @@ export async function getVocabulary(db, blocks) {
     batches[batches.length - 1].push(...segments, { text: '\n' });
     room -= plainText(segments).length;
   }
-  /** @type {Map<number, { id: number, level: import('../../core/levels.js').Level | null, isGrammar: boolean, count: number }>} */
+  /** @type {Map<number, { id: number, level: import('../../core/levels.js').Level | null, count: number }>} */
   const words = new Map();
   for (const batch of batches) {
-    const ids = (await splitText(db, batch)).flatMap(({ candidates }) => candidates[0]?.id ?? []);
-    const unmet = [...new Set(ids)].filter((id) => !words.has(id));
-    for (const { id, level, senses } of await getEntries(db, unmet)) {
-      words.set(id, { id, level, isGrammar: GRAMMAR.test(senses[0].pos[0]), count: 0 });
+    for (const { candidates } of await splitText(db, batch)) {
+      const { id, level, firstClass } = candidates[0];
+      if (GRAMMAR.test(firstClass)) continue;
+      words.set(id, { id, level, count: (words.get(id)?.count ?? 0) + 1 });
     }
-    for (const word of ids.flatMap((id) => words.get(id) ?? [])) word.count += 1;
   }
-  return [...words.values()].filter(({ isGrammar }) => !isGrammar);
+  return [...words.values()];
 }
