@@ -1,5 +1,6 @@
 /** @import { Probe } from './probes.js' */
 import { isHiragana } from '../text/kana.js';
+import { hasJapanese } from './fold.js';
 import { bestKey, bucketOfSound, gramsIn, hashOf } from './indexKeys.js';
 import { decodePostings, postingsInBucket } from './postings.js';
 import { BAND } from './probes.js';
@@ -26,7 +27,8 @@ const FEW = 4;
 export function lookupFor(probe) {
   const { band, text, form, slip, romaji, pattern } = probe;
   const term = text.slice(1, -1);
-  if (slip || (form && !pattern)) {
+  // The word lists have only Japanese, and so lack the OK of OKする.
+  if (slip || (form && !pattern && hasJapanese(term))) {
     return { probe, keys: [wordKey(term)], pick: (list) => postingsOfWord(list, hashOf(term)) };
   }
   if (romaji && band < BAND.prefix) {

@@ -31,6 +31,11 @@ describe('order', () => {
     expect(await headwords(db, 'eat')).toEqual(['食う', '喫', '食事', '食者', '外食', '肉']);
   });
 
+  test('a word in Latin letters is found with する', async () => {
+    const db = dictionaryOf(['ＯＫ オーケー', 'approval', { pos: 'n vs' }]);
+    expect(await headwords(db, 'OKしなくて')).toEqual(['ＯＫ']);
+  });
+
   test('of uncounted words, one with an example is first, and a grim one last', async () => {
     const db = modelDictionary([
       modelEntry('三人殺し さんにんごろし', 'triple murder', RARE),
