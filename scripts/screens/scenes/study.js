@@ -45,6 +45,8 @@ export default async function study({ page, learner, picture, url }) {
   await learner.press('Back');
   await learner.press('Back');
   await learner.openTab('Dictionary');
+  // The tab reads its search again as it comes to the front, and that must not be what fails.
+  await page.waitForTimeout(500);
   await page.evaluate(() => {
     Worker.prototype.postMessage = () => {
       throw new Error('disk I/O error');

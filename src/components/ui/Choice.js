@@ -13,8 +13,9 @@ import { Tappable } from './Tappable.js';
  * @param {Value} props.value
  * @param {(value: Value) => void} props.onChange
  * @param {(value: Value) => string} [props.nameOf]
+ * @param {boolean} [props.inThirds] For more options than one line holds, so that none stands alone.
  */
-export function Choice({ label, options, value, onChange, nameOf = String }) {
+export function Choice({ label, options, value, onChange, nameOf = String, inThirds }) {
   const { colors } = useTheme();
   const chosen = { backgroundColor: colors.primary, borderColor: colors.primary };
   const other = { backgroundColor: colors.surface, borderColor: colors.outline };
@@ -26,7 +27,7 @@ export function Choice({ label, options, value, onChange, nameOf = String }) {
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.option, option === value ? chosen : other]}
+          style={[styles.option, inThirds && styles.third, option === value ? chosen : other]}
         >
           <AppText bold centered color={option === value ? 'onPrimary' : 'text'}>
             {nameOf(option)}
@@ -39,5 +40,6 @@ export function Choice({ label, options, value, onChange, nameOf = String }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  third: { minWidth: '30%' },
   option: { flexGrow: 1, paddingHorizontal: SPACE.xs, borderWidth: 1, borderRadius: RADIUS.md },
 });

@@ -25,6 +25,7 @@ export const FilterPanel = ({ filter, onChange }) => (
   <View style={styles.panel}>
     <NamedChoice
       label="Show"
+      inThirds
       options={keysOf(STATUSES)}
       nameOf={(status) => STATUSES[status].name}
       value={filter.status}
