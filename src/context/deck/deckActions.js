@@ -32,7 +32,7 @@ export const changeDeck = (change) =>
  * @param {number[]} cardIds
  * @returns {Thunk}
  */
-export const withdrawUndoOf = (cardIds) => async (dispatch, getState) => {
+const withdrawUndoOf = (cardIds) => async (dispatch, getState) => {
   const { lastGrade } = getState().review;
   if (lastGrade && cardIds.includes(lastGrade.before.id)) dispatch(undoWithdrawn());
 };

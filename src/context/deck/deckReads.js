@@ -13,7 +13,7 @@ import { tallyItems } from '../../data/learner/known.js';
  * @import { Track } from '../../core/lessons/tracks.js'
  */
 
-export const FORECAST_DAYS = 28;
+const FORECAST_DAYS = 28;
 const REVIEWS_SHOWN = 100;
 
 /** All that a track teaches on cards. @param {Databases['content']} content @param {Track} track */

@@ -16,7 +16,7 @@ export const LEARNER_TABLES = /** @type {const} */ ([
 ]);
 
 /** @type {Statement[]} */
-export const EMPTY_EVERY_TABLE = LEARNER_TABLES.map((table) => [`DELETE FROM ${table}`]);
+const EMPTY_EVERY_TABLE = LEARNER_TABLES.map((table) => [`DELETE FROM ${table}`]);
 
 /** @param {Database} db */
 export const clearProgress = (db) => db.batch(EMPTY_EVERY_TABLE);
