@@ -3,21 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { KanaDrill } from '../../components/kana/KanaDrill.js';
 import { LessonRow } from '../../components/lessons/LessonRow.js';
 import { RoundSummary } from '../../components/tests/RoundSummary.js';
-import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
-import { Section } from '../../components/ui/Section.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Toggle } from '../../components/ui/Toggle.js';
 import { useKanaProgress } from '../../context/kana/kanaQueries.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { kanaChart, kanaKeys, SCRIPTS, scriptName } from '../../core/kana/kanaChart.js';
-import { KNOWN_AFTER } from '../../core/kana/kanaDrill.js';
+import { kanaKeys, SCRIPTS, scriptName } from '../../core/kana/kanaChart.js';
 import { lessonsOf } from '../../core/kana/kanaLessons.js';
-import { KanaGrid } from './KanaGrid.js';
+import { KanaChart } from './KanaChart.js';
 
 /**
  * @import { KanaProgress } from '../../context/kana/kanaReads.js'
@@ -71,19 +68,7 @@ export function KanaScreen({ navigation, route }) {
     >
       <Page key={view}>
         <Choice label="View" options={VIEWS} value={view} onChange={setView} />
-        {progress && view === 'Chart' && (
-          <>
-            {kanaChart(progress.script).map(({ title, rows }) => (
-              <Section key={title} title={title}>
-                <KanaGrid rows={rows} progress={progress} onOpen={write} />
-              </Section>
-            ))}
-            <AppText variant="small" color="muted">
-              Tap a kana to hear and write it. Its bar fills with {KNOWN_AFTER} right answers in a
-              row, and a pen marks those that you have written.
-            </AppText>
-          </>
-        )}
+        {progress && view === 'Chart' && <KanaChart progress={progress} onOpen={write} />}
         {progress && view === 'Lessons' && (
           <>
             <SettingRow label="Kana first" hint="Home offers these lessons before any others.">

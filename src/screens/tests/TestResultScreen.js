@@ -111,7 +111,7 @@ export function TestResultScreen({ navigation, route: { params } }) {
         data={mistakes}
         renderItem={({ item }) => <MistakeRow mistake={item} />}
         ListHeaderComponent={<Scores {...result} />}
-        initialNumToRender={4}
+        initialNumToRender={2}
         contentContainerStyle={styles.page}
       />
     </Screen>
