@@ -6,7 +6,10 @@ import { WHOLE_DECK } from '../../core/deck/filter.js';
 import { whatComesNext } from '../../core/review/advice.js';
 import { isDeckEmpty } from '../../core/review/queue.js';
 import { AGAIN, GOOD } from '../../core/review/scheduler.js';
+import { importCards } from '../import/importActions.js';
+import { readLesson } from '../lessons/lessonReads.js';
 import { undoGrade } from '../review/reviewActions.js';
+import { changeSettings } from '../settings/settingsActions.js';
 import { addToDeck, removeFromDeck, resetToNew, setSuspended, writeNote } from './deckActions.js';
 import {
   readCardWithHistory,
@@ -146,5 +149,35 @@ describe.each(['android', 'ios'])('on %s', (os) => {
       { state: 'review', reps: 1 },
       { state: 'new', note: 'mine' },
     ]);
+  });
+
+  test('undoing keeps a card that was imported as known', async () => {
+    await app.dispatch(importCards(OWN, 'known'));
+    await app.dispatch(unmarkKnown(OWN));
+    expect(await list({ kind: 'own' })).toMatchObject([{ state: 'new' }, { state: 'new' }]);
+  });
+
+  test('undoing keeps a card whose lesson was finished since, which adds none again', async () => {
+    const [word] = (await readLesson(app.databases, (await app.nextLesson()).id)).subjects;
+    await app.dispatch(markKnown([word]));
+    await app.finishNextLesson();
+    await app.dispatch(unmarkKnown([word]));
+    expect(await readCardWithHistory(app.databases, word)).toMatchObject({
+      card: { state: 'new' },
+    });
+  });
+
+  test.each([
+    ['removed', (card) => removeFromDeck([card.id])],
+    ['suspended', (card) => setSuspended([card.id], true)],
+    ['marked as known', (card) => markKnown([card])],
+  ])('an undone card that is %s lets no other past the limit', async (_name, change) => {
+    const { card } = app;
+    await app.grade(GOOD);
+    await app.dispatch(changeSettings({ newPerDay: 0 }));
+    await app.dispatch(undoGrade());
+    expect(app.card.id).toBe(card.id);
+    await app.dispatch(change(card));
+    expect([app.counts.newAvailable, app.card]).toEqual([0, undefined]);
   });
 });

@@ -34,8 +34,9 @@ export const finishLesson = ({ id, type }, cards) =>
   saveChange(['lessons', 'cards'], async (dispatch, getState, { databases: { learner } }) => {
     const visit = visitTo(id, getState());
     const wasFinished = (await getFinishedLessons(learner)).has(id);
-    const added = wasFinished ? [] : await withoutCards(learner, cards);
-    await saveFinishedLesson(learner, visit, added);
+    const earned = wasFinished ? [] : cards;
+    const added = await withoutCards(learner, earned);
+    await saveFinishedLesson(learner, visit, earned);
     // Undoing an earlier grade would now take back a day of streak that the lesson has earned.
     dispatch(undoWithdrawn());
     await dispatch(recordStudy(visit.now));

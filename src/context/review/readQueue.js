@@ -1,4 +1,5 @@
 import { getSubjects } from '../../data/content/subjects.js';
+import { getCard } from '../../data/learner/cards.js';
 import { countQueue, getNextCard } from '../../data/learner/queue.js';
 
 /**
@@ -12,8 +13,11 @@ import { countQueue, getNextCard } from '../../data/learner/queue.js';
  */
 export async function readQueue({ content, learner }, { newPerDay, day, frontId, owed }) {
   const counts = await countQueue(learner, Date.now(), newPerDay, day);
-  if (owed?.state === 'new' && counts.newWaiting) counts.newAvailable ||= 1;
-  const card = await getNextCard(learner, counts, owed?.id ?? frontId);
+  // It may have been removed, suspended or marked as known since.
+  const stored = owed && (await getCard(learner, owed));
+  const isOwed = stored && !stored.suspended && stored.state === owed.state;
+  if (isOwed && stored.state === 'new') counts.newAvailable ||= 1;
+  const card = await getNextCard(learner, counts, isOwed ? stored.id : frontId);
   if (!card) return { counts, current: null };
   const [subject = null] = await getSubjects(content, [card]);
   return { counts, current: { card, subject } };

@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize.js';
 import { dayOf } from '../../core/days.js';
 import { knownSchedule, lastKnownDay, LEARNT_DAYS, spreadKnown } from '../../core/deck/known.js';
 import { itemId } from '../../core/item.js';
+import { SOURCE } from '../../core/review/card.js';
 import { insertCards, isAmong, reschedule, selectCards, writeIn } from './cards.js';
 import { getForecast } from './forecast.js';
 
@@ -14,6 +15,17 @@ import { getForecast } from './forecast.js';
 
 /** Marked as known, and not graded since. */
 export const IS_KNOWN = 'known_at IS NOT NULL AND reps = 0';
+
+/** Made by "I know this" and not by an import, with no note, and of no lesson finished since. */
+const IS_ONLY_MARKED = `known_at = created_at AND source <> ${SOURCE.import} AND note IS NULL`;
+
+/**
+ * Has the items' cards outlast `undoKnown`, as if they had been there before they were marked.
+ * @param {Item[]} items @returns {import('../database.js').Statement}
+ */
+export const keepIfUnmarked = (items) => [
+  `UPDATE card SET known_at = created_at + 1 WHERE known_at = created_at AND ${isAmong(items)}`,
+];
 
 /**
  * How far the learner is with some items. `unseen` ones have no card, or a new one.
@@ -65,8 +77,8 @@ export async function saveKnown(db, cards, source, now) {
 }
 
 /**
- * Undoes `saveKnown` for the items that have not been graded since. A card that it added goes,
- * unless it has a note by now. Any other is new again, in its old place in the queue.
+ * Undoes `saveKnown` for the items that have not been graded since. A card that is in the deck for
+ * no other reason goes. Any other is new again, in its old place in the queue.
  * @param {Database} db @param {Item[]} items
  * @param {Item[]} [discarded] Their cards go in any case, if they have never been graded.
  */
@@ -80,7 +92,7 @@ export async function undoKnown(db, items, discarded = []) {
   const ids = await idsOf(items, IS_KNOWN);
   await db.batch([
     ...writeIn('DELETE FROM card WHERE id', await idsOf(discarded, neverGraded)),
-    ...writeIn('DELETE FROM card WHERE known_at = created_at AND note IS NULL AND id', ids),
+    ...writeIn(`DELETE FROM card WHERE ${IS_ONLY_MARKED} AND id`, ids),
     ...writeIn(
       `UPDATE card SET state = 'new', interval_days = 0, due_at = created_at, introduced_at = NULL,
         known_at = NULL WHERE id`,

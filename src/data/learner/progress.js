@@ -1,5 +1,6 @@
 import { SOURCE } from '../../core/review/card.js';
-import { insertCard } from './cards.js';
+import { insertCards } from './cards.js';
+import { keepIfUnmarked } from './known.js';
 
 /**
  * @import { Database, Statement } from '../database.js'
@@ -54,7 +55,7 @@ const moveTo = ({ lessonId, target, now }, position) => [
 /** @param {Database} db @param {Visit} visit @param {number} position */
 export const saveLessonPosition = (db, visit, position) => db.batch(moveTo(visit, position));
 
-/** @param {Database} db @param {Visit} visit @param {NewCard[]} cards */
+/** A card that is there already keeps its schedule. @param {Database} db @param {Visit} visit @param {NewCard[]} cards */
 export const saveFinishedLesson = (db, visit, cards) =>
   db.batch([
     ...moveTo(visit, 0),
@@ -62,5 +63,6 @@ export const saveFinishedLesson = (db, visit, cards) =>
       'UPDATE lesson_progress SET completed_at = ? WHERE lesson_id = ?',
       [visit.now, visit.lessonId],
     ],
-    ...cards.map((card) => insertCard(card, SOURCE.lesson, visit.now)),
+    ...insertCards(cards, SOURCE.lesson, visit.now),
+    keepIfUnmarked(cards),
   ]);
