@@ -28,7 +28,6 @@ const Event = ({ at, what, color, outcome }) => (
 /** @param {NonNullable<Awaited<ReturnType<typeof import('../../context/deck/deckReads.js').readCardWithHistory>>>} props */
 export function CardHistory({ card, history }) {
   const earlier = card.reviews - history.length;
-  // A card that was reset and then marked has reviews from before that, which `reps` leaves out.
   const events = history.map(({ id, grade, day, newInterval }) => (
     <Event
       key={id}
@@ -38,6 +37,7 @@ export function CardHistory({ card, history }) {
       outcome={newInterval ? countOf(newInterval, 'day') : `${RELEARN_MINUTES} min`}
     />
   ));
+  // A card that was reset and then marked has reviews from before that, which `reps` leaves out.
   return (
     <View style={styles.events}>
       {events.slice(0, card.reps)}

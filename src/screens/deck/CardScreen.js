@@ -48,7 +48,8 @@ export function CardScreen({ navigation, route: { params } }) {
       <Page>
         <FacePanel face={{ ...card, meaning: card.sense ?? card.meaning }} />
         <Section title="Your note">
-          <NoteField key={card.id} card={card} />
+          {/* A card that is added again can get the id that it had. */}
+          <NoteField key={`${card.id} ${card.createdAt}`} card={card} />
         </Section>
         <Section title={`Schedule · ${cardStatus(card, now).text}`}>
           <Figures

@@ -34,7 +34,7 @@ export function DeckScreen({ navigation }) {
   const [isFiltering, setFiltering] = useState(false);
   const list = useRef(/** @type {import('react-native').FlatList | null} */ (null));
   const page = useDeckPage(asked);
-  const selection = useSelection();
+  const selection = useSelection(page?.filter);
   const { chosen, toggle, clear } = selection;
 
   // What is selected is always among what is listed, so nothing out of sight can be removed.

@@ -8,7 +8,6 @@ import { Section } from '../../components/ui/Section.js';
 import { useProgress } from '../../context/deck/deckQueries.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { dayOf } from '../../core/days.js';
 import { LEARNT_DAYS } from '../../core/deck/known.js';
 import { trackName } from '../../core/lessons/tracks.js';
 import { percentOf } from '../../core/text/wording.js';
@@ -43,8 +42,8 @@ function LevelProgress({ level, ...tally }) {
 
 /** @param {import('../../navigations/routes.js').StackProps<'Progress'>} props */
 export function ProgressScreen({ navigation }) {
-  const { now, due } = useQueueCounts();
-  const today = dayOf(now);
+  // The day that `due` is for, which a sitting keeps past midnight.
+  const { day: today, due } = useQueueCounts();
   const progress = useProgress(today);
   return (
     <Screen title="Progress" onBack={navigation.goBack}>

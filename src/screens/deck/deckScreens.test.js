@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { join } from 'node:path';
+import { AppState } from 'react-native';
+import { DatabaseSync } from '../../../scripts/sqlite/nodeDatabase.js';
+import { local } from '../../../testing/localTime.js';
+import { device } from '../../../testing/native/device.js';
 import { fileDialogs } from '../../../testing/native/fileDialogs.js';
-import { installApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
+import { installApp, letAppRest, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
 
 describe.each(['android', 'ios'])('on %s', (os) => {
   beforeEach(() => installApp(os));
@@ -38,4 +43,118 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Home', 'tab');
     await sees('All caught up');
   });
+});
+
+describe('with one word in the deck', () => {
+  /** It runs on from there, or no pause in typing would end. */
+  function setClock(time) {
+    const offset = local(time) - new Date().getTime();
+    jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offset);
+  }
+  const appGoes = (state) =>
+    act(async () => AppState.addEventListener.mock.calls.forEach(([, listen]) => listen(state)));
+  const noteField = () => screen.findByLabelText('Your note', {}, PATIENT);
+
+  function storedNote() {
+    const db = new DatabaseSync(join(device.folders.learner, 'learner.db'));
+    const { note } = db.prepare('SELECT note FROM card').get();
+    db.close();
+    return note;
+  }
+  async function typeNote(text) {
+    await press('Deck');
+    await press(/^食べる/);
+    await fireEvent.changeText(await noteField(), text);
+  }
+
+  beforeEach(async () => {
+    // Or `appGoes` would also wake the apps of earlier tests.
+    AppState.addEventListener.mockClear();
+    setClock('2027-03-01 23:55');
+    await installApp('android');
+    await press('Dictionary', 'tab');
+    await fireEvent.changeText(screen.getByLabelText('Search the dictionary'), 'taberu');
+    await press(/^食べる/);
+    await press('Add to flashcards');
+    await sees('In deck');
+    await press('Back');
+    await press('Review', 'tab');
+  });
+  afterEach(() => Date.now.mockRestore());
+
+  test('a note is saved as the app is left, after which no timer may run', async () => {
+    await typeNote('my note');
+    await appGoes('background');
+    await letAppRest();
+    expect(storedNote()).toBe('my note');
+  });
+
+  test('a note that found no room is saved when its screen is left', async () => {
+    await typeNote('my note');
+    device.setStorageFull(true);
+    await fireEvent(await noteField(), 'blur');
+    await sees(/free space/);
+    device.setStorageFull(false);
+    await press('Back');
+    await waitFor(() => expect(storedNote()).toBe('my note'), PATIENT);
+  });
+
+  test('a card that is removed and added again does not show the old note', async () => {
+    await typeNote('my note');
+    await fireEvent(await noteField(), 'blur');
+    await press('Open the word');
+    await press('In deck');
+    await press('Remove card');
+    await press('Add to flashcards');
+    await sees('In deck');
+    await press('Back');
+    await letAppRest();
+    expect(await noteField()).toHaveDisplayValue('');
+  });
+
+  describe('that falls due at midnight', () => {
+    beforeEach(async () => {
+      await press('Show');
+      await press('Good, 1 day');
+      await sees('100% remembered in 1 review');
+      await press('Deck');
+    });
+
+    test('an open list of due cards gains it', async () => {
+      await press('Filter');
+      await press('Due', 'radio');
+      await press('Show the cards');
+      await sees('No cards match');
+      setClock('2027-03-02 08:00');
+      await appGoes('active');
+      await sees('1 card · Due');
+    });
+
+    test('Progress counts it while Review keeps to the day before', async () => {
+      setClock('2027-03-02 00:05');
+      await appGoes('active');
+      await press('Progress');
+      await sees(/^1 review in the next 4 weeks/);
+    });
+  });
+});
+
+test('cards selected from a list that is being replaced are not selected in the next', async () => {
+  await installApp('android');
+  await press('Import from Anki');
+  fileDialogs.choose('words.csv', '食べる,たべる,to eat\n学校,がっこう,school');
+  await press('Choose a file');
+  await press('Add as new');
+  await press('Done');
+  await press('Review', 'tab');
+  await press('Deck');
+  await press('Select');
+  await press('Filter');
+  await letAppRest();
+  // The second tap comes before the narrower list has been read.
+  await fireEvent.press(screen.getByRole('radio', { name: 'Kanji' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Select all' }));
+  await sees('No cards match');
+  await letAppRest();
+  expect(screen.getByText(/selected$/)).toHaveTextContent('0 cards selected');
 });

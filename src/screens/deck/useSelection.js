@@ -1,24 +1,40 @@
+import isEqual from 'lodash/isEqual.js';
 import { useCallback, useState } from 'react';
 
-/** @typedef {Pick<import('../../core/review/card.js').Card, 'id' | 'suspended'>} Chosen */
+/**
+ * @import { DeckFilter } from '../../core/deck/filter.js'
+ * @typedef {Pick<import('../../core/review/card.js').Card, 'id' | 'suspended'>} Chosen
+ * @typedef {{ from?: DeckFilter, cards: Map<number, Chosen> }} Selection
+ */
 
-/** The cards that are ticked in the list, by id. `chosen` is null outside of selecting. */
-export function useSelection() {
-  const [chosen, setChosen] = useState(/** @type {Map<number, Chosen> | null} */ (null));
+/** @type {Selection} */
+const NONE = { cards: new Map() };
+
+/** @param {Selection | null} selection @param {DeckFilter} [listed] */
+const cardsIn = (selection, listed) =>
+  selection && (isEqual(selection.from, listed) ? selection : NONE).cards;
+
+/**
+ * The cards that are ticked in the list, by id. `chosen` is null outside of selecting.
+ * @param {DeckFilter} [listed] A list stays until the next is read, and what is ticked in it goes with it.
+ */
+export function useSelection(listed) {
+  const [selection, setSelection] = useState(/** @type {Selection | null} */ (null));
   const toggle = useCallback(
     (/** @type {Chosen} */ card) =>
-      setChosen((before) => {
-        const after = new Map(before);
-        return after.delete(card.id) ? after : after.set(card.id, card);
+      setSelection((before) => {
+        const cards = new Map(cardsIn(before, listed));
+        if (!cards.delete(card.id)) cards.set(card.id, card);
+        return { from: listed, cards };
       }),
-    [],
+    [listed],
   );
   return {
-    chosen,
+    chosen: cardsIn(selection, listed),
     toggle,
-    clear: useCallback(() => setChosen((before) => before && new Map()), []),
+    clear: useCallback(() => setSelection((before) => before && NONE), []),
     choose: (/** @type {Chosen[]} */ cards) =>
-      setChosen(new Map(cards.map((card) => [card.id, card]))),
-    end: () => setChosen(null),
+      setSelection({ from: listed, cards: new Map(cards.map((card) => [card.id, card])) }),
+    end: () => setSelection(null),
   };
 }
