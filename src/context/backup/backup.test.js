@@ -217,6 +217,16 @@ describe('nothing changes', () => {
   });
 });
 
+test('a backup holds the settings that could not be read at launch', async () => {
+  await (await startWithCards(NOON, 'android')).dispatch(changeSettings({ theme: 'dark' }));
+  keyValueStore.failReads = true;
+  const app = await startApp();
+  keyValueStore.failReads = false;
+  await app.dispatch(saveBackup());
+  await restore(app, fileDialogs.saved[0].bytes);
+  expect(app.state.settings.values).toMatchObject({ theme: 'dark', streak: 1 });
+});
+
 test('leaving the screen just after a yes does not delete the restored file', async () => {
   const app = await startWithCards(NOON, 'android');
   await open(app);

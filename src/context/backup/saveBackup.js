@@ -2,13 +2,15 @@ import { writeBackup } from '../../data/learner/backupTables.js';
 import { saveFile } from '../../platform/files';
 import { reportError } from '../host/errors.js';
 import { notify } from '../host/notices.js';
-import { changeSettings } from '../settings/settingsActions.js';
+import { changeSettings, loadSettings } from '../settings/settingsActions.js';
 import { inTurn } from '../store/inTurn.js';
 import { backupMoved, isFree } from './backupSlice.js';
 
 /** In one turn, so that no grade falls between two tables. @param {number} savedAt */
 const makeFile = (savedAt) =>
-  inTurn((dispatch, getState, { databases }) => {
+  inTurn(async (dispatch, getState, { databases }) => {
+    // After a failed read, memory holds only the defaults.
+    if (getState().settings.source === 'unreadable') await dispatch(loadSettings());
     const settings = { ...getState().settings.values, lastBackupAt: savedAt };
     return writeBackup(databases.learner, { savedAt, settings }, (progress) =>
       dispatch(backupMoved({ step: 'saving', progress })),
