@@ -1,3 +1,4 @@
+import { dayOf } from '../../core/days.js';
 import { isDamage, isStorageRefusal, messageOf } from '../../core/faults.js';
 import { logError } from '../../platform/log.js';
 import { inTurn } from '../store/inTurn.js';
@@ -11,7 +12,7 @@ import { launchMoved } from './launchSlice.js';
 import { setLearnerFileAside } from './learnerDatabase.js';
 import { openLearnerEvenIfFull } from './learnerWhenFull.js';
 import { readHomeAhead } from '../home/homeQueries.js';
-import { api } from '../store/api.js';
+import { api, TOPICS } from '../store/api.js';
 import { notify } from '../host/notices.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted } from '../review/reviewSlice.js';
@@ -101,7 +102,18 @@ export const startWithEmptyDeck = () => async (dispatch) => {
  * @returns {Thunk}
  */
 export const catchUpWithClock = () =>
-  inTurn(async (dispatch) => {
+  inTurn(async (dispatch, getState) => {
+    const countedAt = getState().review.counts?.now;
     await dispatch(catchUpStudyIfPossible());
     await dispatch(recount());
+    // Which cards are due changes with the day, and no write says so.
+    if (countedAt && dayOf(countedAt) !== dayOf(Date.now())) {
+      dispatch(api.util.invalidateTags(['cards']));
+    }
   });
+
+/** For a screen that has failed: a kept answer keeps its failure too. @returns {Thunk} */
+export const readAgain = () => async (dispatch) => {
+  await dispatch(catchUpWithClock());
+  dispatch(api.util.invalidateTags([...TOPICS]));
+};
