@@ -23,10 +23,15 @@ const FILLERS = new Set(
   ),
 );
 
+/** Contractions as they are typed in a hurry, with no apostrophe: "im", "dont". */
+const CONTRACTED =
+  /\b(?:(i)(m)|(it|that|what|where|how|there)(s)|(you)(re)|((?:ca|do|does|did|is|are|was)n)(t))\b/g;
+
 /** The words that carry the meaning, in the singular. @param {string} text */
 export const keyWordsOf = (text) =>
   (
     fold(text)
+      .replace(CONTRACTED, "$1$3$5$7'$2$4$6$8")
       .replace(/(?:can)?n?'t\b|\bcannot\b/g, ' not')
       .match(/[a-z0-9]+/g) ?? []
   ).filter((word) => !FILLERS.has(word));
