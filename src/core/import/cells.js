@@ -28,12 +28,16 @@ const PITCH_IN_FURIGANA = /(\[[ぁ-ヺー]+);[a-z\d,]*\]/g;
 /** A cell that a spreadsheet would run as a formula, or one that looks like such a cell guarded. */
 export const FORMULA = /^'*[=+\-@\t\r]/;
 
+/** @param {string} cell */
+export const withoutGuard = (cell) =>
+  cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
+
 /**
  * What a person sees in a cell.
  * @param {string} cell @param {boolean} isHtml
  */
 export function cellText(cell, isHtml) {
-  const unguarded = cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
+  const unguarded = withoutGuard(cell);
   const shown = isHtml && /[<&]/.test(unguarded) ? textOfHtml(unguarded) : unguarded;
   return shown
     .replace(/\[(?:sound|anki):[^\][]*\]|[\0\u200B\uFEFF]/g, '')

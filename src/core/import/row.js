@@ -1,6 +1,6 @@
 import { hasJapanese } from '../reading/lookups.js';
 import { KANJI } from '../text/markup.js';
-import { cellText, isKana, onOneLine, partFurigana } from './cells.js';
+import { cellText, isKana, onOneLine, partFurigana, withoutGuard } from './cells.js';
 
 /**
  * One word of a list, as the list has it.
@@ -53,7 +53,10 @@ function partLine(line) {
  */
 export function toRow(cells, columns, isHtml) {
   /** @param {import('./columns.js').Role} role */
-  const text = (role) => cellText(cells[columns[role] ?? -1] ?? '', isHtml);
+  const cell = (role) => cells[columns[role] ?? -1] ?? '';
+  /** This app's export holds the learner's own text, and none of Anki's marks. @type {typeof cell} */
+  const text = (role) =>
+    cell('item') && !isHtml ? withoutGuard(cell(role)).trim() : cellText(cell(role), isHtml);
   let [word, reading, meaning] = [text('word'), text('reading'), text('meaning')];
   const [romaji, kanaBelow = ''] = text('romaji').split('\n', 2).map(side);
   if (isKana(kanaBelow)) reading ||= kanaBelow;

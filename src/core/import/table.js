@@ -74,10 +74,9 @@ function parseRows(text, delimiter) {
  */
 export function readTable(list) {
   if (list.length > MAX_BYTES) throw tooLarge();
-  let text = list
-    .replace(/^\uFEFF/, '')
-    .replace(/\r+\n|\r/g, '\n')
-    .replace(MARKDOWN_FENCE, '');
+  let text = list.replace(/^\uFEFF/, '').replace(/\r+\n|\r/g, '\n');
+  // An export has no fence around it, but one of its notes may have.
+  if (!text.startsWith('#separator:')) text = text.replace(MARKDOWN_FENCE, '');
   /** @type {Record<string, string>} */
   const settings = {};
   let passed = '';

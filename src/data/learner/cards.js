@@ -52,9 +52,6 @@ export function insertCards(cards, source, now) {
   ]);
 }
 
-/** @param {NewCard} card @param {Source} source @param {number} now */
-export const insertCard = (card, source, now) => insertCards([card], source, now)[0];
-
 /** @param {Schedule & { id: number }} card @returns {Statement} */
 export const updateSchedule = (card) => [
   `UPDATE card SET ${SET_SCHEDULE} WHERE id = ?`,
