@@ -1,3 +1,5 @@
+// First, so that it runs before all the rest.
+import './firstVisit.js';
 import { AppRegistry } from 'react-native';
 import { App } from '../src/App.js';
 import { keepForOffline } from './offline.js';

@@ -1,13 +1,10 @@
-/* global PACKS */
-// A small script of its own, so that the line and SQLite's worker are busy while the app's loads.
-import { startDownloads } from '../src/platform/contentDownload.web.js';
+// A small script of its own, so that SQLite's worker starts while the app's script is still loading.
 import { logError } from '../src/platform/log.js';
 import { startSqlite } from '../src/platform/sqliteCalls.web.js';
 
-const isFirstVisit = navigator.serviceWorker?.controller === null;
-if (isFirstVisit) startDownloads([...PACKS.engine, ...PACKS.starter.parts]);
-
-// The launch tries again, and reports the cause.
-startSqlite().catch((error) => logError('starting SQLite', error));
+// On a first visit that script should have the line to itself. The launch reports any failure.
+if (navigator.serviceWorker?.controller) {
+  startSqlite().catch((error) => logError('starting SQLite', error));
+}
 
 import('./app.js');
