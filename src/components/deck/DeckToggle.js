@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { addToDeck, removeFromDeck } from '../../context/deck/deckActions.js';
-import { useCard } from '../../context/deck/deckQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { countOf } from '../../core/text/wording.js';
 import { Button } from '../ui/Button.js';
@@ -10,11 +9,12 @@ import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 
 /**
  * Adds an item's card, or removes it. It asks first where more than the card would go.
- * @param {{ newCard: import('../../core/review/card.js').NewCard }} props
+ * @param {object} props
+ * @param {import('../../core/review/card.js').NewCard} props.newCard
+ * @param {ReturnType<typeof import('../../context/deck/deckQueries.js').useCard>} props.card The item's card, if it has one.
  */
-export function DeckToggle({ newCard }) {
+export function DeckToggle({ newCard, card }) {
   const dispatch = useAppDispatch();
-  const card = useCard({ kind: newCard.kind, key: newCard.key });
   const [isAsking, setAsking] = useState(false);
   const remove = () => card && dispatch(removeFromDeck([card.id]));
   const losses = [

@@ -6,9 +6,9 @@ import { TalliedKnownButton } from './KnownButton.js';
 
 /**
  * The footer of an item's screen: one row, where the two fit.
- * @param {{ newCard: import('../../core/review/card.js').NewCard, tally: import('./KnownButton.js').Tally }} props
+ * @param {React.ComponentProps<typeof DeckToggle> & { tally: import('./KnownButton.js').Tally }} props
  */
-export const ItemActions = ({ newCard, tally }) => (
+export const ItemActions = ({ newCard, card, tally }) => (
   <View style={styles.row}>
     <TalliedKnownButton
       tally={tally}
@@ -17,7 +17,7 @@ export const ItemActions = ({ newCard, tally }) => (
       style={styles.known}
     />
     <View style={styles.main}>
-      <DeckToggle newCard={newCard} />
+      <DeckToggle newCard={newCard} card={card} />
     </View>
   </View>
 );

@@ -1,6 +1,4 @@
-import { useCard, useTally } from '../../context/deck/deckQueries.js';
-import { useSubject } from '../../context/dictionary/dictionaryQueries.js';
-import { itemId } from '../../core/item.js';
+import { useItemPage } from '../../context/deck/deckQueries.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { FacePanel } from '../japanese/FacePanel.js';
 import { AppText } from '../ui/AppText.js';
@@ -20,24 +18,22 @@ import { ItemActions } from './ItemActions.js';
  * @param {(subject: SubjectOf<Kind>) => React.ReactNode} props.children
  */
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
-  const subject = /** @type {SubjectOf<Kind> | null | undefined} */ (useSubject(item));
-  const card = useCard(item);
-  const tally = useTally([item]);
-  // The hooks hold their last answer while the next is read.
-  const isRead = tally && card !== undefined && (!subject || itemId(subject) === itemId(item));
+  const read = useItemPage(item);
+  // The hook holds its last answer while the next is read.
+  const page = read?.key === item.key ? read : undefined;
+  const subject = /** @type {SubjectOf<Kind> | null | undefined} */ (page?.subject);
+  const card = page?.card;
   const newCard = subject ? { ...subject, ...extrasOf?.(subject) } : card;
   return (
     <Screen
       title={title}
       onBack={onBack}
       footer={
-        isRead &&
-        subject !== undefined &&
-        newCard && <ItemActions newCard={newCard} tally={tally} />
+        page && newCard && <ItemActions newCard={newCard} card={page.card} tally={page.tally} />
       }
     >
-      {isRead && subject && <Page key={item.key}>{children(subject)}</Page>}
-      {isRead && subject === null && (
+      {subject && <Page key={item.key}>{children(subject)}</Page>}
+      {subject === null && (
         <Page>
           {card ? (
             <>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCard } from '../../context/deck/deckQueries.js';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { useCandidates } from '../../context/reading/readingQueries.js';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../context/theme/theme.js';
@@ -34,6 +35,12 @@ function cardFor(word, sentence) {
   const taughtWith = plainText(word.course?.example.segments ?? []);
   const isShownAnyway = plainText(parseMarkup(sentence).flat()) === taughtWith;
   return { ...wordFace(word), sentence: isShownAnyway ? null : sentence };
+}
+
+/** @param {{ newCard: ReturnType<typeof cardFor> }} props */
+function SheetToggle({ newCard }) {
+  const card = useCard({ kind: newCard.kind, key: newCard.key });
+  return <DeckToggle newCard={newCard} card={card} />;
 }
 
 /**
@@ -130,7 +137,7 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
         </ScrollView>
         {word && (
           <View style={[styles.footer, { borderColor: colors.hairline }]}>
-            <DeckToggle key={word.id} newCard={cardFor(word, sentenceAround(segments, lookup))} />
+            <SheetToggle key={word.id} newCard={cardFor(word, sentenceAround(segments, lookup))} />
           </View>
         )}
       </View>

@@ -6,6 +6,7 @@ import {
   readDeckCount,
   readDeckIds,
   readDeckPage,
+  readItemPage,
   readProgress,
   readTally,
 } from './deckReads.js';
@@ -20,6 +21,8 @@ export const useCardWithHistory = defineQuery('cardWithHistory', readCardWithHis
   'cards',
   'reviews',
 ]);
+
+export const useItemPage = defineQuery('itemPage', readItemPage, ['cards']);
 
 export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards']);
 

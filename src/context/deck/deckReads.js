@@ -1,6 +1,7 @@
 import { dayOf } from '../../core/days.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
 import { getLessons } from '../../data/content/lessons.js';
+import { getSubjects } from '../../data/content/subjects.js';
 import { getCard, getHistory } from '../../data/learner/cards.js';
 import { countCards, listCardIds, listCards } from '../../data/learner/deckList.js';
 import { getForecast } from '../../data/learner/forecast.js';
@@ -52,6 +53,19 @@ export async function readCardWithHistory({ learner }, item) {
 /** @param {Databases} databases @param {Item[] | Track} scope */
 export const readTally = async ({ content, learner }, scope) =>
   tallyItems(learner, typeof scope === 'string' ? await readTrackItems(content, scope) : scope);
+
+/**
+ * All that an item's own screen shows, so that it is drawn once. `subject` is null for what the dictionary lacks.
+ * @param {Databases} databases @param {Item} item
+ */
+export async function readItemPage({ content, learner }, item) {
+  const [subjects, card, tally] = await Promise.all([
+    getSubjects(content, [item]),
+    getCard(learner, item),
+    tallyItems(learner, [item]),
+  ]);
+  return { key: item.key, subject: subjects.at(0) ?? null, card, tally };
+}
 
 /** @param {Databases} databases @param {string} today */
 export async function readProgress(databases, today) {

@@ -1,6 +1,5 @@
 import { readPhraseIndex } from '../../data/content/phrases.js';
 import { searchAnything } from '../../data/content/searchAnything.js';
-import { getSubjects } from '../../data/content/subjects.js';
 import { defineQuery } from '../store/defineQuery.js';
 
 export const useSearch = defineQuery('search', async ({ content }, /** @type {string} */ text) => ({
@@ -10,10 +9,3 @@ export const useSearch = defineQuery('search', async ({ content }, /** @type {st
 
 /** Read once, so that finding phrases costs a search no statement. */
 export const usePhraseIndex = defineQuery('phraseIndex', ({ content }) => readPhraseIndex(content));
-
-/** Null for an own card, and for what the dictionary lacks. */
-export const useSubject = defineQuery(
-  'subject',
-  async ({ content }, /** @type {import('../../core/item.js').Item} */ item) =>
-    (await getSubjects(content, [item])).at(0) ?? null,
-);
