@@ -5,7 +5,7 @@ import { Message } from '../../components/ui/Message.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { Page } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
-import { useNextLesson } from '../../context/lessons/lessonQueries.js';
+import { useHome } from '../../context/home/homeQueries.js';
 import { openReview } from '../../context/review/reviewActions.js';
 import { useAccuracy } from '../../context/review/reviewQueries.js';
 import { useAppDispatch, useAppSelector, useQueueCounts } from '../../context/store/storeHooks.js';
@@ -22,7 +22,7 @@ export function Summary({ onOpenLesson }) {
   const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const tally = useAppSelector((state) => state.review.tally);
-  const lesson = useNextLesson();
+  const lesson = useHome()?.lesson;
   const days = useAccuracy(dayOf(counts.now));
   const isEmpty = isDeckEmpty(counts);
   const givesCards = !counts.newWaiting && lesson?.type !== 'kana';
