@@ -1,6 +1,6 @@
 // SQLite runs here because only a worker may hold files in the browser's private file system.
 import initSqlite from '@sqlite.org/sqlite-wasm';
-import zipObject from 'lodash/zipObject.js';
+import { run } from './sqliteStatements.web.js';
 
 /**
  * @import { Database as Connection, SAHPoolUtil, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
@@ -58,9 +58,6 @@ function connectionTo(file) {
   if (!connection) throw new Error(`${file} is not open.`);
   return connection;
 }
-
-/** @param {SqlValue[] | undefined} params The library refuses an empty list. */
-const bindable = (params) => (params?.length ? params : undefined);
 
 /** @param {Blob} part */
 async function unpack(part) {
@@ -186,13 +183,7 @@ const commands = {
   },
 
   /** @param {{ file: string, sql: string, params: SqlValue[] }} args */
-  query({ file, sql, params }) {
-    // Not `selectObjects`, which decodes a column's name again for each cell.
-    const columnNames = /** @type {string[]} */ ([]);
-    return connectionTo(file)
-      .exec({ sql, bind: bindable(params), columnNames, returnValue: 'resultRows' })
-      .map((row) => zipObject(columnNames, row));
-  },
+  query: ({ file, sql, params }) => run(connectionTo(file), sql, params),
 
   /** @param {{ file: string, statements: Statement[] }} args @param {(fraction: number) => void} onProgress */
   batch({ file, statements }, onProgress) {
@@ -201,7 +192,7 @@ const commands = {
     try {
       for (const [done, [sql, params]] of statements.entries()) {
         if (done > 0 && done % STATEMENTS_A_REPORT === 0) onProgress(done / statements.length);
-        connection.exec({ sql, bind: bindable(params) });
+        run(connection, sql, params);
       }
       connection.exec('COMMIT');
     } catch (error) {
