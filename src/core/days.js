@@ -9,11 +9,14 @@ const DAY_FORMAT = 'YYYY-MM-DD';
  */
 export const dayOf = (time) => moment(time).format(DAY_FORMAT);
 
+/** Moment would try one pattern after another on the text. @param {string} day */
+const atUtc = (day) => moment.utc(Date.parse(day));
+
 /** @param {string} day @param {number} days */
-export const shiftDay = (day, days) => moment.utc(day).add(days, 'days').format(DAY_FORMAT);
+export const shiftDay = (day, days) => atUtc(day).add(days, 'days').format(DAY_FORMAT);
 
 /** @param {string} from @param {string} to */
-export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), 'days');
+export const daysBetween = (from, to) => atUtc(to).diff(atUtc(from), 'days');
 
 /** @param {unknown} text */
 export const isDay = (text) =>
@@ -32,8 +35,11 @@ export const utcOffsetAt = (time) => moment(time).utcOffset() || 0;
 export const dayAtOffset = (time, offset) =>
   moment.utc(time).add(offset, 'minutes').format(DAY_FORMAT);
 
-/** @param {string} day */
-export const startOfDay = (day) => moment(day).valueOf();
+/** @param {string} day @param {number} later The start of a day so many dates on. */
+export function startOfDay(day, later = 0) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(year, month - 1, date + later).getTime();
+}
 
 /** @param {number} time */
 export const startOfTomorrow = (time) => moment(time).add(1, 'day').startOf('day').valueOf();

@@ -1,5 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
-import { dayOf, startOfDay, startOfTomorrow } from '../../core/days.js';
+import { dayOf, startOfDay } from '../../core/days.js';
 import { itemId } from '../../core/item.js';
 import { firstFoils } from '../../core/tests/foils.js';
 import { askedSubject, itemQuestion, withReading } from '../../core/tests/itemQuestions.js';
@@ -82,8 +82,8 @@ export async function readLessonRound({ content }, { lessonId, canListen }, rand
 
 /** @param {Databases} databases @param {string} today */
 export function readWeakCards({ learner }, today) {
-  const from = startOfDay(today);
-  return getWeakCards(learner, { from, to: startOfTomorrow(from) - 1 }, ROUND_SIZE);
+  const [from, to] = [startOfDay(today), startOfDay(today, 1) - 1];
+  return getWeakCards(learner, { from, to }, ROUND_SIZE);
 }
 
 /**

@@ -1,14 +1,15 @@
 import moment from 'moment';
+import { startOfDay } from '../days.js';
 
 /** @param {number} count @param {string} one @param {string} several */
 export const countOf = (count, one, several = `${one}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? one : several}`;
 
 /** @param {string} day */
-export const shortDate = (day) => moment(day).format('D MMM');
+export const shortDate = (day) => moment(startOfDay(day)).format('D MMM');
 
 /** @param {string} day */
-export const longDate = (day) => moment(day).format('dddd, D MMMM');
+export const longDate = (day) => moment(startOfDay(day)).format('dddd, D MMMM');
 
 /**
  * Rounded, but never to all or nothing: 199 of 200 is 99%.

@@ -1,5 +1,5 @@
 import range from 'lodash/range.js';
-import { shiftDay, startOfDay } from '../../core/days.js';
+import { startOfDay } from '../../core/days.js';
 import { SLOT_MS } from './queue.js';
 
 /**
@@ -8,7 +8,7 @@ import { SLOT_MS } from './queue.js';
  * @returns {Promise<number[]>}
  */
 export async function getForecast(db, today, dayCount) {
-  const ends = range(dayCount).map((day) => startOfDay(shiftDay(today, day + 1)) / SLOT_MS);
+  const ends = range(dayCount).map((day) => startOfDay(today, day + 1) / SLOT_MS);
   const days = ends.map((end, day) => `(${ends[day - 1] ?? 0}, ${end})`);
   const rows = await db.query(
     `WITH day(start, finish) AS (VALUES ${days.join(',')})

@@ -28,7 +28,7 @@ const DAY_END = 'CAST(?2 AS INTEGER)';
 const IS_BACK = `${IS_MISSED} AND due_at NOT BETWEEN ${NOW} + 1 AND ${NOW} + ${RELEARN_MS}`;
 
 /** @param {string} day */
-const endOf = (day) => startOfDay(shiftDay(day, 1));
+const endOf = (day) => startOfDay(day, 1);
 
 /**
  * A card with an interval is due for the whole of its day; a ten-minute card from its exact time.
