@@ -5,14 +5,10 @@ import { AppText } from '../ui/AppText.js';
 import { Panel } from '../ui/Panel.js';
 import { KanjiRow } from './LinkRow.js';
 
-/**
- * Offers the page of a search that is one kanji.
- * @param {{ text: string, inPage?: boolean }} props A page has margins of its own.
- */
-export function KanjiOffer({ text, inPage }) {
-  const typed = text.trim();
-  const [kanji] = useKanjiIn([...typed].length === 1 ? typed : '') ?? [];
-  if (!kanji || kanji.character !== typed) return null;
+/** @param {{ character: string, inPage?: boolean }} props */
+function Offer({ character, inPage }) {
+  const [kanji] = useKanjiIn(character) ?? [];
+  if (kanji?.character !== character) return null;
   return (
     <Panel style={[styles.panel, !inPage && styles.margins]}>
       <AppText variant="caption" color="muted" bold>
@@ -22,6 +18,13 @@ export function KanjiOffer({ text, inPage }) {
     </Panel>
   );
 }
+
+/**
+ * Offers the page of a search that is one kanji.
+ * @param {{ text: string, inPage?: boolean }} props A page has margins of its own.
+ */
+export const KanjiOffer = ({ text, inPage }) =>
+  [...text.trim()].length === 1 && <Offer character={text.trim()} inPage={inPage} />;
 
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingVertical: SPACE.sm },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { COLUMN_WIDTH, SPACE } from '../../context/theme/theme.js';
@@ -30,6 +31,11 @@ export function ConfirmDialog({
   onClose,
 }) {
   const { colors } = useTheme();
+  // Most are never opened, and a closed one takes time to set up.
+  const [hasOpened, setOpened] = useState(false);
+  if (isOpen && !hasOpened) setOpened(true);
+  if (!hasOpened) return null;
+
   function confirm() {
     onClose();
     onConfirm();

@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
@@ -10,6 +10,9 @@ import { IconButton } from './IconButton.js';
 const MAX_TITLE_SCALE = 1.5;
 /** On a phone's side the footer stands beside the page, which needs all the height. */
 const ASIDE_WIDTH = 288;
+
+/** A browser makes room for its keyboard itself. There this view would only measure the page. */
+const AboveKeyboard = Platform.OS === 'web' ? View : KeyboardAvoidingView;
 
 /**
  * A screen's frame: title, body and pinned footer, inside the safe area and the column, and above the
@@ -33,7 +36,7 @@ export function Screen({ title, onBack, action, footer, children }) {
   };
   return (
     <View role="main" style={[styles.fill, frame]}>
-      <KeyboardAvoidingView
+      <AboveKeyboard
         testID="screen"
         behavior="padding"
         style={[styles.column, isShort && footer ? styles.wide : null]}
@@ -60,7 +63,7 @@ export function Screen({ title, onBack, action, footer, children }) {
             </View>
           )}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -2,10 +2,21 @@ import { readPhraseIndex } from '../../data/content/phrases.js';
 import { searchAnything } from '../../data/content/searchAnything.js';
 import { defineQuery } from '../store/defineQuery.js';
 
-export const useSearch = defineQuery('search', async ({ content }, /** @type {string} */ text) => ({
-  text,
-  ...(await searchAnything(content, text)),
-}));
+/** Kept for the way back from a word. */
+export const useSearch = defineQuery(
+  'search',
+  async ({ content }, /** @type {string} */ text) => ({
+    text,
+    ...(await searchAnything(content, text)),
+  }),
+  [],
+  { keptSeconds: 60 },
+);
 
 /** Read once, so that finding phrases costs a search no statement. */
-export const usePhraseIndex = defineQuery('phraseIndex', ({ content }) => readPhraseIndex(content));
+export const usePhraseIndex = defineQuery(
+  'phraseIndex',
+  ({ content }) => readPhraseIndex(content),
+  [],
+  { keptSeconds: Infinity },
+);

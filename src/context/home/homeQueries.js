@@ -4,7 +4,7 @@ import { useQueueCounts, useSettings } from '../store/storeHooks.js';
 import { readHome } from './readHome.js';
 
 const useHomeFor = defineQuery('home', readHome, ['lessons', 'cards', 'reviews', 'answers'], {
-  isKept: true,
+  keptSeconds: Infinity,
 });
 
 /** @param {import('./readHome.js').Plan} plan @param {number} now */

@@ -12,7 +12,7 @@ import { launchMoved } from './launchSlice.js';
 import { setLearnerFileAside } from './learnerDatabase.js';
 import { openLearnerEvenIfFull } from './learnerWhenFull.js';
 import { readHomeAhead } from '../home/homeQueries.js';
-import { api, TOPICS } from '../store/api.js';
+import { api } from '../store/api.js';
 import { notify } from '../host/notices.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted } from '../review/reviewSlice.js';
@@ -115,5 +115,5 @@ export const catchUpWithClock = () =>
 /** For a screen that has failed: a kept answer keeps its failure too. @returns {Thunk} */
 export const readAgain = () => async (dispatch) => {
   await dispatch(catchUpWithClock());
-  dispatch(api.util.invalidateTags([...TOPICS]));
+  dispatch(api.util.invalidateTags(['content']));
 };

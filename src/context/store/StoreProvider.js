@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { nextRecountAt } from '../../core/review/queue.js';
 import { catchUpWithClock, launch } from '../launch/launchActions.js';
+import { api } from './api.js';
 import { createAppStore } from './store.js';
 import { useAppDispatch, useAppSelector } from './storeHooks.js';
 import { useOnReturn } from '../host/useOnReturn.js';
@@ -40,6 +41,8 @@ export function StoreProvider({ children }) {
   const [store] = useState(() => createAppStore(/** @type {Databases} */ ({})));
   useEffect(() => {
     store.dispatch(launch());
+    // Kept answers have timers.
+    return () => void store.dispatch(api.util.resetApiState());
   }, [store]);
 
   return (

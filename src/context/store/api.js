@@ -1,4 +1,4 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query';
 
 /** What a read can depend on, and so what a write can name as changed. */
 export const TOPICS = /** @type {const} */ ([

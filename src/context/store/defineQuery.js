@@ -1,5 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { api } from './api.js';
+import { useAppDispatch, useAppSelector } from './storeHooks.js';
 
 /** @import { Databases, Services, Thunk } from './store.js' */
 
@@ -12,11 +14,11 @@ import { api } from './api.js';
  * @param {string} name
  * @param {(databases: Databases, arg: Arg) => Promise<Value>} read
  * @param {import('./api.js').Topic[]} topics
- * @param {{ isKept?: boolean }} [options] A kept answer outlasts its screen, until such a write.
+ * @param {{ keptSeconds?: number }} [options] How long an answer outlasts its screen, unless such a write comes.
  * @returns {((arg: Arg) => Value | undefined) & { readAhead: (arg: Arg) => Thunk<unknown> }}
  *   The hook gives undefined until the first answer. `readAhead` is of use only to a kept query.
  */
-export function defineQuery(name, read, topics = [], { isKept = false } = {}) {
+export function defineQuery(name, read, topics = [], { keptSeconds = 0 } = {}) {
   const endpoint = api.injectEndpoints({
     endpoints: (build) => ({
       [name]: build.query({
@@ -28,17 +30,24 @@ export function defineQuery(name, read, topics = [], { isKept = false } = {}) {
           ),
         providesTags: [...topics, 'content'],
         // SQLite is the cache. An answer that no screen shows could go stale as the day turns.
-        keepUnusedDataFor: isKept ? Infinity : 0,
+        keepUnusedDataFor: keptSeconds,
       }),
     }),
   }).endpoints[name];
 
-  /** @param {Arg} arg */
+  /**
+   * The library's own hook would draw a screen again just as the next one opens over it.
+   * @param {Arg} arg
+   */
   function useQuery(arg) {
-    const { data, error } = endpoint.useQuery(/** @type {any} */ (arg), {
-      skip: !useIsFocused(),
-      selectFromResult: answerOf,
-    });
+    const dispatch = useAppDispatch();
+    const asText = JSON.stringify({ arg });
+    const asked = useMemo(() => JSON.parse(asText).arg, [asText]);
+    useFocusEffect(
+      useCallback(() => dispatch(endpoint.initiate(asked)).unsubscribe, [dispatch, asked]),
+    );
+    const select = useMemo(() => endpoint.select(asked), [asked]);
+    const { data, error } = useAppSelector(select, bringsNothingNew);
     if (error) throw error;
     return /** @type {Value | undefined} */ (data);
   }
@@ -51,5 +60,9 @@ export function defineQuery(name, read, topics = [], { isKept = false } = {}) {
   return Object.assign(useQuery, { readAhead });
 }
 
-/** Leaves out the flags of a read under way, which would draw the screen again for nothing. @param {any} result */
-const answerOf = ({ data, error }) => ({ data, error });
+/**
+ * A read under way, or an answer that was dropped, leaves the screen with what it has.
+ * @param {{ data?: unknown }} last @param {{ data?: unknown, error?: unknown }} next
+ */
+const bringsNothingNew = (last, { data, error }) =>
+  !error && (data === undefined || data === last.data);
