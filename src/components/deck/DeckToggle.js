@@ -7,11 +7,13 @@ import { countOf } from '../../core/text/wording.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 
+/** @typedef {ReturnType<typeof import('../../context/deck/deckQueries.js').useCard>} StoredCard */
+
 /**
  * Adds an item's card, or removes it. It asks first where more than the card would go.
  * @param {object} props
  * @param {import('../../core/review/card.js').NewCard} props.newCard
- * @param {ReturnType<typeof import('../../context/deck/deckQueries.js').useCard>} props.card The item's card, if it has one.
+ * @param {StoredCard} props.card The item's card, if it has one.
  */
 export function DeckToggle({ newCard, card }) {
   const dispatch = useAppDispatch();

@@ -2,20 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
 import { itemId } from '../../core/item.js';
 import { DeckToggle } from './DeckToggle.js';
-import { TalliedKnownButton } from './KnownButton.js';
+import { CardKnownButton } from './KnownButton.js';
 
 /**
  * The footer of an item's screen: one row, where the two fit.
- * @param {React.ComponentProps<typeof DeckToggle> & { tally: import('./KnownButton.js').Tally }} props
+ * @param {React.ComponentProps<typeof DeckToggle>} props
  */
-export const ItemActions = ({ newCard, card, tally }) => (
+export const ItemActions = ({ newCard, card }) => (
   <View style={styles.row}>
-    <TalliedKnownButton
-      tally={tally}
-      key={itemId(newCard)}
-      scope={[newCard]}
-      style={styles.known}
-    />
+    <CardKnownButton card={card} key={itemId(newCard)} scope={[newCard]} style={styles.known} />
     <View style={styles.main}>
       <DeckToggle newCard={newCard} card={card} />
     </View>

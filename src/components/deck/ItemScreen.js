@@ -15,7 +15,8 @@ import { ItemActions } from './ItemActions.js';
  * @param {{ kind: Kind, key: string }} props.item
  * @param {() => void} props.onBack
  * @param {(subject: SubjectOf<Kind>) => Partial<import('../../core/review/card.js').CardExtras>} [props.extrasOf]
- * @param {(subject: SubjectOf<Kind>) => React.ReactNode} props.children
+ * @param {(subject: SubjectOf<Kind>, kanji: import('../../core/kanji/kanji.js').KanjiSummary[]) => React.ReactNode} props.children
+ *   `kanji` are a word's.
  */
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
   const read = useItemPage(item);
@@ -28,11 +29,9 @@ export function ItemScreen({ title, item, onBack, extrasOf, children }) {
     <Screen
       title={title}
       onBack={onBack}
-      footer={
-        page && newCard && <ItemActions newCard={newCard} card={page.card} tally={page.tally} />
-      }
+      footer={page && newCard && <ItemActions newCard={newCard} card={page.card} />}
     >
-      {subject && <Page key={item.key}>{children(subject)}</Page>}
+      {page && subject && <Page key={item.key}>{children(subject, page.kanji)}</Page>}
       {subject === null && (
         <Page>
           {card ? (

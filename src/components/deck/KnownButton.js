@@ -3,7 +3,7 @@ import { useTally } from '../../context/deck/deckQueries.js';
 import { markKnown, unmarkKnown } from '../../context/deck/knownActions.js';
 import { notify } from '../../context/host/notices.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
-import { whenKnownReturn } from '../../core/deck/known.js';
+import { isMarkable, whenKnownReturn } from '../../core/deck/known.js';
 import { countOf } from '../../core/text/wording.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
@@ -16,12 +16,12 @@ import { ConfirmDialog } from '../ui/ConfirmDialog.js';
  * @property {string} [label]
  * @property {import('react-native').ViewProps['style']} [style]
  *
- * @typedef {NonNullable<ReturnType<typeof useTally>>} Tally
+ * @typedef {Pick<NonNullable<ReturnType<typeof useTally>>, 'size' | 'markable' | 'known'>} Tally
  */
 
 /**
  * "I know this", and then its undo. It asks first where more than one card would change, and is not
- * there once every card has been graded. Give it a `key` where its scope can change.
+ * there once every card has been graded or suspended. Give it a `key` where its scope can change.
  * @param {Props} props
  */
 export function KnownButton(props) {
@@ -32,6 +32,14 @@ export function KnownButton(props) {
   return tally && <TalliedKnownButton {...props} tally={tally} />;
 }
 
+/** For one item, whose card has been read. @param {Props & { card: import('./DeckToggle.js').StoredCard }} props */
+export const CardKnownButton = ({ card, ...props }) => (
+  <TalliedKnownButton
+    {...props}
+    tally={{ size: 1, markable: Number(isMarkable(card)), known: card?.isKnown ?? 0 }}
+  />
+);
+
 /** For a screen that has read the tally with the rest, so that nothing moves for the button. @param {Props & { tally: Tally }} props */
 export function TalliedKnownButton({ scope, tally, label = 'I know this', style }) {
   const dispatch = useAppDispatch();
@@ -39,10 +47,10 @@ export function TalliedKnownButton({ scope, tally, label = 'I know this', style 
   const [isBusy, setBusy] = useState(false);
   // What this button marked. Undo leaves alone what was known before, for as long as it is here.
   const [marked, setMarked] = useState(/** @type {Item[] | null} */ (null));
-  if (tally.unseen + tally.known === 0) return null;
+  if (tally.markable + tally.known === 0) return null;
 
-  const isUndo = tally.unseen === 0;
-  const count = isUndo ? Math.min(marked?.length ?? Infinity, tally.known) : tally.unseen;
+  const isUndo = tally.markable === 0;
+  const count = isUndo ? Math.min(marked?.length ?? Infinity, tally.known) : tally.markable;
   const cards = countOf(count, 'card');
 
   async function mark() {
@@ -71,7 +79,7 @@ export function TalliedKnownButton({ scope, tally, label = 'I know this', style 
       }
     : {
         title: `Mark ${cards} as known?`,
-        text: `They skip the new cards, and come back for a check, ${whenKnownReturn(count)}. Cards that you have begun keep their schedule. You can undo this.`,
+        text: `They skip the new cards, and come back for a check, ${whenKnownReturn(count)}. Cards that you have begun or suspended stay as they are. You can undo this.`,
         confirmLabel: 'Mark as known',
       };
   const asksFirst = count > 1 && !(isUndo && marked);

@@ -123,12 +123,28 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(perDay.length).toBeGreaterThanOrEqual(84);
     expect(_.max(perDay)).toBeLessThanOrEqual(20);
     const { levels, forecast } = await readProgress(app.databases, '2027-03-01');
-    expect(levels[0]).toEqual({ level: 'N5', size, unseen: 0, known: size - 1, learnt: size - 1 });
+    expect(levels[0]).toEqual({
+      level: 'N5',
+      size,
+      unseen: 0,
+      markable: 0,
+      known: size - 1,
+      learnt: size - 1,
+    });
     expect(forecast.slice(0, 7)).toEqual([0, 1, 0, 0, 0, 0, 0]);
     expect(_.min(forecast.slice(7))).toBeGreaterThan(0);
 
     await app.dispatch(unmarkKnown('N5'));
     expect(await dump(app.databases.learner)).toEqual(before);
+  });
+
+  test('a suspended card is not marked as known, since it would not come back', async () => {
+    const { card } = app;
+    await app.dispatch(setSuspended([card.id], true));
+    const { size, markable } = await readTally(app.databases, 'N5');
+    expect(markable).toBe(size - 1);
+    expect(await app.dispatch(markKnown('N5'))).toHaveLength(markable);
+    expect(await list({ status: 'suspended' })).toMatchObject([{ id: card.id, state: 'new' }]);
   });
 
   test('words that are marked one at a time get a day each', async () => {

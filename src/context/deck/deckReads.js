@@ -1,5 +1,8 @@
 import { dayOf } from '../../core/days.js';
+import { kanjiSpelling } from '../../core/dictionary/entry.js';
+import { kanjiIn } from '../../core/kanji/kanji.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
+import { getKanjiSummaries } from '../../data/content/kanji.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getCard, getHistory } from '../../data/learner/cards.js';
@@ -59,12 +62,13 @@ export const readTally = async ({ content, learner }, scope) =>
  * @param {Databases} databases @param {Item} item
  */
 export async function readItemPage({ content, learner }, item) {
-  const [subjects, card, tally] = await Promise.all([
+  const [subjects, card] = await Promise.all([
     getSubjects(content, [item]),
     getCard(learner, item),
-    tallyItems(learner, [item]),
   ]);
-  return { key: item.key, subject: subjects.at(0) ?? null, card, tally };
+  const subject = subjects.at(0) ?? null;
+  const characters = subject?.kind === 'word' ? kanjiIn(kanjiSpelling(subject.word)) : [];
+  return { key: item.key, subject, card, kanji: await getKanjiSummaries(content, characters) };
 }
 
 /** @param {Databases} databases @param {string} today */

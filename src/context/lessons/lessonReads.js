@@ -2,6 +2,7 @@ import { KANA_LESSONS } from '../../core/kana/kanaLessons.js';
 import { tracksFrom } from '../../core/lessons/tracks.js';
 import { getLesson, getLessonIds, getLessons, getSomeLessons } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
+import { recallNotes } from '../../data/learner/lessonsInDeck.js';
 import { getLessonPosition } from '../../data/learner/progress.js';
 import { readCourseProgress, withStatus } from './lessonStatus.js';
 
@@ -16,11 +17,12 @@ const CHECKED_AT_ONCE = 4;
 
 /** @param {Databases} databases @param {Track} track */
 export async function readTrack({ content, learner }, track) {
-  const [lessons, progress] = await Promise.all([
+  const [lessons, progress, notes] = await Promise.all([
     getLessons(content, track),
     readCourseProgress(learner),
+    recallNotes(learner),
   ]);
-  return { track, lessons: await withStatus(learner, lessons, progress) };
+  return { track, lessons: await withStatus(learner, lessons, progress, notes) };
 }
 
 /** @param {string} lessonId */

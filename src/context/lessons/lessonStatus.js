@@ -1,6 +1,5 @@
-import { itemId } from '../../core/item.js';
 import { percentDone } from '../../core/lessons/lessonProgress.js';
-import { findCourseItemsInDeck } from '../../data/learner/cards.js';
+import { blankNotes, countInDeck } from '../../data/learner/lessonsInDeck.js';
 import { getFinishedLessons, getHalfDoneLessons } from '../../data/learner/progress.js';
 
 /**
@@ -22,24 +21,19 @@ export async function readCourseProgress(learner) {
 
 /**
  * @param {Database} learner @param {Lesson[]} lessons @param {CourseProgress} progress
+ * @param {import('../../data/learner/lessonsInDeck.js').DeckNotes} notes
  * @returns {Promise<LessonStatus[]>}
  */
-export async function withStatus(learner, lessons, { finished, halfDone }) {
-  const deck = await findCourseItemsInDeck(
-    learner,
-    lessons.flatMap(({ id, items }) => (finished.has(id) ? [] : items)),
-  );
+export async function withStatus(learner, lessons, { finished, halfDone }, notes = blankNotes()) {
+  const unfinished = lessons.filter(({ id }) => !finished.has(id));
+  await countInDeck(learner, unfinished, notes);
   const pagesRead = new Map(halfDone.map(({ lessonId, furthest }) => [lessonId, furthest]));
-  return lessons.map(({ items, ...lesson }) => {
+  return lessons.map((lesson) => {
+    const { items, ...heading } = lesson;
     const size = items.length;
-    if (finished.has(lesson.id)) return { ...lesson, size, percent: 100, isStarted: true };
+    if (finished.has(lesson.id)) return { ...heading, size, percent: 100, isStarted: true };
     const furthest = pagesRead.get(lesson.id) ?? 0;
-    const inDeck = items.filter((item) => deck.has(itemId(item))).length;
-    return {
-      ...lesson,
-      size,
-      percent: percentDone({ size, furthest, inDeck }),
-      isStarted: furthest > 0,
-    };
+    const percent = percentDone({ size, furthest, inDeck: notes.counts.get(lesson) ?? 0 });
+    return { ...heading, size, percent, isStarted: furthest > 0 };
   });
 }

@@ -14,6 +14,12 @@ const CARDS_A_DAY = 20;
 /** Multiples of it fall evenly between 0 and 1, however few are taken. */
 const GOLDEN_RATIO = 0.618034;
 
+/**
+ * Whether "I know this" would change an item that has this card, or none.
+ * @param {Pick<import('../review/card.js').Card, 'state' | 'suspended'> | null} [card]
+ */
+export const isMarkable = (card) => !card || (card.state === 'new' && !card.suspended);
+
 /** The day, counted from today, by which so many known cards have all come back. @param {number} count */
 export const lastKnownDay = (count) =>
   clamp(FIRST_DAY + Math.ceil(count / CARDS_A_DAY) - 1, LAST_DAY.soonest, LAST_DAY.latest);

@@ -41,7 +41,7 @@
  * @property {Segment[]} segments A word whose reading is in doubt has none.
  * @property {string} translation
  * @property {number | null} tatoebaId Null for a sentence of our own course.
- * @property {string | null} romaji Only the course's sentences have it.
+ * @property {Segment[][]} words The segments by word, for the romaji. Only the course's sentences have any.
  * @property {string} spoken What to hand the voice.
  *
  * What the course has for a word.
@@ -140,3 +140,9 @@ export const summarizeSense = ({ glosses, tags }) => summarizeGlosses(glosses, t
  * @param {Pick<Entry, 'headword' | 'reading' | 'senses' | 'courseMeaning'>} entry
  */
 export const mainMeaning = (entry) => entry.courseMeaning ?? summarizeSense(studySenses(entry)[0]);
+
+/** The headword, or the first spelling of a word that is usually in kana. @param {Entry} entry */
+export const kanjiSpelling = ({ headword, reading, spellings }) =>
+  headword === reading
+    ? (spellings.find(({ tags }) => !tags.includes('sK'))?.text ?? headword)
+    : headword;

@@ -21,5 +21,5 @@ export const SOURCE = /** @type {const} */ ({ learner: 0, import: 1, lesson: 2 }
 /** @param {string} sentence A card's own. @returns {import('../dictionary/entry.js').Example} */
 export function ownExample(sentence) {
   const segments = parseMarkup(sentence).flat();
-  return { segments, translation: '', romaji: null, spoken: kanaText(segments), tatoebaId: null };
+  return { segments, translation: '', words: [], spoken: kanaText(segments), tatoebaId: null };
 }

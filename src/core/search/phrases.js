@@ -1,6 +1,7 @@
 // Phrases are few, so they are searched in memory.
 /** @import { Phrase } from '../subject.js' */
 import { kanaText, plainText } from '../text/markup.js';
+import { romanizeSentence } from '../text/romanizeSentence.js';
 import { singularsOf } from './english.js';
 import { fold, hasJapanese } from './fold.js';
 import { queryState } from './query.js';
@@ -47,10 +48,10 @@ const soundOf = (kana) =>
 
 /** @param {Phrase[]} phrases @returns {IndexedPhrase[]} */
 export const indexPhrases = (phrases) =>
-  phrases.map(({ id, example: { segments, translation, romaji } }) => {
+  phrases.map(({ id, example: { segments, translation, words } }) => {
     const [text, reading] = [plainText(segments), kanaText(segments)];
     return {
-      result: { id, text, reading, romaji: romaji ?? '', meaning: translation },
+      result: { id, text, reading, romaji: romanizeSentence(words), meaning: translation },
       written: withoutSigns(text),
       sound: soundOf(withoutSigns(reading)),
       english: keyWordsOf(translation),

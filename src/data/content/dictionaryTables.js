@@ -90,6 +90,10 @@ const MAPPED_BYTES = 80 * 2 ** 20;
  * @param {Database} db
  */
 export async function tuneForReading(db) {
-  // A SQLite that cannot map files ignores this.
-  await db.query(`PRAGMA mmap_size = ${MAPPED_BYTES}`);
+  await Promise.all([
+    // A SQLite that cannot map files ignores this.
+    db.query(`PRAGMA mmap_size = ${MAPPED_BYTES}`),
+    // Each `IN (…)` list is a temporary table, which would otherwise be made ready for a file.
+    db.query('PRAGMA temp_store = MEMORY'),
+  ]);
 }

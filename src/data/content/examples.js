@@ -1,5 +1,4 @@
 import { parseMarkup, plainText } from '../../core/text/markup.js';
-import { romanizeSentence } from '../../core/text/romanizeSentence.js';
 import { unpackSegments } from '../../core/text/segments.js';
 
 /** @import { Example } from '../../core/dictionary/entry.js' */
@@ -17,7 +16,7 @@ export function courseExample({ markup, translation, spoken }) {
   return {
     segments,
     translation,
-    romaji: romanizeSentence(words),
+    words,
     spoken: spoken ?? plainText(segments),
     tatoebaId: null,
   };
@@ -29,5 +28,5 @@ export function courseExample({ markup, translation, spoken }) {
  */
 export function tatoebaExample({ segments: packed, translation, spoken, tatoeba_id: tatoebaId }) {
   const segments = unpackSegments(packed);
-  return { segments, translation, romaji: null, spoken: spoken ?? plainText(segments), tatoebaId };
+  return { segments, translation, words: [], spoken: spoken ?? plainText(segments), tatoebaId };
 }

@@ -16,8 +16,9 @@ import { codesOf, getStrokes } from './strokes.js';
 /** @param {Database} db @param {string} columns @param {string[]} characters @returns {Promise<any[]>} In order. */
 async function readRows(db, columns, characters) {
   const codes = codesOf(characters);
-  const rows = keyBy(await selectIn(db, `SELECT ${columns} FROM kanji WHERE code`, codes), 'code');
-  return codes.flatMap((code) => rows[code] ?? []);
+  const rows = await selectIn(db, `SELECT ${columns} FROM kanji WHERE code`, codes);
+  const byCode = new Map(rows.map((row) => [row.code, row]));
+  return codes.flatMap((code) => byCode.get(code) ?? []);
 }
 
 /** @param {any} row @returns {KanjiSummary} */

@@ -2,6 +2,7 @@
 /** @import { Track } from '../../core/lessons/tracks.js' */
 /** @import { Database } from '../database.js' */
 import { LESSON_TYPES } from '../../core/lessons/lesson.js';
+import { keptFor } from '../keptFor.js';
 
 const LESSONS = 'SELECT id, type, track, number, title, preview, keys FROM lesson';
 
@@ -30,17 +31,12 @@ export async function getSomeLessons(db, track, { after, count }) {
   return rows.map(toLesson);
 }
 
-/**
- * Learn, the deck's filter and Progress each read whole tracks again after every change to a card.
- * @type {WeakMap<Database, Partial<Record<Track, Lesson[]>>>}
- */
-const TRACKS_READ = new WeakMap();
+/** Learn, the deck's filter and Progress each read whole tracks again after every change to a card. */
+const tracksRead = keptFor(() => /** @type {Partial<Record<Track, Lesson[]>>} */ ({}));
 
 /** A track's lessons in order. @param {Database} db @param {Track} track */
 export async function getLessons(db, track) {
-  const read = TRACKS_READ.get(db) ?? {};
-  TRACKS_READ.set(db, read);
-  return (read[track] ??= await getSomeLessons(db, track, { after: 0, count: -1 }));
+  return (tracksRead(db)[track] ??= await getSomeLessons(db, track, { after: 0, count: -1 }));
 }
 
 /**

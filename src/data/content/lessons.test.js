@@ -51,7 +51,7 @@ test('items of several kinds are read in order, without those that have no entry
     {
       headword: 'トイレはどこですか。',
       meaning: 'Where is the toilet?',
-      phrase: { example: { romaji: 'toire wa doko desu ka.' } },
+      phrase: { example: { spoken: 'トイレはどこですか。' } },
     },
     { kind: 'word', key: '3000001', headword: '食べる', meaning: 'to eat; to have (a meal)' },
   ]);

@@ -1,7 +1,6 @@
 /** @import { Item } from '../../core/item.js' */
 /** @import { Subject } from '../../core/subject.js' */
 /** @import { Database } from '../database.js' */
-import keyBy from 'lodash/keyBy.js';
 import { itemId } from '../../core/item.js';
 import { findKana, kanaSubject } from '../../core/kana/kana.js';
 import { kanjiSubject } from '../../core/kanji/kanji.js';
@@ -24,10 +23,13 @@ const READERS = {
  * @returns {Promise<Subject[]>} In the same order, without own cards and what the dictionary lacks.
  */
 export async function getSubjects(db, items) {
-  const reads = Object.entries(READERS).map(([kind, read]) => {
-    const keys = items.filter((item) => item.kind === kind).map(({ key }) => key);
-    return keys.length ? read(db, keys) : [];
-  });
-  const found = keyBy((await Promise.all(reads)).flat(), itemId);
-  return items.flatMap((item) => found[itemId(item)] ?? []);
+  const kinds = [...new Set(items.map(({ kind }) => kind))].filter((kind) => kind !== 'own');
+  const reads = kinds.map((kind) =>
+    READERS[kind](
+      db,
+      items.filter((item) => item.kind === kind).map(({ key }) => key),
+    ),
+  );
+  const found = new Map((await Promise.all(reads)).flat().map((one) => [itemId(one), one]));
+  return items.flatMap((item) => found.get(itemId(item)) ?? []);
 }

@@ -1,12 +1,10 @@
 /** @import { Word } from '../../core/dictionary/entry.js' */
 /** @import { Database } from '../database.js' */
-import groupBy from 'lodash/groupBy.js';
-import keyBy from 'lodash/keyBy.js';
-import pick from 'lodash/pick.js';
 import { tagCodes } from '../../core/dictionary/tagCodes.js';
 import { selectIn } from '../database.js';
 import { getEntries } from './entries.js';
 import { courseExample, tatoebaExample } from './examples.js';
+import { getTagNames } from './tags.js';
 
 const EXAMPLES = `SELECT entry_id, position, segments, translation, spoken, tatoeba_id
   FROM example JOIN sentence ON sentence.id = sentence_id WHERE entry_id`;
@@ -34,23 +32,24 @@ export async function getWords(db, ids) {
     getEntries(db, ids),
     ...[EXAMPLES, COURSE_ROWS, HOMOGRAPHS].map((select) => selectIn(db, select, ids)),
   ]);
-  const tags = await selectIn(db, 'SELECT code, name FROM tag WHERE code', tagCodes(entries));
-  const tagNames = Object.fromEntries(tags.map(({ code, name }) => [code, name]));
-  const examples = groupBy(exampleRows, 'entry_id');
-  const taught = keyBy(courseRows, 'entry_id');
-  const homographs = keyBy(homographRows, 'entry_id');
+  const tagNames = await getTagNames(
+    db,
+    entries.map((entry) => tagCodes([entry])),
+  );
 
-  return entries.map((entry) => {
-    const homograph = homographs[entry.id];
+  return entries.map((entry, at) => {
+    const isOfEntry = (/** @type {any} */ row) => row.entry_id === entry.id;
+    const [taught, homograph] = [courseRows.find(isOfEntry), homographRows.find(isOfEntry)];
     return {
       ...entry,
-      course: entry.id in taught ? toCourse(taught[entry.id]) : null,
-      examples: (examples[entry.id] ?? [])
+      course: taught ? toCourse(taught) : null,
+      examples: exampleRows
+        .filter(isOfEntry)
         .sort((a, b) => a.position - b.position)
         .map(tatoebaExample),
       spoken: homograph?.spoken ?? entry.headword,
       lookalikes: homograph ? JSON.parse(homograph.lookalikes) : [],
-      tagNames: pick(tagNames, tagCodes([entry])),
+      tagNames: tagNames[at],
     };
   });
 }

@@ -18,19 +18,23 @@ export const CARD_COLUMNS = `id, kind, key, headword, reading, meaning, sense, s
 /** 0 for a card that is begun, 1 for a new one, and more for a suspended one. It has an index. */
 export const STANDING = "2 * suspended + (state = 'new')";
 
+/** Marked as known, and not graded since. */
+export const IS_KNOWN = 'known_at IS NOT NULL AND reps = 0';
+
 /** @param {Schedule} card */
 const scheduleValues = (card) => [
   card.state,
   card.ease,
   card.intervalDays,
   card.reps,
-  card.lapses,
   card.dueAt,
   card.introducedAt,
+  card.lapses,
 ];
 
-const SET_SCHEDULE = `state = ?, ease = ?, interval_days = ?, reps = ?, lapses = ?, due_at = ?,
-  introduced_at = ?`;
+const SET_ALL_BUT_LAPSES =
+  'state = ?, ease = ?, interval_days = ?, reps = ?, due_at = ?, introduced_at = ?';
+const SET_SCHEDULE = `${SET_ALL_BUT_LAPSES}, lapses = ?`;
 
 /**
  * Leaves the cards that are already there as they are. A phone sends each statement on its own, so
@@ -46,17 +50,24 @@ export function insertCards(cards, source, now) {
   ]);
   return chunk(rows, MAX_PARAMETERS / rows[0]?.length).map((some) => [
     `INSERT OR IGNORE INTO card (kind, key, headword, reading, meaning, sense, sentence, note, source,
-      created_at, known_at, state, ease, interval_days, reps, lapses, due_at, introduced_at)
+      created_at, known_at, state, ease, interval_days, reps, due_at, introduced_at, lapses)
       VALUES ${some.map((row) => `(${marksFor(row)})`).join(',')}`,
     some.flat(),
   ]);
 }
 
-/** @param {Schedule & { id: number }} card @returns {Statement} */
-export const updateSchedule = (card) => [
-  `UPDATE card SET ${SET_SCHEDULE} WHERE id = ?`,
-  [...scheduleValues(card), card.id],
-];
+/**
+ * Setting `lapses` writes a page of its index even for the same value, which most grades can spare.
+ * @param {Schedule & { id: number }} card @param {Schedule} [before]
+ * @returns {Statement}
+ */
+export const updateSchedule = (card, before) =>
+  card.lapses === before?.lapses
+    ? [
+        `UPDATE card SET ${SET_ALL_BUT_LAPSES} WHERE id = ?`,
+        [...scheduleValues(card).slice(0, -1), card.id],
+      ]
+    : [`UPDATE card SET ${SET_SCHEDULE} WHERE id = ?`, [...scheduleValues(card), card.id]];
 
 /**
  * @param {string} write A statement that ends in the column to be matched.
@@ -122,14 +133,6 @@ export function isAmong(items) {
 export const findInDeck = async (db, items) =>
   new Set((await selectCards(db, 'kind, key', items)).map(itemId));
 
-/** As `findInDeck`, and quick for a whole level. @type {typeof findInDeck} */
-export async function findCourseItemsInDeck(db, items) {
-  const [{ ids }] = await db.query(
-    `SELECT group_concat(kind || ':' || key, '\t') AS ids FROM card WHERE ${isAmong(items)}`,
-  );
-  return new Set(ids?.split('\t'));
-}
-
 /**
  * @template {Item} T
  * @param {Database} db @param {T[]} items
@@ -144,15 +147,16 @@ export const addCards = (db, cards, source, now) => db.batch(insertCards(cards, 
 
 /**
  * A card with its past. `reviews` counts those from before a reset too, which `reps` does not.
- * @typedef {Card & { createdAt: number, knownAt: number | null, reviews: number }} StoredCard
+ * @typedef {Card & { createdAt: number, knownAt: number | null, isKnown: 0 | 1, reviews: number }} StoredCard
  */
 
+const STORED_CARD = `SELECT ${CARD_COLUMNS}, created_at AS createdAt, known_at AS knownAt,
+  ${IS_KNOWN} AS isKnown, (SELECT count(*) FROM review_log WHERE card_id = card.id) AS reviews
+  FROM card WHERE kind = ? AND key = ?`;
+
 /** @param {Database} db @param {Item} item @returns {Promise<StoredCard | null>} */
-export async function getCard(db, item) {
-  const columns = `${CARD_COLUMNS}, created_at AS createdAt, known_at AS knownAt,
-    (SELECT count(*) FROM review_log WHERE card_id = card.id) AS reviews`;
-  return (await selectCards(db, columns, [item]))[0] ?? null;
-}
+export const getCard = async (db, { kind, key }) =>
+  (await db.query(STORED_CARD, [kind, key]))[0] ?? null;
 
 /**
  * @param {Database} db @param {number} cardId @param {number} count

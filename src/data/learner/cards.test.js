@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { faceNumbered, newLearnerDatabase } from '../../../testing/learnerFile.js';
 import { itemId } from '../../core/item.js';
 import { SOURCE } from '../../core/review/card.js';
-import { addCards, findCourseItemsInDeck, findInDeck, getHistory } from './cards.js';
+import { addCards, findInDeck, getHistory, isAmong } from './cards.js';
 import { tallyItems } from './known.js';
 
 const awkwardKey = fc.string({ unit: fc.constantFrom("'", '"', ')', ',', '-', ' ', 'a', '猫') });
@@ -14,7 +14,9 @@ test('keys that stand in a statement find the same cards as bound ones', async (
     const cards = stored.map((one) => ({ ...faceNumbered(1), ...one }));
     await addCards(db, cards, SOURCE.lesson, 1);
     const asked = [...stored.slice(1), ...others];
-    const found = await findCourseItemsInDeck(db, asked);
+    const found = new Set(
+      (await db.query(`SELECT kind, key FROM card WHERE ${isAmong(asked)}`)).map(itemId),
+    );
     expect(found).toEqual(await findInDeck(db, asked));
     expect(stored.slice(1).every((one) => found.has(itemId(one)))).toBe(true);
   });
@@ -23,7 +25,7 @@ test('keys that stand in a statement find the same cards as bound ones', async (
 
 test('a key with a NUL, as an address may have, is only an item without a card', async () => {
   const tally = await tallyItems(await newLearnerDatabase(), [{ kind: 'kanji', key: "\0')" }]);
-  expect(tally).toEqual({ size: 1, unseen: 1, known: 0, learnt: 0 });
+  expect(tally).toEqual({ size: 1, unseen: 1, markable: 1, known: 0, learnt: 0 });
 });
 
 test('a card’s history goes by time, whatever the order of its ids', async () => {

@@ -1,7 +1,6 @@
-import { shiftDay, startOfDay } from '../../core/days.js';
+import { startOfDay } from '../../core/days.js';
 import { OFTEN_MISSED, searchTexts } from '../../core/deck/filter.js';
-import { CARD_COLUMNS, isAmong, STANDING } from './cards.js';
-import { IS_KNOWN } from './known.js';
+import { CARD_COLUMNS, IS_KNOWN, isAmong, STANDING } from './cards.js';
 
 /**
  * @import { Database, SqlValue } from '../database.js'
@@ -37,7 +36,7 @@ function whereOf({ text, kind, status, levelItems, today }) {
   const conditions = [
     {
       all: '1',
-      due: `${STANDING} = 0 AND due_at < ${startOfDay(shiftDay(today, 1))}`,
+      due: `${STANDING} = 0 AND due_at < ${startOfDay(today, 1)}`,
       new: `${STANDING} = 1`,
       suspended: `${STANDING} >= 2`,
       known: IS_KNOWN,

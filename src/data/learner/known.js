@@ -1,10 +1,24 @@
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import { dayOf } from '../../core/days.js';
-import { knownSchedule, lastKnownDay, LEARNT_DAYS, spreadKnown } from '../../core/deck/known.js';
+import {
+  isMarkable,
+  knownSchedule,
+  lastKnownDay,
+  LEARNT_DAYS,
+  spreadKnown,
+} from '../../core/deck/known.js';
 import { itemId } from '../../core/item.js';
 import { SOURCE } from '../../core/review/card.js';
-import { insertCards, isAmong, reschedule, selectCards, writeIn } from './cards.js';
+import {
+  insertCards,
+  IS_KNOWN,
+  isAmong,
+  reschedule,
+  selectCards,
+  STANDING,
+  writeIn,
+} from './cards.js';
 import { getForecast } from './forecast.js';
 
 /**
@@ -12,9 +26,6 @@ import { getForecast } from './forecast.js';
  * @import { Item } from '../../core/item.js'
  * @import { NewCard, Source } from '../../core/review/card.js'
  */
-
-/** Marked as known, and not graded since. */
-export const IS_KNOWN = 'known_at IS NOT NULL AND reps = 0';
 
 /** Made by "I know this" and not by an import, with no note, and of no lesson finished since. */
 const IS_ONLY_MARKED = `known_at = created_at AND source <> ${SOURCE.import} AND note IS NULL`;
@@ -28,28 +39,31 @@ export const keepIfUnmarked = (items) => [
 ];
 
 /**
- * How far the learner is with some items. `unseen` ones have no card, or a new one.
+ * How far the learner is with some items. `unseen` ones have no card, or a new one, and those of
+ * them that are not suspended are `markable` as known.
  * @param {Database} db @param {Item[]} items
- * @returns {Promise<{ size: number, unseen: number, known: number, learnt: number }>}
+ * @returns {Promise<{ size: number, unseen: number, markable: number, known: number, learnt: number }>}
  */
 export async function tallyItems(db, items) {
-  const [{ begun, known, learnt }] = await db.query(
-    `SELECT total(state <> 'new') AS begun, total(${IS_KNOWN}) AS known,
-      total(interval_days >= ${LEARNT_DAYS}) AS learnt FROM card WHERE ${isAmong(items)}`,
+  const [{ begun, unmarkable, known, learnt }] = await db.query(
+    `SELECT total(state <> 'new') AS begun, total(${STANDING} <> 1) AS unmarkable,
+      total(${IS_KNOWN}) AS known, total(interval_days >= ${LEARNT_DAYS}) AS learnt
+      FROM card WHERE ${isAmong(items)}`,
   );
-  return { size: items.length, unseen: items.length - begun, known, learnt };
+  const size = items.length;
+  return { size, unseen: size - begun, markable: size - unmarkable, known, learnt };
 }
 
 /**
  * Takes cards past the new queue, adding those that the deck lacks. One that has been begun keeps
- * the schedule that it has earned.
+ * the schedule that it has earned, and a suspended one stays as it is.
  * @param {Database} db @param {NewCard[]} cards @param {Source} source @param {number} now
  * @returns {Promise<{ added: NewCard[], marked: NewCard[] }>} `marked` ones had a new card already.
  */
 export async function saveKnown(db, cards, source, now) {
-  const rows = await selectCards(db, 'id, kind, key, state', cards);
+  const rows = await selectCards(db, 'id, kind, key, state, suspended', cards);
   const stored = new Map(rows.map((row) => [itemId(row), row]));
-  const unseen = cards.filter((card) => (stored.get(itemId(card))?.state ?? 'new') === 'new');
+  const unseen = cards.filter((card) => isMarkable(stored.get(itemId(card))));
   const load = await getForecast(db, dayOf(now), lastKnownDay(unseen.length) + 1);
   const scheduleIn = memoize((/** @type {number} */ days) => knownSchedule(days, now));
   const dealt = spreadKnown(unseen.length, load).map((days, index) => ({

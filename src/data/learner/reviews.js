@@ -32,7 +32,7 @@ export async function saveReview(db, card, grade, now) {
   const after = applyGrade(card, grade, now);
   const review = { before: card, grade, at: now, day: dayOf(now) };
   await db.batch([
-    updateSchedule(after),
+    updateSchedule(after, card),
     [
       `INSERT INTO review_log (card_id, grade, reviewed_at, day, prev_interval, new_interval)
         VALUES (?, ?, ?, ?, ?, ?)`,

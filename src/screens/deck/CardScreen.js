@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { KnownButton } from '../../components/deck/KnownButton.js';
+import { CardKnownButton } from '../../components/deck/KnownButton.js';
 import { FacePanel } from '../../components/japanese/FacePanel.js';
 import { Figures } from '../../components/ui/Figures.js';
 import { IconButton } from '../../components/ui/IconButton.js';
@@ -59,7 +59,7 @@ export function CardScreen({ navigation, route: { params } }) {
               { label: 'Interval, days', value: card.intervalDays },
             ]}
           />
-          <KnownButton scope={[card]} />
+          <CardKnownButton scope={[card]} card={card} />
         </Section>
         <Section title="History">
           <CardHistory card={card} history={history} />

@@ -13,7 +13,7 @@ import { trackName } from '../../core/lessons/tracks.js';
 import { percentOf } from '../../core/text/wording.js';
 import { ForecastChart } from './ForecastChart.js';
 
-/** @param {{ level: import('../../core/lessons/tracks.js').Track } & import('../../components/deck/KnownButton.js').Tally} props */
+/** @param {NonNullable<ReturnType<typeof useProgress>>['levels'][number]} props */
 function LevelProgress({ level, ...tally }) {
   const { size, unseen, learnt } = tally;
   const percent = percentOf(learnt, size || 1);

@@ -8,6 +8,7 @@ import { Panel } from '../../components/ui/Panel.js';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { lookalikeHint } from '../../core/dictionary/lookalikeHint.js';
 import { romanize } from '../../core/text/romanize.js';
+import { romanizeSentence } from '../../core/text/romanizeSentence.js';
 
 /** @import { ShownCard } from '../../context/review/reviewSlice.js' */
 
@@ -17,7 +18,7 @@ function readingHint({ card, subject }) {
   const { headword, reading } = subject ?? card;
   const romaji =
     subject?.kind === 'phrase'
-      ? subject.phrase.example.romaji
+      ? romanizeSentence(subject.phrase.example.words)
       : romanize(reading, subject?.kind === 'word' ? subject.word : undefined);
   return reading === headword ? [romaji] : [reading, romaji];
 }

@@ -1,15 +1,14 @@
 import { View } from 'react-native';
 import { KanjiRow } from '../../components/kanji/LinkRow.js';
 import { Section } from '../../components/ui/Section.js';
-import { useKanjiIn } from '../../context/kanji/kanjiQueries.js';
+import { kanjiSpelling } from '../../core/dictionary/entry.js';
 
-/** The kanji of the headword, or of the first spelling of a word that is usually in kana. @param {{ word: import('../../core/dictionary/entry.js').Word }} props */
-export function WordKanji({ word: { headword, reading, spellings } }) {
-  const [usual] = spellings.filter(({ tags }) => !tags.includes('sK'));
-  const kanji = useKanjiIn(headword === reading && usual ? usual.text : headword);
-  if (!kanji?.length) return null;
+/** @param {{ word: import('../../core/dictionary/entry.js').Word, kanji: import('../../core/kanji/kanji.js').KanjiSummary[] }} props */
+export function WordKanji({ word, kanji }) {
+  if (!kanji.length) return null;
+  const spelling = kanjiSpelling(word);
   return (
-    <Section title={headword === reading ? `Kanji, when written ${usual?.text}` : 'Kanji'}>
+    <Section title={spelling === word.headword ? 'Kanji' : `Kanji, when written ${spelling}`}>
       <View>
         {kanji.map((one) => (
           <KanjiRow key={one.character} kanji={one} />

@@ -41,8 +41,8 @@ function OtherForms({ word }) {
   );
 }
 
-/** @param {{ word: Word, sense: string | null }} props */
-export function WordPage({ word, sense }) {
+/** @param {{ word: Word, kanji: import('../../core/kanji/kanji.js').KanjiSummary[], sense: string | null }} props */
+export function WordPage({ word, kanji, sense }) {
   return (
     <>
       <WordHeading word={word} sense={sense} />
@@ -50,7 +50,7 @@ export function WordPage({ word, sense }) {
       <Section title="Meanings">
         <SenseList senses={word.senses} tagNames={word.tagNames} />
       </Section>
-      <WordKanji word={word} />
+      <WordKanji word={word} kanji={kanji} />
       <Examples title={word.course ? 'More examples' : 'Examples'} examples={word.examples} />
       <OtherForms word={word} />
     </>
