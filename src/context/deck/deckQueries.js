@@ -24,7 +24,8 @@ export const useCardWithHistory = defineQuery('cardWithHistory', readCardWithHis
 
 export const useItemPage = defineQuery('itemPage', readItemPage, ['cards']);
 
-export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards']);
+/** Kept for long enough that a search can be read ahead, in the pause after a letter. */
+export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards'], { keptSeconds: 1 });
 
 /** Apart from the page, which should not wait for every card to be counted. */
 export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards']);
