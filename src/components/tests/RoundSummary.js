@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { Button } from '../ui/Button.js';
 import { Figures } from '../ui/Figures.js';
 import { Message } from '../ui/Message.js';
@@ -17,6 +18,7 @@ import { SolutionLine } from './SolutionLine.js';
  * @param {React.ReactNode} [props.children] A button that leads on, in place of Done.
  */
 export function RoundSummary({ title, result: { total, right, missed }, onBack, children }) {
+  const { colors } = useTheme();
   return (
     <Screen
       title={title}
@@ -36,11 +38,11 @@ export function RoundSummary({ title, result: { total, right, missed }, onBack, 
         </Message>
         {missed.length > 0 && (
           <Section title="Worth another look">
-            <View style={styles.lines}>
-              {missed.map((question, index) => (
-                <SolutionLine key={index} question={question} />
-              ))}
-            </View>
+            {missed.map((question, index) => (
+              <View key={index} style={[styles.entry, { borderColor: colors.hairline }]}>
+                <SolutionLine question={question} />
+              </View>
+            ))}
           </Section>
         )}
       </Page>
@@ -48,4 +50,4 @@ export function RoundSummary({ title, result: { total, right, missed }, onBack, 
   );
 }
 
-const styles = StyleSheet.create({ lines: { gap: SPACE.md } });
+const styles = StyleSheet.create({ entry: { paddingBottom: SPACE.md, borderBottomWidth: 1 } });
