@@ -37,7 +37,13 @@ function courseOf(rows) {
   const areSynonyms = synonymJudge(entries);
   return {
     words,
-    rules: { entries, areSynonyms, lookAlikeKanji: ['待持'], random: seededRandom(1) },
+    rules: {
+      entries,
+      areSynonyms,
+      lookAlikeKanji: ['待持'],
+      closeWords: [['重大', '深刻']],
+      random: seededRandom(1),
+    },
   };
 }
 
@@ -86,6 +92,21 @@ test('a word’s foils hold its look-alike, and never its synonym or a loanword'
     expect(foils.map(({ writing }) => writing).sort()).toEqual(['持つ', '書く', '読む']);
   }
   expect(wordFoilChooser(words.slice(0, -1), rules)(words[0])).toBeNull();
+});
+
+test('with caution, a word’s foils share no kanji with it and are not its close words', () => {
+  const { words, rules } = courseOf([
+    '重大|じゅうだい|grave',
+    '重要|じゅうよう|important',
+    '深刻|しんこく|serious',
+    '新鮮|しんせん|fresh',
+    '退屈|たいくつ|boring',
+    '無料|むりょう|free',
+  ]);
+  const choose = wordFoilChooser(words, { ...rules, isCautious: true });
+  for (const foils of manyTimes(() => choose(words[0]))) {
+    expect(foils.map(({ writing }) => writing).sort()).toEqual(['新鮮', '無料', '退屈']);
+  }
 });
 
 test('wrong readings keep the okurigana, and none is a second reading of the word', () => {

@@ -38,6 +38,9 @@ export function readTestContent(contentDir) {
     lookAlikeKanji: readTable(path('look-alike-kanji.tsv'), ['groups']).rows.flatMap(({ groups }) =>
       groups.split(' '),
     ),
+    closeWords: readTable(path('close-words.tsv'), ['words']).rows.map(({ words }) =>
+      words.split(' '),
+    ),
     closePhrases: readTable(path('close-phrases.tsv'), ['ids']).rows.map(({ ids, place }) => ({
       ids: ids.split(' '),
       place,

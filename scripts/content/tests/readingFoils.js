@@ -19,13 +19,25 @@ const unvoiced = _.memoize((/** @type {string} */ kana) =>
   kana.normalize('NFD').replace(/[゙゚]/g, ''),
 );
 
-/** On readings that one of these makes the same are near in sound: こ and こう, しょう and しゅう. */
+/**
+ * On readings that a blur makes the same are near in sound. These make another word of one: しょう
+ * and しゅう, こう and こん.
+ * @type {((sound: string) => string)[]}
+ */
+const SAFE_BLURS = [
+  (sound) => sound.replace(/[ゅょ]/, 'ょ'),
+  (sound) => sound.replace(/(?<=.)[ういん]$/, 'ん'),
+];
+
+/**
+ * The rest may give a second reading of the same word: けんきゅうじょ, ほんと, さんかっけい.
+ * @type {typeof SAFE_BLURS}
+ */
 const BLURS = [
-  (/** @type {string} */ sound) =>
-    sound.replace(/(?<=.)う$|(?<=[えけげせぜてでねへべめれ])い$/, ''),
-  (/** @type {string} */ sound) => sound.replace(/[ゅょ]/, 'ょ'),
-  (/** @type {string} */ sound) => sound.replace(/(?<=.)[ういん]$/, 'ん'),
-  (/** @type {string} */ sound) => sound.replace(/(?<=.)[くきつちっ]$/, 'く'),
+  unvoiced,
+  (sound) => sound.replace(/(?<=.)う$|(?<=[えけげせぜてでねへべめれ])い$/, ''),
+  ...SAFE_BLURS,
+  (sound) => sound.replace(/(?<=.)[くきつちっ]$/, 'く'),
 ];
 
 /** A compound's reading kanji by kanji, if it is made of on readings. @param {TestWord} word */
@@ -52,8 +64,8 @@ function likeness(a, b) {
  * @param {object} rules
  * @param {BuildEntry[]} rules.entries
  * @param {(a: number, b: number) => boolean} rules.areSynonyms
- * @param {boolean} rules.isCautious Leave voicing and a kanji's other readings alone: those are how
- *   a word's second reading differs from its first (研究所, 発足).
+ * @param {boolean} rules.isCautious Use only the safe blurs, and leave a kanji's other readings
+ *   alone, since one may be a word's second reading (発足, 石).
  * @param {Random} rules.random
  * @returns {(word: TestWord) => string[] | null}
  */
@@ -70,8 +82,9 @@ export function readingFoilChooser(words, { entries, areSynonyms, isCautious, ra
     (onReadings.get(word) ?? []).map((sound, at) => ({ kanji: [...word.writing][at], sound })),
   );
   const usesOfKanji = Map.groupBy(uses, ({ kanji }) => kanji);
+  if (isCautious) uses.forEach(({ kanji, sound }) => readingsOf.get(kanji)?.add(sound));
   const usualSounds = soundsIn(uses, 4);
-  const blurs = isCautious ? BLURS : [unvoiced, ...BLURS];
+  const blurs = isCautious ? SAFE_BLURS : BLURS;
   const soundsNear = _.memoize((/** @type {string} */ sound) =>
     blurs.flatMap((blur) => usualSounds.filter((other) => blur(other) === blur(sound))),
   );

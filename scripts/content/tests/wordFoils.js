@@ -27,11 +27,14 @@ const roughSound = (kana) =>
  * @param {object} rules
  * @param {(a: number, b: number) => boolean} rules.areSynonyms
  * @param {string[]} rules.lookAlikeKanji Groups of characters.
- * @param {boolean} rules.isCautious Draw only on other themes, where synonyms are rare.
+ * @param {string[][]} rules.closeWords Groups of spellings that are near in meaning.
+ * @param {boolean} rules.isCautious Keep away from where synonyms gather: a word's theme, its kanji
+ *   (重大, 重要) and its close words.
  * @param {Random} rules.random
  * @returns {(word: TestWord) => TestWord[] | null}
  */
-export function wordFoilChooser(words, { areSynonyms, lookAlikeKanji, isCautious, random }) {
+export function wordFoilChooser(words, rules) {
+  const { areSynonyms, lookAlikeKanji, closeWords, isCautious, random } = rules;
   /** @param {TestWord} word */
   const traitsOf = (word) =>
     [...word.writing]
@@ -55,9 +58,15 @@ export function wordFoilChooser(words, { areSynonyms, lookAlikeKanji, isCautious
   return (word) => {
     const isThemed = !isCautious && THEMED_CLASSES.includes(word.wordClass);
     const taken = [word];
+    const close = closeWords.filter((group) => group.includes(word.writing)).flat();
+    const kanji = [...word.writing].filter(hasKanji);
+    /** @param {TestWord} other */
+    const isNear = ({ writing }) =>
+      close.includes(writing) || kanji.some((one) => writing.includes(one));
     /** @param {TestWord} other */
     const fits = (other) =>
       (isThemed || other.lesson !== word.lesson) &&
+      !(isCautious && isNear(other)) &&
       taken.every(({ id }) => id !== other.id && !areSynonyms(id, other.id));
     /** @param {TestWord[]} candidates */
     function take(candidates) {

@@ -26,11 +26,12 @@ const idsOf = (list) => _.map(list, 'id').join(' ');
  * @type {import('./writeTable.js').Writer}
  */
 export function writeTests(db, { kind, contentDir, course, entries }) {
-  const { notices, lookAlikeKanji, closePhrases } = readTestContent(contentDir);
+  const { notices, lookAlikeKanji, closeWords, closePhrases } = readTestContent(contentDir);
   const words = testWords(course).filter(({ meaning }) => !QUOTES_JAPANESE.test(meaning));
   const rules = {
     entries,
     lookAlikeKanji,
+    closeWords,
     pictures: course.pictures,
     areSynonyms: synonymJudge(entries),
     // The course alone knows few of a word's synonyms and second readings.
