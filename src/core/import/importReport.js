@@ -10,7 +10,10 @@ import { countOf } from '../text/wording.js';
 export function importReport(as, { added, marked }, newPerDay) {
   const count = added + marked;
   if (count === 0)
-    return { title: 'Nothing was added', text: 'You have begun all of these cards already.' };
+    return {
+      title: 'Nothing was added',
+      text: 'You have begun or suspended all of these cards already.',
+    };
   const cards = countOf(count, 'card');
   if (as === 'known') {
     return {

@@ -19,7 +19,7 @@ const GROUPS = {
   own: { name: 'not found', text: 'These become cards of your own, as your list has them.' },
   inDeck: {
     name: 'in your deck',
-    text: 'These keep their cards. “Add as known” marks those that are still new.',
+    text: 'These keep their cards. “Add as known” marks those that are still new and not suspended.',
   },
   repeated: { name: 'repeated', text: 'These are in the list more than once, and get one card.' },
 };
