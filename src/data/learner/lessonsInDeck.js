@@ -34,14 +34,20 @@ export async function recallNotes(db) {
 }
 
 /** Counts the lessons that the notes lack. @param {Database} db @param {Lesson[]} lessons @param {DeckNotes} notes */
-export async function countInDeck(db, lessons, { size, counts }) {
+export async function countInDeck(db, lessons, notes) {
+  const { size, counts } = notes;
   const uncounted = lessons.filter((lesson) => !counts.has(lesson));
   if (!uncounted.length) return;
   const items = uncounted.flatMap((lesson) => lesson.items);
-  const [{ ids }] = await db.query(
+  const counting = db.query(
     `SELECT group_concat(kind || ':' || key, '\t') AS ids FROM card
       WHERE ${size < LOOK_UP_COST * items.length ? "kind <> 'own'" : isAmong(items)}`,
   );
+  // A card that came a moment ago is counted too, and then the notes must not be recalled again.
+  const [[{ ids }]] = await Promise.all([
+    counting,
+    notes === notesKept(db).notes && recallNotes(db),
+  ]);
   const deck = new Set(ids?.split('\t'));
   for (const lesson of uncounted) {
     counts.set(lesson, lesson.items.filter((item) => deck.has(itemId(item))).length);

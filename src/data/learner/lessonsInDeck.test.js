@@ -34,6 +34,15 @@ test('recalled counts are true, however cards have come and gone between two loo
   await fc.assert(property, { seed: 8, numRuns: 150 });
 });
 
+test('a card that comes in the middle of a count, and goes again, is not remembered', async () => {
+  const db = await newLearnerDatabase();
+  const notes = await recallNotes(db);
+  await addCards(db, [WORDS[0]], SOURCE.lesson, 1);
+  await countInDeck(db, LESSONS, notes);
+  await removeCards(db, [(await getCard(db, WORDS[0])).id]);
+  expect(await countsIn(db, await recallNotes(db))).toEqual([0, 0]);
+});
+
 test('a grade does not have the lessons counted again', async () => {
   const db = await newLearnerDatabase();
   await addCards(db, WORDS, SOURCE.lesson, 1);
