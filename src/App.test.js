@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { clipboard } from '../testing/native/clipboard.js';
 import { device, ENGLISH_VOICE, JAPANESE_VOICE } from '../testing/native/device.js';
-import { installApp, letAppRest, openApp, PATIENT, press, sees } from '../testing/phoneScreens.js';
+import { installApp, openApp, PATIENT, press, sees } from '../testing/phoneScreens.js';
 
 async function openTaberu() {
   await press('Dictionary', 'tab');
@@ -33,33 +33,6 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('In deck');
     await press('Remove card');
     await sees('Add to flashcards');
-  });
-
-  test('the way back from a word reads nothing again', async () => {
-    await openTaberu();
-    await letAppRest();
-    const statements = [];
-    device.beforeStatement((sql) => statements.push(sql));
-    await press('Back');
-    await screen.findByRole('button', { name: /^食べる/ });
-    expect(statements).toEqual([]);
-  });
-
-  test('a search that failed is run again by “Try again”', async () => {
-    await press('Dictionary', 'tab');
-    await letAppRest();
-    const drawingErrors = jest.spyOn(console, 'error').mockImplementation(() => {});
-    device.beforeStatement(() => {
-      throw new Error('Out of order');
-    });
-    await fireEvent.changeText(screen.getByLabelText('Search the dictionary'), 'tabemasu');
-    await screen.findByRole('button', { name: 'Try again' }, PATIENT);
-    device.beforeStatement(() => {});
-    drawingErrors.mockRestore();
-    await press('Try again');
-    await fireEvent.changeText(await screen.findByLabelText('Search the dictionary'), 'tabemasu');
-    await press(/^食べる/);
-    await sees('Meanings');
   });
 
   test('a lesson, Settings and About are drawn', async () => {

@@ -111,9 +111,3 @@ export const catchUpWithClock = () =>
       dispatch(api.util.invalidateTags(['cards']));
     }
   });
-
-/** For a screen that has failed: a kept answer keeps its failure too. @returns {Thunk} */
-export const readAgain = () => async (dispatch) => {
-  await dispatch(catchUpWithClock());
-  dispatch(api.util.invalidateTags(['content']));
-};

@@ -1,9 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
 import { api } from './api.js';
-import { useAppDispatch, useAppSelector } from './storeHooks.js';
+import { useAppSelector } from './storeHooks.js';
 
-/** @import { Databases, Services, Thunk } from './store.js' */
+/**
+ * @import { Databases, Services, Thunk } from './store.js'
+ * @typedef {ReturnType<typeof import('./store.js').createAppStore>} AppStore
+ */
 
 /**
  * Makes a hook of a read. It reads while its screen is in front, and again after a write that
@@ -40,15 +44,27 @@ export function defineQuery(name, read, topics = [], { keptSeconds = 0 } = {}) {
    * @param {Arg} arg
    */
   function useQuery(arg) {
-    const dispatch = useAppDispatch();
+    const store = /** @type {AppStore} */ (useStore());
     const asText = JSON.stringify({ arg });
     const asked = useMemo(() => JSON.parse(asText).arg, [asText]);
-    useFocusEffect(
-      useCallback(() => dispatch(endpoint.initiate(asked)).unsubscribe, [dispatch, asked]),
-    );
     const select = useMemo(() => endpoint.select(asked), [asked]);
-    const { data, error } = useAppSelector(select, bringsNothingNew);
-    if (error) throw error;
+    const [failure, setFailure] = useState(/** @type {unknown} */ (null));
+    useFocusEffect(
+      useCallback(() => {
+        const stored = () => select(store.getState());
+        // A failure from before, or while the screen is covered, is not this screen's.
+        const reading = store.dispatch(
+          endpoint.initiate(asked, { forceRefetch: stored().isError }),
+        );
+        const stopListening = store.subscribe(() => stored().isError && setFailure(stored().error));
+        return () => {
+          stopListening();
+          reading.unsubscribe();
+        };
+      }, [store, asked, select]),
+    );
+    const data = useAppSelector((state) => select(state).data, isNothingNew);
+    if (failure) throw failure;
     return /** @type {Value | undefined} */ (data);
   }
 
@@ -60,9 +76,5 @@ export function defineQuery(name, read, topics = [], { keptSeconds = 0 } = {}) {
   return Object.assign(useQuery, { readAhead });
 }
 
-/**
- * A read under way, or an answer that was dropped, leaves the screen with what it has.
- * @param {{ data?: unknown }} last @param {{ data?: unknown, error?: unknown }} next
- */
-const bringsNothingNew = (last, { data, error }) =>
-  !error && (data === undefined || data === last.data);
+/** A read under way, or a dropped answer, leaves the screen with what it has. @param {unknown} last @param {unknown} next */
+const isNothingNew = (last, next) => next === undefined || next === last;
