@@ -14,8 +14,14 @@ const MISSES_SHOWN = 25;
 
 /** The share of each check that must pass. */
 const NEEDED = { queries: 0.95, byRomaji: 0.999, all: 1 };
-/** A third of slips.tsv is misspelt. @type {Record<string, number>} */
-const NEEDED_BY_FILE = { 'learners.tsv': 117 / 120, 'faults.tsv': 1, 'slips.tsv': 0.88 };
+/** A third of slips.tsv is misspelt, and two other sets are of hard kinds. @type {Record<string, number>} */
+const NEEDED_BY_FILE = {
+  'learners.tsv': 117 / 120,
+  'faults.tsv': 1,
+  'slips.tsv': 0.88,
+  'feelings.tsv': 0.8,
+  'particles.tsv': 0.92,
+};
 
 const db = await openDictionary();
 if ((await getContentInfo(db)).kind !== 'full') {

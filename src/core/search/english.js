@@ -52,6 +52,8 @@ const NOUN_ENDINGS = /** @type {const} */ ([
   [/^(\w{3,}[sv])e$/, '$1al'],
   [/^(\w{3,}[^\We])e?$/, '$1ance'],
   [/^(\w{2,})de$/, '$1sion'],
+  [/(fu|vi)se$/, '$1sion'],
+  [/sfy$/, 'sfaction'],
   [/duce$/, 'duction'],
   [/ceed$/, 'cess'],
   [/mit$/, 'mission'],

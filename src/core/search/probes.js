@@ -12,6 +12,7 @@ import {
   singularsOf,
   verbsOf,
 } from './english.js';
+import { causesOf, feelingVerbOf } from './feelings.js';
 import { englishTerms, fold, hasJapanese } from './fold.js';
 import { readRomaji } from './romaji.js';
 import { slipsOf, withDoubledConsonant } from './slips.js';
@@ -123,6 +124,9 @@ function romajiProbes(folded) {
   return probes;
 }
 
+/** @param {number} band @param {string[]} terms @param {Partial<Probe>} [details] */
+const each = (band, terms, details) => terms.map((term) => wholeTerm(band, term, details));
+
 const VERBS = { classes: VERB_CLASSES };
 const ADJECTIVES = { classes: ['adj-i', 'adj-ix', 'adj-na'] };
 const SURU_NOUNS = { classes: ['vs'] };
@@ -134,13 +138,31 @@ const verbProbes = (term) => [
   wholeTerm(BAND.exact, term, { lesser: true }),
 ];
 
+/**
+ * Where English has a participle for a feeling, Japanese has a noun (満足, "satisfaction"; 感心, "being
+ * impressed") or the adjective for its cause (怖い, "scary").
+ * @param {string} term
+ */
+function feelingProbes(term) {
+  const verb = feelingVerbOf(term);
+  if (!verb) return [];
+  return [
+    wholeTerm(BAND.exact, `being ${term}`),
+    ...each(BAND.conjugated, [verb], { classes: ['n'], rivalsExact: true }),
+    ...each(BAND.conjugated, nounsOf(verb), { ...SURU_NOUNS, rivalsExact: true }),
+    ...each(BAND.conjugated, causesOf(verb), {
+      classes: ['adj-i'],
+      rivalsExact: true,
+      distance: 1,
+    }),
+  ];
+}
+
 /** @param {string} folded */
 function englishProbes(folded) {
   const { short, full } = englishTerms(folded);
   const singulars = singularsOf(full);
   const respelled = [full, ...singulars].flatMap(americanSpellingsOf);
-  /** @param {number} band @param {string[]} terms @param {Partial<Probe>} [details] */
-  const each = (band, terms, details) => terms.map((term) => wholeTerm(band, term, details));
   return [
     ...(folded.startsWith('to ') ? verbProbes(full) : [wholeTerm(BAND.exact, full)]),
     ...each(BAND.exact, short === full ? [] : [short], { lesser: true }),
@@ -155,6 +177,7 @@ function englishProbes(folded) {
     ...each(BAND.conjugated, adjectivesOf(full), ADJECTIVES),
     ...each(BAND.conjugated, nounsOf(full), { ...SURU_NOUNS, rivalsExact: true }),
     ...each(BAND.conjugated, qualitiesOf(full), { classes: ['n'], rivalsExact: true }),
+    ...feelingProbes(full),
     probe(BAND.wordStart, ` ${full}`),
     ...partsOfTerms(full),
   ];

@@ -19,7 +19,12 @@ import { slipProbesFor } from '../../core/search/probes.js';
 import { queryState } from '../../core/search/query.js';
 import { MAX_RESULTS } from '../../core/search/rank.js';
 import { entryResult } from '../../core/search/result.js';
-import { isWellSplit, looksLikeSentence, romajiWords } from '../../core/search/sentence.js';
+import {
+  isWellSplit,
+  looksLikeSentence,
+  romajiWords,
+  segmentOf,
+} from '../../core/search/sentence.js';
 import { plainText } from '../../core/text/markup.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { getEntries } from './entries.js';
@@ -49,19 +54,14 @@ async function wordsOfSentence(db, segments) {
 }
 
 /**
- * Turns romaji into kana word by word. The dictionary knows the long vowels of "tokyo" and the
- * katakana of "basu", and the spaces tell the splitter where words end.
+ * Turns romaji into Japanese word by word, and splits that.
  * @param {Database} db @param {string} folded
  */
 async function wordsOfRomaji(db, folded) {
   const segments = [];
-  for (const { letters, kana } of romajiWords(folded)) {
-    const found = letters.length > 3 ? await searchDictionary(db, letters) : [];
-    const word = found.find(({ whole, romaji }) => whole && romaji);
-    const isRespelt = word && !word.form && !word.matchedAs && word.reading !== kana;
-    segments.push(
-      isRespelt ? { text: word.headword, reading: word.reading } : { text: kana, reading: kana },
-    );
+  for (const word of romajiWords(folded)) {
+    const found = word.letters.length > 2 ? await searchDictionary(db, word.letters) : [];
+    segments.push(segmentOf(word, found));
   }
   return segments.length ? wordsOfSentence(db, segments) : [];
 }

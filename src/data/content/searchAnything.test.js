@@ -4,6 +4,7 @@ import { modelDictionary, modelEntry } from '../../../testing/content/modelDicti
 import { withPhrases } from '../../core/search/answer.js';
 import { findPhrases } from '../../core/search/phrases.js';
 import { readPhraseIndex } from './phrases.js';
+import { searchDictionary } from './search.js';
 import { searchAnything } from './searchAnything.js';
 
 const db = openNodeDatabase('build/test/content.db', { readOnly: true });
@@ -84,6 +85,72 @@ describe('beside rare words', () => {
     ['nitrobe', ['ニトロベンゼン']],
   ])('%s gives %j', async (text, words) => {
     const { results } = await searchAnything(model, text);
+    expect(results.map(({ headword }) => headword)).toEqual(words);
+  });
+});
+
+describe('romaji with a particle', () => {
+  const model = modelDictionary([
+    modelEntry('は', 'topic', { pos: 'prt', level: 'N5' }),
+    modelEntry('か', 'question', { pos: 'prt', level: 'N5' }),
+    modelEntry('に', 'at', { pos: 'prt', level: 'N5' }),
+    modelEntry('です', 'be', { pos: 'cop', level: 'N5' }),
+    modelEntry('それ', 'that', { pos: 'pn', level: 'N5' }),
+    modelEntry('何 なん', 'what', { pos: 'pn', level: 'N5' }),
+    modelEntry('何時 なんじ', 'what time', { level: 'N5' }),
+    modelEntry('一緒 いっしょ', 'together', { level: 'N5' }),
+    modelEntry('開く あく', 'to open', { pos: 'v5k', level: 'N5' }),
+    modelEntry('相手 あいて', 'partner', { level: 'N5' }),
+    modelEntry('一緒に いっしょに', 'together', { pos: 'adv' }),
+    modelEntry('なんです', 'it is that', { pos: 'aux' }),
+    modelEntry('寿司 すし', 'sushi', { level: 'N5' }),
+    modelEntry('数詞 すうし', 'numeral'),
+    modelEntry('難 なん', 'trouble'),
+    modelEntry('母 はは', 'mother', { level: 'N5' }),
+    modelEntry('ははは', 'ha ha ha', { pos: 'int', common: false }),
+  ]);
+
+  test.each([
+    ['haha wa', ['母', 'は', 'ははは']],
+    ['hahaha', ['ははは']],
+    ['sushi wa', ['寿司', 'は']],
+    ['issho ni', ['一緒に']],
+    ['nan desu ka', ['何', 'です', 'か', '難']],
+    ['sore wa nan desu ka', ['それ', 'は', '何', 'です', 'か']],
+    ['sore wa nan ji', ['それ', 'は', '何時']],
+    ['sore wa aite imasu', ['それ', 'は', '開く']],
+  ])('%s gives %j', async (text, words) => {
+    const { results } = await searchAnything(model, text);
+    expect(results.map(({ headword }) => headword)).toEqual(words);
+  });
+});
+
+describe('a participle', () => {
+  const model = modelDictionary([
+    modelEntry('怖い こわい', 'scary', { pos: 'adj-i' }),
+    modelEntry('恐ろしい おそろしい', 'terrifying', { pos: 'adj-i' }),
+    modelEntry('怪しい あやしい', 'fishy', { pos: 'adj-i' }),
+    modelEntry('興味 きょうみ', 'interest'),
+    modelEntry('傷跡 きずあと', 'scar'),
+    modelEntry('満足 まんぞく', 'satisfaction', { pos: 'n vs' }),
+    modelEntry('混乱 こんらん', 'confusion', { pos: 'n vs' }),
+    modelEntry('感心 かんしん', 'admiration; being impressed', { pos: 'n vs' }),
+    modelEntry('印象付ける いんしょうづける', 'to impress', { pos: 'v1' }),
+    modelEntry('歩行 ほこう', 'walking', { pos: 'n vs' }),
+    modelEntry('歩く あるく', 'to walk', { pos: 'v5k' }),
+  ]);
+
+  test.each([
+    ['scared', ['怖い']],
+    ['terrified', ['恐ろしい']],
+    ['interested', ['興味']],
+    ['satisfied', ['満足']],
+    ['confused', ['混乱']],
+    ['impressed', ['感心', '印象付ける']],
+    ['walked', ['歩く']],
+    ['fished', []],
+  ])('%s gives %j', async (text, words) => {
+    const results = await searchDictionary(model, text);
     expect(results.map(({ headword }) => headword)).toEqual(words);
   });
 });
