@@ -124,6 +124,37 @@ test.describe('with cards', () => {
     await expect(learner.cardsLeft).toHaveText('9 left');
   });
 
+  test('a note is saved by the browser’s Back, or with storage full is asked about', async ({
+    page,
+    learner,
+  }) => {
+    const note = page.getByLabel('Your note');
+    const openCard = () => learner.press(/^こんにちは/);
+    await learner.openTab('Review');
+    await learner.press('Deck');
+    await learner.sees(/^\d+ cards$/);
+    const deckAddress = page.url();
+    await openCard();
+    await note.fill('first');
+    await page.evaluate(() => history.back());
+    await expect(note).toBeHidden();
+    await expect(page).toHaveURL(deckAddress);
+
+    await openCard();
+    await expect(note).toHaveValue('first');
+    await limitWrites(page, 0, 'full');
+    await note.fill('second');
+    await page.evaluate(() => history.back());
+    await learner.sees('Discard this note?');
+    await learner.press('Cancel');
+    await limitWrites(page, null);
+    await learner.press('Back');
+    await expect(page).toHaveURL(deckAddress);
+    await page.reload();
+    await openCard();
+    await expect(note).toHaveValue('second');
+  });
+
   test('a corrupt learner file is reported and kept', async ({ page, site, learner }) => {
     await closeApp(page);
     const damaged = (await readStoredFile(page, 'learner.db')).fill(0xa5, PAGE);

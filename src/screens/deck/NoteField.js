@@ -1,6 +1,7 @@
 import debounce from 'lodash/debounce.js';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
+import { DiscardGuard } from '../../components/ui/DiscardGuard.js';
 import { TextArea } from '../../components/ui/TextArea.js';
 import { writeNote } from '../../context/deck/deckActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
@@ -9,22 +10,36 @@ const TYPING_PAUSE_MS = 400;
 const LONGEST_WAIT_MS = 2000;
 const LONGEST_NOTE = 5000;
 
-/** Holds what was typed until it is stored, so that a failed save is tried again. @param {(typed: string) => Promise<boolean>} write */
-function draftFor(write) {
+/**
+ * Holds what was typed until it is stored, so that a failed save is tried again.
+ * @param {(typed: string) => Promise<boolean>} write @param {(isUnsaved: boolean) => void} onChange
+ */
+function draftFor(write, onChange) {
   /** @type {string | null} */
   let unsaved = null;
-  const saveAfterPause = debounce(save, TYPING_PAUSE_MS, { maxWait: LONGEST_WAIT_MS });
-  async function save() {
-    saveAfterPause.cancel();
+  /** @param {string | null} typed */
+  function hold(typed) {
+    unsaved = typed;
+    onChange(typed !== null);
+  }
+  async function store() {
     const typed = unsaved;
-    if (typed !== null && (await write(typed)) && unsaved === typed) unsaved = null;
+    if (typed !== null && (await write(typed)) && unsaved === typed) hold(null);
+    return unsaved === null;
+  }
+  let lastSave = Promise.resolve(true);
+  const saveAfterPause = debounce(save, TYPING_PAUSE_MS, { maxWait: LONGEST_WAIT_MS });
+  /** Resolves with whether all is stored. One at a time, or a blur and a Back would both write. */
+  function save() {
+    saveAfterPause.cancel();
+    return (lastSave = lastSave.then(store));
   }
   /** @param {string} typed */
   function change(typed) {
-    unsaved = typed;
+    hold(typed);
     saveAfterPause();
   }
-  return { change, save };
+  return { change, save, discard: () => hold(null) };
 }
 
 /**
@@ -34,7 +49,11 @@ function draftFor(write) {
 export function NoteField({ card: { id, note } }) {
   const dispatch = useAppDispatch();
   const [text, setText] = useState(note ?? '');
-  const draft = useMemo(() => draftFor((typed) => dispatch(writeNote(id, typed))), [dispatch, id]);
+  const [isUnsaved, setUnsaved] = useState(false);
+  const draft = useMemo(
+    () => draftFor((typed) => dispatch(writeNote(id, typed)), setUnsaved),
+    [dispatch, id],
+  );
   useEffect(() => {
     // No timer runs while a phone has the app in the background, where it may be killed.
     const subscription = AppState.addEventListener('change', draft.save);
@@ -44,17 +63,20 @@ export function NoteField({ card: { id, note } }) {
     };
   }, [draft]);
   return (
-    <TextArea
-      label="Your note"
-      lines={3}
-      placeholder="Shown on the back of the card"
-      maxLength={Math.max(LONGEST_NOTE, text.length)}
-      value={text}
-      onChangeText={(typed) => {
-        setText(typed);
-        draft.change(typed);
-      }}
-      onBlur={draft.save}
-    />
+    <>
+      <TextArea
+        label="Your note"
+        lines={3}
+        placeholder="Shown on the back of the card"
+        maxLength={Math.max(LONGEST_NOTE, text.length)}
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          draft.change(typed);
+        }}
+        onBlur={draft.save}
+      />
+      <DiscardGuard isOn={isUnsaved} what="note" save={draft.save} onDiscard={draft.discard} />
+    </>
   );
 }

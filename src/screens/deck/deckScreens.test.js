@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { join } from 'node:path';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { DatabaseSync } from '../../../scripts/sqlite/nodeDatabase.js';
 import { local } from '../../../testing/localTime.js';
 import { device } from '../../../testing/native/device.js';
@@ -97,6 +97,58 @@ describe('with one word in the deck', () => {
     device.setStorageFull(false);
     await press('Back');
     await waitFor(() => expect(storedNote()).toBe('my note'), PATIENT);
+  });
+
+  test('a note is saved with no question when Back comes at once', async () => {
+    await typeNote('my note');
+    await press('Back');
+    await sees('1 card');
+    expect(storedNote()).toBe('my note');
+    expect(screen.queryByText('Discard this note?')).toBeNull();
+  });
+
+  test('a second Back while the note is being saved leaves only its screen', async () => {
+    await typeNote('my note');
+    await act(() => [1, 2].forEach(() => DeviceEventEmitter.emit('hardwareBackPress')));
+    await sees('1 card');
+    await letAppRest();
+    await sees('1 card');
+  });
+
+  test('a note that still finds no room keeps its screen until there is some', async () => {
+    device.setStorageFull(true);
+    await typeNote('my note');
+    await press('Back');
+    await sees('Discard this note?');
+    await press('Cancel');
+    expect(await noteField()).toHaveDisplayValue('my note');
+    device.setStorageFull(false);
+    await press('Back');
+    await sees('1 card');
+    expect(storedNote()).toBe('my note');
+  });
+
+  test('a note that is discarded is not saved after all', async () => {
+    device.setStorageFull(true);
+    await typeNote('my note');
+    await press('Back');
+    await sees('Discard this note?');
+    device.setStorageFull(false);
+    await press('Discard note');
+    await sees('1 card');
+    await letAppRest();
+    expect(storedNote()).toBeNull();
+  });
+
+  test('a card is removed with no question about its unsaved note', async () => {
+    device.setStorageFull(true);
+    await typeNote('my note');
+    await fireEvent(await noteField(), 'blur');
+    await sees(/free space/);
+    device.setStorageFull(false);
+    await press('Remove');
+    await press('Remove card');
+    await sees('Import words');
   });
 
   test('a card that is removed and added again does not show the old note', async () => {
