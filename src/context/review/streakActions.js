@@ -1,7 +1,6 @@
 import { extendStreak, isUncounted, streakOf } from '../../core/review/streak.js';
 import { getLastStudyAt, redateFutureReviews } from '../../data/learner/studyTimes.js';
 import { reportError } from '../host/errors.js';
-import { settingsRead } from '../settings/settingsSlice.js';
 import { changeStoredSettings } from '../settings/storedSettings.js';
 import { api } from '../store/api.js';
 
@@ -17,16 +16,17 @@ import { api } from '../store/api.js';
  */
 export const changeStreak = (change) => async (dispatch, getState) => {
   try {
-    const { before, after } = await changeStoredSettings(change);
-    dispatch(settingsRead({ values: after, source: 'stored' }));
-    return streakOf(before);
+    return streakOf(await dispatch(changeStoredSettings(change)));
   } catch (error) {
     reportError('save your streak', error);
     return streakOf(getState().settings.values);
   }
 };
 
-/** @param {number} time */
+/**
+ * For every grade, not once a day: after a flight, a time left out could be counted as a new day.
+ * @param {number} time
+ */
 export const recordStudy = (time) => changeStreak((stored) => extendStreak(stored, time));
 
 /**

@@ -17,9 +17,7 @@ export const loadSettings = () => async (dispatch) => {
 /** @param {SettingsChange} change */
 export const changeSettings = (change) =>
   saveChange([], async (dispatch, getState) => {
-    const { after } = await changeStoredSettings(
-      typeof change === 'function' ? change : () => change,
-    );
-    dispatch(settingsRead({ values: after, source: 'stored' }));
-    if (after.newPerDay !== getState().review.counts?.newPerDay) await dispatch(recount());
+    await dispatch(changeStoredSettings(typeof change === 'function' ? change : () => change));
+    const { settings, review } = getState();
+    if (settings.values.newPerDay !== review.counts?.newPerDay) await dispatch(recount());
   });

@@ -5,6 +5,10 @@ import { DEFAULT_SETTINGS } from '../../core/settings.js';
  * @typedef {object} SettingsState
  * @property {import('../../core/settings.js').Settings} values
  * @property {'loading' | 'absent' | 'stored' | 'unreadable'} source "absent" is a first launch.
+ * @property {Stored} [stored] Only with the source "stored".
+ *
+ * The value as it is stored, with any fields of a later version, and its key.
+ * @typedef {{ key: string, fields: Record<string, unknown> }} Stored
  */
 
 const slice = createSlice({
