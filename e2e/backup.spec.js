@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { closeApp, readStoredFile, writeStoredFile } from '../scripts/browser/storedFiles.js';
+import {
+  closeApp,
+  readStoredFile,
+  storeSettings,
+  writeStoredFile,
+} from '../scripts/browser/storedFiles.js';
 import { testAccess } from './support/access.js';
 import { expect, setClock, test } from './support/test.js';
 
@@ -55,6 +60,30 @@ test('restored data still opens once the browser has lost its IndexedDB', async 
   );
   await page.reload();
   await learner.sees(new RegExp(holdings.match(/^You have \d+ cards and \d+ reviews/)[0]));
+});
+
+test('a backup made with unreadable settings leaves good ones alone', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.start(site.url);
+  await learner.takeNextLesson();
+  await storeSettings(page, '{"theme":');
+  await page.goto(`${site.url}?backup`);
+  await learner.sees('a backup may hold only your cards and progress');
+  const saved = await download(learner, 'Save a backup');
+  await learner.sees('Backup saved with your cards and progress only');
+
+  await choose(learner, { buffer: FIXTURE });
+  await learner.press('Restore');
+  await learner.sees('You have 6 cards');
+  await choose(learner, saved);
+  await learner.sees('This backup has no settings or streak, so yours stay.');
+  await learner.press('Restore');
+  await learner.sees(/^You have \d+ cards and 0 reviews/);
+  await page.goto(`${site.url}?settings`);
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
 test('backup, wipe and restore gives the same tables, and can be taken back', async ({

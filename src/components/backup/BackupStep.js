@@ -15,11 +15,17 @@ import { HoldingsTable } from './HoldingsTable.js';
 
 const DOING = { saving: 'Saving the backup', reading: 'Checking the backup' };
 
-/** @param {StoredData | undefined} stored */
-function consequence(stored) {
-  if (!stored)
-    return 'It brings its settings and streak too. The damaged file stays on this device.';
-  const kept = 'It replaces your progress, settings and streak here. You can bring them back';
+const NO_SETTINGS = 'This backup has no settings or streak, so yours stay.';
+
+/** @param {Offer} offer @param {StoredData | undefined} stored */
+function consequence({ settings }, stored) {
+  if (!stored) {
+    const brings = settings ? 'It brings its settings and streak too.' : NO_SETTINGS;
+    return `${brings} The damaged file stays on this device.`;
+  }
+  const kept = settings
+    ? 'It replaces your progress, settings and streak here. You can bring them back'
+    : `${NO_SETTINGS} It replaces your progress here. You can bring that back`;
   return stored.replaced
     ? `${kept}, but no longer the data set aside on ${dateAndTime(stored.replaced.at)}.`
     : `${kept} afterwards.`;
@@ -35,7 +41,7 @@ function Question({ offer, stored }) {
       </AppText>
       <AppText color="muted">Saved {dateAndTime(offer.savedAt)}</AppText>
       <HoldingsTable backup={offer.holdings} current={stored?.holdings} />
-      <AppText variant="small">{consequence(stored)}</AppText>
+      <AppText variant="small">{consequence(offer, stored)}</AppText>
       <Button label="Restore" onPress={() => dispatch(restoreBackup())} />
       <Button kind="secondary" label="Cancel" onPress={() => dispatch(dismissBackup())} />
     </Panel>

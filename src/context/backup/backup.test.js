@@ -227,6 +227,51 @@ test('a backup holds the settings that could not be read at launch', async () =>
   expect(app.state.settings.values).toMatchObject({ theme: 'dark', streak: 1 });
 });
 
+describe.each([
+  ['cannot be fetched', () => (keyValueStore.failReads = true)],
+  ['are not JSON', () => keyValueStore.values.set('settings', '{"theme":')],
+])('a backup made while the settings %s', (_, harm) => {
+  let tables, bytes;
+  beforeEach(async () => {
+    tables = await dump((await startWithCards(NOON, 'android')).databases.learner);
+    harm();
+    await (await startApp()).dispatch(saveBackup());
+    [{ bytes }] = fileDialogs.saved;
+  });
+
+  test('says that it lacks them', () => {
+    expect(notices.at(-1)).toMatch(/^Backup saved.*settings and streak could not be read/);
+    expect(JSON.parse(bytes.toString().split('\n')[0]).settings).toEqual({});
+  });
+
+  test('restores its cards, and leaves the settings and the streak as they are', async () => {
+    device.reset();
+    const app = await startApp();
+    await restore(app);
+    await app.grade(GOOD);
+    const before = await everything(app);
+    expect(before.settings).toMatchObject({ theme: 'dark', streak: 2 });
+
+    await restore(app, bytes);
+    const restored = { tables, settings: before.settings };
+    expect(await everything(app)).toMatchObject(restored);
+    const relaunched = await startApp();
+    expect(await everything(relaunched)).toMatchObject(restored);
+    await relaunched.dispatch(bringBackReplaced());
+    expect(await everything(relaunched)).toEqual(before);
+  });
+});
+
+test('a change after a restore goes to the restored settings alone', async () => {
+  const app = await startWithCards(NOON, 'android');
+  await restore(app);
+  await app.dispatch(changeSettings({ newPerDay: 7 }));
+  const relaunched = await startApp();
+  expect(relaunched.state.settings.values).toMatchObject({ theme: 'dark', newPerDay: 7 });
+  await relaunched.dispatch(bringBackReplaced());
+  expect(relaunched.state.settings.values).toMatchObject({ theme: 'system', newPerDay: 10 });
+});
+
 test('leaving the screen just after a yes does not delete the restored file', async () => {
   const app = await startWithCards(NOON, 'android');
   await open(app);

@@ -5,9 +5,10 @@ import { defineQuery } from '../store/defineQuery.js';
 /** What is in use, and what the last restore replaced. */
 export const useStoredData = defineQuery(
   'storedData',
-  async ({ learner }) => ({
-    holdings: await countHoldings(learner),
-    replaced: (await readPlaces()).replaced,
-  }),
+  async ({ learner }) => {
+    const holdings = await countHoldings(learner);
+    const { current, replaced } = await readPlaces();
+    return { holdings, replaced, sharesSettings: replaced?.settingsKey === current.settingsKey };
+  },
   ['cards', 'reviews', 'lessons', 'tests'],
 );

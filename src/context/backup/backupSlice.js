@@ -7,7 +7,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {object} Offer
  * @property {number} savedAt
  * @property {Holdings} holdings
- * @property {import('../../core/settings.js').Settings} settings
+ * @property {import('../../core/settings.js').Settings | null} settings Null if it has none.
  * @property {import('../launch/learnerPlaces.js').Place} place
  *
  * It is in the store, so that leaving the screen neither loses a step nor lets a second one begin.

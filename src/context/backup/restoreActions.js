@@ -66,8 +66,10 @@ export const restoreBackup = () =>
     const { backup } = getState();
     if (backup.step !== 'asking') return;
     const { place, settings } = backup.offer;
-    await writeValue(place.settingsKey, JSON.stringify(settings));
-    await dispatch(switchTo(place));
+    if (settings) await writeValue(place.settingsKey, JSON.stringify(settings));
+    // A backup without settings leaves the present ones in use.
+    const { settingsKey } = settings ? place : (await readPlaces()).current;
+    await dispatch(switchTo({ ...place, settingsKey }));
     notify('The backup has been restored.');
   });
 

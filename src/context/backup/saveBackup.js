@@ -9,9 +9,10 @@ import { backupMoved, isFree } from './backupSlice.js';
 /** In one turn, so that no grade falls between two tables. @param {number} savedAt */
 const makeFile = (savedAt) =>
   inTurn(async (dispatch, getState, { databases }) => {
-    // After a failed read, memory holds only the defaults.
     if (getState().settings.source === 'unreadable') await dispatch(loadSettings());
-    const settings = { ...getState().settings.values, lastBackupAt: savedAt };
+    const { source, values } = getState().settings;
+    // Otherwise memory holds only the defaults, which a restore would put in place of real ones.
+    const settings = source === 'stored' ? { ...values, lastBackupAt: savedAt } : null;
     return writeBackup(databases.learner, { savedAt, settings }, (progress) =>
       dispatch(backupMoved({ step: 'saving', progress })),
     );
@@ -23,12 +24,16 @@ export const saveBackup = () => async (dispatch, getState) => {
   dispatch(backupMoved({ step: 'saving', progress: 0 }));
   try {
     const savedAt = Date.now();
-    if (await saveFile(await dispatch(makeFile(savedAt)))) {
-      notify('Backup saved. Keep a copy away from this device.');
+    const file = await dispatch(makeFile(savedAt));
+    const { source } = getState().settings;
+    if (await saveFile(file)) {
+      notify(
+        source === 'unreadable'
+          ? 'Backup saved with your cards and progress only: your settings and streak could not be read.'
+          : 'Backup saved. Keep a copy away from this device.',
+      );
       // Stored settings would pass for an answer to Welcome.
-      if (getState().settings.source === 'stored') {
-        await dispatch(changeSettings({ lastBackupAt: savedAt }));
-      }
+      if (source === 'stored') await dispatch(changeSettings({ lastBackupAt: savedAt }));
     }
   } catch (error) {
     reportError('save the backup', error);

@@ -1,4 +1,5 @@
 // A backup is lines of JSON: a header, then pages of rows. docs/backup.md has the format.
+import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import isPlainObject from 'lodash/isPlainObject.js';
 import sumBy from 'lodash/sumBy.js';
@@ -12,7 +13,7 @@ import { isCount, isInstant } from './valueRules.js';
  * @property {number} format That of the learner's tables.
  * @property {number} savedAt
  * @property {number} rowCount Of all pages together, which shows a file that lost its end.
- * @property {import('../settings.js').Settings} settings
+ * @property {import('../settings.js').Settings | null} settings Null if it has none: `{}` in the file.
  *
  * @typedef {{ table: string, columns: string[], rows: (string | number | null)[][] }} Page
  */
@@ -25,12 +26,12 @@ const OPENING = /^\s*\{\s*"app"\s*:\s*"Kotoba Note"/;
 const OPENING_BYTES = 64;
 const LINE_FEED = 10;
 
-/** @param {Page | Header & { app: string }} value */
+/** @param {object} value */
 export const encodeLine = (value) => new TextEncoder().encode(`${JSON.stringify(value)}\n`);
 
 /** @param {Header} header @param {Uint8Array[]} pages From `encodeLine`. */
 export function backupFile(header, pages) {
-  const lines = [encodeLine({ app: APP, ...header }), ...pages];
+  const lines = [encodeLine({ app: APP, ...header, settings: header.settings ?? {} }), ...pages];
   const bytes = new Uint8Array(sumBy(lines, 'length'));
   let at = 0;
   for (const line of lines) {
@@ -72,7 +73,7 @@ function checkHeader({ format, savedAt, rowCount, settings }, appFormat) {
       throw new BackupError('damaged', `the setting ${field} is out of range`);
     }
   }
-  return { format, savedAt, rowCount, settings: checked };
+  return { format, savedAt, rowCount, settings: isEmpty(settings) ? null : checked };
 }
 
 /**

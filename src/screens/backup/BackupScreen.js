@@ -22,6 +22,7 @@ export function BackupScreen({ navigation }) {
   const stored = useStoredData(undefined);
   const step = useAppSelector(({ backup }) => backup.step);
   const canBegin = useAppSelector(({ backup }) => isFree(backup));
+  const lacksSettings = useAppSelector(({ settings }) => settings.source === 'unreadable');
   useEffect(() => () => void dispatch(dismissBackup()), [dispatch]);
 
   const actions = (
@@ -49,11 +50,15 @@ export function BackupScreen({ navigation }) {
                   : `Last backup: ${dateAndTime(lastBackupAt)}`}
               </AppText>
               <AppText color="muted">
-                You have {cardsAndReviews(stored.holdings)}. A backup is one file with all your
-                progress and settings, and opens in this app on any phone or browser.
+                You have {cardsAndReviews(stored.holdings)}.{' '}
+                {lacksSettings
+                  ? 'Your settings and streak could not be read, so a backup may hold only your cards and progress.'
+                  : 'A backup is one file with all your progress and settings, and opens in this app on any phone or browser.'}
               </AppText>
             </Panel>
-            {stored.replaced && <ReplacedSection replaced={stored.replaced} />}
+            {stored.replaced && (
+              <ReplacedSection replaced={stored.replaced} sharesSettings={stored.sharesSettings} />
+            )}
             <InstallSection />
           </>
         )}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { keyValueStore } from '../../../testing/native/asyncStorage.js';
 import { device } from '../../../testing/native/device.js';
 import { fileDialogs } from '../../../testing/native/fileDialogs.js';
 import { installApp, openApp, press, sees } from '../../../testing/phoneScreens.js';
@@ -43,4 +44,20 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Restore');
     await sees('Today');
   });
+});
+
+test('each step says so when a backup lacks the settings', async () => {
+  device.reset('android');
+  keyValueStore.values.set('settings', '{"theme":');
+  await openApp();
+  await press('Settings');
+  await press('Backup and restore');
+  await sees(/settings and streak could not be read, so a backup may hold only/);
+  await press('Save a backup');
+  await sees(/^Backup saved/);
+  await choose('backup.jsonl', fileDialogs.saved[0].bytes);
+  await sees(/no settings or streak, so yours stay/);
+  await press('Restore');
+  await press('Bring it back');
+  await sees(/^Your present progress is set aside/);
 });

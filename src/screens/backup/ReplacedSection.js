@@ -7,10 +7,11 @@ import { bringBackReplaced } from '../../context/backup/restoreActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { cardsAndReviews, dateAndTime } from '../../core/backup/wording.js';
 
-/** @param {{ replaced: import('../../context/launch/learnerPlaces.js').Replaced }} props */
-export function ReplacedSection({ replaced }) {
+/** @param {{ replaced: import('../../context/launch/learnerPlaces.js').Replaced, sharesSettings: boolean }} props */
+export function ReplacedSection({ replaced, sharesSettings }) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
+  const whatGoes = sharesSettings ? 'progress is' : 'progress, settings and streak are';
   return (
     <Section title="Earlier data">
       <AppText color="muted">
@@ -20,7 +21,7 @@ export function ReplacedSection({ replaced }) {
       <ConfirmDialog
         isOpen={isAsking}
         title="Bring back the earlier data?"
-        text="Your present progress, settings and streak are set aside in its place, so you can switch again."
+        text={`Your present ${whatGoes} set aside in its place, so you can switch again.`}
         confirmLabel="Bring back"
         onConfirm={() => dispatch(bringBackReplaced())}
         onClose={() => setAsking(false)}
