@@ -57,6 +57,7 @@ export function romajiWords(folded) {
   const words = folded.split(/[ ,.!?]+/).map((letters, at, all) => ({
     letters,
     hasSuffix: isSuffix(all[at + 1]),
+    followsNi: all[at - 1] === 'ni',
     kana:
       (at > 0 && PARTICLES[letters]) ||
       (/^\d+$/.test(letters) ? letters : readRomaji(letters).whole[0]?.kana),
@@ -67,12 +68,12 @@ export function romajiWords(folded) {
 /**
  * A word of romaji as the dictionary writes it, which knows the long vowels of "tokyo" and the
  * katakana of "basu". Kanji also keep words apart: "nan desu" is not なんです. What may belong with
- * a neighbour stays in kana, for the splitter to decide: "aite imasu" has no 相手.
+ * a neighbour stays in kana, for the splitter to decide: "aite imasu" has no 相手, nor "ni yoru to" 夜.
  * @param {ReturnType<typeof romajiWords>[number]} word
  * @param {SearchResult[]} found For its letters.
  * @returns {Segment}
  */
-export function segmentOf({ kana, hasSuffix }, found) {
+export function segmentOf({ kana, hasSuffix, followsNi }, found) {
   // "sushi" finds 寿司 as English first.
   const sound = shortenVowels(kana);
   const words = found.filter(
@@ -80,7 +81,9 @@ export function segmentOf({ kana, hasSuffix }, found) {
   );
   const [best] = words;
   const mayJoin =
-    hasSuffix || words.some(({ form, pos, level }) => level && (form || pos.includes('prt')));
+    hasSuffix ||
+    words.some(({ form, pos, level }) => level && (form || pos.includes('prt'))) ||
+    (followsNi && words.some(({ pos }) => /^v[15]/.test(pos[0])));
   const isSure = best && !best.form && !best.matchedAs && (best.reading !== kana || !mayJoin);
   return isSure ? { text: best.headword, reading: best.reading } : { text: kana, reading: kana };
 }

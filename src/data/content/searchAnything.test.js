@@ -106,6 +106,9 @@ describe('romaji with a particle', () => {
     modelEntry('寿司 すし', 'sushi', { level: 'N5' }),
     modelEntry('数詞 すうし', 'numeral'),
     modelEntry('難 なん', 'trouble'),
+    modelEntry('夜 よる', 'night', { level: 'N5' }),
+    modelEntry('寄る よる', 'to approach', { pos: 'v5r' }),
+    modelEntry('によると', 'according to', { pos: 'exp', level: 'N4' }),
     modelEntry('母 はは', 'mother', { level: 'N5' }),
     modelEntry('ははは', 'ha ha ha', { pos: 'int', common: false }),
   ]);
@@ -118,6 +121,7 @@ describe('romaji with a particle', () => {
     ['nan desu ka', ['何', 'です', 'か', '難']],
     ['sore wa nan desu ka', ['それ', 'は', '何', 'です', 'か']],
     ['sore wa nan ji', ['それ', 'は', '何時']],
+    ['haha ni yoru to', ['母', 'によると']],
     ['sore wa aite imasu', ['それ', 'は', '開く']],
   ])('%s gives %j', async (text, words) => {
     const { results } = await searchAnything(model, text);
