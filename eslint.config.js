@@ -44,6 +44,8 @@ export default [
         console: 'readonly',
         setTimeout: 'readonly',
         clearTimeout: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
         TextDecoder: 'readonly',
         TextEncoder: 'readonly',
       },

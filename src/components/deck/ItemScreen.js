@@ -15,8 +15,7 @@ import { ItemActions } from './ItemActions.js';
  * @param {{ kind: Kind, key: string }} props.item
  * @param {() => void} props.onBack
  * @param {(subject: SubjectOf<Kind>) => Partial<import('../../core/review/card.js').CardExtras>} [props.extrasOf]
- * @param {(subject: SubjectOf<Kind>, kanji: import('../../core/kanji/kanji.js').KanjiSummary[]) => React.ReactNode} props.children
- *   `kanji` are a word's.
+ * @param {(subject: SubjectOf<Kind>) => React.ReactNode} props.children
  */
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
   const read = useItemPage(item);
@@ -31,7 +30,7 @@ export function ItemScreen({ title, item, onBack, extrasOf, children }) {
       onBack={onBack}
       footer={page && newCard && <ItemActions newCard={newCard} card={page.card} />}
     >
-      {page && subject && <Page key={item.key}>{children(subject, page.kanji)}</Page>}
+      {subject && <Page key={item.key}>{children(subject)}</Page>}
       {subject === null && (
         <Page>
           {card ? (

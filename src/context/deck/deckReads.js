@@ -1,8 +1,5 @@
 import { dayOf } from '../../core/days.js';
-import { kanjiSpelling } from '../../core/dictionary/entry.js';
-import { kanjiIn } from '../../core/kanji/kanji.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
-import { getKanjiSummaries } from '../../data/content/kanji.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getCard, getHistory } from '../../data/learner/cards.js';
@@ -58,7 +55,7 @@ export const readTally = async ({ content, learner }, scope) =>
   tallyItems(learner, typeof scope === 'string' ? await readTrackItems(content, scope) : scope);
 
 /**
- * All that an item's own screen shows, so that it is drawn once. `subject` is null for what the dictionary lacks.
+ * What an item's own screen opens with, in one answer. `subject` is null for what the dictionary lacks.
  * @param {Databases} databases @param {Item} item
  */
 export async function readItemPage({ content, learner }, item) {
@@ -66,9 +63,7 @@ export async function readItemPage({ content, learner }, item) {
     getSubjects(content, [item]),
     getCard(learner, item),
   ]);
-  const subject = subjects.at(0) ?? null;
-  const characters = subject?.kind === 'word' ? kanjiIn(kanjiSpelling(subject.word)) : [];
-  return { key: item.key, subject, card, kanji: await getKanjiSummaries(content, characters) };
+  return { key: item.key, subject: subjects.at(0) ?? null, card };
 }
 
 /** @param {Databases} databases @param {string} today */

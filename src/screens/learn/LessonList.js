@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KnownButton } from '../../components/deck/KnownButton.js';
 import { LessonRow } from '../../components/lessons/LessonRow.js';
 import { MockTestRow } from '../../components/tests/MockTestRow.js';
+import { AfterFirstPaint } from '../../components/ui/AfterFirstPaint.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { List } from '../../components/ui/List.js';
 import { useSettings } from '../../context/store/storeHooks.js';
@@ -57,7 +58,9 @@ function Lessons({ track, lessons, navigation }) {
           <MockTestRow track={track} />
           <View style={styles.summary}>
             <TrackSummary lessons={lessons} />
-            <KnownButton scope={track} label="I know this level" style={styles.known} />
+            <AfterFirstPaint>
+              <KnownButton scope={track} label="I know this level" style={styles.known} />
+            </AfterFirstPaint>
           </View>
         </>
       }

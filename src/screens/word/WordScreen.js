@@ -16,7 +16,7 @@ export function WordScreen({ navigation, route: { params } }) {
       onBack={navigation.goBack}
       extrasOf={({ word }) => ({ sense: chosenSense(word) })}
     >
-      {({ word }, kanji) => <WordPage word={word} kanji={kanji} sense={chosenSense(word)} />}
+      {({ word }) => <WordPage word={word} sense={chosenSense(word)} />}
     </ItemScreen>
   );
 }
