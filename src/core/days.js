@@ -42,4 +42,4 @@ export function startOfDay(day, later = 0) {
 }
 
 /** @param {number} time */
-export const startOfTomorrow = (time) => moment(time).add(1, 'day').startOf('day').valueOf();
+export const startOfTomorrow = (time) => startOfDay(dayOf(time), 1);

@@ -63,12 +63,12 @@ export async function tallyItems(db, items) {
 export async function saveKnown(db, cards, source, now) {
   const rows = await selectCards(db, 'id, kind, key, state, suspended', cards);
   const stored = new Map(rows.map((row) => [itemId(row), row]));
-  const unseen = cards.filter((card) => isMarkable(stored.get(itemId(card))));
-  const load = await getForecast(db, dayOf(now), lastKnownDay(unseen.length) + 1);
+  const markable = cards.filter((card) => isMarkable(stored.get(itemId(card))));
+  const load = await getForecast(db, dayOf(now), lastKnownDay(markable.length) + 1);
   const scheduleIn = memoize((/** @type {number} */ days) => knownSchedule(days, now));
-  const dealt = spreadKnown(unseen.length, load).map((days, index) => ({
-    card: unseen[index],
-    id: stored.get(itemId(unseen[index]))?.id,
+  const dealt = spreadKnown(markable.length, load).map((days, index) => ({
+    card: markable[index],
+    id: stored.get(itemId(markable[index]))?.id,
     known: scheduleIn(days),
   }));
   const added = dealt.filter(({ id }) => id === undefined);

@@ -22,7 +22,7 @@ function OtherForms({ word }) {
             {readings.length ? `${text}【${readings.join('、')}】` : text}
           </AppText>
           <AppText variant="small" color="muted" style={styles.formText}>
-            {tags.map((tag) => word.tagNames[tag] ?? tag).join(', ')}
+            {tags.map((tag) => word.tagNames[tag]).join(', ')}
           </AppText>
         </View>
       ))}

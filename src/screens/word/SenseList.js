@@ -20,7 +20,7 @@ export function SenseList({ senses, tagNames }) {
     isOpen || senses.length <= SHOWN_AT_FIRST + 1 ? senses : senses.slice(0, SHOWN_AT_FIRST);
 
   /** @param {string[]} codes */
-  const named = (codes) => codes.map((code) => tagNames[code] ?? code);
+  const named = (codes) => codes.map((code) => tagNames[code]);
   /** @param {Sense} sense */
   const remarks = ({ tags, note, onlyFor }) =>
     [...named(tags), note, onlyFor.length && `only for ${onlyFor.join('、')}`]
