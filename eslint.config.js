@@ -26,6 +26,25 @@ const importRules = Object.entries(MAY_IMPORT).map(([folder, allowed]) => {
   };
 });
 
+/** Tests build on the scripts, so a script must run without them. */
+const scriptImportRule = {
+  files: ['scripts/**/*.js'],
+  ignores: ['**/*.test.js'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: '^(\\.\\./)+(e2e|testing)/',
+            message: 'e2e and testing import from scripts, and never the other way.',
+          },
+        ],
+      },
+    ],
+  },
+};
+
 const NOT_IN_HERMES = 'Hermes, the engine on phones, lacks this.';
 
 export default [
@@ -72,6 +91,7 @@ export default [
     },
   },
   ...importRules,
+  scriptImportRule,
   { files: ['web/**/*.js', 'src/**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['*.config.{js,cjs}', '{scripts,testing,e2e}/**', '**/*.test.js'],

@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
 import { STARTER } from '../../scripts/web/buildStarterWeb.js';
 import { buildWeb } from '../../scripts/web/buildWeb.js';
+import { startFileServer } from '../../scripts/web/fileServer.js';
 import { startFeedServer } from '../../testing/feedServer.js';
-import { startFileServer } from './fileServer.js';
 import { expect, test as base } from './test.js';
 
 /** Tests of an app that was built with the address of a feed on another origin. */

@@ -5,7 +5,7 @@ import { preloadDictionary } from '../../scripts/browser/preloadDictionary.js';
 import { closeApp, readStoredFile, writeStoredFile } from '../../scripts/browser/storedFiles.js';
 import { DatabaseSync } from '../../scripts/sqlite/nodeDatabase.js';
 import { STARTER } from '../../scripts/web/buildStarterWeb.js';
-import { startFileServer } from './fileServer.js';
+import { startFileServer } from '../../scripts/web/fileServer.js';
 
 export { expect };
 

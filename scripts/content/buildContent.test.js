@@ -8,7 +8,7 @@ import { gzipSync } from 'node:zlib';
 import { buildContent } from './buildContent.js';
 import { buildPaths } from './buildFolder.js';
 import { makeSources, TINY_COURSE, TINY_JMDICT } from '../../testing/content/makeSources.js';
-import { zipDrawings } from '../../testing/content/modelCharacters.js';
+import { zipDrawings } from '../screens/modelCharacters.js';
 import { scratchFolder } from '../../testing/content/scratchFolder.js';
 import {
   JMDICT_FILE,

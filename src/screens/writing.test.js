@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { addModelCharacters } from '../../testing/content/addModelCharacters.js';
+import { addModelCharacters } from '../../scripts/screens/addModelCharacters.js';
 import { device } from '../../testing/native/device.js';
 import { openApp, PATIENT, press, sees } from '../../testing/phoneScreens.js';
 

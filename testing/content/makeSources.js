@@ -4,13 +4,11 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import {
   JMDICT_FILE,
-  KANJI_LEVELS_FILE,
   KANJIDIC_FILE,
-  KANJIVG_FILE,
   WORD_COUNTS_FILE,
 } from '../../scripts/content/sources/catalogue.js';
 import { hashSource } from '../../scripts/content/sources/verifySource.js';
-import { TINY_KANJI_LEVELS, TINY_KANJIDIC, zipDrawings } from './modelCharacters.js';
+import { MODEL_CHARACTER_FILES } from '../../scripts/screens/modelCharacters.js';
 import { TINY_WORD_COUNTS } from './tinyWordCounts.js';
 
 const FIXTURES = 'testing/content';
@@ -41,9 +39,7 @@ export function makeSources(dir, { jmdict = TINY_JMDICT, host = 'http://127.0.0.
   const files = {
     [JMDICT_FILE]: gzipSync(jmdict),
     [WORD_COUNTS_FILE]: TINY_WORD_COUNTS,
-    [KANJIDIC_FILE]: gzipSync(TINY_KANJIDIC),
-    [KANJIVG_FILE]: zipDrawings(),
-    [KANJI_LEVELS_FILE]: TINY_KANJI_LEVELS,
+    ...MODEL_CHARACTER_FILES,
     'n5.csv': `${LIST_HEADER}3000001,たべる,食べる,"to eat, to feed"\n`,
     'n4.csv': `${LIST_HEADER}3000005,だいこん,大根,daikon\n3000002,する,,to do\n3000003,からい,辛い,hot\n`,
     'n3.csv': `${LIST_HEADER}3000004,つらい,辛い,painful\n3000001,たべる,食べる,to live on\n`,

@@ -1,8 +1,8 @@
 import { writeFileSync, readFileSync } from 'node:fs';
-import { addModelCharacters } from '../../../testing/content/addModelCharacters.js';
 import { closeApp, readStoredFile, writeStoredFile } from '../../browser/storedFiles.js';
 import { draw, modelOf } from '../../browser/Writer.js';
 import { STARTER } from '../../web/buildStarterWeb.js';
+import { addModelCharacters } from '../addModelCharacters.js';
 
 const CONTENT_FILE = `${STARTER.contentFolder}/pictured-content.db`;
 

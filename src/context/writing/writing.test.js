@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { addModelCharacters } from '../../../testing/content/addModelCharacters.js';
+import { addModelCharacters } from '../../../scripts/screens/addModelCharacters.js';
 import { device } from '../../../testing/native/device.js';
 import { startApp } from '../../../testing/phoneApp.js';
 import { KANA_LESSONS } from '../../core/kana/kanaLessons.js';

@@ -1,5 +1,7 @@
 // A few model-written characters in the sources' formats, for tests and pictures.
+import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
+import { KANJI_LEVELS_FILE, KANJIDIC_FILE, KANJIVG_FILE } from '../content/sources/catalogue.js';
 
 /** Paths are in a box of 109. A list inside the list is a part, named by its first element. */
 const DRAWINGS = {
@@ -51,7 +53,7 @@ export const zipDrawings = (options, drawings = DRAWINGS) =>
 /** @param {unknown} list @param {string} open @param {string} name */
 const each = (list, open, name) => String(list).replace(/([^,]+),?/g, `<${open}>$1</${name}>`);
 
-export const TINY_KANJIDIC = `<kanjidic2>${Object.entries(KANJI)
+const TINY_KANJIDIC = `<kanjidic2>${Object.entries(KANJI)
   .map(
     ([character, [grade, strokes, meanings, on, kun]]) => `
 <character><literal>${character}</literal>
@@ -63,4 +65,9 @@ ${each(meanings, 'meaning', 'meaning')}<meaning m_lang="fr">mot</meaning>
   )
   .join('')}</kanjidic2>`;
 
-export const TINY_KANJI_LEVELS = 'Kanji\n言,5\n日,5\n口,5\n';
+/** The bytes of each source, by its file name. */
+export const MODEL_CHARACTER_FILES = {
+  [KANJIDIC_FILE]: gzipSync(TINY_KANJIDIC),
+  [KANJIVG_FILE]: zipDrawings(),
+  [KANJI_LEVELS_FILE]: 'Kanji\n言,5\n日,5\n口,5\n',
+};
