@@ -16,11 +16,13 @@ import { wordGrader } from './checks/course/gradeWords.js';
 import { measureFurigana } from './checks/measureFurigana.js';
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
+import { checkKanji } from './kanji/checks/checkKanji.js';
+import { readKanjiCourse } from './kanji/readKanjiCourse.js';
 import { checkReadings } from './readings/checkReadings.js';
 import { SOURCES } from './sources/catalogue.js';
 import { chooseSources } from './sources/chooseSources.js';
 import { readJmdict } from './sources/readJmdict.js';
-import { readSources } from './sources/readSources.js';
+import { readCharacters, readSources } from './sources/readSources.js';
 
 const BUILD_DIR = 'build';
 const MOST_MEGABYTES = { plain: 70, gzipped: 30 };
@@ -63,6 +65,14 @@ report(
   'tests: notices, and phrases that are close',
   checkTestContent(CONTENT_DIR, course, jmdict.entries),
 );
+
+const writtenKanji = readKanjiCourse(CONTENT_DIR);
+const characters = await readCharacters(sourcesDir, SOURCES);
+const kanji = await checkKanji(writtenKanji, { course, entries: jmdict.entries, characters });
+report(`kanji: ${writtenKanji.pages.size} pages in ${writtenKanji.lessons.length} lessons`, [
+  ...kanji.faults,
+  kanji.unwritten.length > 0 && `${kanji.unwritten.length} jōyō kanji have no page`,
+]);
 
 const entriesById = new Map(jmdict.entries.map((entry) => [entry.id, entry]));
 const grade = wordGrader(

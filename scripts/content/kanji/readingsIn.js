@@ -47,7 +47,7 @@ function formsOf(reading) {
  * Makes a function that tells which reading each kanji has in a word. It finds none unless the whole
  * word adds up, so that 今日 and 大人 are never shown for a reading.
  * @param {KanjidicEntry[]} entries
- * @returns {(writing: string, reading: string) => Use[]}
+ * @returns {(writing: string, reading: string, allows?: (use: Use) => boolean) => Use[]}
  */
 export function readingFinder(entries) {
   const byCharacter = _.keyBy(entries, 'character');
@@ -57,21 +57,42 @@ export function readingFinder(entries) {
     return _.orderBy(forms, ['okurigana.length', 'isPlain'], ['desc', 'desc']);
   });
 
-  /** @param {string} written @param {string} said @returns {Use[] | null} */
-  function align(written, said) {
+  /** @param {string} written @param {string} said @param {(use: Use) => boolean} allows @returns {Use[] | null} */
+  function align(written, said, allows) {
     const [character] = written;
     if (!character) return said ? null : [];
     const rest = written.slice(character.length);
     if (!(character in byCharacter)) {
-      return said.startsWith(character) ? align(rest, said.slice(character.length)) : null;
+      return said.startsWith(character) ? align(rest, said.slice(character.length), allows) : null;
     }
     for (const { reading, okurigana, sound, isPlain } of formsFor(character)) {
       if (!rest.startsWith(okurigana) || !said.startsWith(sound)) continue;
-      const uses = align(rest.slice(okurigana.length), said.slice(sound.length));
-      if (uses) return [{ character, reading, isPlain }, ...uses];
+      const use = { character, reading, isPlain };
+      const uses =
+        allows(use) && align(rest.slice(okurigana.length), said.slice(sound.length), allows);
+      if (uses) return [use, ...uses];
     }
     return null;
   }
-  return (writing, reading) =>
-    align(toHiragana(writing).replace(/(.)々/gu, '$1$1'), toHiragana(reading)) ?? [];
+  return (writing, reading, allows = () => true) =>
+    align(toHiragana(writing).replace(/(.)々/gu, '$1$1'), toHiragana(reading), allows) ?? [];
+}
+
+/**
+ * Whether a word could show a kanji's reading, whatever its other kanji say: 時計 for ケイ.
+ * @param {{ writing: string, reading: string }} word @param {string} character @param {string} text
+ */
+export function mayShow({ writing, reading }, character, text) {
+  const loosely = (/** @type {string} */ written) =>
+    _.escapeRegExp(written).replace(/[\p{Script=Han}ヶゖ]/gu, '.+');
+  const written = toHiragana(writing);
+  const at = written.indexOf(character);
+  const [before, after] = [written.slice(0, at), written.slice(at + character.length)];
+  return formsOf(text).some(
+    ({ okurigana, sound }) =>
+      after.startsWith(okurigana) &&
+      new RegExp(`^${loosely(before)}${sound}${loosely(after.slice(okurigana.length))}$`).test(
+        toHiragana(reading),
+      ),
+  );
 }

@@ -14,6 +14,7 @@ import { childrenOf, listenForRecords } from './xmlRecords.js';
  * @property {string} strokes Packed.
  * @property {number} strokeCount
  * @property {Part[]} parts The largest that have a name.
+ * @property {string[]} shapes Every one that is named, at any depth, and what each comes from.
  */
 
 const DRAWING_FILE = /^kanji\/([0-9a-f]{5})\.svg$/;
@@ -39,6 +40,13 @@ const partsIn = (group, whole) =>
     return isPart ? [{ shape, origin }] : partsIn(child, whole);
   });
 
+/** @param {XmlElement} group @returns {string[]} */
+const shapesIn = (group) =>
+  childrenOf(group, 'g').flatMap((child) => [
+    ..._.compact([child.attributes['kvg:element'], child.attributes['kvg:original']]),
+    ...shapesIn(child),
+  ]);
+
 /** @param {string} character @param {string} svg @returns {Drawing} */
 function toDrawing(character, svg) {
   /** @type {XmlElement[]} The strokes, then their numbers. */
@@ -52,6 +60,7 @@ function toDrawing(character, svg) {
     strokes: packStrokes(strokes),
     strokeCount: strokes.length,
     parts: _.uniqBy(partsIn(groups[0], character), 'shape'),
+    shapes: _.uniq(shapesIn(groups[0])),
   };
 }
 
