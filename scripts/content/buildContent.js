@@ -1,5 +1,5 @@
 /** @import { Inputs } from './buildFolder.js' */
-/** @import { Source } from './sources/catalogue.js' */
+/** @import { SourceFile } from './sources/catalogue.js' */
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { buildPaths, readBuildInputs, saveBuild } from './buildFolder.js';
@@ -15,7 +15,7 @@ import { writeDatabase } from './writeDatabase.js';
  * @typedef {object} BuildOptions
  * @property {string} outDir
  * @property {string} contentDir
- * @property {Source[]} sources
+ * @property {SourceFile[]} sources
  * @property {{ dir: string, download: boolean } | null} origin The folder that holds the sources,
  *   or that caches their downloads. Null asks for the starter dictionary.
  * @property {boolean} [ifStale] Leave a current build alone, and do not look for a newer JMdict.

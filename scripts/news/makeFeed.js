@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { MOST_FEED_BYTES, newestOf, readItem } from '../../src/core/news/feed.js';
-import { hasJapanese } from '../../src/core/reading/lookups.js';
 import { paragraphsText } from '../../src/core/reading/paragraphs.js';
+import { hasJapanese } from '../../src/core/text/japanese.js';
 import { getVocabulary } from '../../src/data/content/vocabulary.js';
 import { loadTokenizer } from '../content/furigana/tokenizer.js';
 import { writeAtomically } from '../content/writeAtomically.js';

@@ -1,5 +1,5 @@
 /** @import { Entry } from '../../src/core/dictionary/entry.js' */
-/** @import { Rule } from '../../src/core/search/conjugations.js' */
+/** @import { ConjugationRule } from '../../src/core/search/conjugations.js' */
 import { romanize } from '../../src/core/text/romanize.js';
 import { conjugationRules, NAI_STEM } from '../../src/core/search/conjugations.js';
 import { queryState } from '../../src/core/search/query.js';
@@ -35,10 +35,10 @@ function conjugate(word, entry, draw) {
   if (!wordClass) return '';
   let form = word;
   for (let steps = 1 + draw(LONGEST_CHAIN); steps > 0 || wordClass === NAI_STEM; steps--) {
-    /** @type {Rule[] | undefined} */
+    /** @type {ConjugationRule[] | undefined} */
     const fitting = RULES.get(String(wordClass))?.filter(({ from }) => form.endsWith(from));
     if (!fitting?.length) break;
-    /** @type {Rule} */
+    /** @type {ConjugationRule} */
     const { from, to, becomes } = oneOf(fitting, draw);
     form = form.slice(0, form.length - from.length) + to;
     wordClass = becomes;

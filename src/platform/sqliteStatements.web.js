@@ -1,32 +1,26 @@
 // Runs the worker's statements. Compiling one costs more than running it, so the latest are kept.
 import zipObject from 'lodash/zipObject.js';
+import QuickLRU from 'quick-lru';
 
 /**
  * @import { Database as Connection, PreparedStatement } from '@sqlite.org/sqlite-wasm'
  * @import { SqlValue } from '../data/database.js'
  */
 
-const MOST_KEPT = 64;
-
 /**
- * By their SQL, the least lately used first. Closing a connection frees them.
- * @type {WeakMap<Connection, Map<string, PreparedStatement>>}
+ * By their SQL. Closing a connection frees them.
+ * @type {WeakMap<Connection, QuickLRU<string, PreparedStatement>>}
  */
 const KEPT = new WeakMap();
 
 /** @param {Connection} connection @param {string} sql */
 function statementFor(connection, sql) {
-  const kept = KEPT.get(connection) ?? new Map();
+  const kept =
+    KEPT.get(connection) ??
+    new QuickLRU({ maxSize: 64, onEviction: (_, statement) => statement.finalize() });
   KEPT.set(connection, kept);
-  const statement = kept.get(sql) ?? connection.prepare(sql);
-  kept.delete(sql);
-  kept.set(sql, statement);
-  if (kept.size > MOST_KEPT) {
-    const [[oldSql, oldest]] = kept;
-    kept.delete(oldSql);
-    oldest.finalize();
-  }
-  return statement;
+  if (!kept.has(sql)) kept.set(sql, connection.prepare(sql));
+  return /** @type {PreparedStatement} */ (kept.get(sql));
 }
 
 /** @param {Connection} connection @param {string} sql @param {SqlValue[]} params */

@@ -1,4 +1,4 @@
-/** @import { Source } from '../../scripts/content/sources/catalogue.js' */
+/** @import { SourceFile } from '../../scripts/content/sources/catalogue.js' */
 import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -33,7 +33,7 @@ export function copyTinyCourse(dir, files = {}) {
  * Writes a tiny model-written set of sources.
  * @param {string} dir
  * @param {{ jmdict?: string, host?: string }} [options]
- * @returns {Source[]} A catalogue that accepts them.
+ * @returns {SourceFile[]} A catalogue that accepts them.
  */
 export function makeSources(dir, { jmdict = TINY_JMDICT, host = 'http://127.0.0.1:1' } = {}) {
   const files = {

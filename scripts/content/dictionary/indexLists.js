@@ -1,7 +1,7 @@
 /** @import { Searchable } from '../../../src/core/search/terms.js' */
 import _ from 'lodash';
+import { hasJapanese } from '../../../src/core/text/japanese.js';
 import { isHiragana } from '../../../src/core/text/kana.js';
-import { hasJapanese } from '../../../src/core/search/fold.js';
 import {
   bestKey,
   bucketOfId,

@@ -1,8 +1,8 @@
 /** @import { TextWord } from '../../../src/core/split/splitWords.js' */
 /** @import { Token } from './tokenizer.js' */
 import _ from 'lodash';
-import { kanjiIn } from '../../../src/core/search/partKana.js';
 import { fitReading } from '../../../src/core/text/fitReading.js';
+import { kanjiIn } from '../../../src/core/text/japanese.js';
 import { textOf } from './tokenizer.js';
 
 /** @typedef {{ start: number, end: number, reading: string, token?: Token }} Ruby */
@@ -32,7 +32,8 @@ function groupOverlapping(rubies) {
 }
 
 /** A compound, or a word that JMdict links, is safe on one opinion. @param {Token} token */
-const needsSecondOpinion = ({ text, settled }) => !settled && kanjiIn(text).length === 1;
+const needsSecondOpinion = ({ text, settled }) =>
+  !settled && kanjiIn(text).length === 1 && !text.includes('々');
 
 /**
  * Takes the reading off each token that the app's own splitter does not read alike.

@@ -1,6 +1,6 @@
+import { kanjiIn } from '../../../src/core/text/japanese.js';
 /** @import { Level } from '../../../src/core/levels.js' */
 /** @import { LoadedContent } from '../loadContent.js' */
-import { kanjiIn } from '../../../src/core/kanji/kanji.js';
 
 /** One word alone would put 鍵 at N5. */
 const WORDS_THAT_PLACE_A_KANJI = 3;

@@ -1,5 +1,5 @@
 /**
- * @typedef {object} Source
+ * @typedef {object} SourceFile
  * @property {string} name Its file name, in the cache and in a CONTENT_SOURCES folder.
  * @property {string} url
  * @property {string} [sha256] For a file that never changes. A zip's is of the drawings in it.
@@ -27,7 +27,7 @@ const LIST_HASHES = {
   'n1.csv': '7a58f0584e9ec2b0299ccb9b109f3bd03e08b90d129a714307c0a1cb72f07b32',
 };
 
-/** @type {Source[]} */
+/** @type {SourceFile[]} */
 export const SOURCES = [
   {
     name: JMDICT_FILE,

@@ -1,4 +1,4 @@
-/** @import { Source } from './catalogue.js' */
+/** @import { SourceFile } from './catalogue.js' */
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -33,7 +33,7 @@ async function fetchTo(url, path, silenceLimitMs) {
   }
 }
 
-/** @param {Source} source @param {string} path @param {number} silenceLimitMs */
+/** @param {SourceFile} source @param {string} path @param {number} silenceLimitMs */
 const download = (source, path, silenceLimitMs) =>
   writeAtomically(path, async (draft) => {
     await fetchTo(source.url, draft, silenceLimitMs);
@@ -44,7 +44,7 @@ const download = (source, path, silenceLimitMs) =>
 
 /**
  * Fills the cache. A file replaces its cached copy only after it has been checked.
- * @param {Source[]} sources
+ * @param {SourceFile[]} sources
  * @param {string} cacheDir
  * @param {object} options
  * @param {boolean} options.refresh Whether to fetch unpinned sources that the cache already has.

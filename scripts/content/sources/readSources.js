@@ -1,4 +1,4 @@
-/** @import { Source } from './catalogue.js' */
+/** @import { SourceFile } from './catalogue.js' */
 /** @import { Jmdict } from './readJmdict.js' */
 /** @import { KanjidicEntry } from './readKanjidic.js' */
 import { join } from 'node:path';
@@ -27,7 +27,7 @@ const unusable = (path, fault) => `Cannot use ${path}: ${fault}.`;
 /**
  * Throws an error that names each file that is missing, changed or too small.
  * @param {string} dir
- * @param {Source[]} sources
+ * @param {SourceFile[]} sources
  */
 export function verifySources(dir, sources) {
   const faults = sources.flatMap((source) => {
@@ -38,22 +38,22 @@ export function verifySources(dir, sources) {
   if (faults.length) throw new ContentError(faults.join('\n'));
 }
 
-/** @param {string} dir @param {Source[]} sources @param {string} file */
+/** @param {string} dir @param {SourceFile[]} sources @param {string} file */
 function readChanging(dir, sources, file) {
-  const source = /** @type {Source} */ (sources.find(({ name }) => name === file));
+  const source = /** @type {SourceFile} */ (sources.find(({ name }) => name === file));
   return readWhole(source, join(dir, file)).catch((error) => {
     throw new ContentError(unusable(join(dir, file), error.message));
   });
 }
 
-/** @param {string} dir @param {Source[]} sources */
+/** @param {string} dir @param {SourceFile[]} sources */
 export async function readSources(dir, sources) {
   const wordCounts = await readWordCounts(join(dir, WORD_COUNTS_FILE));
   const jmdict = /** @type {Jmdict} */ (await readChanging(dir, sources, JMDICT_FILE));
   return { jmdict, listed: readJlptLists(dir), wordCounts };
 }
 
-/** @param {string} dir @param {Source[]} sources */
+/** @param {string} dir @param {SourceFile[]} sources */
 export async function readCharacters(dir, sources) {
   const { entries } = await readChanging(dir, sources, KANJIDIC_FILE);
   return {

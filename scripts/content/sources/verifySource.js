@@ -1,4 +1,4 @@
-/** @import { Source } from './catalogue.js' */
+/** @import { SourceFile } from './catalogue.js' */
 import { statSync } from 'node:fs';
 import { ContentError } from '../ContentError.js';
 import { fingerprint } from '../fingerprint.js';
@@ -21,7 +21,7 @@ export const hashSource = (name, path) =>
 
 /**
  * What a quick look finds wrong with a source's file, or null.
- * @param {Source} source
+ * @param {SourceFile} source
  * @param {string} path
  */
 export function findFault({ name, sha256, atLeast }, path) {
@@ -38,7 +38,7 @@ export function findFault({ name, sha256, atLeast }, path) {
 
 /**
  * No hash can vouch for a file that changes, so only reading it to the end shows that it is whole.
- * @param {Source} source
+ * @param {SourceFile} source
  * @param {string} path
  */
 export async function readWhole({ name, atLeast }, path) {

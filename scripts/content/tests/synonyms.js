@@ -1,6 +1,6 @@
 /** @import { BuildEntry } from '../mergeEntries.js' */
 import _ from 'lodash';
-import { stemsOf } from '../../../src/core/tests/foils.js';
+import { stemsOf } from '../../../src/core/text/englishWords.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 
 /** Dates and counts share most of their words, and yet make the best wrong options for each other. */

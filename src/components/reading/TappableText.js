@@ -16,7 +16,7 @@ import { WordSheet } from './WordSheet.js';
 export function TappableText({ segments, shown = segments, highlight, onOpen, ...rest }) {
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(
-    /** @type {{ segments: Segment[], lookups: import('../../core/reading/lookups.js').Lookup[], place: number } | null} */ (
+    /** @type {{ segments: Segment[], lookups: import('../../core/reading/lookups.js').TapTarget[], place: number } | null} */ (
       null
     ),
   );

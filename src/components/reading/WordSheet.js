@@ -47,7 +47,7 @@ function SheetToggle({ newCard }) {
  * A tapped word's entry. Its arrows step through the text, since a word is a small thing to hit.
  * @param {object} props
  * @param {Segment[]} props.segments
- * @param {import('../../core/reading/lookups.js').Lookup[]} props.lookups
+ * @param {import('../../core/reading/lookups.js').TapTarget[]} props.lookups
  * @param {number} props.place
  * @param {(place: number) => void} props.onMove
  * @param {() => void} props.onClose

@@ -6,8 +6,8 @@ import { useAppDispatch, useContentInfo } from '../store/storeHooks.js';
 import { chooseList, previewList } from './importActions.js';
 
 /**
- * @typedef {{ name: string, text: string }} Source
- * @typedef {{ source: Source, version: string, percent: number, preview?: import('./importReads.js').Preview }} Reading
+ * @typedef {{ name: string, text: string }} ChosenList
+ * @typedef {{ source: ChosenList, version: string, percent: number, preview?: import('./importReads.js').Preview }} Matching
  */
 
 /**
@@ -17,8 +17,8 @@ import { chooseList, previewList } from './importActions.js';
 export function useListPreview() {
   const dispatch = useAppDispatch();
   const { version } = useContentInfo();
-  const [source, setSource] = useState(/** @type {Source | null} */ (null));
-  const [reading, setReading] = useState(/** @type {Reading | null} */ (null));
+  const [source, setSource] = useState(/** @type {ChosenList | null} */ (null));
+  const [matching, setMatching] = useState(/** @type {Matching | null} */ (null));
   const [problem, setProblem] = useState('');
 
   /** @param {unknown} error */
@@ -37,24 +37,24 @@ export function useListPreview() {
     /** @param {number} fraction */
     async function show(fraction) {
       if (!isWanted) throw new Error('The list is no longer wanted.');
-      if (source) setReading({ source, version, percent: 100 * fraction });
+      if (source) setMatching({ source, version, percent: 100 * fraction });
       await letScreenDraw();
     }
     letScreenDraw()
       .then(() => dispatch(previewList(source.text, show)))
       .then(
-        (preview) => isWanted && setReading({ source, version, percent: 100, preview }),
+        (preview) => isWanted && setMatching({ source, version, percent: 100, preview }),
         (error) => isWanted && refuse(error),
       );
     return () => void (isWanted = false);
   }, [dispatch, source, version]);
 
-  /** @param {Source | null} next */
+  /** @param {ChosenList | null} next */
   function read(next) {
     setProblem('');
     setSource(next);
   }
-  const current = reading?.source === source && reading?.version === version ? reading : null;
+  const current = matching?.source === source && matching?.version === version ? matching : null;
   return {
     source,
     percent: current?.percent ?? 0,

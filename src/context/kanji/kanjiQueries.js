@@ -1,4 +1,4 @@
-import { kanjiIn } from '../../core/kanji/kanji.js';
+import { kanjiIn } from '../../core/text/japanese.js';
 import { getKanjiSummaries } from '../../data/content/kanji.js';
 import { defineQuery } from '../store/defineQuery.js';
 

@@ -1,4 +1,4 @@
-/** @import { Article, ArticleKey, Listing, Source } from '../../core/news/article.js' */
+/** @import { Article, ArticleKey, Listing, ArticleSource } from '../../core/news/article.js' */
 /** @import { Databases } from '../store/store.js' */
 import sumBy from 'lodash/sumBy.js';
 import { practiceArticle, storedArticle } from '../../core/news/article.js';
@@ -10,7 +10,7 @@ import { getVocabulary } from '../../data/content/vocabulary.js';
 import { getArticle, getReadPractice, listArticles } from '../../data/learner/articles.js';
 import { findStudied } from '../../data/learner/studiedWords.js';
 
-/** @param {Databases} databases @param {Source} source @returns {Promise<Listing[]>} */
+/** @param {Databases} databases @param {ArticleSource} source @returns {Promise<Listing[]>} */
 export async function readListings({ content, learner }, source) {
   if (source !== 'practice') return listArticles(learner, source);
   const [readings, read] = await Promise.all([listReadings(content), getReadPractice(learner)]);

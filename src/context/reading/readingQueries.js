@@ -9,7 +9,7 @@ export const useFurigana = defineQuery('furigana', readFurigana, ['cards']);
 /** The entries of a tapped word. The answer says which word it is for, as it outlasts the question. */
 export const useCandidates = defineQuery(
   'candidates',
-  async ({ content }, /** @type {import('../../core/reading/lookups.js').Lookup} */ lookup) => ({
+  async ({ content }, /** @type {import('../../core/reading/lookups.js').TapTarget} */ lookup) => ({
     lookup,
     words: await getWords(
       content,
@@ -18,7 +18,7 @@ export const useCandidates = defineQuery(
   }),
 );
 
-/** Read at a tap, so that a sentence that is only looked at costs nothing. @param {Segment[]} segments @returns {Thunk<import('../../core/reading/lookups.js').Lookup[]>} */
+/** Read at a tap, so that a sentence that is only looked at costs nothing. @param {Segment[]} segments @returns {Thunk<import('../../core/reading/lookups.js').TapTarget[]>} */
 export const findLookups =
   (segments) =>
   (_dispatch, _getState, { databases }) =>

@@ -1,26 +1,11 @@
-import { Parser } from 'htmlparser2';
 import { toHiragana } from '../text/kana.js';
-
-const LINE_TAGS = ['br', 'div', 'p', 'li', 'tr', 'hr'];
-const UNSHOWN_TAGS = ['style', 'script', 'rp'];
+import { parseRuby } from '../text/ruby.js';
 
 /** Ruby becomes bracket furigana. @param {string} html */
-function textOfHtml(html) {
-  let text = '';
-  let unshown = 0;
-  /** @param {string} tag @param {1 | -1} depth */
-  function pass(tag, depth) {
-    if (UNSHOWN_TAGS.includes(tag)) unshown += depth;
-    else if (tag === 'rt') text += depth > 0 ? '[' : ']';
-    else if (LINE_TAGS.includes(tag) && !text.endsWith('\n')) text += '\n';
-  }
-  new Parser({
-    onopentagname: (tag) => pass(tag, 1),
-    onclosetag: (tag) => pass(tag, -1),
-    ontext: (piece) => void (unshown || (text += piece)),
-  }).end(html);
-  return text;
-}
+const textOfHtml = (html) =>
+  parseRuby(html)
+    .map(({ text, reading }) => (reading ? `${text}[${reading}]` : text))
+    .join('');
 
 /** As Migaku writes it: 学校[がっこう;h]. */
 const PITCH_IN_FURIGANA = /(\[[ぁ-ヺー]+);[a-z\d,]*\]/g;

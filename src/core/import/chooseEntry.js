@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import { isEverydayWord, studySenses } from '../dictionary/entry.js';
 import { fold } from '../search/fold.js';
 import { RANK_LIMIT } from '../search/postings.js';
+import { stemsOf } from '../text/englishWords.js';
 import { isKana } from './cells.js';
 import { readingHints } from './notation.js';
 
@@ -18,17 +19,6 @@ const AFFIX_CLASSES = {
   suffix: ['suf', 'n-suf', 'ctr', 'aux-v', 'aux-adj'],
 };
 const MOST = 0.5;
-const SMALL_WORDS = new Set(
-  'to a an the of be in on at for or and with by as one something someone etc'.split(' '),
-);
-
-/** Five letters of each word, so that "waiting" meets "waiter" no worse than "waits". @param {string} text */
-const stemsOf = (text) =>
-  new Set(
-    (text.toLowerCase().match(/[a-z]{2,}/g) ?? [])
-      .filter((word) => !SMALL_WORDS.has(word))
-      .map((word) => word.replace(/s$/, '').slice(0, 5)),
-  );
 
 /** How much of the list's meaning is the entry's, from 0 to 1. @param {Entry} entry @param {Set<string>} wanted */
 function shareOfMeaning(entry, wanted) {
@@ -37,7 +27,7 @@ function shareOfMeaning(entry, wanted) {
     entry.listMeaning,
     ...entry.senses.flatMap((sense) => sense.glosses),
   ];
-  const stems = stemsOf(glosses.join(' '));
+  const stems = new Set(glosses.flatMap((gloss) => stemsOf(gloss ?? '')));
   const shared = [...wanted].filter((stem) => stems.has(stem)).length;
   return shared && shared / wanted.size;
 }
@@ -80,7 +70,7 @@ export function chooseEntry(row, { guesses, affix }, entriesOf) {
     if (fitting.length === 1) return fitting[0].entry;
     if (!fitting.length) continue;
 
-    const wanted = stemsOf(row.meaning);
+    const wanted = new Set(stemsOf(row.meaning));
     const hints = readingHints(row);
     /** @param {(typeof fitting)[number]} candidate */
     function score({ entry, guess }) {
@@ -117,7 +107,7 @@ export function chooseEntry(row, { guesses, affix }, entriesOf) {
 export function kanaInDoubt(row, { guesses }, entry) {
   const term = guesses[0]?.[0]?.term ?? '';
   if (!isKana(term)) return null;
-  const wanted = stemsOf(row.meaning);
+  const wanted = new Set(stemsOf(row.meaning));
   return !entry || (wanted.size && shareOfMeaning(entry, wanted) < 1) ? term : null;
 }
 
@@ -128,7 +118,7 @@ export function kanaInDoubt(row, { guesses }, entry) {
  * @param {Entry[]} homophones The most useful first.
  */
 export function chooseHomophone(row, entry, homophones) {
-  const wanted = stemsOf(row.meaning);
+  const wanted = new Set(stemsOf(row.meaning));
   const least = entry && shareOfMeaning(entry, wanted) >= MOST ? 1 : MOST;
   const fitting = homophones.filter(
     (other) => !row.meaning || shareOfMeaning(other, wanted) >= least,

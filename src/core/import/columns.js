@@ -2,9 +2,9 @@ import maxBy from 'lodash/maxBy.js';
 import meanBy from 'lodash/meanBy.js';
 import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
-import { hasJapanese } from '../reading/lookups.js';
 import { fold } from '../search/fold.js';
 import { readRomaji } from '../search/romaji.js';
+import { hasJapanese } from '../text/japanese.js';
 import { hasKanji } from '../text/markup.js';
 import { cellText, partFurigana } from './cells.js';
 

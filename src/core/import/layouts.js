@@ -3,7 +3,7 @@ import meanBy from 'lodash/meanBy.js';
 import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import unzip from 'lodash/unzip.js';
-import { hasJapanese } from '../reading/lookups.js';
+import { hasJapanese } from '../text/japanese.js';
 import { hasKanji } from '../text/markup.js';
 import { isKana } from './cells.js';
 import { findTop, MOST_COLUMNS, profile } from './columns.js';

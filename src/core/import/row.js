@@ -1,4 +1,4 @@
-import { hasJapanese } from '../reading/lookups.js';
+import { hasJapanese } from '../text/japanese.js';
 import { KANJI } from '../text/markup.js';
 import { cellText, isKana, onOneLine, partFurigana, withoutGuard } from './cells.js';
 

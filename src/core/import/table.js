@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
-import { hasJapanese } from '../reading/lookups.js';
+import { hasJapanese } from '../text/japanese.js';
 import { cellText } from './cells.js';
 import { checkLength, ListError, MAX_BYTES, tooLarge } from './listText.js';
 

@@ -27,9 +27,6 @@
 const MEANINGS_ON_A_CARD = 3;
 const READINGS_ON_A_CARD = 2;
 
-/** The kanji of a text, each once. 々 only repeats one. @param {string} text */
-export const kanjiIn = (text) => [...new Set(text.match(/(?![々〻])\p{Script=Han}/gu))];
-
 /** As learners' books print it: い(きる). @param {string} text */
 export const showReading = (text) => text.replace(/\.(.+)/, '($1)');
 

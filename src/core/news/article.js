@@ -6,8 +6,8 @@ import { plainParagraphs, rubyParagraphs } from '../reading/paragraphs.js';
 import { parseMarkup } from '../text/markup.js';
 
 /**
- * @typedef {'feed' | 'practice' | 'own'} Source The first and last are stored under these names.
- * @typedef {{ source: Source, id: string }} ArticleKey
+ * @typedef {'feed' | 'practice' | 'own'} ArticleSource The first and last are stored under these names.
+ * @typedef {{ source: ArticleSource, id: string }} ArticleKey
  *
  * What a list shows.
  * @typedef {object} ListingDetails
@@ -28,14 +28,14 @@ import { parseMarkup } from '../text/markup.js';
  * @property {Level | null} level
  *
  * A practice text. Its Japanese is in the course's markup.
- * @typedef {object} Reading
+ * @typedef {object} PracticeText
  * @property {string} title
  * @property {string} englishTitle
  * @property {Level} level
  * @property {{ markup: string, translation: string }[]} paragraphs
  * @property {{ ask: string, answers: string[] }[]} questions The right answer is the first.
  *
- * @typedef {ArticleKey & Pick<Listing, 'level' | 'publishedAt'> & Pick<Reading, 'questions'> & { blocks: Block[] }} Article
+ * @typedef {ArticleKey & Pick<Listing, 'level' | 'publishedAt'> & Pick<PracticeText, 'questions'> & { blocks: Block[] }} Article
  */
 
 /** In characters. A long newspaper article has about 5,000. */
@@ -57,7 +57,7 @@ export function storedArticle(key, stored) {
   return { ...key, level, publishedAt, blocks, questions: [] };
 }
 
-/** @param {ArticleKey} key @param {Reading} reading @returns {Article} */
+/** @param {ArticleKey} key @param {PracticeText} reading @returns {Article} */
 export function practiceArticle(key, { title, englishTitle, level, paragraphs, questions }) {
   const segments = parseMarkup(title).flat();
   const blocks = [

@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate.js';
-import { hasJapanese } from '../reading/lookups.js';
 import { cleanText } from '../reading/paragraphs.js';
 import { sentencesOf } from '../reading/sentences.js';
+import { hasJapanese } from '../text/japanese.js';
 import { countOf } from '../text/wording.js';
 import { LONGEST_TEXT } from './article.js';
 

@@ -1,25 +1,23 @@
 /** @import { Segment } from '../dictionary/entry.js' */
 /** @import { Range } from './ranges.js' */
+import { JAPANESE } from '../text/japanese.js';
 import { KANJI, plainText } from '../text/markup.js';
 import { overlaps, placed, sliceSegments } from './ranges.js';
 import { sentencesOf } from './sentences.js';
 
 /**
  * What a tap can open: a word, or with no candidates a run that the dictionary lacks.
- * @typedef {import('../split/splitWords.js').TextWord} Lookup
+ * @typedef {import('../split/splitWords.js').TextWord} TapTarget
  */
 
-const JAPANESE_RUN = new RegExp(`[${KANJI}ぁ-ゖァ-ヺーｦ-ﾟ]+`, 'gu');
+const JAPANESE_RUN = new RegExp(`[${JAPANESE}]+`, 'gu');
 const MARKUP_FURIGANA = new RegExp(`^[${KANJI}]+ [ぁ-ゖァ-ヺー]+$`, 'u');
 /** The signs of the markup, and what stands for each in a card's sentence. @type {Record<string, string>} */
 const LOOKALIKES = { '[': '［', ']': '］', '{': '｛', '}': '｝', ' ': '\u00A0' };
 
-/** @param {string} text */
-export const hasJapanese = (text) => text.search(JAPANESE_RUN) >= 0;
-
 /**
- * @param {string} text @param {Lookup[]} words In order.
- * @returns {Lookup[]} The words, and the Japanese between them.
+ * @param {string} text @param {TapTarget[]} words In order.
+ * @returns {TapTarget[]} The words, and the Japanese between them.
  */
 export function lookupsOf(text, words) {
   const unknown = [...words, { start: text.length }].flatMap(({ start: gapEnd }, place) => {

@@ -1,6 +1,6 @@
 /** @import { Probe } from './probes.js' */
+import { hasJapanese } from '../text/japanese.js';
 import { isHiragana } from '../text/kana.js';
-import { hasJapanese } from './fold.js';
 import { bestKey, bucketOfSound, gramsIn, hashOf } from './indexKeys.js';
 import { decodePostings, postingsInBucket } from './postings.js';
 import { BAND } from './probes.js';

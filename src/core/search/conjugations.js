@@ -1,7 +1,7 @@
 /**
  * A word of class `base` swaps `from` for `to` at its end, and is then of class `becomes`.
  * Classes are JMdict's (v5k, adj-i), or a form that takes endings of its own (te, masu).
- * @typedef {object} Rule
+ * @typedef {object} ConjugationRule
  * @property {string} name Empty for a step that is no form in itself, such as 書く to 書か.
  * @property {string} base
  * @property {string} from
@@ -142,9 +142,9 @@ const VERBS = [
  * @typedef {[name: string, endings: string | undefined, becomes?: string]} Row
  */
 
-/** @param {string} base @param {string} from @param {Row[]} rows @returns {Rule[]} */
+/** @param {string} base @param {string} from @param {Row[]} rows @returns {ConjugationRule[]} */
 function rules(base, from, rows) {
-  /** @type {Rule[]} */
+  /** @type {ConjugationRule[]} */
   const all = [];
   rows.forEach(({ 0: name, 1: endings, 2: becomes = FINAL }) =>
     endings?.split(' ').forEach((to) => all.push({ name, base, from, to, becomes })),

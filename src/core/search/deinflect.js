@@ -1,4 +1,4 @@
-/** @import { Rule } from './conjugations.js' */
+/** @import { ConjugationRule } from './conjugations.js' */
 import { conjugationRules, MASU_STEM, WORD_CLASSES } from './conjugations.js';
 
 /**
@@ -18,16 +18,16 @@ const ANY_CLASS = '';
 /**
  * The rules that fit a word with some ending, in the table's order, and the same for each
  * character that may come before that ending.
- * @typedef {{ rules: Rule[], longer: Map<number, RuleTree> }} RuleTree
+ * @typedef {{ rules: ConjugationRule[], longer: Map<number, RuleTree> }} RuleTree
  */
 
-/** @param {RuleTree} tree @param {Rule} rule */
+/** @param {RuleTree} tree @param {ConjugationRule} rule */
 function addToAll(tree, rule) {
   tree.rules.push(rule);
   if (tree.longer.size) tree.longer.forEach((branch) => addToAll(branch, rule));
 }
 
-/** Files a rule under the class that it gives, and the ending that it leaves. @param {Map<string, RuleTree>} trees @param {string} wordClass @param {Rule} rule */
+/** Files a rule under the class that it gives, and the ending that it leaves. @param {Map<string, RuleTree>} trees @param {string} wordClass @param {ConjugationRule} rule */
 function fileRule(trees, wordClass, rule) {
   /** @type {RuleTree | undefined} */
   let tree = trees.get(wordClass);
@@ -81,7 +81,7 @@ function rulesFor(wordClass, word) {
  * Names the steps in turn: "causative passive past". A step that the next one only builds on is
  * left out, so 食べている is "progressive" with no "te form", and 食べたら has no "past". "polite"
  * always comes first.
- * @param {Rule[]} chain From the dictionary form outwards.
+ * @param {ConjugationRule[]} chain From the dictionary form outwards.
  */
 export function nameOf(chain) {
   let name = '';
@@ -95,7 +95,7 @@ export function nameOf(chain) {
   return chain[0].base === 'vs' ? 'with する' : 'other form';
 }
 
-/** した is all ending, and is する. But った is not る: a regular ending needs a stem. @param {Rule} rule */
+/** した is all ending, and is する. But った is not る: a regular ending needs a stem. @param {ConjugationRule} rule */
 export const needsStem = ({ from, base }) => from.length <= 1 && base !== 'cop';
 
 /** @param {{ word: string, wordClass: string }[]} found @param {string} word @param {string} wordClass */
@@ -111,7 +111,9 @@ function isAmong(found, word, wordClass) {
  * @param {string} text Folded.
  */
 export function chainsOf(text) {
-  const found = [{ word: text, wordClass: ANY_CLASS, chain: /** @type {Rule[]} */ ([]) }];
+  const found = [
+    { word: text, wordClass: ANY_CLASS, chain: /** @type {ConjugationRule[]} */ ([]) },
+  ];
   for (let step = 0; step < found.length && step < MAX_STEPS; step++) {
     const { word, wordClass, chain } = found[step];
     const rules = rulesFor(wordClass, word);
@@ -134,7 +136,7 @@ const LITERARY_ENDING = /^(?:ずに?|ぬ|へ?ん)$/;
 /** Forms that make a new verb, and so look like other words: つかれる is seldom 着く. */
 const NEW_VERB = /potential|passive|causative|"make"/;
 
-/** 0 for a plain conjugation, 2 for one that makes a new verb, and 1 for the rest. @param {Rule[]} chain */
+/** 0 for a plain conjugation, 2 for one that makes a new verb, and 1 for the rest. @param {ConjugationRule[]} chain */
 function distanceOf(chain) {
   if (chain.some(({ name }) => NEW_VERB.test(name))) return 2;
   const isPlain =

@@ -2,7 +2,6 @@ import { toHiragana } from '../text/kana.js';
 
 const JAPANESE = 'ぁ-ゖー々\\p{Script=Han}';
 const GAP_IN_JAPANESE = new RegExp(`[ ・]+(?=[${JAPANESE}])|(?<=[${JAPANESE}])[ ・]+`, 'gu');
-const HAS_JAPANESE = new RegExp(`[${JAPANESE}]`, 'u');
 
 /** Controls, zero-width and direction marks, variation selectors and halves of a character. */
 const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}\p{Variation_Selector}\uFFFD]/gu;
@@ -15,9 +14,6 @@ const QUOTED = /^(?:"(.+)"|'(.+)'|「(.+)」|『(.+)』|« ?(.+?) ?»)$/;
 const END_PUNCTUATION = /^[ .,~〜]+|[ .,;:!?。、~〜]+$/g;
 const LEADING_ARTICLE = /^(?:to|an?|the) (?=.)/;
 const INNERMOST_PARENTHESES = /\([^()]*\)/g;
-
-/** @param {string} text */
-export const hasJapanese = (text) => HAS_JAPANESE.test(text);
 
 /** Punctuation alone is kept, since it is then what is being looked up. @param {string} text */
 const trimPunctuation = (text) => text.replace(END_PUNCTUATION, '') || text;

@@ -6,9 +6,6 @@ import { splitTerms } from './terms.js';
 const ANY_KANJI = /\p{Script=Han}/gu;
 const SOUND_OF_A_KANJI = '[ぁ-ゖ]{1,4}';
 
-/** @param {string} text @returns {string[]} */
-export const kanjiIn = (text) => text.match(ANY_KANJI) ?? [];
-
 /** The key of the everyday words that have this kanji and another. @param {string} kanji */
 export const kanjiKey = (kanji) => `K${kanji}`;
 

@@ -1,9 +1,11 @@
 // Phrases are few, so they are searched in memory.
 /** @import { Phrase } from '../subject.js' */
+import { STOP_WORDS } from '../text/englishWords.js';
+import { hasJapanese } from '../text/japanese.js';
 import { kanaText, plainText } from '../text/markup.js';
 import { romanizeSentence } from '../text/romanizeSentence.js';
 import { singularsOf } from './english.js';
-import { fold, hasJapanese } from './fold.js';
+import { fold } from './fold.js';
 import { queryState } from './query.js';
 import { readRomaji } from './romaji.js';
 import { shortenVowels } from './vowelLength.js';
@@ -18,11 +20,8 @@ const MOST_PHRASES = 3;
 /** A shorter piece of kana is in too many phrases by chance. */
 const LEAST_KANA = 4;
 
-const FILLERS = new Set(
-  'a an the is are am be do does did i you it to of for please s m re ll d can could would may my your this that there have'.split(
-    ' ',
-  ),
-);
+/** A request is put with or without these, and means the same. */
+const OPTIONAL_WORDS = new Set('can could would may my your this that there have'.split(' '));
 
 /** Contractions as they are typed in a hurry, with no apostrophe: "im", "dont". */
 const CONTRACTED =
@@ -35,7 +34,7 @@ export const keyWordsOf = (text) =>
       .replace(CONTRACTED, "$1$3$5$7'$2$4$6$8")
       .replace(/(?:can)?n?'t\b|\bcannot\b/g, ' not')
       .match(/[a-z0-9]+/g) ?? []
-  ).filter((word) => !FILLERS.has(word));
+  ).filter((word) => !STOP_WORDS.has(word) && !OPTIONAL_WORDS.has(word));
 
 /** @param {string} text */
 const withoutSigns = (text) => fold(text).replace(/[ ,.!?。、「」〜~…]/g, '');

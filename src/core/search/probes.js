@@ -1,3 +1,4 @@
+import { hasJapanese } from '../text/japanese.js';
 import { isHiragana } from '../text/kana.js';
 import { VERB_CLASSES } from './conjugations.js';
 import { BARE_STEM, deinflect } from './deinflect.js';
@@ -13,7 +14,7 @@ import {
   verbsOf,
 } from './english.js';
 import { causesOf, feelingVerbOf } from './feelings.js';
-import { englishTerms, fold, hasJapanese } from './fold.js';
+import { englishTerms, fold } from './fold.js';
 import { readRomaji } from './romaji.js';
 import { slipsOf, withDoubledConsonant } from './slips.js';
 import { plainSpellingsOf, withoutNotation } from './spellings.js';

@@ -2,7 +2,8 @@
 /** @import { Level } from '../levels.js' */
 /** @import { Match } from './rank.js' */
 import { mainMeaning, summarizeSense } from '../dictionary/entry.js';
-import { englishTerms, fold, hasJapanese } from './fold.js';
+import { hasJapanese } from '../text/japanese.js';
+import { englishTerms, fold } from './fold.js';
 import { BAND } from './probes.js';
 import { LINE, termAt } from './terms.js';
 

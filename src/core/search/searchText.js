@@ -1,10 +1,10 @@
 /** @import { SourceEntry } from './entryTerms.js' */
 /** @import { Searchable } from './terms.js' */
 import { isEverydayWord } from '../dictionary/entry.js';
+import { hasJapanese, kanjiIn } from '../text/japanese.js';
 import { placedTermsOf } from './entryTerms.js';
 import { WORD_CLASSES } from './conjugations.js';
-import { fold, hasJapanese } from './fold.js';
-import { kanjiIn } from './partKana.js';
+import { fold } from './fold.js';
 import { joinTerms, splitTerms } from './terms.js';
 
 /** Shared by the many rare words, to spare the build's memory. @type {string[]} */

@@ -1,5 +1,5 @@
 /**
- * @typedef {object} Rule
+ * @typedef {object} ContextRule
  * @property {RegExp} word Matches the word's kanji, which `reading` reads.
  * @property {RegExp} [before] What the sentence must hold before the word.
  * @property {RegExp} [after]
@@ -13,7 +13,7 @@ const A_PARTICLE = /^[ぁ-ゖ、。]/;
 /**
  * Everyday words with several readings, all of them in JMdict, among which frequency chooses
  * badly. The first rule that fits applies.
- * @type {Rule[]}
+ * @type {ContextRule[]}
  */
 const RULES = [
   { word: /^何$/, after: /^[のでてだなと]/, reading: 'なん' },

@@ -1,5 +1,5 @@
 // Which kinds of word follow one another, as far as splitting needs to know.
-/** @import { Rule } from '../search/conjugations.js' */
+/** @import { ConjugationRule } from '../search/conjugations.js' */
 /** @import { Known } from './pieces.js' */
 /** @import { Inflection } from './spans.js' */
 import { MASU_STEM } from '../search/conjugations.js';
@@ -99,7 +99,7 @@ const FORM_OF_COPULA = 3;
 
 /**
  * Infinite where the ending is a word of its own: です after a noun, か, and the を of 勉強をする.
- * @param {Rule[]} chain
+ * @param {ConjugationRule[]} chain
  */
 export function endingCost(chain) {
   let cost = 0;

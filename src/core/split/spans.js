@@ -1,5 +1,5 @@
 // Every stretch of a passage that the index says may be a word.
-/** @import { Rule } from '../search/conjugations.js' */
+/** @import { ConjugationRule } from '../search/conjugations.js' */
 /** @import { Passage } from './passage.js' */
 /** @import { Match } from './matches.js' */
 import { chainsOf, isInEndings, needsStem } from '../search/deinflect.js';
@@ -22,7 +22,7 @@ const LONGEST_ENDING = 18;
 
 /**
  * One way in which the text up to `end` is a conjugation.
- * @typedef {{ end: number, wordClass: string, chain: Rule[], cost: number }} Inflection
+ * @typedef {{ end: number, wordClass: string, chain: ConjugationRule[], cost: number }} Inflection
  *
  * What may stand after a stem: each dictionary ending, with the conjugations that the text has of it.
  * @typedef {{ ending: string, inflections: Inflection[] }[]} Endings

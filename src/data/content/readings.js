@@ -1,15 +1,15 @@
-/** @import { Reading } from '../../core/news/article.js' */
+/** @import { PracticeText } from '../../core/news/article.js' */
 /** @import { Database } from '../database.js' */
 
 /**
  * The practice texts, the easiest first.
  * @param {Database} db
- * @returns {Promise<(Pick<Reading, 'title' | 'englishTitle' | 'level'> & { id: string })[]>}
+ * @returns {Promise<(Pick<PracticeText, 'title' | 'englishTitle' | 'level'> & { id: string })[]>}
  */
 export const listReadings = (db) =>
   db.query('SELECT id, level, title, english_title AS englishTitle FROM reading ORDER BY rowid');
 
-/** @param {Database} db @param {string} id @returns {Promise<Reading | null>} */
+/** @param {Database} db @param {string} id @returns {Promise<PracticeText | null>} */
 export async function getReading(db, id) {
   const sql = `SELECT level, title, english_title AS englishTitle, paragraphs, questions
     FROM reading WHERE id = ?`;

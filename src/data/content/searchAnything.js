@@ -6,13 +6,13 @@ import keyBy from 'lodash/keyBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { isEverydayWord } from '../../core/dictionary/entry.js';
 import { deinflect } from '../../core/search/deinflect.js';
-import { fold, hasJapanese } from '../../core/search/fold.js';
+import { fold } from '../../core/search/fold.js';
 import {
   differInDoubling,
   nearestSpelling,
   vocabularyKeysFor,
 } from '../../core/search/nearestSpelling.js';
-import { isPartlyInKana, kanjiIn, kanjiKey } from '../../core/search/partKana.js';
+import { isPartlyInKana, kanjiKey } from '../../core/search/partKana.js';
 import { keyWordsOf } from '../../core/search/phrases.js';
 import { decodePostings } from '../../core/search/postings.js';
 import { slipProbesFor } from '../../core/search/probes.js';
@@ -25,6 +25,7 @@ import {
   romajiWords,
   segmentOf,
 } from '../../core/search/sentence.js';
+import { hasJapanese, kanjiIn } from '../../core/text/japanese.js';
 import { plainText } from '../../core/text/markup.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { getEntries } from './entries.js';

@@ -5,12 +5,12 @@ import { useListings } from '../../context/news/newsQueries.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { ArticleRow } from './ArticleRow.js';
 
-/** @import { Listing, Source } from '../../core/news/article.js' */
+/** @import { Listing, ArticleSource } from '../../core/news/article.js' */
 
 /**
  * The articles of one source.
  * @param {object} props
- * @param {Source} props.source
+ * @param {ArticleSource} props.source
  * @param {(listings: Listing[]) => Listing[]} [props.arrange]
  * @param {React.ReactElement} [props.header]
  * @param {React.ReactElement} [props.empty]
