@@ -9,15 +9,19 @@ import { unpackSegments } from '../../src/core/text/segments.js';
 import { getContentInfo } from '../../src/data/content/contentInfo.js';
 import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
 import { buildPaths, readBuildInputs } from './buildFolder.js';
+import { readingJudge } from './checks/course/allowedReadings.js';
 import { checkCourse } from './checks/course/checkCourse.js';
 import { checkTestContent } from './checks/course/checkTestContent.js';
 import { checkDepartures } from './checks/course/checkDepartures.js';
-import { wordGrader } from './checks/course/gradeWords.js';
+import { courseGrader } from './checks/course/gradeWords.js';
 import { measureFurigana } from './checks/measureFurigana.js';
+import { report } from './checks/report.js';
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
 import { checkKanji } from './kanji/checks/checkKanji.js';
 import { readKanjiCourse } from './kanji/readKanjiCourse.js';
+import { checkGrammar } from './grammar/checkGrammar.js';
+import { readGrammar } from './grammar/readGrammar.js';
 import { checkReadings } from './readings/checkReadings.js';
 import { SOURCES } from './sources/catalogue.js';
 import { chooseSources } from './sources/chooseSources.js';
@@ -35,14 +39,6 @@ if (!sourcesDir || !checksDir || readBuildInputs(BUILD_DIR)?.kind !== 'full') {
     'Build the full dictionary first, keep CONTENT_SOURCES as it was for that build, and set CONTENT_CHECKS to the folder of reference data.',
   );
   process.exit(1);
-}
-
-/** @param {string} figures @param {(string | false)[]} findings */
-function report(figures, findings) {
-  const faults = findings.filter(Boolean);
-  console.log(`${faults.length ? 'FAIL' : 'ok  '} ${figures}`);
-  for (const fault of faults) console.log(`       ${fault}`);
-  if (faults.length) process.exitCode = 1;
 }
 
 const { database } = buildPaths(BUILD_DIR);
@@ -74,14 +70,7 @@ report(`kanji: ${writtenKanji.pages.size} pages in ${writtenKanji.lessons.length
   kanji.unwritten.length > 0 && `${kanji.unwritten.length} jōyō kanji have no page`,
 ]);
 
-const entriesById = new Map(jmdict.entries.map((entry) => [entry.id, entry]));
-const grade = wordGrader(
-  course.words.map(({ id, level, writing }) => {
-    const { spellings = [], readings = [] } = entriesById.get(id) ?? {};
-    return { level, forms: [writing, ..._.map([...spellings, ...readings], 'text')] };
-  }),
-  await loadTokenizer(),
-);
+const grade = courseGrader(course, jmdict.entries, await loadTokenizer());
 for (const level of LEVELS) {
   const graded = _.filter(course.words, { level }).map(({ words }) => grade(words, level));
   const [known, unknown] = ['known.length', 'unknown.length'].map((path) => _.sumBy(graded, path));
@@ -91,6 +80,10 @@ for (const level of LEVELS) {
     [!(percent >= LEAST_PERCENT.atLevel) && `${LEAST_PERCENT.atLevel}% must be`],
   );
 }
+
+const grammar = readGrammar(CONTENT_DIR);
+const isAllowed = readingJudge(jmdict.entries);
+for (const level of LEVELS) report(...checkGrammar(grammar, level, { isAllowed, grade }));
 
 report(...checkReadings(CONTENT_DIR, jmdict.entries, grade));
 

@@ -19,11 +19,11 @@ export function withoutPunctuation(word) {
  * @param {(text: string, reading: string) => boolean} isAllowed
  * @returns {string[]}
  */
-export function sentenceFaults(words, isAllowed) {
+export function sentenceFaults(words, isAllowed, longest = MOST_CHARACTERS) {
   const sentence = plainText(words.flat());
   const parts = words.flatMap(withoutPunctuation);
   return [
-    sentence.length > MOST_CHARACTERS && `the sentence has over ${MOST_CHARACTERS} characters`,
+    sentence.length > longest && `the sentence has over ${longest} characters`,
     /[!-~０-９Ａ-ｚ]/.test(sentence) && 'the sentence has a digit, a Latin letter or an ASCII sign',
     ...parts.map(({ text, reading }) => {
       if (/.を|を./.test(text)) return `を must stand alone in ${text}`;

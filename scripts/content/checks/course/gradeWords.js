@@ -1,5 +1,7 @@
 /** @import { Segment } from '../../../../src/core/dictionary/entry.js' */
 /** @import { Level } from '../../../../src/core/levels.js' */
+/** @import { Course } from '../../course/readCourse.js' */
+/** @import { JmdictEntry } from '../../sources/readJmdict.js' */
 /** @import { Tokenize } from '../../furigana/tokenizer.js' */
 import _ from 'lodash';
 import { toHiragana } from '../../../../src/core/text/kana.js';
@@ -48,4 +50,17 @@ export function wordGrader(taught, tokenize) {
     );
     return { known, unknown };
   };
+}
+
+/**
+ * The grader for the course's words, in each spelling that JMdict gives them.
+ * @param {Course} course @param {JmdictEntry[]} entries @param {Tokenize} tokenize
+ */
+export function courseGrader(course, entries, tokenize) {
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  const taught = course.words.map(({ id, level, writing }) => {
+    const { spellings = [], readings = [] } = entriesById.get(id) ?? {};
+    return { level, forms: [writing, ..._.map([...spellings, ...readings], 'text')] };
+  });
+  return wordGrader(taught, tokenize);
 }
