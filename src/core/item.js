@@ -1,8 +1,8 @@
 /**
  * A thing that is studied. Cards, lessons and answers all point at one in this way.
  * @typedef {object} Item
- * @property {'word' | 'kanji' | 'phrase' | 'kana' | 'own'} kind Kana are in lessons, never on cards.
- * @property {string} key A JMdict number, a character, a phrase's id, or an own card's front.
+ * @property {import('./kinds.js').Kind} kind
+ * @property {string} key A JMdict number, a character, the id of a phrase or a grammar point, or an own card's front.
  *
  * The least that can be shown of an item. A card keeps it, and so outlives the item's entry.
  * @typedef {{ headword: string, reading: string, meaning: string }} Face

@@ -3,6 +3,7 @@ import attempt from 'lodash/attempt.js';
 import isPlainObject from 'lodash/isPlainObject.js';
 import memoize from 'lodash/memoize.js';
 import { isDay } from '../days.js';
+import { CARD_KINDS } from '../kinds.js';
 import { TRACKS } from '../lessons/tracks.js';
 import { SOURCE } from '../review/card.js';
 import { AGAIN, EASY, MAX_EASE, MAX_INTERVAL, MIN_EASE } from '../review/scheduler.js';
@@ -42,7 +43,7 @@ function isQuestion(text) {
 
 /** @type {Record<string, Rule | undefined>} Those that say more than the column's type. */
 const RULES = {
-  'card.kind': oneOf(['word', 'kanji', 'phrase', 'own']),
+  'card.kind': oneOf(CARD_KINDS),
   'card.state': oneOf(['new', 'learning', 'review', 'relearning']),
   'card.ease': between(MIN_EASE, MAX_EASE),
   'card.interval_days': isInterval,

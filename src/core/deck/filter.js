@@ -1,3 +1,4 @@
+import { KINDS } from '../kinds.js';
 import { fold } from '../search/fold.js';
 import { MAX_QUERY_LENGTH } from '../search/query.js';
 import { readRomaji } from '../search/romaji.js';
@@ -5,14 +6,6 @@ import { toKatakana } from '../text/kana.js';
 
 /** A card that was graded Again this many times is often missed. */
 export const OFTEN_MISSED = 3;
-
-export const KINDS = {
-  all: 'All',
-  word: 'Words',
-  kanji: 'Kanji',
-  phrase: 'Phrases',
-  own: 'My own',
-};
 
 export const ORDERS = {
   added: 'Newest',
@@ -35,7 +28,7 @@ export const STATUSES = /** @type {const} */ ({
  * Which cards the deck list shows, and in what order.
  * @typedef {object} DeckFilter
  * @property {string} text
- * @property {keyof typeof KINDS} kind
+ * @property {import('../kinds.js').Kind | 'all'} kind
  * @property {import('../levels.js').Level | 'all'} level
  * @property {keyof typeof STATUSES} status
  * @property {keyof typeof ORDERS} order
@@ -48,7 +41,7 @@ export const WHOLE_DECK = { text: '', kind: 'all', level: 'all', status: 'all', 
 export const filterNames = ({ kind, level, status }) => [
   ...(status === 'all' ? [] : [STATUSES[status].name]),
   ...(level === 'all' ? [] : [level]),
-  ...(kind === 'all' ? [] : [KINDS[kind]]),
+  ...(kind === 'all' ? [] : [KINDS[kind].heading]),
 ];
 
 /**

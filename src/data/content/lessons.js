@@ -1,7 +1,7 @@
 /** @import { Lesson } from '../../core/lessons/lesson.js' */
 /** @import { Track } from '../../core/lessons/tracks.js' */
 /** @import { Database } from '../database.js' */
-import { LESSON_TYPES } from '../../core/lessons/lesson.js';
+import { kindTaughtBy } from '../../core/kinds.js';
 import { keptFor } from '../keptFor.js';
 
 const LESSONS = 'SELECT id, type, track, number, title, preview, keys FROM lesson';
@@ -11,7 +11,7 @@ export const LIST_BREAK = '\t';
 
 /** @param {Omit<Lesson, 'preview' | 'items'> & { preview: string, keys: string }} row @returns {Lesson} */
 function toLesson({ id, type, track, number, title, preview, keys }) {
-  const { kind } = LESSON_TYPES[type];
+  const kind = kindTaughtBy(type);
   const items = keys.split(LIST_BREAK).map((key) => ({ kind, key }));
   return { id, type, track, number, title, preview: preview.split(LIST_BREAK), items };
 }

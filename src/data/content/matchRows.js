@@ -8,6 +8,7 @@ import { chooseEntry, chooseHomophone, kanaInDoubt } from '../../core/import/cho
 import { readNotation } from '../../core/import/notation.js';
 import { ownCard, withReadingApart } from '../../core/import/ownCard.js';
 import { itemId } from '../../core/item.js';
+import { CARD_KINDS } from '../../core/kinds.js';
 import { fold } from '../../core/search/fold.js';
 import { hashOf } from '../../core/search/indexKeys.js';
 import { postingOf } from '../../core/search/postings.js';
@@ -61,7 +62,8 @@ function namedItem({ item }) {
  * @returns {Promise<(NewCard | undefined)[]>}
  */
 async function namedCards(db, rows) {
-  const faces = await getFaces(db, rows.filter(({ item }) => item).map(namedItem));
+  const items = rows.map(namedItem).filter(({ kind }) => CARD_KINDS.includes(kind));
+  const faces = await getFaces(db, items);
   const byId = new Map(faces.map((face) => [itemId(face), face]));
   return rows.map((row) => {
     if (row.item.startsWith('own:')) return ownCard(row);

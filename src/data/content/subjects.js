@@ -23,7 +23,9 @@ const READERS = {
  * @returns {Promise<Subject[]>} In the same order, without own cards and what the dictionary lacks.
  */
 export async function getSubjects(db, items) {
-  const kinds = [...new Set(items.map(({ kind }) => kind))].filter((kind) => kind !== 'own');
+  const kinds = /** @type {Subject['kind'][]} */ (Object.keys(READERS)).filter((kind) =>
+    items.some((item) => item.kind === kind),
+  );
   const reads = kinds.map((kind) =>
     READERS[kind](
       db,

@@ -10,6 +10,7 @@ import { useCardWithHistory } from '../../context/deck/deckQueries.js';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { cardStatus } from '../../core/deck/cardStatus.js';
+import { KINDS } from '../../core/kinds.js';
 import { CardActions } from './CardActions.js';
 import { CardHistory } from './CardHistory.js';
 import { NoteField } from './NoteField.js';
@@ -33,10 +34,10 @@ export function CardScreen({ navigation, route: { params } }) {
       title="Card"
       onBack={navigation.goBack}
       action={
-        card.kind !== 'own' && (
+        KINDS[card.kind].screenOf && (
           <IconButton
             icon={BookOpen}
-            label={`Open the ${card.kind}`}
+            label={`Open the ${KINDS[card.kind].one}`}
             onPress={() => openItem(card)}
           />
         )

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
 import { Choice } from '../../components/ui/Choice.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { KINDS, ORDERS, STATUSES } from '../../core/deck/filter.js';
+import { ORDERS, STATUSES } from '../../core/deck/filter.js';
+import { CARD_KINDS, KINDS } from '../../core/kinds.js';
 import { LEVELS } from '../../core/levels.js';
 
 /** @import { DeckFilter } from '../../core/deck/filter.js' */
@@ -40,8 +41,9 @@ export const FilterPanel = ({ filter, onChange }) => (
     />
     <NamedChoice
       label="Kind"
-      options={keysOf(KINDS)}
-      nameOf={(kind) => KINDS[kind]}
+      inThirds
+      options={/** @type {const} */ (['all', ...CARD_KINDS])}
+      nameOf={(kind) => (kind === 'all' ? 'All' : KINDS[kind].heading)}
       value={filter.kind}
       onChange={(kind) => onChange({ kind })}
     />

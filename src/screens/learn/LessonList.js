@@ -9,7 +9,7 @@ import { AppText } from '../../components/ui/AppText.js';
 import { List } from '../../components/ui/List.js';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
-import { countOfItems } from '../../core/lessons/lesson.js';
+import { CARD_KINDS, KINDS } from '../../core/kinds.js';
 import { countOf } from '../../core/text/wording.js';
 import { KanaCharts } from './KanaCharts.js';
 
@@ -21,9 +21,10 @@ const FIRST_ROWS = 8;
 /** @param {{ lessons: LessonStatus[] }} props */
 function TrackSummary({ lessons }) {
   const finished = lessons.filter(({ percent }) => percent === 100).length;
-  const sizes = /** @type {const} */ (['vocab', 'phrases', 'kanji']).flatMap((type) => {
-    const size = sumBy(lessons, (lesson) => (lesson.type === type ? lesson.size : 0));
-    return size ? countOfItems(size, type) : [];
+  const sizes = CARD_KINDS.flatMap((kind) => {
+    const { lessonType, one, several } = KINDS[kind];
+    const size = sumBy(lessons, (lesson) => (lesson.type === lessonType ? lesson.size : 0));
+    return size ? countOf(size, one, several) : [];
   });
   return (
     <AppText variant="small" color="muted" style={styles.sizes}>

@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Section } from '../../components/ui/Section.js';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
+import { KINDS } from '../../core/kinds.js';
 import { ownExample } from '../../core/review/card.js';
 
 /** @import { ShownCard } from '../../context/review/reviewSlice.js' */
@@ -50,8 +51,12 @@ export function CardBack({ card, subject }) {
           <AppText>{card.note}</AppText>
         </Section>
       )}
-      {card.kind !== 'own' && (
-        <Button kind="plain" label={`Open the ${card.kind}`} onPress={() => openItem(card)} />
+      {KINDS[card.kind].screenOf && (
+        <Button
+          kind="plain"
+          label={`Open the ${KINDS[card.kind].one}`}
+          onPress={() => openItem(card)}
+        />
       )}
     </>
   );
