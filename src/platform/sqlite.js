@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+import memoize from 'lodash/memoize.js';
 import SQLite from 'react-native-sqlite-storage';
 import manifest from '../../build/content.json';
 
@@ -57,20 +59,24 @@ async function discard(options) {
   await called((done, fail) => SQLite.deleteDatabase(options, done, fail)).catch(() => {});
 }
 
+/** A file's work runs in order, so that nothing reads or joins another caller's transaction. */
+const lockOf = /** @type {(fileName: string) => Mutex} */ (memoize(() => new Mutex()));
+
 /**
  * @param {DatabaseParams} options
  * @returns {Promise<Database>}
  */
 async function open(options) {
-  const { name } = options;
+  const lock = lockOf(options.name);
   /** @type {SQLiteDatabase} */
-  const file = await inTurn(name, () =>
+  const file = await lock.runExclusive(() =>
     called((done, fail) => SQLite.openDatabase(options, done, fail)),
   );
   return {
-    query: (sql, params) => inTurn(name, () => execute(file, sql, params)),
-    batch: (statements, onProgress) => inTurn(name, () => transact(file, statements, onProgress)),
-    close: () => inTurn(name, () => called((done, fail) => file.close(done, fail))),
+    query: (sql, params) => lock.runExclusive(() => execute(file, sql, params)),
+    batch: (statements, onProgress) =>
+      lock.runExclusive(() => transact(file, statements, onProgress)),
+    close: () => lock.runExclusive(() => called((done, fail) => file.close(done, fail))),
   };
 }
 
@@ -105,21 +111,6 @@ async function transact(file, statements, onProgress) {
 async function execute(file, sql, params = []) {
   const result = await called((done, fail) => file.executeSql(sql, params, done, fail));
   return result.rows.raw();
-}
-
-/** @type {Map<string, Promise<unknown>>} */
-const lastWork = new Map();
-
-/**
- * Runs a file's work in order, so that nothing reads or joins another caller's transaction.
- * @template T
- * @param {string} fileName
- * @param {() => Promise<T>} work
- */
-function inTurn(fileName, work) {
-  const result = Promise.resolve(lastWork.get(fileName)).then(work, work);
-  lastWork.set(fileName, result);
-  return result;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { useItemPage } from '../../context/deck/deckQueries.js';
+import { KINDS } from '../../core/kinds.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { FacePanel } from '../japanese/FacePanel.js';
 import { AppText } from '../ui/AppText.js';
@@ -7,7 +8,7 @@ import { Page, Screen } from '../ui/Screen.js';
 import { ItemActions } from './ItemActions.js';
 
 /**
- * The frame of a word's, phrase's or kanji's own screen. Where the dictionary has lost the item, its
+ * The frame of an item's own screen. Where the dictionary has lost the item, its
  * card stands in.
  * @template {import('../../core/subject.js').Subject['kind']} Kind
  * @param {object} props
@@ -18,9 +19,7 @@ import { ItemActions } from './ItemActions.js';
  * @param {(subject: SubjectOf<Kind>) => React.ReactNode} props.children
  */
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
-  const read = useItemPage(item);
-  // The hook holds its last answer while the next is read.
-  const page = read?.key === item.key ? read : undefined;
+  const page = useItemPage(item);
   const subject = /** @type {SubjectOf<Kind> | null | undefined} */ (page?.subject);
   const card = page?.card;
   const newCard = subject ? { ...subject, ...extrasOf?.(subject) } : card;
@@ -37,12 +36,12 @@ export function ItemScreen({ title, item, onBack, extrasOf, children }) {
             <>
               <FacePanel face={card} />
               <AppText color="muted">
-                The dictionary does not have this {item.kind}, so this is what your card remembers
-                of it.
+                The dictionary does not have this {KINDS[item.kind].one}, so this is what your card
+                remembers of it.
               </AppText>
             </>
           ) : (
-            <Message title={`This ${item.kind} is not in the dictionary`} />
+            <Message title={`This ${KINDS[item.kind].one} is not in the dictionary`} />
           )}
           <StarterNotice />
         </Page>

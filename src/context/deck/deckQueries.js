@@ -24,11 +24,10 @@ export const useCardWithHistory = defineQuery('cardWithHistory', readCardWithHis
 
 export const useItemPage = defineQuery('itemPage', readItemPage, ['cards']);
 
-/** Kept for long enough that a search can be read ahead, in the pause after a letter. */
-export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards'], { keptSeconds: 1 });
+export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards'], { showsLast: true });
 
 /** Apart from the page, which should not wait for every card to be counted. */
-export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards']);
+export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards'], { showsLast: true });
 
 export const useTally = defineQuery('tally', readTally, ['cards']);
 

@@ -17,9 +17,9 @@ import { tallyItems } from '../../data/learner/known.js';
 const FORECAST_DAYS = 28;
 const REVIEWS_SHOWN = 100;
 
-/** All that a track teaches on cards. @param {Databases['content']} content @param {Track} track */
+/** All that a track teaches. @param {Databases['content']} content @param {Track} track */
 export const readTrackItems = async (content, track) =>
-  (await getLessons(content, track)).flatMap(({ type, items }) => (type === 'kana' ? [] : items));
+  (await getLessons(content, track)).flatMap(({ items }) => items);
 
 /** @param {Databases['content']} content @param {DeckFilter} filter */
 const selectionOf = async (content, filter) => ({
@@ -63,7 +63,7 @@ export async function readItemPage({ content, learner }, item) {
     getSubjects(content, [item]),
     getCard(learner, item),
   ]);
-  return { key: item.key, subject: subjects.at(0) ?? null, card };
+  return { subject: subjects.at(0) ?? null, card };
 }
 
 /** @param {Databases} databases @param {string} today */

@@ -2,7 +2,6 @@ import { readPhraseIndex } from '../../data/content/phrases.js';
 import { searchAnything } from '../../data/content/searchAnything.js';
 import { defineQuery } from '../store/defineQuery.js';
 
-/** Kept for the way back from a word. */
 export const useSearch = defineQuery(
   'search',
   async ({ content }, /** @type {string} */ text) => ({
@@ -10,13 +9,8 @@ export const useSearch = defineQuery(
     ...(await searchAnything(content, text)),
   }),
   [],
-  { keptSeconds: 60 },
+  { showsLast: true },
 );
 
-/** Read once, so that finding phrases costs a search no statement. */
-export const usePhraseIndex = defineQuery(
-  'phraseIndex',
-  ({ content }) => readPhraseIndex(content),
-  [],
-  { keptSeconds: Infinity },
-);
+/** Read when the tab opens, so that finding phrases costs a search no statement. */
+export const usePhraseIndex = defineQuery('phraseIndex', ({ content }) => readPhraseIndex(content));

@@ -11,7 +11,6 @@ import { downloadMoved } from './downloadSlice.js';
 import { launchMoved } from './launchSlice.js';
 import { setLearnerFileAside } from './learnerDatabase.js';
 import { openLearnerEvenIfFull } from './learnerWhenFull.js';
-import { readHomeAhead } from '../home/homeQueries.js';
 import { api } from '../store/api.js';
 import { notify } from '../host/notices.js';
 import { recount } from '../review/recount.js';
@@ -73,7 +72,7 @@ const openEverything = () =>
 
       dispatch(sittingRestarted(Date.now()));
       dispatch(api.util.resetApiState());
-      await Promise.all([dispatch(recount()), dispatch(readHomeAhead())]);
+      await dispatch(recount());
       if (getState().launch.phase === 'failed') return;
       dispatch(launchMoved({ phase: 'ready', content: info }));
       if (learner.isFull) {

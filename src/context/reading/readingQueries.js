@@ -16,6 +16,8 @@ export const useCandidates = defineQuery(
       lookup.candidates.map(({ id }) => id),
     ),
   }),
+  [],
+  { showsLast: true },
 );
 
 /** Read at a tap, so that a sentence that is only looked at costs nothing. @param {Segment[]} segments @returns {Thunk<import('../../core/reading/lookups.js').TapTarget[]>} */

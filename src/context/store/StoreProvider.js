@@ -2,7 +2,6 @@ import { useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { nextRecountAt } from '../../core/review/queue.js';
 import { catchUpWithClock, launch } from '../launch/launchActions.js';
-import { api } from './api.js';
 import { createAppStore } from './store.js';
 import { useAppDispatch, useAppSelector } from './storeHooks.js';
 import { useOnReturn } from '../host/useOnReturn.js';
@@ -41,8 +40,6 @@ export function StoreProvider({ children }) {
   const [store] = useState(() => createAppStore(/** @type {Databases} */ ({})));
   useEffect(() => {
     store.dispatch(launch());
-    // Kept answers have timers.
-    return () => void store.dispatch(api.util.resetApiState());
   }, [store]);
 
   return (

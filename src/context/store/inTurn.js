@@ -15,8 +15,5 @@ export const inTurn = (thunk) => (dispatch, getState, services) => {
     (/** @type {any} */ action) =>
       typeof action === 'function' ? action(dispatchInTurn, getState, shared) : dispatch(action)
   );
-  const { turns } = services;
-  const result = turns.last.then(() => thunk(dispatchInTurn, getState, shared));
-  turns.last = Promise.allSettled([result]);
-  return result;
+  return services.turns.runExclusive(() => thunk(dispatchInTurn, getState, shared));
 };

@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 import { backupReducer } from '../backup/backupSlice.js';
 import { downloadReducer } from '../launch/downloadSlice.js';
 import { launchReducer } from '../launch/launchSlice.js';
@@ -14,9 +15,8 @@ import { api } from './api.js';
  *
  * @typedef {object} Services
  * @property {Databases} databases
- * @property {{ last: Promise<unknown> }} turns For `inTurn`.
+ * @property {Mutex} turns For `inTurn`.
  * @property {boolean} hasTurn
- * @property {(action: any) => unknown} dispatchOutOfTurn For RTK Query, which knows a store by its own `dispatch`.
  *
  * @typedef {{ [Slice in keyof typeof reducer]: ReturnType<(typeof reducer)[Slice]> }} AppState
  * @typedef {import('@reduxjs/toolkit').ThunkDispatch<AppState, Services, import('@reduxjs/toolkit').UnknownAction>} AppDispatch
@@ -40,13 +40,8 @@ const reducer = {
 /** @param {Databases} databases */
 export function createAppStore(databases) {
   /** @type {Services} */
-  const services = {
-    databases,
-    turns: { last: Promise.resolve() },
-    hasTurn: false,
-    dispatchOutOfTurn: (action) => store.dispatch(action),
-  };
-  const store = configureStore({
+  const services = { databases, turns: new Mutex(), hasTurn: false };
+  return configureStore({
     reducer,
     // In development these checks would walk every lesson of a level on each action.
     middleware: (defaults) =>
@@ -58,5 +53,4 @@ export function createAppStore(databases) {
     // By default an answer would wait for the next frame before React heard of it.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
-  return store;
 }

@@ -3,4 +3,4 @@ import { readExercise, readStrokes } from './writingReads.js';
 
 export const useStrokes = defineQuery('strokes', readStrokes);
 
-export const useExercise = defineQuery('exercise', readExercise, ['writing']);
+export const useExercise = defineQuery('exercise', readExercise, ['writing'], { showsLast: true });

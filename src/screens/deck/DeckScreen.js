@@ -7,7 +7,7 @@ import { Message } from '../../components/ui/Message.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
 import { useDeckPage } from '../../context/deck/deckQueries.js';
-import { useAppDispatch, useQueueCounts } from '../../context/store/storeHooks.js';
+import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { filterNames, WHOLE_DECK } from '../../core/deck/filter.js';
 import { isDeckEmpty } from '../../core/review/queue.js';
@@ -28,7 +28,6 @@ const FIRST_PAGE = 40;
 
 /** @param {import('../../navigations/routes.js').StackProps<'Deck'>} props */
 export function DeckScreen({ navigation }) {
-  const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const [text, setText] = useState('');
   const [asked, setAsked] = useState({ filter: WHOLE_DECK, limit: FIRST_PAGE });
@@ -52,10 +51,6 @@ export function DeckScreen({ navigation }) {
   /** @param {string} typed */
   function type(typed) {
     setText(typed);
-    // A search reads every card, which the pause then hides. Only the drawing waits.
-    dispatch(
-      useDeckPage.readAhead({ filter: { ...asked.filter, text: typed }, limit: FIRST_PAGE }),
-    );
     narrowAfterPause({ text: typed });
   }
   const open = useCallback(

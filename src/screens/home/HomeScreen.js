@@ -27,7 +27,10 @@ import { Welcome } from './Welcome.js';
 function Today({ navigation }) {
   const { targetLevel } = useSettings();
   const counts = useQueueCounts();
-  const { lesson, hasWeakCards = false } = useHome() ?? {};
+  const home = useHome();
+  // Drawn in two steps, the page would move under the thumb.
+  if (!home) return <Screen title="Today" />;
+  const { lesson, hasWeakCards } = home;
   const ready = cardsReady(counts);
 
   const reviewButton = ready > 0 && (
@@ -36,7 +39,7 @@ function Today({ navigation }) {
       onPress={() => navigation.navigate('Review')}
     />
   );
-  const studyButton = lesson !== undefined && (
+  const studyButton = (
     <Button
       kind={reviewButton ? 'secondary' : 'primary'}
       label={lesson ? `${lesson.isStarted ? 'Continue' : 'Start'} lesson` : 'Open the dictionary'}
