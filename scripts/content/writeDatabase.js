@@ -5,6 +5,7 @@ import { fingerprint } from './fingerprint.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
 import { writeHomographs } from './writers/writeHomographs.js';
+import { writeKanaAids } from './writers/writeKanaAids.js';
 import { writeKanji } from './writers/writeKanji.js';
 import { writeLessons } from './writers/writeLessons.js';
 import { writePhrases } from './writers/writePhrases.js';
@@ -27,6 +28,7 @@ const WRITERS = [
   writeReadings,
   writeLessons,
   writeTests,
+  writeKanaAids,
   writeKanji,
   writeStrokes,
 ];

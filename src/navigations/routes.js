@@ -15,7 +15,7 @@
  * @property {undefined} OwnText
  * @property {{ character: string }} Kanji
  * @property {{ script: string }} Kana
- * @property {{ target: string }} Writing
+ * @property {{ target: string, alone?: boolean }} Writing Unless `alone`, the rest of its lesson or chart follows.
  * @property {{ id: string }} Lesson
  * @property {{ id: string, report?: string }} Practice On the lesson of that id, with what Finish did.
  * @property {undefined} Revision
@@ -68,7 +68,7 @@ export const PATHS = {
     OwnText: 'own-text',
     Kanji: 'kanji/:character',
     Kana: 'kana/:script',
-    Writing: 'write/:target',
+    Writing: { path: 'write/:target', parse: { alone: Boolean } },
     Lesson: 'lesson/:id',
     Practice: { path: 'practice/:id', parse: { report: leftOut }, stringify: { report: leftOut } },
     Revision: 'revision',

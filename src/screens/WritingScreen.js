@@ -6,10 +6,10 @@ import { useExercise } from '../context/writing/writingQueries.js';
 export function WritingScreen({ navigation, route }) {
   const exercise = useExercise(route.params.target);
   if (!exercise) return <Screen title="Writing practice" onBack={navigation.goBack} />;
-  const { target, next } = exercise;
+  const next = route.params.alone ? null : exercise.next;
   return (
     <WritingPractice
-      key={target}
+      key={exercise.target}
       exercise={exercise}
       nextLabel={next ? 'Next character' : 'Done'}
       onNext={() => (next ? navigation.setParams({ target: next }) : navigation.goBack())}

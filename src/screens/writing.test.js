@@ -1,12 +1,10 @@
 import { join } from 'node:path';
 import { act, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { addModelCharacters } from '../../scripts/screens/addModelCharacters.js';
 import { device } from '../../testing/native/device.js';
+import { drawStroke } from '../../testing/pen.js';
 import { openApp, PATIENT, press, sees } from '../../testing/phoneScreens.js';
 
-/** The square's size until it has been laid out. */
-const SIZE = 160;
 const SUN = [
   [
     [32, 20],
@@ -27,11 +25,7 @@ const SUN = [
   ],
 ];
 
-function draw(stroke) {
-  const places = stroke.map(([x, y]) => ({ x: (x * SIZE) / 109, y: (y * SIZE) / 109 }));
-  const events = [places[0], ...places, places.at(-1)];
-  return act(() => fireGestureHandler(getByGestureTestId('pen'), events));
-}
+const draw = (stroke) => drawStroke(stroke.map(([x, y]) => [x / 109, y / 109]));
 
 async function install(os) {
   device.reset(os);

@@ -4,7 +4,7 @@ import { kanaDrill } from '../../core/kana/kanaDrill.js';
 import { PracticeRound } from '../tests/PracticeRound.js';
 
 /**
- * @param {Pick<import('../../core/kana/kanaDrill.js').DrillPlan, 'fresh' | 'earlier' | 'tallies'>
+ * @param {Pick<import('../../core/kana/kanaDrill.js').DrillPlan, 'fresh' | 'earlier' | 'tallies' | 'isResumed'>
  *   & Pick<React.ComponentProps<typeof PracticeRound>, 'onBack' | 'onDone'>} props
  */
 export function KanaDrill({ onBack, onDone, ...kana }) {

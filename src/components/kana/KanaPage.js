@@ -2,17 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
 import { useStrokes } from '../../context/writing/writingQueries.js';
 import { handwritingNote } from '../../core/kana/kana.js';
-import { romanize } from '../../core/text/romanize.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { Headword } from '../japanese/Headword.js';
 import { SpeakerButton } from '../japanese/SpeakerButton.js';
+import { Aid } from '../kanji/Aid.js';
 import { AppText } from '../ui/AppText.js';
 import { Panel } from '../ui/Panel.js';
 import { Section } from '../ui/Section.js';
 import { StrokeOrder } from '../writing/StrokeOrder.js';
+import { exampleLine } from './KanaNotes.js';
 
-/** A kana in print and by hand, with its sound. @param {{ kana: import('../../core/kana/kana.js').Kana }} props */
-export function KanaPage({ kana: { key, label, spoken, notes, example } }) {
+/** A kana in print and by hand, with its sound. @param {{ kana: import('../../core/kana/kana.js').TaughtKana }} props */
+export function KanaPage({ kana: { key, label, spoken, notes, example, aid } }) {
   const characters = useStrokes(key);
   const shapeNote = handwritingNote(key);
   return (
@@ -23,16 +24,13 @@ export function KanaPage({ kana: { key, label, spoken, notes, example } }) {
           <AppText variant="title">{label}</AppText>
           <SpeakerButton text={spoken} label="Speak the kana" />
         </View>
+        {aid && <Aid text={aid} centered />}
         {notes.map((note) => (
           <AppText key={note} color="muted" centered>
             {note}
           </AppText>
         ))}
-        {example && (
-          <AppText centered>
-            {`${example.word}, ${romanize(example.word)}: ${example.meaning}`}
-          </AppText>
-        )}
+        {example && <AppText centered>{exampleLine(example)}</AppText>}
       </Panel>
       <Section title="By hand">
         {shapeNote && <AppText>{shapeNote}</AppText>}

@@ -84,8 +84,8 @@ export const KanjiAnswer = ({ kanji }) => (
   </>
 );
 
-/** A kanji on its own screen and in a lesson. @param {{ kanji: Kanji }} props */
-export function KanjiPage({ kanji }) {
+/** A kanji on its own screen and in a lesson. @param {{ kanji: Kanji, inLesson?: boolean }} props */
+export function KanjiPage({ kanji, inLesson }) {
   const { character, level, meanings, strokes, strokeCount, parts, words } = kanji;
   const navigation = useNavigation();
   return (
@@ -106,7 +106,14 @@ export function KanjiPage({ kanji }) {
             kind="secondary"
             icon={PenLine}
             label="Practise"
-            onPress={() => navigation.dispatch(StackActions.push('Writing', { target: character }))}
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.push('Writing', {
+                  target: character,
+                  ...(!inLesson && { alone: true }),
+                }),
+              )
+            }
           />
         ) : (
           <AppText variant="small" color="muted" centered>

@@ -41,9 +41,9 @@ export function Ink({ strokes, color, ...rest }) {
 
 /**
  * The dashed cross, the faint guide, and the strokes so far.
- * @param {{ strokes: Stroke[], done: number, hasGuide: boolean }} props
+ * @param {{ guide: Stroke[] | null, ink: Stroke[] }} props
  */
-function Sheet({ strokes, done, hasGuide }) {
+function Sheet({ guide, ink }) {
   const { colors } = useTheme();
   return (
     <Layer>
@@ -53,8 +53,8 @@ function Sheet({ strokes, done, hasGuide }) {
         strokeWidth={5}
         strokeDasharray="16 16"
       />
-      {hasGuide && <Ink testID="guide" strokes={strokes} color="outline" opacity={0.35} />}
-      <Ink strokes={strokes.slice(0, done)} color="text" />
+      {guide && <Ink testID="guide" strokes={guide} color="outline" opacity={0.35} />}
+      <Ink strokes={ink} color="text" />
     </Layer>
   );
 }

@@ -1,40 +1,50 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { penOf, touchDown, touchMoved, touchUp } from '../../core/writing/touches.js';
 import { Ink, Layer } from './Ink.js';
 
-/** @import { Stroke } from '../../core/writing/geometry.js' */
+/**
+ * @import { GestureTouchEvent } from 'react-native-gesture-handler'
+ * @import { Stroke } from '../../core/writing/geometry.js'
+ * @import { Touch } from '../../core/writing/touches.js'
+ */
 
 /**
  * Covers the square, and shows the stroke being drawn. It alone is drawn again as the pointer moves.
  * @param {{ size: number, onStroke: (points: Stroke) => void }} props
  */
 export function Pen({ size, onStroke }) {
-  const points = useRef(/** @type {Stroke} */ ([]));
+  const touches = useRef(/** @type {Touch[]} */ ([]));
   const [shown, setShown] = useState(/** @type {Stroke | null} */ (null));
 
-  /** @param {{ x: number, y: number }} event */
-  function add({ x, y }) {
-    points.current = [...points.current, [x / size, y / size]];
-    setShown(points.current);
+  /** @param {Touch[]} next */
+  function keep(next) {
+    touches.current = next;
+    setShown(penOf(next)?.points ?? null);
   }
+  /** @param {GestureTouchEvent} event @param {typeof touchDown} step */
+  function follow({ changedTouches }, step) {
+    for (const { id, x, y } of changedTouches)
+      keep(step(touches.current, id, [x / size, y / size]));
+  }
+  // Each touch is followed by itself, since the pan's own place is the point between pen and palm.
   const gesture = usePanGesture({
     testID: 'pen',
     runOnJS: true,
     minDistance: 0,
-    // A second finger calls the stroke off, where it would drag the ink to the point between them.
-    maxPointers: 1,
-    onBegin: add,
-    onUpdate: add,
-    onDeactivate(event) {
-      if (event.canceled) return;
-      add(event);
-      onStroke(points.current);
+    onTouchesDown: (event) => follow(event, touchDown),
+    onTouchesMove: (event) => follow(event, touchMoved),
+    onTouchesUp(event) {
+      follow(event, touchMoved);
+      for (const { id } of event.changedTouches) {
+        const lifted = touchUp(touches.current, id);
+        keep(lifted.touches);
+        if (lifted.stroke) onStroke(lifted.stroke);
+      }
     },
-    onFinalize() {
-      points.current = [];
-      setShown(null);
-    },
+    onTouchesCancel: ({ changedTouches }) =>
+      keep(touches.current.filter(({ id }) => !changedTouches.some((touch) => touch.id === id))),
   });
 
   return (

@@ -38,7 +38,7 @@ export function StrokeOrder({ character, strokes, playsAtOnce }) {
   return (
     <View style={styles.figure}>
       <Square size={SIZE} accessible role="img" aria-label={`How ${character} is written`}>
-        <CharacterSheet strokes={strokes} done={index} hasGuide />
+        <CharacterSheet guide={strokes} ink={strokes.slice(0, index)} />
         {index < whole && (
           <AnimatedStroke
             key={take}

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy.js';
+import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,10 +11,11 @@ import { RADIUS, SPACE, TYPE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { recordWriting } from '../../context/writing/writingActions.js';
 import { handwritingNote } from '../../core/kana/kana.js';
-import { NEW_ATTEMPT, tryStroke } from '../../core/writing/attempt.js';
+import { isWritten, NEW_ATTEMPT, tryStroke } from '../../core/writing/attempt.js';
 import { feedbackOn } from '../../core/writing/feedback.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { SpeakerButton } from '../japanese/SpeakerButton.js';
+import { KanaNotes } from '../kana/KanaNotes.js';
 import { KanaPage } from '../kana/KanaPage.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
@@ -24,6 +27,7 @@ import { WritingPad } from './WritingPad.js';
 
 /**
  * @import { Stroke } from '../../core/writing/geometry.js'
+ * @import { Model } from '../../core/writing/gradeStroke.js'
  *
  * @typedef {object} Props
  * @property {import('../../context/writing/writingReads.js').Exercise} exercise
@@ -38,7 +42,7 @@ const MAX_SCALE = 1.3;
 /** きゃ is drawn one character at a time, so `earlier` counts the right strokes of those before. */
 const START = { at: 0, earlier: 0, attempt: NEW_ATTEMPT };
 
-/** @param {Props & { characters: Stroke[][] }} props */
+/** @param {Props & { characters: Model[] }} props */
 function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
   const { target, cue, kana, isFirstTime } = exercise;
   const dispatch = useAppDispatch();
@@ -46,9 +50,10 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
   const { colors, isShort, textScale } = useTheme();
   const { writingGuide } = useSettings();
   const [{ at, earlier, attempt }, setProgress] = useState(START);
-  const strokes = characters[at];
-  const total = characters.flat().length;
-  const isDone = attempt.index === strokes.length;
+  const [isShowing, setShowing] = useState(false);
+  const model = characters[at];
+  const total = sumBy(characters, 'strokes.length');
+  const isDone = isWritten(attempt, model);
 
   // On iOS a stroke from the left would otherwise swipe the screen away.
   useEffect(() => {
@@ -58,9 +63,10 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
 
   /** @param {Stroke} points */
   function draw(points) {
-    const next = tryStroke(attempt, points, strokes);
+    setShowing(false);
+    const next = tryStroke(attempt, points, model);
     if (next === attempt) return;
-    if (next.index < strokes.length) return setProgress({ at, earlier, attempt: next });
+    if (!isWritten(next, model)) return setProgress({ at, earlier, attempt: next });
     const correctStrokes = earlier + next.correctStrokes;
     if (at + 1 < characters.length) {
       return setProgress({ at: at + 1, earlier: correctStrokes, attempt: NEW_ATTEMPT });
@@ -69,16 +75,19 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
     dispatch(recordWriting({ target, correctStrokes, totalStrokes: total }));
   }
 
-  const before = characters.slice(0, at).flat().length;
-  const feedback = feedbackOn({ ...attempt, index: before + attempt.index }, total);
-  const shapeNote = handwritingNote(target);
+  function startAgain() {
+    setShowing(false);
+    setProgress(START);
+  }
+
+  const feedback = feedbackOn(attempt, total, sumBy(characters.slice(0, at), 'strokes.length'));
   // Nobody is asked to recall a shape that print has never shown them.
-  const hasGuide = writingGuide || (isFirstTime && shapeNote !== null);
+  const hasGuide = writingGuide || (isFirstTime && handwritingNote(target) !== null);
   const isUntouched = at === 0 && attempt === NEW_ATTEMPT;
 
   const prompt = (
     <View style={styles.row}>
-      {(hasGuide || isDone) && (
+      {(hasGuide || isDone || attempt.other) && (
         <AppText variant="listWord" maxScale={MAX_SCALE}>
           {target}
         </AppText>
@@ -90,7 +99,7 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
     </View>
   );
   const status = (
-    <View style={{ minHeight: 3 * TYPE.small.lineHeight * Math.min(textScale, MAX_SCALE) }}>
+    <View style={{ minHeight: 2 * TYPE.small.lineHeight * Math.min(textScale, MAX_SCALE) }}>
       <AppText
         aria-live="polite"
         variant="small"
@@ -101,12 +110,15 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
       >
         {feedback.text}
       </AppText>
-      <AppText variant="small" color="muted" centered maxScale={MAX_SCALE}>
-        {isUntouched && hasGuide && (shapeNote ?? (kana?.example && kana.notes[0]))}
-        {at > 0 && attempt === NEW_ATTEMPT && 'The second kana follows, in a square of its own.'}
-      </AppText>
+      {at > 0 && attempt === NEW_ATTEMPT && (
+        <AppText variant="small" color="muted" centered maxScale={MAX_SCALE}>
+          The second kana follows.
+        </AppText>
+      )}
     </View>
   );
+  const notes = kana && hasGuide && <KanaNotes kana={kana} maxScale={MAX_SCALE} />;
+  const tool = [styles.tool, { backgroundColor: colors.surface, borderColor: colors.outline }];
   return (
     <Screen
       title={TITLE}
@@ -126,31 +138,47 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
       footer={
         <>
           {isShort && prompt}
+          {isShort && notes}
           {isShort && status}
           <View style={styles.row}>
             <IconButton
               label="Start again"
               icon={RotateCcw}
               disabled={isUntouched}
-              onPress={() => setProgress(START)}
-              style={[
-                styles.again,
-                { backgroundColor: colors.surface, borderColor: colors.outline },
-              ]}
+              onPress={startAgain}
+              style={tool}
             />
-            <Button
-              kind={isDone ? 'primary' : 'secondary'}
-              label={isDone ? nextLabel : 'Skip'}
-              onPress={onNext}
-              style={styles.fill}
+            <IconButton
+              label="Show the order"
+              icon={Play}
+              onPress={() => setShowing(!isShowing)}
+              style={tool}
             />
+            {attempt.other ? (
+              <Button label="Try again" onPress={startAgain} style={styles.fill} />
+            ) : (
+              <Button
+                kind={isDone ? 'primary' : 'secondary'}
+                label={isDone ? nextLabel : 'Skip'}
+                onPress={onNext}
+                style={styles.fill}
+              />
+            )}
           </View>
         </>
       }
     >
       <View style={styles.body}>
         {!isShort && prompt}
-        <WritingPad strokes={strokes} attempt={attempt} hasGuide={hasGuide} onStroke={draw} />
+        {!isShort && notes}
+        <WritingPad
+          strokes={model.strokes}
+          attempt={attempt}
+          hasGuide={hasGuide || attempt.other !== null}
+          hasNumbers={kana !== null}
+          showing={isShowing ? { onEnd: () => setShowing(false) } : null}
+          onStroke={draw}
+        />
         {!isShort && status}
       </View>
     </Screen>
@@ -187,9 +215,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   guide: { paddingRight: SPACE.md },
   fill: { flex: 1 },
-  again: {
+  tool: {
     alignSelf: 'stretch',
-    paddingHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderRadius: RADIUS.md,
   },

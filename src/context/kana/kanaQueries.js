@@ -1,3 +1,4 @@
+import { getLessonPosition } from '../../data/learner/progress.js';
 import { defineQuery } from '../store/defineQuery.js';
 import { readKanaProgress } from './kanaReads.js';
 
@@ -6,3 +7,10 @@ export const useKanaProgress = defineQuery('kanaProgress', readKanaProgress, [
   'writing',
   'lessons',
 ]);
+
+/** Where a kana lesson was left, which may be past its pages. */
+export const useStoredStep = defineQuery(
+  'kanaStep',
+  ({ learner }, /** @type {string} */ lessonId) => getLessonPosition(learner, lessonId),
+  ['lessons'],
+);

@@ -1,8 +1,8 @@
-import { findKana } from '../../core/kana/kana.js';
 import { kanaKeys } from '../../core/kana/kanaChart.js';
 import { shortMeaning } from '../../core/kanji/kanji.js';
+import { getKana } from '../../data/content/kana.js';
 import { getKanjiAfter, getKanjiSummaries } from '../../data/content/kanji.js';
-import { getStrokes } from '../../data/content/strokes.js';
+import { getModel, getStrokes } from '../../data/content/strokes.js';
 import { findWritten } from '../../data/learner/writing.js';
 
 /** @import { Databases } from '../store/store.js' */
@@ -21,12 +21,11 @@ export async function readStrokes({ content }, text) {
  * What Writing practice needs of a kana or a kanji.
  * @param {Databases} databases @param {string} target
  */
-export async function readExercise(databases, target) {
-  const { content, learner } = databases;
-  const kana = findKana(target);
+export async function readExercise({ content, learner }, target) {
+  const kana = (await getKana(content, [target])).at(0) ?? null;
   const chart = kana && kanaKeys(kana.script);
-  const [characters, [kanji], written, next] = await Promise.all([
-    readStrokes(databases, target),
+  const [models, [kanji], written, next] = await Promise.all([
+    Promise.all([...target].map((character) => getModel(content, character))),
     getKanjiSummaries(content, [target]),
     findWritten(learner, [target]),
     chart ? (chart[chart.indexOf(target) + 1] ?? null) : getKanjiAfter(content, target),
@@ -37,7 +36,7 @@ export async function readExercise(databases, target) {
     kana,
     /** What stands for it when it is written from memory. */
     cue,
-    characters: cue ? characters : null,
+    characters: cue && models.every((model) => model !== null) ? models : null,
     isFirstTime: written.length === 0,
     next,
   };

@@ -9,6 +9,8 @@ import { kanaKeys, kanaLabel, scriptOf } from './kanaChart.js';
  * @property {string} spoken
  * @property {string[]} notes
  * @property {{ word: string, meaning: string, wrong: string[] } | null} example For a mark, which has no sound alone.
+ *
+ * @typedef {Kana & { aid: string | null }} TaughtKana A basic kana has a memory aid, with its sound in braces.
  */
 
 /** By hiragana, and true of its katakana too. @type {Record<string, string>} */
@@ -95,7 +97,7 @@ export function findKana(key) {
   };
 }
 
-/** @param {Kana} kana @returns {import('../subject.js').Subject} */
+/** @param {TaughtKana} kana @returns {import('../subject.js').Subject} */
 export const kanaSubject = (kana) => ({
   kind: 'kana',
   key: kana.key,

@@ -85,15 +85,19 @@ function askAbout(kana, turn, { fresh, earlier, canListen, random }) {
  * @property {string[]} fresh Each of these is asked.
  * @property {string[]} earlier The weakest of these fill the drill.
  * @property {Tallies} tallies
+ * @property {boolean} [isResumed] Then the fresh ones that were last answered right are left out.
  * @property {boolean} canListen
  * @property {Random} random
  */
 
 /** @param {DrillPlan} plan @returns {Question[]} */
 export function kanaDrill(plan) {
-  const { fresh, earlier, tallies, random } = plan;
-  const room = Math.max(DRILL_LENGTH - fresh.length, LEAST_FROM_EARLIER);
-  const keys = [...fresh, ...weakestFirst(earlier, tallies, random).slice(0, room)];
+  const { fresh, earlier, tallies, isResumed, random } = plan;
+  const room = Math.max(isResumed ? 0 : DRILL_LENGTH - fresh.length, LEAST_FROM_EARLIER);
+  const left = isResumed ? fresh.filter((key) => !tallies[key]?.rightInARow) : fresh;
+  // The first lesson has no earlier kana, and a drill needs a question.
+  const fillers = earlier.length || left.length ? earlier : fresh;
+  const keys = [...left, ...weakestFirst(fillers, tallies, random).slice(0, room)];
   return shuffled(keys, random)
     .flatMap((key) => findKana(key) ?? [])
     .map((kana, turn) => askAbout(kana, turn, plan));

@@ -35,3 +35,13 @@ test('a drill brings back what was missed', () => {
     expect.arrayContaining([...'かきくけこぬ']),
   );
 });
+
+test('a drill that is resumed leaves out what was answered right, and always has a question', () => {
+  const right = { mistakes: 0, rightInARow: 1 };
+  const asked = (tallies) =>
+    drill({ fresh: [...'あいう'], tallies, isResumed: true })
+      .map(({ item }) => item.key)
+      .sort();
+  expect(asked({ あ: right, い: { mistakes: 1, rightInARow: 0 } })).toEqual([...'いう']);
+  expect(asked({ あ: right, い: right, う: right })).toEqual([...'あいう']);
+});

@@ -43,3 +43,14 @@ export const KANA_LESSONS = SCRIPTS.flatMap((script) => {
 
 /** @param {import('./kanaChart.js').Script} script */
 export const lessonsOf = (script) => KANA_LESSONS.filter(({ id }) => id.startsWith(script));
+
+/**
+ * What a step of a kana lesson is. A page for each kana comes first, then a square for each, then
+ * the drill.
+ * @param {number} step From 0. @param {number} size The lesson's number of kana.
+ * @returns {{ stage: 'see' | 'write' | 'drill', at: number }}
+ */
+export function stageAt(step, size) {
+  if (step < size) return { stage: 'see', at: step };
+  return step < 2 * size ? { stage: 'write', at: step - size } : { stage: 'drill', at: 0 };
+}

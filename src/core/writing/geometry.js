@@ -3,6 +3,9 @@
  * @typedef {Point[]} Stroke In the order that the pen passes them.
  */
 
+/** Half of the shortest stroke of any character. */
+const LONGEST_TAP = 0.018;
+
 /** @param {Point} a @param {Point} b */
 export const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
@@ -56,3 +59,22 @@ export function simplify(stroke, tolerance) {
     ...simplify(stroke.slice(corner), tolerance).slice(1),
   ];
 }
+
+/** @param {Point[]} points @returns {Point} */
+export const centreOf = (points) => [
+  points.reduce((sum, [x]) => sum + x, 0) / points.length,
+  points.reduce((sum, [, y]) => sum + y, 0) / points.length,
+];
+
+/** The way from one point to another. @param {Point} from @param {Point} to @returns {Point} */
+export const wayBetween = (from, to) => [to[0] - from[0], to[1] - from[1]];
+
+/** @param {Stroke} stroke @param {Point} way @returns {Stroke} */
+export const moved = (stroke, [dx, dy]) => stroke.map(([x, y]) => [x + dx, y + dy]);
+
+/** How far it gets from its start. @param {Stroke} stroke */
+export const reachOf = (stroke) =>
+  stroke.reduce((most, point) => Math.max(most, distance(point, stroke[0])), 0);
+
+/** @param {Stroke} stroke */
+export const isTap = (stroke) => reachOf(stroke) < LONGEST_TAP;

@@ -18,7 +18,7 @@ export const packStrokes = (strokes) =>
   );
 
 /** @param {string} packed @returns {Stroke[]} */
-const unpackStrokes = (packed) =>
+export const unpackStrokes = (packed) =>
   JSON.parse(packed).map((/** @type {number[]} */ steps) => {
     let [x, y] = [0, 0];
     return chunk(steps, 2).map(([dx, dy]) => [(x += dx) / GRID, (y += dy) / GRID]);
@@ -38,6 +38,21 @@ export async function getStrokes(db, characters) {
   return Object.fromEntries(
     rows.map(({ code, packed }) => [String.fromCodePoint(code), unpackStrokes(packed)]),
   );
+}
+
+/**
+ * A character's strokes with those of its look-alikes, or null if it has none.
+ * @param {Database} db @param {string} character
+ * @returns {Promise<import('../../core/writing/gradeStroke.js').Model | null>}
+ */
+export async function getModel(db, character) {
+  const [row] = await selectIn(db, 'SELECT * FROM strokes WHERE code', codesOf([character]));
+  if (!row) return null;
+  const others = Object.entries(await getStrokes(db, [...(row.look_alikes ?? '')]));
+  return {
+    strokes: unpackStrokes(row.packed),
+    lookAlikes: others.map(([other, strokes = []]) => ({ character: other, strokes })),
+  };
 }
 
 /** Characters are stored by code point, which needs no index. @param {string[]} texts */

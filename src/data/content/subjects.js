@@ -2,9 +2,10 @@
 /** @import { Subject } from '../../core/subject.js' */
 /** @import { Database } from '../database.js' */
 import { itemId } from '../../core/item.js';
-import { findKana, kanaSubject } from '../../core/kana/kana.js';
+import { kanaSubject } from '../../core/kana/kana.js';
 import { kanjiSubject } from '../../core/kanji/kanji.js';
 import { phraseSubject, wordSubject } from '../../core/subject.js';
+import { getKana } from './kana.js';
 import { getKanji } from './kanji.js';
 import { getPhrases } from './phrases.js';
 import { getWords } from './words.js';
@@ -14,7 +15,7 @@ const READERS = {
   word: async (db, keys) => (await getWords(db, keys.map(Number))).map(wordSubject),
   phrase: async (db, keys) => (await getPhrases(db, keys)).map(phraseSubject),
   kanji: async (db, keys) => (await getKanji(db, keys)).map(kanjiSubject),
-  kana: async (_db, keys) => keys.flatMap((key) => findKana(key) ?? []).map(kanaSubject),
+  kana: async (db, keys) => (await getKana(db, keys)).map(kanaSubject),
 };
 
 /**

@@ -22,7 +22,7 @@ export function LessonPage({ subject }) {
         </>
       );
     case 'kanji':
-      return <KanjiPage kanji={subject.kanji} />;
+      return <KanjiPage kanji={subject.kanji} inLesson />;
     case 'kana':
       return <KanaPage kana={subject.kana} />;
     case 'phrase':

@@ -33,6 +33,11 @@ export function CardFront({ card, subject }) {
   const lines = [word && lookalikeHint(word), ...(isHinted ? hint : [])].filter(Boolean);
   return (
     <Panel style={styles.front}>
+      {card.kind === 'kanji' && (
+        <AppText variant="small" color="muted" bold centered>
+          Kanji
+        </AppText>
+      )}
       {picture && <Picture svg={picture} label="A picture of its meaning" />}
       <Headword text={(subject ?? card).headword} />
       {lines.map((line) => (
