@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { migrate } from '../src/data/learner/migrations.js';
 import { openNodeDatabase } from '../scripts/sqlite/nodeDatabase.js';
 
@@ -26,3 +27,20 @@ export const faceNumbered = (entryId) => ({
   reading: 'ご',
   meaning: `word ${entryId}`,
 });
+
+/** A dump's items and cards as one table, in the shape that formats 1 and 2 gave it. */
+export const asOneTable = ({ item, card }) =>
+  card.map((row) => ({
+    ...item.find(({ id }) => id === row.item_id),
+    ...row,
+    source: row.priority,
+  }));
+
+/** What a dump of an earlier format must match once it has been migrated and passed to `asOneTable`. */
+export function keptOf(earlier) {
+  const card = earlier.card.map(({ entry_id: entryId, ...row }) =>
+    entryId ? { ...row, kind: 'word', key: String(entryId) } : row,
+  );
+  // Due counts followed from the cards, and are now read from them.
+  return { ...omit(earlier, 'due_tally'), card };
+}

@@ -2,7 +2,8 @@
 import { FlashMessageManager } from 'react-native-flash-message';
 import { finishLesson } from '../src/context/lessons/lessonActions.js';
 import { catchUpWithClock, launch } from '../src/context/launch/launchActions.js';
-import { readLesson, readNextLesson } from '../src/context/lessons/lessonReads.js';
+import { readLesson } from '../src/context/lessons/lessonReads.js';
+import { readNextLesson } from '../src/context/lessons/nextLesson.js';
 import { gradeCard } from '../src/context/review/reviewActions.js';
 import { createAppStore } from '../src/context/store/store.js';
 import { currentStreak } from '../src/core/review/streak.js';

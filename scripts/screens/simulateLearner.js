@@ -1,5 +1,5 @@
 import { addDays } from '../../src/core/days.js';
-import { AGAIN, GOOD } from '../../src/core/review/scheduler.js';
+import { AGAIN, GOOD } from '../../src/core/review/schedule.js';
 import { DEFAULT_SETTINGS } from '../../src/core/settings.js';
 import { extendStreak } from '../../src/core/review/streak.js';
 import { getSubjects } from '../../src/data/content/subjects.js';

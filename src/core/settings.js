@@ -1,7 +1,9 @@
 import omit from 'lodash/omit.js';
+import * as v from 'valibot';
 import { isDay } from './days.js';
 import { TRACKS } from './lessons/tracks.js';
 import { streakOf } from './review/streak.js';
+import { count, instant, numberWithin, wholeBetween } from './schemas.js';
 
 /**
  * @typedef {object} Preferences
@@ -51,42 +53,33 @@ export const DEFAULT_SETTINGS = {
   otherRun: null,
 };
 
-/** @param {unknown} value @param {{ min: number, max: number }} range */
-const isWithin = (value, { min, max }) => typeof value === 'number' && value >= min && value <= max;
+const day = v.custom(isDay);
 
-/** @param {unknown} value */
-const isBoolean = (value) => typeof value === 'boolean';
+const RUN = {
+  streak: count,
+  lastStudyDate: day,
+  lastStudyAt: v.nullable(instant),
+  lastStudyOffset: v.nullable(numberWithin({ min: -12 * 60, max: 14 * 60 })),
+};
 
-/** @param {any} value */
-const isTime = (value) => Number.isInteger(value) && !Number.isNaN(new Date(value).getTime());
-
-const UTC_OFFSET = { min: -12 * 60, max: 14 * 60 };
-
-/** @type {Record<keyof Settings, (value: any) => boolean>} */
-const IS_VALID = {
-  theme: (value) => THEMES.includes(value),
-  targetLevel: (value) => TRACKS.includes(value),
-  newPerDay: (value) => Number.isInteger(value) && isWithin(value, NEW_PER_DAY),
-  showRomaji: isBoolean,
-  isSettingUp: isBoolean,
-  readsKana: isBoolean,
-  pictureOnFront: isBoolean,
-  writingGuide: isBoolean,
-  furigana: (value) => FURIGANA.includes(value),
-  reminderOn: isBoolean,
-  reminderTime: (value) => typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
-  toldOfNoVoice: isBoolean,
-  lastBackupAt: isTime,
-  speechRate: (value) => isWithin(value, SPEECH_RATE),
-  streak: (value) => Number.isInteger(value) && value >= 0,
-  lastStudyDate: isDay,
-  lastStudyAt: isTime,
-  lastStudyOffset: (value) => isWithin(value, UTC_OFFSET),
-  otherRun: (run) =>
-    IS_VALID.streak(run?.streak) &&
-    isDay(run.lastStudyDate) &&
-    (run.lastStudyAt === null || isTime(run.lastStudyAt)) &&
-    (run.lastStudyOffset === null || IS_VALID.lastStudyOffset(run.lastStudyOffset)),
+/** @type {Record<keyof Settings, v.GenericSchema>} */
+const FIELDS = {
+  theme: v.picklist(THEMES),
+  targetLevel: v.picklist(TRACKS),
+  newPerDay: wholeBetween(NEW_PER_DAY.min, NEW_PER_DAY.max),
+  showRomaji: v.boolean(),
+  isSettingUp: v.boolean(),
+  readsKana: v.boolean(),
+  pictureOnFront: v.boolean(),
+  writingGuide: v.boolean(),
+  furigana: v.picklist(FURIGANA),
+  reminderOn: v.boolean(),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+  toldOfNoVoice: v.boolean(),
+  lastBackupAt: instant,
+  speechRate: numberWithin(SPEECH_RATE),
+  ...RUN,
+  otherRun: v.object(RUN),
 };
 
 /**
@@ -95,7 +88,7 @@ const IS_VALID = {
  * @returns {Settings}
  */
 export function checkSettings(stored) {
-  const valid = Object.entries(IS_VALID).filter(([field, isValid]) => isValid(stored[field]));
+  const valid = Object.entries(FIELDS).filter(([field, schema]) => v.is(schema, stored[field]));
   return {
     ...DEFAULT_SETTINGS,
     ...Object.fromEntries(valid.map(([field]) => [field, stored[field]])),

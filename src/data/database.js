@@ -1,13 +1,16 @@
+import chunk from 'lodash/chunk.js';
+
 /**
  * What the data layer asks of an open SQLite file. Its SQL must run on SQLite 3.9.2 (Android 7).
  *
  * @typedef {string | number | null} SqlValue
  * @typedef {[sql: string, params?: SqlValue[]]} Statement
+ * @typedef {(fraction: number) => void} OnProgress
  *
  * @typedef {object} Database
  * @property {(sql: string, params?: SqlValue[]) => Promise<any[]>} query Reads rows. Android binds
  *   every parameter here as text, and null as '', so compare with a column or CAST it.
- * @property {(statements: Statement[], onProgress?: (fraction: number) => void) => Promise<void>} batch
+ * @property {(statements: Statement[], onProgress?: OnProgress) => Promise<void>} batch
  *   Writes all of them, or none.
  * @property {() => Promise<void>} close
  */
@@ -39,3 +42,25 @@ export async function selectIn(db, select, values, params = []) {
   }
   return rows;
 }
+
+/**
+ * Writes to the rows that have any of the ids, in as few statements as the limit allows.
+ * @param {string} write A statement that ends in the column to be matched.
+ * @param {number[]} ids @param {SqlValue[]} params Those of `write` itself.
+ * @returns {Statement[]}
+ */
+export const writeIn = (write, ids, params = []) =>
+  chunk(ids, MAX_PARAMETERS - params.length).map((some) => [
+    `${write} IN (${marksFor(some)})`,
+    [...params, ...some],
+  ]);
+
+/**
+ * The same file, whose writes say how far they are.
+ * @param {Database} db @param {OnProgress} [onProgress]
+ * @returns {Database}
+ */
+export const withProgress = (db, onProgress) => ({
+  ...db,
+  batch: (statements) => db.batch(statements, onProgress),
+});

@@ -9,6 +9,8 @@ import { run } from './sqliteStatements.web.js';
  */
 
 const STATEMENTS_A_REPORT = 20;
+/** Enough for a grade, which then needs no new room. */
+const JOURNAL_BYTES_KEPT = 256 * 1024;
 const POOL_ATTEMPTS = 20;
 const POOL_RETRY_MS = 100;
 /** For both dictionaries, a learner file and its journal, and SQLite's temporary files. */
@@ -50,6 +52,8 @@ function connect(pool, file, flags) {
   connections.set(file, connection);
   // No one else can open the file, so SQLite need not look for changes before each statement.
   connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+  // In that mode the journal stays, and would keep the size of the largest write.
+  connection.exec(`PRAGMA journal_size_limit = ${JOURNAL_BYTES_KEPT}`);
 }
 
 /** @param {string} file */

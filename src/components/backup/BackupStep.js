@@ -1,7 +1,7 @@
 import { dismissBackup } from '../../context/backup/openBackup.js';
 import { restoreBackup } from '../../context/backup/restoreActions.js';
 import { useAppDispatch, useAppSelector } from '../../context/store/storeHooks.js';
-import { dateAndTime } from '../../core/backup/wording.js';
+import { dateAndTime, earlierData } from '../../core/backup/wording.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { Panel } from '../ui/Panel.js';
@@ -10,7 +10,7 @@ import { HoldingsTable } from './HoldingsTable.js';
 
 /**
  * @import { Offer } from '../../context/backup/backupSlice.js'
- * @typedef {{ holdings: Offer['holdings'], replaced?: { at: number } }} StoredData
+ * @typedef {{ holdings: Offer['holdings'], replaced?: import('../../context/launch/learnerPlaces.js').Replaced }} StoredData
  */
 
 const DOING = { saving: 'Saving the backup', reading: 'Checking the backup' };
@@ -23,12 +23,9 @@ function consequence({ settings }, stored) {
     const brings = settings ? 'It brings its settings and streak too.' : NO_SETTINGS;
     return `${brings} The damaged file stays on this device.`;
   }
-  const kept = settings
-    ? 'It replaces your progress, settings and streak here. You can bring them back'
-    : `${NO_SETTINGS} It replaces your progress here. You can bring that back`;
-  return stored.replaced
-    ? `${kept}, but no longer the data set aside on ${dateAndTime(stored.replaced.at)}.`
-    : `${kept} afterwards.`;
+  return settings
+    ? 'It replaces your progress, settings and streak here. You can bring them back afterwards.'
+    : `${NO_SETTINGS} It replaces your progress here. You can bring that back afterwards.`;
 }
 
 /** @param {{ offer: Offer, stored?: StoredData }} props */
@@ -42,6 +39,11 @@ function Question({ offer, stored }) {
       <AppText color="muted">Saved {dateAndTime(offer.savedAt)}</AppText>
       <HoldingsTable backup={offer.holdings} current={stored?.holdings} />
       <AppText variant="small">{consequence(offer, stored)}</AppText>
+      {stored?.replaced && (
+        <AppText variant="small" color="vermilion" bold>
+          This deletes {earlierData(stored.replaced)}, for good.
+        </AppText>
+      )}
       <Button label="Restore" onPress={() => dispatch(restoreBackup())} />
       <Button kind="secondary" label="Cancel" onPress={() => dispatch(dismissBackup())} />
     </Panel>

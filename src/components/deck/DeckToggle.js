@@ -18,7 +18,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 export function DeckToggle({ newCard, card }) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
-  const remove = () => card && dispatch(removeFromDeck([card.id]));
+  const remove = () => card && dispatch(removeFromDeck([card.deckId]));
   const losses = [
     card?.reviews &&
       `Its schedule and its ${countOf(card.reviews, 'review')} will be deleted, so your accuracy chart changes too.`,

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { dump } from '../../../testing/learnerFile.js';
+import zipObject from 'lodash/zipObject.js';
+import { asOneTable, dump } from '../../../testing/learnerFile.js';
 import { travelTo } from '../../../testing/localTime.js';
 import { asyncStorageModule, keyValueStore } from '../../../testing/native/asyncStorage.js';
 import { device } from '../../../testing/native/device.js';
@@ -8,7 +9,7 @@ import { fileDialogs } from '../../../testing/native/fileDialogs.js';
 import { notices, setClock, startApp, startWithCards } from '../../../testing/phoneApp.js';
 import { AWKWARD_TEXT, seedLearner } from '../../../testing/seedLearner.js';
 import { MAX_BACKUP_BYTES } from '../../core/backup/backupFile.js';
-import { GOOD } from '../../core/review/scheduler.js';
+import { GOOD } from '../../core/review/schedule.js';
 import { getCard } from '../../data/learner/cards.js';
 import { resetProgress } from '../deck/deckActions.js';
 import { launch, startWithEmptyDeck } from '../launch/launchActions.js';
@@ -73,11 +74,21 @@ describe.each([
     expect(await everything(await startApp())).toEqual(before);
   });
 
-  test('the backup of format 2 restores', async () => {
+  test.each([2, 3])('the backup of format %i restores', async (format) => {
     const app = await startWithCards(NOON, os);
-    await restore(app);
+    const file = readFileSync(`testing/formats/backup-${format}.jsonl`, 'utf8');
+    await restore(app, file);
     const tables = await dump(app.databases.learner);
-    expect(Object.keys(tables).filter((table) => tables[table].length === 0)).toEqual([]);
+    const pages = file
+      .trimEnd()
+      .split('\n')
+      .map((line) => JSON.parse(line))
+      .filter(({ table }) => table);
+    expect(pages.length).toBeGreaterThanOrEqual(10);
+    for (const { table, columns, rows } of pages) {
+      const restored = table === 'card' ? asOneTable(tables) : tables[table];
+      expect(restored).toMatchObject(rows.map((row) => zipObject(columns, row)));
+    }
     expect(await getCard(app.databases.learner, { kind: 'own', key: '007' })).toMatchObject({
       note: AWKWARD_TEXT,
     });

@@ -1,6 +1,6 @@
 import { BackupError } from '../../core/backup/BackupError.js';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MB, readBackup } from '../../core/backup/backupFile.js';
-import { countHoldings, fillTables } from '../../data/learner/backupTables.js';
+import { countHoldings, fillFromBackup } from '../../data/learner/backupTables.js';
 import { LEARNER_FORMAT } from '../../data/learner/migrations.js';
 import { openFile } from '../../platform/files';
 import { logError } from '../../platform/log.js';
@@ -19,14 +19,15 @@ import { backupMoved, isFree } from './backupSlice.js';
  */
 async function prepareOffer(bytes, onProgress) {
   if (!bytes) throw new BackupError('large', `the limit is ${MAX_BACKUP_MB} MB`);
-  const { header, pages } = readBackup(bytes, LEARNER_FORMAT);
+  const backup = readBackup(bytes, LEARNER_FORMAT);
   const place = await clearNextPlace(await readPlaces());
   try {
     const db = await openFileAt(place);
-    const holdings = await fillTables(db, pages, onProgress)
+    const holdings = await fillFromBackup(db, backup, onProgress)
       .then(() => countHoldings(db))
       .finally(db.close);
-    return { savedAt: header.savedAt, settings: header.settings, holdings, place };
+    const { savedAt, settings } = backup.header;
+    return { savedAt, settings, holdings, place };
   } catch (error) {
     await discardFileAt(place);
     throw error;

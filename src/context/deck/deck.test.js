@@ -1,11 +1,13 @@
 import _ from 'lodash';
 import { dump } from '../../../testing/learnerFile.js';
-import { startWithCards } from '../../../testing/phoneApp.js';
+import { startApp, startWithCards } from '../../../testing/phoneApp.js';
 import { dayOf } from '../../core/days.js';
 import { WHOLE_DECK } from '../../core/deck/filter.js';
+import { wordItem } from '../../core/item.js';
 import { whatComesNext } from '../../core/review/advice.js';
 import { isDeckEmpty } from '../../core/review/queue.js';
-import { AGAIN, GOOD } from '../../core/review/scheduler.js';
+import { AGAIN, GOOD } from '../../core/review/schedule.js';
+import { getFaces } from '../../data/content/faces.js';
 import { importCards } from '../import/importActions.js';
 import { readLesson } from '../lessons/lessonReads.js';
 import { undoGrade } from '../review/reviewActions.js';
@@ -17,7 +19,7 @@ import {
   readDeckIds,
   readDeckPage,
   readProgress,
-  readTally,
+  readItemCounts,
 } from './deckReads.js';
 import { markKnown, unmarkKnown } from './knownActions.js';
 
@@ -41,17 +43,32 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     (await readDeckPage(app.databases, { filter: { ...WHOLE_DECK, ...filter }, limit: 5000 }))
       .cards;
   const headwords = async (filter) => _.map(await list(filter), 'headword');
-  const allIds = async () => _.map(await readDeckIds(app.databases, WHOLE_DECK), 'id');
+  const allIds = async () => _.map(await readDeckIds(app.databases, WHOLE_DECK), 'deckId');
 
   test('search takes either kana, romaji, English and notes, and wildcards as text', async () => {
     await app.dispatch(addToDeck(OWN));
-    await app.dispatch(writeNote((await list())[0].id, ' From the Xylophone book '));
+    await app.dispatch(writeNote((await list())[0].deckId, ' From the Xylophone book '));
     for (const text of ['ずんだ', 'ｽﾞﾝﾀﾞ', 'ZUNDA', '餅', '%']) {
       expect(await headwords({ text })).toEqual(['ズンダ餅']);
     }
     for (const text of ['aaa', 'xylophone', '_', "it's a_"]) {
       expect(await headwords({ text })).toEqual(['あああ']);
     }
+  });
+
+  test.each([
+    ['kōhī', 'コーヒー'],
+    ['koohii', 'コーヒー'],
+    ['konnichiwa', 'こんにちは'],
+    ['gak', '学校'],
+    ['gakko', '学校'],
+    ['tabemashita', '食べる'],
+    ['zund', 'ズンダ餅'],
+  ])('a search for %s finds %s, as the dictionary would', async (text, headword) => {
+    const words = [1049180, 1206730, 1358280].map(wordItem);
+    await app.dispatch(addToDeck([...OWN, ...(await getFaces(app.databases.content, words))]));
+    expect(await headwords({ text })).toContain(headword);
+    expect(await headwords({ text })).not.toContain('あああ');
   });
 
   test('each filter and order gives its cards', async () => {
@@ -65,7 +82,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     }
     await app.dispatch(addToDeck(OWN));
     await app.dispatch(markKnown([OWN[0]]));
-    await app.dispatch(setSuspended([(await list())[0].id], true));
+    await app.dispatch(setSuspended([(await list())[0].deckId], true));
 
     expect(await headwords({ status: 'missed' })).toEqual([missed.headword]);
     expect(await headwords({ status: 'due' })).toEqual([missed.headword]);
@@ -99,9 +116,9 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 
   test('a reset keeps the note and the history, and the last grade can no longer be undone', async () => {
     const { card } = app;
-    await app.dispatch(writeNote(card.id, 'mine'));
+    await app.dispatch(writeNote(card.deckId, 'mine'));
     await app.grade(GOOD);
-    await app.dispatch(resetToNew([card.id]));
+    await app.dispatch(resetToNew([card.deckId]));
     await app.dispatch(undoGrade());
     expect(await readCardWithHistory(app.databases, card)).toMatchObject({
       card: { state: 'new', reps: 0, intervalDays: 0, knownAt: null, note: 'mine', reviews: 1 },
@@ -113,7 +130,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   test('a known level skips the new queue, spreads out, counts as learnt, and is undone exactly', async () => {
     await app.grade(GOOD);
     const before = await dump(app.databases.learner);
-    const { size } = await readTally(app.databases, 'N5');
+    const { size } = await readItemCounts(app.databases, 'N5');
 
     expect(await app.dispatch(markKnown('N5'))).toHaveLength(size - 1);
     expect(app.counts).toMatchObject({ due: 0, newAvailable: 0, newWaiting: false });
@@ -128,7 +145,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
       size,
       unseen: 0,
       markable: 0,
-      known: size - 1,
+      undoable: size - 1,
       learnt: size - 1,
     });
     expect(forecast.slice(0, 7)).toEqual([0, 1, 0, 0, 0, 0, 0]);
@@ -138,10 +155,25 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(await dump(app.databases.learner)).toEqual(before);
   });
 
+  test.each([
+    ['a level', () => 'N5'],
+    ['a lesson', (subjects) => subjects],
+  ])('undoing %s leaves the words that were marked before it', async (_name, scopeOf) => {
+    const { subjects } = await readLesson(app.databases, 'n5-numbers');
+    for (const word of subjects.slice(0, 3)) await app.dispatch(markKnown([word]));
+    const before = await dump(app.databases.learner);
+    const scope = scopeOf(subjects);
+    const marked = await app.dispatch(markKnown(scope));
+    app = await startApp();
+    expect((await readItemCounts(app.databases, scope)).undoable).toBe(marked.length);
+    await app.dispatch(unmarkKnown(scope));
+    expect(await dump(app.databases.learner)).toEqual(before);
+  });
+
   test('a suspended card is not marked as known, since it would not come back', async () => {
     const { card } = app;
-    await app.dispatch(setSuspended([card.id], true));
-    const { size, markable } = await readTally(app.databases, 'N5');
+    await app.dispatch(setSuspended([card.deckId], true));
+    const { size, markable } = await readItemCounts(app.databases, 'N5');
     expect(markable).toBe(size - 1);
     expect(await app.dispatch(markKnown('N5'))).toHaveLength(markable);
     expect(await list({ status: 'suspended' })).toMatchObject([{ id: card.id, state: 'new' }]);
@@ -159,7 +191,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await app.comeBackAt('2027-07-01 09:00');
     await app.grade(GOOD);
     expect(app.counts.newAvailable).toBe(0);
-    await app.dispatch(writeNote(app.card.id, 'mine'));
+    await app.dispatch(writeNote(app.card.deckId, 'mine'));
     await app.dispatch(unmarkKnown(OWN));
     expect(await list({ order: 'due' })).toMatchObject([
       { state: 'review', reps: 1 },
@@ -184,8 +216,8 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   });
 
   test.each([
-    ['removed', (card) => removeFromDeck([card.id])],
-    ['suspended', (card) => setSuspended([card.id], true)],
+    ['removed', (card) => removeFromDeck([card.deckId])],
+    ['suspended', (card) => setSuspended([card.deckId], true)],
     ['marked as known', (card) => markKnown([card])],
   ])('an undone card that is %s lets no other past the limit', async (_name, change) => {
     const { card } = app;

@@ -1,22 +1,20 @@
-import { SOURCE } from '../../core/review/card.js';
-import {
-  addCards,
-  removeCards,
-  resetCards,
-  saveNote,
-  suspendCards,
-  withoutCards,
-} from '../../data/learner/cards.js';
-import { clearProgress } from '../../data/learner/tables.js';
+import { withProgress } from '../../data/database.js';
+import { resetCards, suspendCards } from '../../data/learner/cards.js';
+import { addItems, removeItems, saveNote } from '../../data/learner/items.js';
+import { clearProgress, giveBackSpace } from '../../data/learner/tables.js';
+import { logError } from '../../platform/log.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted, undoWithdrawn } from '../review/reviewSlice.js';
 import { TOPICS } from '../store/api.js';
 import { saveChange } from '../store/saveChange.js';
 
-/** @import { Thunk } from '../store/store.js' */
+/**
+ * @import { Database, OnProgress } from '../../data/database.js'
+ * @import { Thunk } from '../store/store.js'
+ */
 
 /**
- * A change to cards, after which the queue is counted again.
+ * A change to the deck, after which the queue is counted again.
  * @template Result
  * @param {Thunk<Result>} change
  */
@@ -27,55 +25,53 @@ export const changeDeck = (change) =>
     return result;
   });
 
-/**
- * Undo puts a card back as it was before its grade, which must not wipe out a later change to it.
- * @param {number[]} cardIds
- * @returns {Thunk}
- */
-const withdrawUndoOf = (cardIds) => async (dispatch, getState) => {
-  const { lastGrade } = getState().review;
-  if (lastGrade && cardIds.includes(lastGrade.before.id)) dispatch(undoWithdrawn());
-};
+/** Resolves with how many were not in the deck yet. @param {import('../../core/review/card.js').NewCard[]} items */
+export const addToDeck = (items) =>
+  changeDeck(async (_dispatch, _getState, { databases: { learner } }) => ({
+    added: (await addItems(learner, items, 'learner', Date.now())).length,
+  }));
 
-/** Resolves with how many had no card yet. @param {import('../../core/review/card.js').NewCard[]} cards */
-export const addToDeck = (cards) =>
-  changeDeck(async (_dispatch, _getState, { databases: { learner } }) => {
-    const added = await withoutCards(learner, cards);
-    await addCards(learner, added, SOURCE.learner, Date.now());
-    return { added: added.length };
-  });
-
-/**
- * @param {number[]} cardIds
- * @param {(learner: import('../../data/database.js').Database) => Promise<void>} write
- */
-const changeCards = (cardIds, write) =>
-  changeDeck(async (dispatch, _, { databases }) => {
+/** @param {number[]} deckIds @param {(learner: Database) => Promise<void>} write */
+const changeItems = (deckIds, write) =>
+  changeDeck(async (dispatch, getState, { databases }) => {
     await write(databases.learner);
-    await dispatch(withdrawUndoOf(cardIds));
+    // Undo puts a card back as it was before its grade, which must not wipe out this change.
+    const { lastGrade } = getState().review;
+    if (lastGrade && deckIds.includes(lastGrade.before.deckId)) dispatch(undoWithdrawn());
   });
 
-/** @param {number[]} cardIds */
-export const removeFromDeck = (cardIds) =>
-  changeCards(cardIds, (learner) => removeCards(learner, cardIds));
+/** What was deleted is gone by now, so a failure here costs only room. @param {Database} learner */
+const shrinkIfPossible = (learner) =>
+  giveBackSpace(learner).catch((error) => logError('shrinking the learner file', error));
 
-/** @param {number[]} cardIds */
-export const resetToNew = (cardIds) =>
-  changeCards(cardIds, (learner) => resetCards(learner, cardIds, Date.now()));
+/** @param {number[]} deckIds @param {OnProgress} [onProgress] */
+export const removeFromDeck = (deckIds, onProgress) =>
+  changeItems(deckIds, async (learner) => {
+    await removeItems(withProgress(learner, onProgress), deckIds);
+    await shrinkIfPossible(learner);
+  });
 
-/** @param {number[]} cardIds @param {boolean} isSuspended */
-export const setSuspended = (cardIds, isSuspended) =>
-  changeCards(cardIds, (learner) => suspendCards(learner, cardIds, isSuspended));
-
-/** @param {number} cardId @param {string} text */
-export const writeNote = (cardId, text) =>
-  changeDeck((_dispatch, _getState, { databases }) =>
-    saveNote(databases.learner, cardId, text.trim() || null),
+/** @param {number[]} deckIds @param {OnProgress} [onProgress] */
+export const resetToNew = (deckIds, onProgress) =>
+  changeItems(deckIds, (learner) =>
+    resetCards(withProgress(learner, onProgress), deckIds, Date.now()),
   );
 
-export const resetProgress = () =>
-  saveChange(TOPICS, async (dispatch, _, { databases }) => {
-    await clearProgress(databases.learner);
+/** @param {number[]} deckIds @param {boolean} isSuspended */
+export const setSuspended = (deckIds, isSuspended) =>
+  changeItems(deckIds, (learner) => suspendCards(learner, deckIds, isSuspended));
+
+/** @param {number} deckId @param {string} text */
+export const writeNote = (deckId, text) =>
+  changeDeck((_dispatch, _getState, { databases }) =>
+    saveNote(databases.learner, deckId, text.trim() || null),
+  );
+
+/** @param {OnProgress} [onProgress] */
+export const resetProgress = (onProgress) =>
+  saveChange(TOPICS, async (dispatch, _, { databases: { learner } }) => {
+    await clearProgress(withProgress(learner, onProgress));
+    await shrinkIfPossible(learner);
     dispatch(sittingRestarted(Date.now()));
     await dispatch(recount());
   });

@@ -8,7 +8,7 @@ import {
   readDeckPage,
   readItemPage,
   readProgress,
-  readTally,
+  readItemCounts,
 } from './deckReads.js';
 
 export const useCard = defineQuery(
@@ -29,7 +29,7 @@ export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards'], { sh
 /** Apart from the page, which should not wait for every card to be counted. */
 export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards'], { showsLast: true });
 
-export const useTally = defineQuery('tally', readTally, ['cards']);
+export const useItemCounts = defineQuery('itemCounts', readItemCounts, ['cards']);
 
 export const useProgress = defineQuery('progress', readProgress, ['cards']);
 

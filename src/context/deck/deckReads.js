@@ -1,11 +1,13 @@
 import { dayOf } from '../../core/days.js';
+import { wordItem } from '../../core/item.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
 import { getLessons } from '../../data/content/lessons.js';
+import { searchAnything } from '../../data/content/searchAnything.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getCard, getHistory } from '../../data/learner/cards.js';
-import { countCards, listCardIds, listCards } from '../../data/learner/deckList.js';
+import { countCards, listDeckIds, listCards } from '../../data/learner/deckList.js';
 import { getForecast } from '../../data/learner/forecast.js';
-import { tallyItems } from '../../data/learner/known.js';
+import { countItems } from '../../data/learner/known.js';
 
 /**
  * @import { Databases } from '../store/store.js'
@@ -22,11 +24,16 @@ export const readTrackItems = async (content, track) =>
   (await getLessons(content, track)).flatMap(({ items }) => items);
 
 /** @param {Databases['content']} content @param {DeckFilter} filter */
-const selectionOf = async (content, filter) => ({
-  ...filter,
-  levelItems: filter.level === 'all' ? null : await readTrackItems(content, filter.level),
-  today: dayOf(Date.now()),
-});
+async function selectionOf(content, filter) {
+  const { results, byWord } = await searchAnything(content, filter.text);
+  return {
+    ...filter,
+    levelItems: filter.level === 'all' ? null : await readTrackItems(content, filter.level),
+    // A card is found by any spelling of its word, but not by being one word of a sentence.
+    foundWords: byWord ? [] : results.map(({ id }) => wordItem(id)),
+    today: dayOf(Date.now()),
+  };
+}
 
 /** @param {Databases} databases @param {{ filter: DeckFilter, limit: number }} page */
 export async function readDeckPage({ content, learner }, { filter, limit }) {
@@ -42,7 +49,7 @@ export const readDeckCount = async ({ content, learner }, filter) => ({
 
 /** @param {Databases} databases @param {DeckFilter} filter */
 export const readDeckIds = async ({ content, learner }, filter) =>
-  listCardIds(learner, await selectionOf(content, filter));
+  listDeckIds(learner, await selectionOf(content, filter));
 
 /** @param {Databases} databases @param {Item} item */
 export async function readCardWithHistory({ learner }, item) {
@@ -51,8 +58,8 @@ export async function readCardWithHistory({ learner }, item) {
 }
 
 /** @param {Databases} databases @param {Item[] | Track} scope */
-export const readTally = async ({ content, learner }, scope) =>
-  tallyItems(learner, typeof scope === 'string' ? await readTrackItems(content, scope) : scope);
+export const readItemCounts = async ({ content, learner }, scope) =>
+  countItems(learner, typeof scope === 'string' ? await readTrackItems(content, scope) : scope);
 
 /**
  * What an item's own screen opens with, in one answer. `subject` is null for what the dictionary lacks.
@@ -68,7 +75,10 @@ export async function readItemPage({ content, learner }, item) {
 
 /** @param {Databases} databases @param {string} today */
 export async function readProgress(databases, today) {
-  const levels = TRACKS.map(async (level) => ({ level, ...(await readTally(databases, level)) }));
+  const levels = TRACKS.map(async (level) => ({
+    level,
+    ...(await readItemCounts(databases, level)),
+  }));
   return {
     levels: await Promise.all(levels),
     forecast: await getForecast(databases.learner, today, FORECAST_DAYS),

@@ -1,4 +1,3 @@
-import { SOURCE } from '../../core/review/card.js';
 import { getFaces } from '../../data/content/faces.js';
 import { saveKnown, undoKnown } from '../../data/learner/known.js';
 import { changeDeck } from './deckActions.js';
@@ -19,7 +18,7 @@ export const markKnown = (scope) =>
       typeof scope === 'string'
         ? await getFaces(content, await readTrackItems(content, scope))
         : scope;
-    const { added, marked } = await saveKnown(learner, cards, SOURCE.lesson, Date.now());
+    const { added, marked } = await saveKnown(learner, cards, 'known', Date.now());
     return [...added, ...marked];
   });
 

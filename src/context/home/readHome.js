@@ -1,4 +1,4 @@
-import { readNextLesson } from '../lessons/lessonReads.js';
+import { readNextLesson } from '../lessons/nextLesson.js';
 import { readWeakCards } from '../tests/roundReads.js';
 
 /**

@@ -1,10 +1,10 @@
 import { dayOf } from '../../core/days.js';
 import { deckTable } from '../../core/import/deckTable.js';
 import { MAX_BYTES, textOfFile } from '../../core/import/listText.js';
-import { SOURCE } from '../../core/review/card.js';
 import { countOf } from '../../core/text/wording.js';
-import { addCards, withoutCards } from '../../data/learner/cards.js';
+import { withProgress } from '../../data/database.js';
 import { getEveryCard } from '../../data/learner/deckList.js';
+import { addItems } from '../../data/learner/items.js';
 import { saveKnown, undoKnown } from '../../data/learner/known.js';
 import { openFile, saveFile } from '../../platform/files';
 import { changeDeck } from '../deck/deckActions.js';
@@ -14,7 +14,6 @@ import { readPreview } from './importReads.js';
 
 /**
  * @import { NewCard } from '../../core/review/card.js'
- * @import { Database } from '../../data/database.js'
  * @import { Thunk } from '../store/store.js'
  * @import { OnProgress } from './importReads.js'
  *
@@ -38,31 +37,21 @@ export const previewList =
     readPreview(databases, text, onProgress);
 
 /**
- * The same file, whose writes say how far they are.
- * @param {Database} db @param {OnProgress} [onProgress] @returns {Database}
- */
-const reporting = (db, onProgress) => ({
-  ...db,
-  batch: (statements) => db.batch(statements, onProgress),
-});
-
-/**
  * All of the cards, or none.
  * @param {NewCard[]} cards @param {'new' | 'known'} as @param {OnProgress} [onProgress]
  */
 export const importCards = (cards, as, onProgress) =>
   changeDeck(async (_dispatch, _getState, { databases }) => {
-    const learner = reporting(databases.learner, onProgress);
-    if (as === 'known') return saveKnown(learner, cards, SOURCE.import, Date.now());
-    const added = await withoutCards(learner, cards);
-    await addCards(learner, added, SOURCE.import, Date.now());
+    const learner = withProgress(databases.learner, onProgress);
+    if (as === 'known') return saveKnown(learner, cards, 'import', Date.now());
+    const added = await addItems(learner, cards, 'import', Date.now());
     return /** @type {Receipt} */ ({ added, marked: [] });
   });
 
 /** @param {Receipt} receipt @param {OnProgress} [onProgress] */
 export const undoImport = ({ added, marked }, onProgress) =>
   changeDeck((_dispatch, _getState, { databases }) =>
-    undoKnown(reporting(databases.learner, onProgress), marked, added),
+    undoKnown(withProgress(databases.learner, onProgress), marked, added),
   );
 
 /** @returns {Thunk} */

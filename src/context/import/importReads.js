@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { readList } from '../../core/import/readList.js';
 import { itemId } from '../../core/item.js';
 import { matchRows } from '../../data/content/matchRows.js';
-import { findInDeck } from '../../data/learner/cards.js';
+import { findInDeck } from '../../data/learner/items.js';
 
 /**
  * @import { Databases } from '../store/store.js'

@@ -5,7 +5,7 @@ import { dump } from '../../../testing/learnerFile.js';
 import { keyValueStore } from '../../../testing/native/asyncStorage.js';
 import { device } from '../../../testing/native/device.js';
 import { notices, setClock, startApp, startWithCards } from '../../../testing/phoneApp.js';
-import { GOOD } from '../../core/review/scheduler.js';
+import { GOOD } from '../../core/review/schedule.js';
 import { DEFAULT_SETTINGS } from '../../core/settings.js';
 import { removeFromDeck, resetProgress } from '../deck/deckActions.js';
 import { startWithEmptyDeck } from './launchActions.js';
@@ -45,7 +45,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     ['a grade', (app) => app.grade(GOOD)],
     ['an undo', (app) => app.dispatch(undoGrade())],
     ['a finished lesson', (app) => app.finishNextLesson()],
-    ['a removal', (app) => app.dispatch(removeFromDeck([app.card.id]))],
+    ['a removal', (app) => app.dispatch(removeFromDeck([app.card.deckId]))],
     ['a reset', (app) => app.dispatch(resetProgress())],
   ])('with storage full, %s is refused aloud, changes nothing, and works later', async (_, act) => {
     const app = await startWithCards(MORNING, os);
@@ -137,7 +137,7 @@ describe('Android’s copy of the dictionary', () => {
 
   test('may lose a word, whose card is then studied from what it remembers', async () => {
     const { card } = await startWithCards(MORNING);
-    edit(learnerPath(), `UPDATE card SET key = '1' WHERE id = ${card.id}`);
+    edit(learnerPath(), `UPDATE item SET key = '1' WHERE id = ${card.deckId}`);
     const app = await startApp();
     expect(app.state.review.current).toMatchObject({
       card: { headword: card.headword, meaning: card.meaning },

@@ -11,9 +11,12 @@ const fileAt = ({ fileNumber }) => (fileNumber === 1 ? 'learner.db' : `learner-$
 /** @param {Place} place */
 export const discardFileAt = (place) => discardLearner(fileAt(place));
 
-/** Opens or creates a learner file, in the present format. @param {Place} place */
-export async function openFileAt(place) {
-  const db = await openLearner(fileAt(place));
+/** Opens or creates a learner file, and leaves its format as it is. @param {Place} place */
+export const openFileAt = (place) => openLearner(fileAt(place));
+
+/** @param {Place} place */
+async function openUpToDate(place) {
+  const db = await openFileAt(place);
   try {
     await migrate(db);
   } catch (error) {
@@ -42,7 +45,7 @@ export async function setLearnerFileAside() {
  * @returns {Promise<import('../../data/database.js').Database>}
  */
 export async function openLearnerDatabase(onDamage) {
-  const db = await openFileAt(await findCurrentPlace());
+  const db = await openUpToDate(await findCurrentPlace());
 
   /** @param {Error} error @returns {never} */
   function report(error) {

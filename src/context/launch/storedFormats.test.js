@@ -6,12 +6,15 @@ import { local, travelTo } from '../../../testing/localTime.js';
 import { keyValueStore } from '../../../testing/native/asyncStorage.js';
 import { device } from '../../../testing/native/device.js';
 import { setClock, startApp } from '../../../testing/phoneApp.js';
-import { GOOD } from '../../core/review/scheduler.js';
-import { dump } from '../../../testing/learnerFile.js';
+import { GOOD } from '../../core/review/schedule.js';
+import { asOneTable, dump, keptOf } from '../../../testing/learnerFile.js';
 import { wordItem } from '../../core/item.js';
 import { getCard } from '../../data/learner/cards.js';
 import { getAccuracy } from '../../data/learner/reviews.js';
 import { readLesson, readTrack } from '../lessons/lessonReads.js';
+
+/** By the format of the learner's file that they were released with. */
+const SETTINGS_FORMATS = { 1: 1, 2: 2, 3: 2 };
 
 const learnerPath = () => join(device.folders.learner, 'learner.db');
 
@@ -23,7 +26,7 @@ function install(os, format) {
   file.close();
   keyValueStore.values.set(
     'settings',
-    readFileSync(`testing/formats/settings-${format}.txt`, 'utf8'),
+    readFileSync(`testing/formats/settings-${SETTINGS_FORMATS[format]}.txt`, 'utf8'),
   );
   setClock('2027-03-02 12:00');
 }
@@ -33,36 +36,34 @@ async function dumpFile() {
   return dump(db).finally(db.close);
 }
 
-test.each(['android', 'ios'])(
-  'format 1 keeps every row, wherever %s kills its migration',
-  async (os) => {
-    install(os, 1);
-    const before = await dumpFile();
-    const settings = keyValueStore.values.get('settings');
-    let app;
-    let kills = 0;
-    do {
-      let left = kills++;
-      let isMigrating = false;
-      device.beforeStatement((sql) => {
-        if (sql === 'BEGIN') isMigrating = true;
-        if (isMigrating && left-- === 0) device.restart();
-        if (sql === 'COMMIT') isMigrating = false;
-      });
-      app = await startApp();
-      if (app.state.launch.phase !== 'ready') expect(await dumpFile()).toEqual(before);
-    } while (app.state.launch.phase !== 'ready');
+test.each([
+  [1, 'android'],
+  [1, 'ios'],
+  [2, 'android'],
+  [2, 'ios'],
+])('format %i keeps every row, wherever %s kills its migration', async (format, os) => {
+  install(os, format);
+  const before = await dumpFile();
+  const settings = keyValueStore.values.get('settings');
+  let app;
+  let kills = 0;
+  do {
+    let left = kills++;
+    let isMigrating = false;
+    device.beforeStatement((sql) => {
+      if (sql === 'BEGIN') isMigrating = true;
+      if (isMigrating && left-- === 0) device.restart();
+      if (sql === 'COMMIT') isMigrating = false;
+    });
+    app = await startApp();
+    if (app.state.launch.phase !== 'ready') expect(await dumpFile()).toEqual(before);
+  } while (app.state.launch.phase !== 'ready');
 
-    expect(kills).toBeGreaterThan(20);
-    const card = before.card.map(({ entry_id, ...row }) => ({
-      ...row,
-      kind: 'word',
-      key: `${entry_id}`,
-    }));
-    expect(await dump(app.databases.learner)).toMatchObject({ ...before, card });
-    expect(keyValueStore.values.get('settings')).toBe(settings);
-  },
-);
+  expect(kills).toBeGreaterThan(20);
+  const after = await dump(app.databases.learner);
+  expect({ ...after, card: asOneTable(after) }).toMatchObject(keptOf(before));
+  expect(keyValueStore.values.get('settings')).toBe(settings);
+});
 
 test.each(['android', 'ios'])('format 1 opens on %s', async (os) => {
   install(os, 1);
@@ -105,12 +106,18 @@ test.each(['android', 'ios'])('format 1 opens on %s', async (os) => {
   expect([await app.grade(GOOD), app.counts.due]).toEqual([true, 0]);
 });
 
-test.each(['android', 'ios'])('format 2 opens on %s', async (os) => {
-  install(os, 2);
+test.each([
+  [2, 'android'],
+  [2, 'ios'],
+  [3, 'android'],
+  [3, 'ios'],
+])('format %i opens on %s', async (format, os) => {
+  install(os, format);
   const [rows, settings] = [await dumpFile(), JSON.parse(keyValueStore.values.get('settings'))];
   const app = await startApp();
   expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual([]);
-  expect(await dump(app.databases.learner)).toMatchObject(rows);
+  const after = await dump(app.databases.learner);
+  expect({ ...after, card: asOneTable(after) }).toMatchObject(keptOf(rows));
   expect(app.state.settings.values).toMatchObject(settings);
   expect(await app.grade(GOOD)).toBe(true);
 });

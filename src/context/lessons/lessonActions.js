@@ -1,15 +1,12 @@
 import { finishReport } from '../../core/lessons/finishReport.js';
-import { withoutCards } from '../../data/learner/cards.js';
-import {
-  getFinishedLessons,
-  saveFinishedLesson,
-  saveLessonPosition,
-} from '../../data/learner/progress.js';
+import { notInDeck } from '../../data/learner/items.js';
+import { saveFinishedLesson, saveLessonPosition } from '../../data/learner/progress.js';
 import { countNewCards, countQueue } from '../../data/learner/queue.js';
 import { recount } from '../review/recount.js';
 import { undoWithdrawn } from '../review/reviewSlice.js';
 import { recordStudy } from '../review/streakActions.js';
 import { saveChange } from '../store/saveChange.js';
+import { readCourseProgress } from './lessonStatus.js';
 
 /** @param {string} lessonId @param {import('../store/store.js').AppState} state */
 const visitTo = (lessonId, { settings }) => ({
@@ -33,9 +30,9 @@ export const moveInLesson = (lessonId, position) =>
 export const finishLesson = ({ id, type }, cards) =>
   saveChange(['lessons', 'cards'], async (dispatch, getState, { databases: { learner } }) => {
     const visit = visitTo(id, getState());
-    const wasFinished = (await getFinishedLessons(learner)).has(id);
+    const wasFinished = (await readCourseProgress(learner)).get(id)?.isFinished;
     const earned = wasFinished ? [] : cards;
-    const added = await withoutCards(learner, earned);
+    const added = await notInDeck(learner, earned);
     await saveFinishedLesson(learner, visit, earned);
     // Undoing an earlier grade would now take back a day of streak that the lesson has earned.
     dispatch(undoWithdrawn());

@@ -1,6 +1,6 @@
 import { dump } from '../../../testing/learnerFile.js';
-import { startApp, startWithCards } from '../../../testing/phoneApp.js';
-import { GOOD } from '../../core/review/scheduler.js';
+import { setClock, startApp, startWithCards } from '../../../testing/phoneApp.js';
+import { GOOD } from '../../core/review/schedule.js';
 import { addToDeck, removeFromDeck } from '../deck/deckActions.js';
 import { changeSettings } from '../settings/settingsActions.js';
 import { finishLesson, moveInLesson } from './lessonActions.js';
@@ -18,7 +18,7 @@ const percentOf = async (id) =>
 
 test('finishing a lesson again resets, doubles and brings back nothing', async () => {
   await app.grade(GOOD);
-  await app.dispatch(removeFromDeck([app.card.id]));
+  await app.dispatch(removeFromDeck([app.card.deckId]));
   const { card: before } = await dump(app.databases.learner);
   expect(await finish('n5-greetings')).toBe('Lesson finished. It added no new cards.');
   expect((await dump(app.databases.learner)).card).toEqual(before);
@@ -48,6 +48,29 @@ test('Home keeps to a half-done lesson until the target changes', async () => {
   expect((await app.nextLesson()).id).toBe('n5-numbers');
   await app.dispatch(changeSettings({ targetLevel: 'N2' }));
   expect(await app.nextLesson()).toMatchObject({ track: 'N2', number: 1 });
+});
+
+const aimAt = (targetLevel) => app.dispatch(changeSettings({ targetLevel }));
+const idsOf = async (track) => (await readTrack(app.databases, track)).lessons.map(({ id }) => id);
+
+test('a lesson of another level is offered only until one of the target’s is read', async () => {
+  const [n2, n1] = [await idsOf('N2'), await idsOf('N1')];
+  await aimAt('N2');
+  setClock('2027-03-01 10:00');
+  await app.dispatch(moveInLesson(n1[0], 1));
+  expect((await app.nextLesson()).id).toBe(n1[0]);
+  setClock('2027-03-01 11:00');
+  await finish(n2[0]);
+  expect((await app.nextLesson()).id).toBe(n2[1]);
+});
+
+test('a half-read lesson is offered again when the target comes back to its level', async () => {
+  await app.dispatch(moveInLesson('n5-numbers', 5));
+  await aimAt('N2');
+  setClock('2027-03-01 10:00');
+  await app.dispatch(moveInLesson((await app.nextLesson()).id, 1));
+  await aimAt('N5');
+  expect(await app.nextLesson()).toMatchObject({ id: 'n5-numbers', isStarted: true });
 });
 
 test('words already in the deck count towards their lesson, which Home then passes over', async () => {

@@ -3,7 +3,7 @@ import { device } from '../../../testing/native/device.js';
 import { startApp } from '../../../testing/phoneApp.js';
 import { LEVELS } from '../../core/levels.js';
 import { readFeed } from '../../core/news/feed.js';
-import { GOOD } from '../../core/review/scheduler.js';
+import { GOOD } from '../../core/review/schedule.js';
 import { wordFace } from '../../core/subject.js';
 import { getEntries } from '../../data/content/entries.js';
 import { addToDeck } from '../deck/deckActions.js';

@@ -20,7 +20,7 @@ export const leaveReview = () =>
   });
 
 /**
- * @param {import('../../core/review/scheduler.js').Grade} grade
+ * @param {import('../../core/review/schedule.js').Grade} grade
  * @param {{ turn: number, cardId: number }} shown What was on screen: a second tap on it is ignored.
  */
 export const gradeCard = (grade, shown) =>

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { dayOf } from '../../core/days.js';
-import { AGAIN } from '../../core/review/scheduler.js';
+import { AGAIN } from '../../core/review/schedule.js';
 
 /**
  * @import { PayloadAction } from '@reduxjs/toolkit'
@@ -20,7 +20,7 @@ import { AGAIN } from '../../core/review/scheduler.js';
  * @property {string | null} sittingDay Whose cards Review offers, while it is the open tab.
  * @property {number} activeAt
  * @property {boolean} isFresh Whether the card in front is left over from an earlier sitting.
- * @property {import('../../core/review/accuracy.js').Tally} tally
+ * @property {import('../../core/review/accuracy.js').ReviewCount} tally
  * @property {Review | null} lastGrade
  * @property {Streak | null} streakBefore What undoing the last grade goes back to.
  * @property {Review | null} undone Its card is owed another showing.

@@ -1,5 +1,5 @@
 import { extendStreak, isUncounted, streakOf } from '../../core/review/streak.js';
-import { getLastStudyAt, redateFutureReviews } from '../../data/learner/studyTimes.js';
+import { getLastStudyAt, recallFutureCards } from '../../data/learner/studyTimes.js';
 import { reportError } from '../host/errors.js';
 import { changeStoredSettings } from '../settings/storedSettings.js';
 import { api } from '../store/api.js';
@@ -30,7 +30,7 @@ export const changeStreak = (change) => async (dispatch, getState) => {
 export const recordStudy = (time) => changeStreak((stored) => extendStreak(stored, time));
 
 /**
- * Brings back study that a wrong clock put in the future. Then counts any that the streak lacks: it
+ * Brings back cards that a wrong clock put in the future. Then counts any study that the streak lacks: it
  * is stored apart from the grades, so the app can die between the two writes.
  * @returns {Thunk}
  */
@@ -38,10 +38,9 @@ export const catchUpStudy =
   () =>
   async (dispatch, getState, { databases: { learner } }) => {
     const now = Date.now();
-    if (await redateFutureReviews(learner, now)) {
-      dispatch(api.util.invalidateTags(['cards', 'reviews']));
-    }
-    const studiedAt = await getLastStudyAt(learner, now);
+    const wasAhead = await recallFutureCards(learner, now);
+    if (wasAhead) dispatch(api.util.invalidateTags(['cards']));
+    const studiedAt = wasAhead ? now : await getLastStudyAt(learner, now);
     const { values, source } = getState().settings;
     if (source !== 'unreadable' && isUncounted(values, studiedAt)) {
       await dispatch(recordStudy(studiedAt));

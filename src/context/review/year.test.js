@@ -5,7 +5,7 @@ import { dump, faceNumbered, newLearnerDatabase } from '../../../testing/learner
 import { local, travelTo } from '../../../testing/localTime.js';
 import { drive, setClock } from '../../../testing/phoneApp.js';
 import { dayOf, shiftDay, startOfTomorrow } from '../../core/days.js';
-import { AGAIN, EASY, GOOD, HARD } from '../../core/review/scheduler.js';
+import { AGAIN, EASY, GOOD, HARD } from '../../core/review/schedule.js';
 import { saveFinishedLesson } from '../../data/learner/progress.js';
 
 const DAYS = 365;

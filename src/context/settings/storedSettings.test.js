@@ -1,7 +1,7 @@
 import { travelTo } from '../../../testing/localTime.js';
 import { asyncStorageModule, keyValueStore } from '../../../testing/native/asyncStorage.js';
 import { setClock, startApp, startWithCards } from '../../../testing/phoneApp.js';
-import { GOOD } from '../../core/review/scheduler.js';
+import { GOOD } from '../../core/review/schedule.js';
 import { changeSettings } from './settingsActions.js';
 
 beforeEach(() => travelTo('America/New_York'));

@@ -50,7 +50,7 @@ test('a covered screen does not fail with the one in front, though they share a 
   await press('Back');
   await press('Review', 'tab');
   await press('Show');
-  await fail('group_concat(lesson_id', () => press('Good, 1 day'));
+  await fail('FROM lesson_progress', () => press('Good, 1 day'));
   await press('Try again');
   await sees('All caught up');
   await press('Home', 'tab');

@@ -1,5 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
-import { dayOf, startOfDay } from '../../core/days.js';
+import { dayOf } from '../../core/days.js';
 import { itemId } from '../../core/item.js';
 import { firstFoils } from '../../core/tests/foils.js';
 import { askedSubject, itemQuestion, withReading } from '../../core/tests/itemQuestions.js';
@@ -7,7 +7,7 @@ import { practiceType, ROUND_SIZE } from '../../core/tests/practice.js';
 import { shuffled } from '../../core/tests/question.js';
 import { getLesson } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
-import { getLatestCards, getWeakCards } from '../../data/learner/weakCards.js';
+import { getLatestCards, getWeakCards } from '../../data/learner/revision.js';
 import { phraseQuestions, wordQuestions } from './courseQuestions.js';
 
 /**
@@ -81,10 +81,7 @@ export async function readLessonRound({ content }, { lessonId, canListen }, rand
 }
 
 /** @param {Databases} databases @param {string} today */
-export function readWeakCards({ learner }, today) {
-  const [from, to] = [startOfDay(today), startOfDay(today, 1) - 1];
-  return getWeakCards(learner, { from, to }, ROUND_SIZE);
-}
+export const readWeakCards = ({ learner }, today) => getWeakCards(learner, today, ROUND_SIZE);
 
 /**
  * A round on the weakest cards.

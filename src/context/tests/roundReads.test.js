@@ -2,13 +2,15 @@ import { seededRandom } from '../../../scripts/chance/seededRandom.js';
 import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
 import { newLearnerDatabase } from '../../../testing/learnerFile.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
-import { SOURCE } from '../../core/review/card.js';
-import { dayOf, shiftDay } from '../../core/days.js';
+import { dayOf, shiftDay, startOfDay } from '../../core/days.js';
+import { AGAIN } from '../../core/review/schedule.js';
 import { plainText } from '../../core/text/markup.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { tallyAnswer } from '../../data/learner/answerTally.js';
-import { addCards } from '../../data/learner/cards.js';
+import { getCard, resetCards, suspendCards } from '../../data/learner/cards.js';
+import { addItems } from '../../data/learner/items.js';
+import { saveReview } from '../../data/learner/reviews.js';
 import { readLessonRound, readRevision, readWeakCards } from './roundReads.js';
 
 const content = openNodeDatabase('build/test/content.db', { readOnly: true });
@@ -55,9 +57,15 @@ describe('daily revision', () => {
   let cards;
 
   const change = (card, columns) =>
-    databases.learner.batch([[`UPDATE card SET ${columns} WHERE key = '${card.key}'`]]);
-  const answer = (card, ...answers) =>
-    databases.learner.batch(answers.flatMap((isRight) => tallyAnswer(card, isRight, Date.now())));
+    databases.learner.batch([[`UPDATE item SET ${columns} WHERE key = '${card.key}'`]]);
+  const grade = async (card, value) =>
+    saveReview(databases.learner, await getCard(databases.learner, card), value, Date.now());
+  const answerOn = (day, card, ...answers) =>
+    databases.learner.batch(
+      answers.flatMap((isRight) => tallyAnswer(card, isRight, startOfDay(day))),
+    );
+  const answer = (card, ...answers) => answerOn(today, card, ...answers);
+  const inDays = (days) => shiftDay(today, days);
   const weakOn = async (day) =>
     (await readWeakCards(databases, day)).map(({ key }) => cards.findIndex((c) => c.key === key));
 
@@ -65,31 +73,51 @@ describe('daily revision', () => {
     databases = { content, learner: await newLearnerDatabase() };
     const own = { kind: 'own', key: '推し', headword: '推し', reading: '', meaning: 'my idol' };
     cards = [own, ...(await getSubjects(content, (await lessonOf('N3', 'vocab')).items))];
-    await addCards(databases.learner, cards, SOURCE.learner, 0);
+    await addItems(databases.learner, cards, 'learner', 0);
   });
 
   test('lapses and mistakes add up; a suspended card and an item with no card are left out', async () => {
-    await change(cards[1], 'lapses = 2');
-    await change(cards[2], 'lapses = 1');
+    for (const at of [1, 1, 2, 4]) await grade(cards[at], AGAIN);
     await answer(cards[2], false, false);
     await answer(cards[3], false);
-    await change(cards[4], 'lapses = 9, suspended = 1');
+    await suspendCards(
+      databases.learner,
+      [(await getCard(databases.learner, cards[4])).deckId],
+      true,
+    );
     await answer({ kind: 'word', key: '1' }, false);
     expect(await weakOn(today)).toEqual([2, 1, 3]);
   });
 
-  test('a right answer rests a card until tomorrow, and a run of them retires it', async () => {
-    await change(cards[1], 'lapses = 2');
-    await answer(cards[1], true);
+  test('a right answer rests a card until tomorrow, and one a day for each miss retires it', async () => {
+    for (const at of [1, 1]) await grade(cards[at], AGAIN);
+    await answerOn(inDays(1), cards[1], true, true);
+    expect([await weakOn(inDays(1)), await weakOn(inDays(2))]).toEqual([[], [1]]);
+    await answerOn(inDays(2), cards[1], true);
+    expect(await weakOn(inDays(3))).toEqual([]);
+  });
+
+  test('right answers from before a lapse do not cancel it', async () => {
+    await answer(cards[1], true, true);
+    await grade(cards[1], AGAIN);
+    expect(await weakOn(today)).toEqual([1]);
+  });
+
+  test('a mistake that is put right on the same day is still revised on the next', async () => {
+    await answer(cards[1], false, true);
+    expect([await weakOn(today), await weakOn(inDays(1))]).toEqual([[], [1]]);
+  });
+
+  test('a card that is reset owes nothing', async () => {
+    await grade(cards[1], AGAIN);
+    await resetCards(databases.learner, [(await getCard(databases.learner, cards[1])).deckId], 0);
     expect(await weakOn(today)).toEqual([]);
-    expect(await weakOn(shiftDay(today, 1))).toEqual([1]);
-    await answer(cards[1], true);
-    expect(await weakOn(shiftDay(today, 1))).toEqual([]);
   });
 
   test('a card with no meaning is neither asked nor offered as a blank option', async () => {
-    for (const card of cards.slice(4)) await change(card, "lapses = 1, meaning = ''");
-    await change(cards[0], 'lapses = 1');
+    for (const card of cards.slice(4)) await change(card, "meaning = ''");
+    await grade(cards[4], AGAIN);
+    await grade(cards[0], AGAIN);
     expect(await weakOn(today)).toEqual([0]);
     const [{ options }] = await readRevision(databases, true, seededRandom(1));
     expect(options.sort()).toEqual(
@@ -101,8 +129,9 @@ describe('daily revision', () => {
   });
 
   test('an own card, and one for a lesser sense, are asked for what they teach', async () => {
-    await change(cards[0], 'lapses = 1');
-    await change(cards[1], "lapses = 1, sense = 'a lesser sense'");
+    await grade(cards[0], AGAIN);
+    await grade(cards[1], AGAIN);
+    await change(cards[1], "sense = 'a lesser sense'");
     const questions = await readRevision(databases, true, seededRandom(1));
     expect(questions.map(({ options, answer }) => options[answer]).sort()).toEqual([
       'a lesser sense',

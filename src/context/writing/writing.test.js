@@ -5,7 +5,8 @@ import { startApp } from '../../../testing/phoneApp.js';
 import { KANA_LESSONS } from '../../core/kana/kanaLessons.js';
 import { readKanaProgress } from '../kana/kanaReads.js';
 import { finishLesson, moveInLesson } from '../lessons/lessonActions.js';
-import { readLesson, readNextLesson, readTrack } from '../lessons/lessonReads.js';
+import { readLesson, readTrack } from '../lessons/lessonReads.js';
+import { readNextLesson } from '../lessons/nextLesson.js';
 import { recordWriting } from './writingActions.js';
 import { readExercise } from './writingReads.js';
 

@@ -1,12 +1,13 @@
-// A backup is lines of JSON: a header, then pages of rows. docs/backup.md has the format.
+// A backup is lines of JSON: a header, pages of rows, and a checksum. docs/backup.md has the format.
+import CRC32 from 'crc-32';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
-import isPlainObject from 'lodash/isPlainObject.js';
 import sumBy from 'lodash/sumBy.js';
+import * as v from 'valibot';
 import { dayOf } from '../days.js';
+import { count, instant } from '../schemas.js';
 import { checkSettings } from '../settings.js';
 import { BackupError } from './BackupError.js';
-import { isCount, isInstant } from './valueRules.js';
 
 /**
  * @typedef {object} Header
@@ -21,17 +22,38 @@ import { isCount, isInstant } from './valueRules.js';
 export const MAX_BACKUP_MB = 250;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 
+const FIRST_FORMAT = 2;
+const FIRST_FORMAT_WITH_CHECKSUM = 3;
+
 const APP = 'Kotoba Note';
 const OPENING = /^\s*\{\s*"app"\s*:\s*"Kotoba Note"/;
 const OPENING_BYTES = 64;
 const LINE_FEED = 10;
 
+const HEADER = v.object({
+  format: v.pipe(count, v.minValue(FIRST_FORMAT)),
+  savedAt: instant,
+  rowCount: count,
+  settings: v.record(v.string(), v.unknown()),
+});
+const PAGE = v.pipe(
+  v.object({ table: v.string(), columns: v.array(v.string()), rows: v.array(v.any()) }),
+  v.check(({ columns, rows }) =>
+    rows.every((row) => Array.isArray(row) && row.length === columns.length),
+  ),
+);
+const LAST_LINE = v.object({ checksum: count });
+
 /** @param {object} value */
 export const encodeLine = (value) => new TextEncoder().encode(`${JSON.stringify(value)}\n`);
+
+/** @param {number} checksum Of the lines before. @param {Uint8Array} line */
+const addToChecksum = (checksum, line) => CRC32.buf(line, checksum) >>> 0;
 
 /** @param {Header} header @param {Uint8Array[]} pages From `encodeLine`. */
 export function backupFile(header, pages) {
   const lines = [encodeLine({ app: APP, ...header, settings: header.settings ?? {} }), ...pages];
+  lines.push(encodeLine({ checksum: lines.reduce(addToChecksum, 0) }));
   const bytes = new Uint8Array(sumBy(lines, 'length'));
   let at = 0;
   for (const line of lines) {
@@ -43,9 +65,15 @@ export function backupFile(header, pages) {
   return { name, type: 'application/octet-stream', bytes };
 }
 
-/** @param {Uint8Array} bytes @returns {Generator<{ value: any, end: number }>} */
+/**
+ * The checksum is that of the lines before, as the app would write them. So an editor that only
+ * changes spaces and line ends does no harm.
+ * @param {Uint8Array} bytes
+ * @returns {Generator<{ value: any, end: number, checksum: number }>}
+ */
 function* parseLines(bytes) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
+  let checksum = 0;
   for (let start = 0, end, number = 1; start < bytes.length; start = end, number += 1) {
     end = bytes.indexOf(LINE_FEED, start) + 1 || bytes.length;
     let value;
@@ -57,16 +85,17 @@ function* parseLines(bytes) {
       if (end === bytes.length) throw new BackupError('cut');
       throw new BackupError('damaged', `line ${number} cannot be read`);
     }
-    yield { value, end };
+    yield { value, end, checksum };
+    checksum = addToChecksum(checksum, encodeLine(value));
   }
 }
 
 /** @param {any} header @param {number} appFormat @returns {Header} */
-function checkHeader({ format, savedAt, rowCount, settings }, appFormat) {
-  if (isCount(format) && format > appFormat) throw new BackupError('newer');
-  const isWhole = isInstant(savedAt) && isCount(rowCount) && isPlainObject(settings);
-  if (format !== appFormat || !isWhole) throw new BackupError('damaged', 'its first line is wrong');
+function checkHeader(header, appFormat) {
+  if (v.is(count, header.format) && header.format > appFormat) throw new BackupError('newer');
+  if (!v.is(HEADER, header)) throw new BackupError('damaged', 'its first line is wrong');
 
+  const { format, savedAt, rowCount, settings } = header;
   const checked = checkSettings(settings);
   for (const [field, value] of Object.entries(checked)) {
     if (field in settings && !isEqual(value, settings[field])) {
@@ -77,23 +106,26 @@ function checkHeader({ format, savedAt, rowCount, settings }, appFormat) {
 }
 
 /**
- * @param {ReturnType<typeof parseLines>} lines @param {number} rowCount @param {number} size
+ * @param {ReturnType<typeof parseLines>} lines @param {Header} header @param {number} size
  * @returns {Generator<{ page: Page, progress: number }>}
  */
-function* readPages(lines, rowCount, size) {
+function* readPages(lines, { format, rowCount }, size) {
   let rowsRead = 0;
-  for (const { value: page, end } of lines) {
-    const { columns, rows } = page ?? {};
-    const fits = (/** @type {unknown} */ row) =>
-      Array.isArray(row) && row.length === columns.length;
-    if (!Array.isArray(columns) || !Array.isArray(rows) || !rows.every(fits)) {
-      throw new BackupError('damaged', 'a line is not a table');
+  let isVouchedFor = format < FIRST_FORMAT_WITH_CHECKSUM;
+  for (const { value, end, checksum } of lines) {
+    if (v.is(LAST_LINE, value)) {
+      if (value.checksum !== checksum) {
+        throw new BackupError('damaged', 'something in it has changed since it was saved');
+      }
+      isVouchedFor = true;
+      continue;
     }
-    rowsRead += rows.length;
+    if (!v.is(PAGE, value)) throw new BackupError('damaged', 'a line is not a table');
+    rowsRead += value.rows.length;
     if (rowsRead > rowCount) throw new BackupError('damaged', 'it has more rows than it says');
-    yield { page, progress: end / size };
+    yield { page: value, progress: end / size };
   }
-  if (rowsRead < rowCount) throw new BackupError('cut');
+  if (rowsRead < rowCount || !isVouchedFor) throw new BackupError('cut');
 }
 
 /**
@@ -107,5 +139,5 @@ export function readBackup(bytes, appFormat) {
   }
   const lines = parseLines(bytes);
   const header = checkHeader(lines.next().value.value, appFormat);
-  return { header, pages: readPages(lines, header.rowCount, bytes.length) };
+  return { header, pages: readPages(lines, header, bytes.length) };
 }

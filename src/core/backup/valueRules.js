@@ -1,73 +1,98 @@
 // What a restored value may be. No rule may refuse anything that the app itself can store.
-import attempt from 'lodash/attempt.js';
-import isPlainObject from 'lodash/isPlainObject.js';
 import memoize from 'lodash/memoize.js';
+import * as v from 'valibot';
 import { isDay } from '../days.js';
-import { CARD_KINDS } from '../kinds.js';
+import { KIND_NAMES } from '../kinds.js';
 import { TRACKS } from '../lessons/tracks.js';
-import { SOURCE } from '../review/card.js';
-import { AGAIN, EASY, MAX_EASE, MAX_INTERVAL, MIN_EASE } from '../review/scheduler.js';
+import { LEVELS } from '../levels.js';
+import { PRIORITY_OF, WAYS } from '../review/card.js';
+import { AGAIN, EASY, STATES } from '../review/schedule.js';
+import { EASE } from '../review/sm2.js';
+import { count, instant, wholeBetween } from '../schemas.js';
+
+/** @typedef {{ name: string, type: 'TEXT' | 'INTEGER' | 'REAL', isRequired: boolean }} Column */
+
+const flag = wholeBetween(0, 1);
+const kind = v.picklist(KIND_NAMES);
+const state = v.picklist(STATES);
+const track = v.picklist(TRACKS);
+/** Anki's longest, which an import keeps. */
+const interval = wholeBetween(0, 36_500);
+/** A million reviews share a few thousand days. */
+const day = v.custom(memoize(isDay));
+
+const maybeText = v.optional(v.string());
+const prompt = v.looseObject({
+  // A picture is SVG, which could name an address to fetch.
+  picture: v.optional(
+    v.pipe(
+      v.string(),
+      v.check((svg) => !/<(fe)?image/i.test(svg)),
+    ),
+  ),
+  word: maybeText,
+  reading: maybeText,
+  english: maybeText,
+  note: maybeText,
+  speech: maybeText,
+  lines: v.optional(v.array(v.array(v.looseObject({ text: v.string() })))),
+});
+const question = v.pipe(
+  v.looseObject({
+    item: v.nullish(v.looseObject({ kind, key: v.string() })),
+    prompt,
+    solution: v.optional(prompt),
+    options: v.array(v.string()),
+    answer: count,
+  }),
+  v.check(({ options, answer }) => answer < options.length),
+);
+
+/** @param {v.GenericSchema} schema */
+const jsonOf = (schema) => v.pipe(v.string(), v.parseJson(), schema);
 
 /**
- * @typedef {{ name: string, isText: boolean, isRequired: boolean }} Column
- * @typedef {(value: any) => boolean} Rule
+ * By `table.column`, or by the column alone where it means the same in every table. Those of an
+ * earlier format stay, since its backups are checked before they are migrated.
+ * @type {Record<string, v.GenericSchema | undefined>}
  */
-
-/** @param {number} min @param {number} max @returns {Rule} */
-const between = (min, max) => (value) => Number.isInteger(value) && value >= min && value <= max;
-
-/** @param {readonly unknown[]} values @returns {Rule} */
-const oneOf = (values) => (value) => values.includes(value);
-
-export const isCount = between(0, Number.MAX_SAFE_INTEGER);
-export const isInstant = between(0, Date.UTC(9999, 0));
-
-/** @type {Rule} */
-const isText = (value) => typeof value === 'string';
-const isFlag = between(0, 1);
-const isInterval = between(0, MAX_INTERVAL);
-/** A million reviews share a few thousand days. */
-const isKnownDay = memoize(isDay);
-
-/** A stored question is JSON. Its picture is SVG, which could name an address to fetch. @type {Rule} */
-function isQuestion(text) {
-  const question = isText(text) && attempt(JSON.parse, text);
-  return (
-    isPlainObject(question?.prompt) &&
-    Array.isArray(question.options) &&
-    question.options.every(isText) &&
-    isText(question.options[question.answer]) &&
-    !/<(fe)?image/i.test(JSON.stringify(question))
-  );
-}
-
-/** @type {Record<string, Rule | undefined>} Those that say more than the column's type. */
 const RULES = {
-  'card.kind': oneOf(CARD_KINDS),
-  'card.state': oneOf(['new', 'learning', 'review', 'relearning']),
-  'card.ease': between(MIN_EASE, MAX_EASE),
-  'card.interval_days': isInterval,
-  'card.source': oneOf(Object.values(SOURCE)),
-  'card.suspended': isFlag,
-  'review_log.grade': between(AGAIN, EASY),
-  'review_log.day': isKnownDay,
-  'review_log.prev_interval': isInterval,
-  'review_log.new_interval': isInterval,
-  'day_tally.day': isKnownDay,
-  'lesson_progress.target': oneOf(TRACKS),
-  'test_attempt.track': oneOf(TRACKS),
-  'test_attempt.timed': isFlag,
-  'test_attempt.passed': isFlag,
-  'test_answer.question': isQuestion,
-  'test_answer.correct': isFlag,
-  'article.read': isFlag,
+  day,
+  exam_day: day,
+  track,
+  target: track,
+  'writing_attempt.target': v.string(),
+  state,
+  prev_state: state,
+  interval_days: interval,
+  prev_interval: interval,
+  new_interval: interval,
+  suspended: flag,
+  timed: flag,
+  passed: flag,
+  read: flag,
+  'test_answer.correct': flag,
+  kind,
+  // A drill may count its answers under a kind of its own.
+  'answer_tally.kind': v.string(),
+  'item.origin': v.picklist(Object.keys(PRIORITY_OF)),
+  'card.way': v.picklist(WAYS),
+  'card.source': v.picklist(Object.values(PRIORITY_OF)),
+  'card.ease': wholeBetween(EASE.min, EASE.max),
+  'review_log.grade': wholeBetween(AGAIN, EASY),
+  'test_attempt.left_out': jsonOf(v.array(v.string())),
+  'test_answer.question': jsonOf(question),
+  'article.source': v.picklist(['feed', 'own']),
+  'article.level': v.picklist(LEVELS),
   // A feed may give any date at all.
-  'article.published_at': Number.isSafeInteger,
+  'article.published_at': v.pipe(v.number(), v.safeInteger()),
 };
 
-/** @param {string} table @param {Column} column @returns {Rule} */
-export function ruleFor(table, column) {
-  const numberRule = /(^|_)at$/.test(column.name) ? isInstant : isCount;
-  const rule = RULES[`${table}.${column.name}`] ?? (column.isText ? isText : numberRule);
-  return (value) => (value === null ? !column.isRequired : rule(value));
+const BY_TYPE = { TEXT: v.string(), INTEGER: count, REAL: v.pipe(v.number(), v.minValue(0)) };
+
+/** @param {string} table @param {Column} column @returns {(value: unknown) => boolean} */
+export function ruleFor(table, { name, type, isRequired }) {
+  const byType = /(^|_)at$/.test(name) ? instant : BY_TYPE[type];
+  const schema = RULES[`${table}.${name}`] ?? RULES[name] ?? byType;
+  return (value) => (value === null ? !isRequired : v.is(schema, value));
 }

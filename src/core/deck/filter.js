@@ -1,8 +1,4 @@
 import { KINDS } from '../kinds.js';
-import { fold } from '../search/fold.js';
-import { MAX_QUERY_LENGTH } from '../search/query.js';
-import { readRomaji } from '../search/romaji.js';
-import { toKatakana } from '../text/kana.js';
 
 /** A card that was graded Again this many times is often missed. */
 export const OFTEN_MISSED = 3;
@@ -43,21 +39,3 @@ export const filterNames = ({ kind, level, status }) => [
   ...(level === 'all' ? [] : [level]),
   ...(kind === 'all' ? [] : [KINDS[kind].heading]),
 ];
-
-/**
- * The texts of which a card must hold one. Cards are not stored folded, so both kana are tried.
- * @param {string} typed
- * @returns {{ anywhere: string[], inReading: string[] }} Both empty for a blank box.
- */
-export function searchTexts(typed) {
-  const text = typed.trim().slice(0, MAX_QUERY_LENGTH);
-  const folded = fold(text);
-  if (!folded) return { anywhere: [], inReading: [] };
-  /** @param {string} kana */
-  const bothKana = (kana) => [kana, toKatakana(kana)];
-  const readings = /[a-zà-ū]/.test(folded) ? readRomaji(folded).whole.slice(0, 2) : [];
-  return {
-    anywhere: [...new Set([text, ...bothKana(folded)])],
-    inReading: readings.flatMap(({ kana }) => bothKana(kana)),
-  };
-}

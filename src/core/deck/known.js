@@ -14,12 +14,6 @@ const CARDS_A_DAY = 20;
 /** Multiples of it fall evenly between 0 and 1, however few are taken. */
 const GOLDEN_RATIO = 0.618034;
 
-/**
- * Whether "I know this" would change an item that has this card, or none.
- * @param {Pick<import('../review/card.js').Card, 'state' | 'suspended'> | null} [card]
- */
-export const isMarkable = (card) => !card || (card.state === 'new' && !card.suspended);
-
 /** The day, counted from today, by which so many known cards have all come back. @param {number} count */
 export const lastKnownDay = (count) =>
   clamp(FIRST_DAY + Math.ceil(count / CARDS_A_DAY) - 1, LAST_DAY.soonest, LAST_DAY.latest);
@@ -43,7 +37,7 @@ export function spreadKnown(count, load) {
 /**
  * It counts as begun, so that its first grade takes no place in that day's limit of new cards.
  * @param {number} days @param {number} now
- * @returns {import('../review/scheduler.js').Schedule}
+ * @returns {import('../review/schedule.js').Schedule}
  */
 export const knownSchedule = (days, now) => ({
   ...newSchedule(now),

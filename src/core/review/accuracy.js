@@ -2,15 +2,15 @@ import { shiftDay } from '../days.js';
 import { percentOf } from '../text/wording.js';
 
 /**
- * @typedef {{ reviews: number, correct: number }} Tally "Correct" is any grade but Again.
- * @typedef {Tally & { day: string }} DayTally
+ * @typedef {{ reviews: number, correct: number }} ReviewCount "Correct" is any grade but Again.
+ * @typedef {ReviewCount & { day: string }} DayCount
  */
 
 export const CHART_DAYS = 30;
 
 /**
  * Null without reviews: such a day is a gap, not 0%.
- * @param {Tally} tally
+ * @param {ReviewCount} tally
  */
 export const percentCorrect = ({ reviews, correct }) =>
   reviews === 0 ? null : percentOf(correct, reviews);

@@ -2,21 +2,30 @@ import { kanaText, parseMarkup } from '../text/markup.js';
 
 /**
  * @import { Face, Item } from '../item.js'
+ * @import { Schedule } from './schedule.js'
  *
- * What a learner gives a card beyond its item.
+ * What the learner keeps with an item.
  * @typedef {object} CardExtras
  * @property {string | null} sense The meaning that it teaches, if not the word's main one.
  * @property {string | null} sentence Where the learner met it, in the course's markup.
  * @property {string | null} note
  *
- * @typedef {Item & Face & Partial<CardExtras>} NewCard
- * @typedef {Item & Face & CardExtras & import('./scheduler.js').Schedule & { id: number, suspended: 0 | 1 }} Card
+ * @typedef {Item & Face & Partial<CardExtras>} NewCard What it takes to put an item in the deck.
+ * @typedef {Item & Face & CardExtras & { deckId: number }} DeckItem
+ *
+ * One way of asking an item, with its own schedule.
+ * @typedef {DeckItem & Schedule & { id: number, way: (typeof WAYS)[number], suspended: 0 | 1 }} Card
  */
 
-/** Where a card came from. New cards are begun in this order. The numbers are stored. */
-export const SOURCE = /** @type {const} */ ({ learner: 0, import: 1, lesson: 2 });
+/** Every item has this card: it shows the Japanese, and asks for the meaning. */
+export const FIRST_WAY = 'recognise';
 
-/** @typedef {(typeof SOURCE)[keyof typeof SOURCE]} Source */
+export const WAYS = /** @type {const} */ ([FIRST_WAY]);
+
+/** What can bring an item into the deck. New cards are begun from the lowest number up. */
+export const PRIORITY_OF = { learner: 0, import: 1, lesson: 2, known: 2 };
+
+/** @typedef {keyof typeof PRIORITY_OF} Origin */
 
 /** @param {string} sentence A card's own. @returns {import('../dictionary/entry.js').Example} */
 export function ownExample(sentence) {

@@ -1,77 +1,39 @@
-import clamp from 'lodash/clamp.js';
+// The one door to the scheduler: screens and SQL ask here, and never which rule is in use.
 import { addDays } from '../days.js';
+import { AGAIN, RELEARN_MS } from './schedule.js';
+import { SM2 } from './sm2.js';
 
-/**
- * @typedef {1 | 2 | 3 | 4} Grade
- *
- * @typedef {object} Schedule
- * @property {'new' | 'learning' | 'review' | 'relearning'} state
- * @property {number} ease In hundredths, since 25 × 2.3 is 57.49… in floats and would round down.
- * @property {number} intervalDays
- * @property {number} reps
- * @property {number} lapses
- * @property {number} dueAt
- * @property {number | null} introducedAt When it was first graded.
- */
+/** @import { Grade, Schedule } from './schedule.js' */
 
-export const AGAIN = 1;
-export const HARD = 2;
-export const GOOD = 3;
-export const EASY = 4;
+const SCHEDULER = SM2;
 
-export const RELEARN_MINUTES = 10;
-export const RELEARN_MS = RELEARN_MINUTES * 60_000;
+export const SCHEDULER_NAME = SCHEDULER.name;
 
-const START_EASE = 250;
-export const MIN_EASE = 130;
-export const MAX_EASE = 300;
-const EASE_CHANGE = { [AGAIN]: -20, [HARD]: -15, [GOOD]: 0, [EASY]: 15 };
-const HARD_PERCENT = 120;
-const EASY_PERCENT = 130;
-const SECOND_INTERVAL = 3;
-export const MAX_INTERVAL = 365;
+/** A new card that is passed at under this many days is still being learnt. */
+const SETTLED_DAYS = 3;
 
 /** @param {number} now @returns {Schedule} */
 export const newSchedule = (now) => ({
   state: 'new',
-  ease: START_EASE,
   intervalDays: 0,
   reps: 0,
   lapses: 0,
   dueAt: now,
   introducedAt: null,
+  gradedAt: null,
+  ease: null,
+  stability: null,
+  difficulty: null,
+  ...SCHEDULER.firstMemory,
 });
 
-/**
- * Goes by the previous interval, not by reps, or a lapsed card would stay at 0 days for ever.
- * @param {Schedule} card
- */
-function goodInterval({ intervalDays, ease }) {
-  if (intervalDays === 0) return 1;
-  if (intervalDays === 1) return SECOND_INTERVAL;
-  return Math.round((intervalDays * ease) / 100);
-}
-
-/**
- * The days until the card returns; 0 means within the sitting.
- * @param {Schedule} card @param {Grade} grade
- */
-export function nextInterval(card, grade) {
-  const days = {
-    [AGAIN]: 0,
-    // Rounded to the nearest, 1 and 2 days would never grow.
-    [HARD]: Math.max(1, Math.ceil((card.intervalDays * HARD_PERCENT) / 100)),
-    [GOOD]: goodInterval(card),
-    [EASY]: Math.ceil((goodInterval(card) * EASY_PERCENT) / 100),
-  };
-  return Math.min(days[grade], MAX_INTERVAL);
-}
+export const SCHEDULE_FIELDS = /** @type {(keyof Schedule)[]} */ (Object.keys(newSchedule(0)));
 
 /** @param {Schedule} card @param {number} intervalDays @returns {Schedule['state']} */
 function nextState({ state }, intervalDays) {
   if (intervalDays === 0) return 'relearning';
   const isYoung = state === 'new' || state === 'learning';
-  return isYoung && intervalDays < SECOND_INTERVAL ? 'learning' : 'review';
+  return isYoung && intervalDays < SETTLED_DAYS ? 'learning' : 'review';
 }
 
 /**
@@ -80,15 +42,16 @@ function nextState({ state }, intervalDays) {
  * @returns {T}
  */
 export function applyGrade(card, grade, now) {
-  const intervalDays = nextInterval(card, grade);
+  const { intervalDays, ...memory } = SCHEDULER.answer(card, grade, now);
   return {
     ...card,
+    ...memory,
     state: nextState(card, intervalDays),
-    ease: clamp(card.ease + EASE_CHANGE[grade], MIN_EASE, MAX_EASE),
     intervalDays,
     reps: card.reps + 1,
     lapses: card.lapses + (grade === AGAIN ? 1 : 0),
-    dueAt: grade === AGAIN ? now + RELEARN_MS : addDays(now, intervalDays),
+    dueAt: intervalDays === 0 ? now + RELEARN_MS : addDays(now, intervalDays),
     introducedAt: card.introducedAt ?? now,
+    gradedAt: now,
   };
 }

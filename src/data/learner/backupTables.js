@@ -8,9 +8,8 @@ import { backupFile, encodeLine } from '../../core/backup/backupFile.js';
 import { ruleFor } from '../../core/backup/valueRules.js';
 import { messageOf } from '../../core/faults.js';
 import { marksFor, MAX_PARAMETERS } from '../database.js';
-import { LEARNER_FORMAT } from './migrations.js';
-import { SLOT_MS } from './queue.js';
-import { LEARNER_TABLES } from './tables.js';
+import { LEARNER_FORMAT, migrate } from './migrations.js';
+import { listTables } from './tables.js';
 
 /**
  * @import { Database, SqlValue, Statement } from '../database.js'
@@ -23,21 +22,12 @@ import { LEARNER_TABLES } from './tables.js';
 
 const PAGE_ROWS = 2000;
 
-/** Due counts follow from the cards. `day_tally` does not follow from the logs, and is copied. */
-const COPIED_TABLES = LEARNER_TABLES.filter((name) => name !== 'due_tally');
-
-/** @type {Statement} */
-const COUNT_DUE_CARDS = [
-  `INSERT INTO due_tally SELECT due_at / ${SLOT_MS}, count(*) FROM card
-    WHERE interval_days > 0 AND suspended = 0 GROUP BY 1`,
-];
-
 /** @param {Database} db @param {string} name @returns {Promise<Table>} */
 async function describe(db, name) {
   const info = await db.query(`PRAGMA table_info(${name})`);
   const columns = info.map((column) => ({
     name: column.name,
-    isText: column.type === 'TEXT',
+    type: column.type,
     isRequired: Boolean(column.notnull || column.pk),
   }));
   const key = sortBy(info, 'pk').flatMap((column) => (column.pk ? [column.name] : []));
@@ -45,7 +35,8 @@ async function describe(db, name) {
 }
 
 /** @param {Database} db */
-const describeAll = (db) => Promise.all(COPIED_TABLES.map((name) => describe(db, name)));
+const describeAll = async (db) =>
+  Promise.all((await listTables(db)).map((name) => describe(db, name)));
 
 /**
  * Each page starts from the last key read, since skipping a million rows again and again is slow.
@@ -80,12 +71,13 @@ async function readTable(db, table, onPage) {
  * @param {(progress: number) => void} onProgress
  */
 export async function writeBackup(db, about, onProgress) {
-  const counts = COPIED_TABLES.map((name) => `(SELECT count(*) FROM ${name})`);
+  const tables = await describeAll(db);
+  const counts = tables.map(({ name }) => `(SELECT count(*) FROM ${name})`);
   const [{ rowCount }] = await db.query(`SELECT ${counts.join(' + ')} AS rowCount`);
   /** @type {Uint8Array[]} */
   const pages = [];
   let done = 0;
-  for (const table of await describeAll(db)) {
+  for (const table of tables) {
     await readTable(db, table, (page) => {
       pages.push(encodeLine(page));
       done += page.rows.length;
@@ -130,13 +122,13 @@ function insertsFor(tables, page) {
 }
 
 /**
- * Fills a new, empty file, which is of no use if this fails. Its indexes and triggers are put back at
+ * Its indexes and triggers are put back at
  * the end: triggers would count each review twice, and indexes would be rewritten for every page.
  * @param {Database} db
  * @param {Iterable<{ page: Page, progress: number }>} pages
  * @param {(progress: number) => void} onProgress
  */
-export async function fillTables(db, pages, onProgress) {
+async function fillTables(db, pages, onProgress) {
   const tables = await describeAll(db);
   const upkeep = await db.query(
     `SELECT type, name, rtrim(sql, char(10)) AS sql FROM sqlite_master
@@ -150,7 +142,20 @@ export async function fillTables(db, pages, onProgress) {
     });
     onProgress(progress);
   }
-  await db.batch([COUNT_DUE_CARDS, ...upkeep.map(({ sql }) => /** @type {Statement} */ ([sql]))]);
+  await db.batch(upkeep.map(({ sql }) => [sql]));
+}
+
+/**
+ * Fills a new file, which is of no use if this fails. The rows go into the tables of the backup's
+ * own format, and are then migrated as that release's file would be.
+ * @param {Database} db
+ * @param {ReturnType<typeof import('../../core/backup/backupFile.js').readBackup>} backup
+ * @param {(progress: number) => void} onProgress
+ */
+export async function fillFromBackup(db, { header, pages }, onProgress) {
+  await migrate(db, header.format);
+  await fillTables(db, pages, onProgress);
+  await migrate(db);
 }
 
 /** @param {Database} db @returns {Promise<Holdings>} */

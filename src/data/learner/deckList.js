@@ -1,37 +1,63 @@
+import uniq from 'lodash/uniq.js';
 import { startOfDay } from '../../core/days.js';
-import { OFTEN_MISSED, searchTexts } from '../../core/deck/filter.js';
-import { CARD_COLUMNS, IS_KNOWN, isAmong, STANDING } from './cards.js';
+import { OFTEN_MISSED } from '../../core/deck/filter.js';
+import { searchPatterns } from '../../core/deck/searchPatterns.js';
+import { CARD_COLUMNS, IS_FIRST_CARD, IS_KNOWN, ITEMS_WITH_CARD, STANDING } from './cards.js';
 
 /**
  * @import { Database, SqlValue } from '../database.js'
  * @import { Item } from '../../core/item.js'
  * @import { Card } from '../../core/review/card.js'
  *
- * A filter, with what its level and "due" stand for.
- * @typedef {import('../../core/deck/filter.js').DeckFilter & { levelItems: Item[] | null, today: string }} Selection
+ * What the dictionary and the calendar say of a filter.
+ * @typedef {object} FilterFacts
+ * @property {Item[] | null} levelItems
+ * @property {Item[]} foundWords What a search of the dictionary for its text gives.
+ * @property {string} today
+ *
+ * @typedef {import('../../core/deck/filter.js').DeckFilter & FilterFacts} Selection
  */
 
-// Each order has an index, so the first page costs the same however large the deck is.
-const ORDER_BY = {
-  added: 'id DESC',
-  due: `${STANDING}, due_at, id`,
-  reading: 'reading, id',
-  missed: 'lapses DESC, id DESC',
+const CARDS_WITH_ITEM = `card CROSS JOIN item ON ${IS_FIRST_CARD}`;
+
+// Each order walks an index of the first table, so a page costs the same however large the deck is.
+const ORDERS = {
+  added: { from: ITEMS_WITH_CARD, by: 'item.id DESC' },
+  reading: { from: ITEMS_WITH_CARD, by: 'reading, item.id' },
+  due: { from: CARDS_WITH_ITEM, by: `${STANDING}, due_at, card.id` },
+  missed: { from: CARDS_WITH_ITEM, by: 'lapses DESC, card.id DESC' },
 };
 
 /** Where all cards have one standing, naming it would make SQLite sort them. @param {Selection} selection */
 const orderOf = ({ order, status }) =>
-  order === 'due' && (status === 'due' || status === 'new') ? 'due_at, id' : ORDER_BY[order];
+  order === 'due' && (status === 'due' || status === 'new')
+    ? { ...ORDERS.due, by: 'due_at, card.id' }
+    : ORDERS[order];
 
 const SEARCHED = `headword || '\t' || reading || '\t' || meaning || '\t' || coalesce(sense, '')
   || '\t' || coalesce(note, '')`;
 
+/** @param {string} text */
+const quoted = (text) => `'${text.replace(/'/g, "''")}'`;
+
+/**
+ * A level has too many keys to bind, so they stand in the statement. They are all the dictionary's.
+ * @param {Item[]} items
+ */
+function isAmong(items) {
+  const ofKinds = uniq(items.map(({ kind }) => kind)).map((kind) => {
+    const keys = items.filter((item) => item.kind === kind).map(({ key }) => quoted(key));
+    return `kind = ${quoted(kind)} AND key IN (${keys})`;
+  });
+  return `(${ofKinds.join(' OR ') || 0})`;
+}
+
 /** @param {Selection} selection @returns {{ where: string, params: SqlValue[] }} */
-function whereOf({ text, kind, status, levelItems, today }) {
-  const { anywhere, inReading } = searchTexts(text);
+function whereOf({ text, kind, status, levelItems, foundWords, today }) {
+  const { anywhere, inReading } = searchPatterns(text);
   const holdsText = [
     ...anywhere.map(() => `${SEARCHED} LIKE ? ESCAPE '^'`),
-    ...inReading.map(() => "reading LIKE ? ESCAPE '^'"),
+    ...inReading.map(() => 'reading GLOB ?'),
   ];
   const conditions = [
     {
@@ -46,44 +72,47 @@ function whereOf({ text, kind, status, levelItems, today }) {
     kind !== 'all' && `${kind === 'word' ? '+' : ''}kind = ?`,
     // Levels are the dictionary's, and change with it, so no card stores one.
     levelItems && isAmong(levelItems),
-    holdsText.length && `(${holdsText.join(' OR ')})`,
+    holdsText.length && `(${[isAmong(foundWords), ...holdsText].join(' OR ')})`,
   ];
-  const patterns = [...anywhere, ...inReading].map((part) => `%${part.replace(/[%_^]/g, '^$&')}%`);
   return {
     where: conditions.filter(Boolean).join(' AND '),
-    params: [...(kind === 'all' ? [] : [kind]), ...patterns],
+    params: [...(kind === 'all' ? [] : [kind]), ...anywhere, ...inReading],
   };
 }
 
 /** @param {Database} db @param {Selection} selection @param {number} limit @returns {Promise<Card[]>} */
 export function listCards(db, selection, limit) {
   const { where, params } = whereOf(selection);
-  return db.query(
-    `SELECT ${CARD_COLUMNS} FROM card WHERE ${where} ORDER BY ${orderOf(selection)} LIMIT ?`,
-    [...params, limit],
-  );
+  const { from, by } = orderOf(selection);
+  return db.query(`SELECT ${CARD_COLUMNS} FROM ${from} WHERE ${where} ORDER BY ${by} LIMIT ?`, [
+    ...params,
+    limit,
+  ]);
+}
+
+/** @param {Database} db @param {string} columns @param {Selection} selection */
+function selectAll(db, columns, selection) {
+  const { where, params } = whereOf(selection);
+  return db.query(`SELECT ${columns} FROM ${orderOf(selection).from} WHERE ${where}`, params);
 }
 
 /** @param {Database} db @param {Selection} selection @returns {Promise<number>} */
-export async function countCards(db, selection) {
-  const { where, params } = whereOf(selection);
-  return (await db.query(`SELECT count(*) AS cards FROM card WHERE ${where}`, params))[0].cards;
-}
+export const countCards = async (db, selection) =>
+  (await selectAll(db, 'count(*) AS cards', selection))[0].cards;
 
-/** @param {Database} db @param {Selection} selection @returns {Promise<Pick<Card, 'id' | 'suspended'>[]>} */
-export function listCardIds(db, selection) {
-  const { where, params } = whereOf(selection);
-  return db.query(`SELECT id, suspended FROM card WHERE ${where}`, params);
-}
+/** @param {Database} db @param {Selection} selection @returns {Promise<Pick<Card, 'deckId' | 'suspended'>[]>} */
+export const listDeckIds = (db, selection) =>
+  selectAll(db, 'item_id AS deckId, suspended', selection);
 
 const CARDS_A_READ = 2000;
 
-/** The whole deck, the oldest card first. @param {Database} db @returns {Promise<Card[]>} */
+/** Each item's first card, the oldest first. @param {Database} db @returns {Promise<Card[]>} */
 export async function getEveryCard(db) {
-  const sql = `SELECT ${CARD_COLUMNS} FROM card WHERE id > ? ORDER BY id LIMIT ${CARDS_A_READ}`;
+  const sql = `SELECT ${CARD_COLUMNS} FROM ${ITEMS_WITH_CARD}
+    WHERE item.id > ? ORDER BY item.id LIMIT ${CARDS_A_READ}`;
   const cards = [];
   for (;;) {
-    const some = await db.query(sql, [cards.at(-1)?.id ?? 0]);
+    const some = await db.query(sql, [cards.at(-1)?.deckId ?? 0]);
     cards.push(...some);
     if (some.length < CARDS_A_READ) return cards;
   }

@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
 import { startOfDay } from '../../core/days.js';
-import { SLOT_MS } from './queue.js';
+import { HAS_INTERVAL } from './queue.js';
 
 /**
  * How many cards with an interval fall due on each day. Today has the overdue ones too.
@@ -8,11 +8,11 @@ import { SLOT_MS } from './queue.js';
  * @returns {Promise<number[]>}
  */
 export async function getForecast(db, today, dayCount) {
-  const ends = range(dayCount).map((day) => startOfDay(today, day + 1) / SLOT_MS);
+  const ends = range(dayCount).map((day) => startOfDay(today, day + 1));
   const days = ends.map((end, day) => `(${ends[day - 1] ?? 0}, ${end})`);
   const rows = await db.query(
     `WITH day(start, finish) AS (VALUES ${days.join(',')})
-      SELECT (SELECT coalesce(sum(cards), 0) FROM due_tally WHERE slot >= start AND slot < finish) AS cards
+      SELECT (SELECT count(*) FROM card WHERE ${HAS_INTERVAL} AND due_at >= start AND due_at < finish) AS cards
       FROM day ORDER BY start`,
   );
   return rows.map(({ cards }) => cards);

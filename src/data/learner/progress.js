@@ -1,6 +1,4 @@
-import { SOURCE } from '../../core/review/card.js';
-import { insertCards } from './cards.js';
-import { keepIfUnmarked } from './known.js';
+import { creditToLesson, insertItems } from './items.js';
 
 /**
  * @import { Database, Statement } from '../database.js'
@@ -19,26 +17,24 @@ export async function getLessonPosition(db, lessonId) {
   return row?.position ?? 0;
 }
 
-/** @param {Database} db @returns {Promise<Set<string>>} Their ids. */
-export async function getFinishedLessons(db) {
-  // One text costs much less to hand over than a row for each.
-  const [{ ids }] = await db.query(
-    "SELECT group_concat(lesson_id, '\t') AS ids FROM lesson_progress WHERE completed_at IS NOT NULL",
-  );
-  return new Set(ids?.split('\t'));
-}
+/**
+ * @typedef {object} LessonVisit
+ * @property {string} lessonId
+ * @property {Track | null} target The one under which it was last read. Format 1 kept none.
+ * @property {number} furthest
+ * @property {0 | 1} isFinished
+ */
 
 /**
- * The unfinished lessons in which a page has been turned, the latest first. A time that is still to
+ * Each lesson that was finished or had a page turned, the latest first. A time that is still to
  * come is from a wrong clock, and goes last.
  * @param {Database} db @param {number} now
- * @returns {Promise<{ lessonId: string, target: Track | null, furthest: number }[]>} Format 1 kept no target.
+ * @returns {Promise<LessonVisit[]>}
  */
-export const getHalfDoneLessons = (db, now) =>
+export const getLessonVisits = (db, now) =>
   db.query(
-    `SELECT lesson_id AS lessonId, target, furthest FROM lesson_progress
-      WHERE completed_at IS NULL AND furthest > 0
-      ORDER BY opened_at > CAST(? AS INTEGER), opened_at DESC`,
+    `SELECT lesson_id AS lessonId, target, furthest, completed_at IS NOT NULL AS isFinished
+      FROM lesson_progress ORDER BY opened_at > CAST(? AS INTEGER), opened_at DESC`,
     [now],
   );
 
@@ -63,6 +59,6 @@ export const saveFinishedLesson = (db, visit, cards) =>
       'UPDATE lesson_progress SET completed_at = ? WHERE lesson_id = ?',
       [visit.now, visit.lessonId],
     ],
-    ...insertCards(cards, SOURCE.lesson, visit.now),
-    keepIfUnmarked(cards),
+    ...insertItems(cards, 'lesson', visit.now),
+    ...creditToLesson(cards),
   ]);

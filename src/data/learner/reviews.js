@@ -1,17 +1,24 @@
 import { chartDays } from '../../core/review/accuracy.js';
 import { dayOf } from '../../core/days.js';
-import { applyGrade } from '../../core/review/scheduler.js';
+import { AGAIN } from '../../core/review/schedule.js';
+import { applyGrade, SCHEDULER_NAME } from '../../core/review/scheduler.js';
 import { updateSchedule } from './cards.js';
+import { getDebt, noteMiss, setDebt } from './revision.js';
 
 /**
  * @import { Database, Statement } from '../database.js'
  * @import { Card } from '../../core/review/card.js'
- * @import { Grade } from '../../core/review/scheduler.js'
+ * @import { Grade } from '../../core/review/schedule.js'
  */
 
 /**
  * All that is needed to take a grade back.
- * @typedef {{ before: Card, grade: Grade, at: number, day: string }} Review
+ * @typedef {object} Review
+ * @property {Card} before
+ * @property {Grade} grade
+ * @property {number} at
+ * @property {string} day
+ * @property {import('./revision.js').Debt | null} debt What Daily revision held before an Again.
  */
 
 /**
@@ -30,15 +37,17 @@ const countIntroduction = ({ before, day }, change) =>
  */
 export async function saveReview(db, card, grade, now) {
   const after = applyGrade(card, grade, now);
-  const review = { before: card, grade, at: now, day: dayOf(now) };
+  const debt = grade === AGAIN ? await getDebt(db, card) : null;
+  const review = { before: card, grade, at: now, day: dayOf(now), debt };
   await db.batch([
-    updateSchedule(after, card),
+    updateSchedule(after),
     [
-      `INSERT INTO review_log (card_id, grade, reviewed_at, day, prev_interval, new_interval)
-        VALUES (?, ?, ?, ?, ?, ?)`,
-      [card.id, grade, now, review.day, card.intervalDays, after.intervalDays],
+      `INSERT INTO review_log (card_id, grade, reviewed_at, day, prev_state, prev_interval,
+        new_interval, scheduler) VALUES (?, ?, ?, ?, ?, ?, ?, '${SCHEDULER_NAME}')`,
+      [card.id, grade, now, review.day, card.state, card.intervalDays, after.intervalDays],
     ],
     ...countIntroduction(review, 1),
+    ...(grade === AGAIN ? [noteMiss(card, now)] : []),
   ]);
   return review;
 }
@@ -54,12 +63,13 @@ export const undoReview = (db, review) =>
       [review.before.id, review.at, review.grade, review.before.intervalDays],
     ],
     updateSchedule(review.before),
+    ...(review.grade === AGAIN ? [setDebt(review.before, review.debt)] : []),
   ]);
 
 /**
- * One tally for each day of the chart.
+ * One count for each day of the chart.
  * @param {Database} db @param {string} today
- * @returns {Promise<import('../../core/review/accuracy.js').DayTally[]>}
+ * @returns {Promise<import('../../core/review/accuracy.js').DayCount[]>}
  */
 export async function getAccuracy(db, today) {
   const days = chartDays(today);

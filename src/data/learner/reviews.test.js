@@ -2,20 +2,22 @@ import fc from 'fast-check';
 import { dump, faceNumbered, newLearnerDatabase } from '../../../testing/learnerFile.js';
 import { local, travelTo } from '../../../testing/localTime.js';
 import { dayOf, startOfTomorrow } from '../../core/days.js';
-import { AGAIN, GOOD } from '../../core/review/scheduler.js';
-import { SOURCE } from '../../core/review/card.js';
-import { addCards, getCard, removeCards } from './cards.js';
+import { AGAIN, GOOD } from '../../core/review/schedule.js';
+import { getCard, suspendCards } from './cards.js';
+import { addItems, removeItems } from './items.js';
 import { countQueue, getNextCard } from './queue.js';
 import { getAccuracy, saveReview, undoReview } from './reviews.js';
 import { getLastStudyAt } from './studyTimes.js';
 
 const HOUR = 3_600_000;
 
-const addCard = (db, face, now) => addCards(db, [face], SOURCE.learner, now);
+const addCard = (db, face, now) => addItems(db, [face], 'learner', now);
 const cardOf = (db, entryId) => getCard(db, faceNumbered(entryId));
-const removeCard = async (db, entryId) => removeCards(db, [(await cardOf(db, entryId)).id]);
-const toggleSuspension = (db, entryId) =>
-  db.batch([['UPDATE card SET suspended = 1 - suspended WHERE key = ?', [String(entryId)]]]);
+const removeCard = async (db, entryId) => removeItems(db, [(await cardOf(db, entryId)).deckId]);
+async function toggleSuspension(db, entryId) {
+  const { deckId, suspended } = await cardOf(db, entryId);
+  await suspendCards(db, [deckId], !suspended);
+}
 
 const grade = async (db, entryId, value, now) =>
   saveReview(db, await cardOf(db, entryId), value, now);
@@ -105,9 +107,17 @@ test('a grade whose log cannot be written leaves the card as it was', async () =
 test('removing a card deletes its logs, and no others', async () => {
   const { db } = await live([1, 2, 1].map((entryId) => ({ entryId, action: GOOD, wait: HOUR })));
   await removeCard(db, 1);
-  const { card, review_log } = await dump(db);
-  expect(card.map((row) => row.key)).toEqual(['2']);
+  const { item, card, review_log } = await dump(db);
+  expect(item.map((row) => row.key)).toEqual(['2']);
   expect(review_log.map((row) => row.card_id)).toEqual([card[0].id]);
+});
+
+test('a log says what state the card was in, and which scheduler answered', async () => {
+  const { db } = await live([GOOD, AGAIN].map((action) => ({ entryId: 1, action, wait: HOUR })));
+  expect((await dump(db)).review_log).toMatchObject([
+    { prev_state: 'new', prev_interval: 0, new_interval: 1, scheduler: 'sm2' },
+    { prev_state: 'learning', prev_interval: 1, new_interval: 0, scheduler: 'sm2' },
+  ]);
 });
 
 test('a word’s text is stored as text', async () => {

@@ -1,4 +1,5 @@
 import { selectIn } from '../database.js';
+import { ITEMS_WITH_CARD } from './cards.js';
 
 /**
  * Which of the words were passed at their last review, or marked as known. Both give an interval.
@@ -8,7 +9,7 @@ import { selectIn } from '../database.js';
 export async function findStudied(db, entryIds) {
   const rows = await selectIn(
     db,
-    "SELECT key FROM card WHERE kind = 'word' AND interval_days > 0 AND key",
+    `SELECT key FROM ${ITEMS_WITH_CARD} WHERE kind = 'word' AND interval_days > 0 AND key`,
     entryIds.map(String),
   );
   return new Set(rows.map(({ key }) => Number(key)));

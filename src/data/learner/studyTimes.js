@@ -1,6 +1,6 @@
 import { dayOf } from '../../core/days.js';
 import { provesClockWasAhead } from '../../core/review/wrongClock.js';
-import { RELEARN_MS } from '../../core/review/scheduler.js';
+import { RELEARN_MS } from '../../core/review/schedule.js';
 
 /** @import { Database } from '../database.js' */
 
@@ -23,39 +23,38 @@ export async function getLastStudyAt(db, now) {
 }
 
 /**
- * Moves reviews that were made under a date in the future to now, with the cards that they put off.
+ * Brings back the cards that were put off under a date in the future, as if they had been graded
+ * now. No clock can be trusted enough to rewrite history, so the logs keep their dates.
  * @param {Database} db @param {number} now
  * @returns {Promise<boolean>} Whether there were any.
  */
-export async function redateFutureReviews(db, now) {
+export async function recallFutureCards(db, now) {
   const today = dayOf(now);
   const [{ firstAt, dayCount }] = await db.query(
     `SELECT (SELECT min(reviewed_at) FROM review_log WHERE reviewed_at > CAST(? AS INTEGER)) AS firstAt,
       (SELECT count(*) FROM day_tally WHERE day > ?) AS dayCount`,
     [now, today],
   );
-  if (firstAt === null || dayCount === 0) return false;
+  if (firstAt === null) return false;
   const lastBefore = await getLastStudyAt(db, now);
   if (!provesClockWasAhead({ firstAt, dayCount }, lastBefore || null, now)) return false;
+  const putOff = await db.query('SELECT 1 FROM card WHERE graded_at > ? LIMIT 1', [now]);
+  if (putOff.length === 0) return false;
 
-  /** @param {string} column */
-  const addLater = (column) =>
-    `${column} = ${column} + (SELECT sum(${column}) FROM day_tally WHERE day > ?1)`;
   await db.batch([
     [
-      `UPDATE card SET due_at = ?1 + max(interval_days * ${DAY_MS}, ${RELEARN_MS}),
-        introduced_at = min(introduced_at, ?1)
-        WHERE reps > 0 AND id IN (SELECT card_id FROM review_log WHERE reviewed_at > ?1)`,
+      `UPDATE card SET due_at = ?1 + max(interval_days * ${DAY_MS}, ${RELEARN_MS}), graded_at = ?1,
+        introduced_at = min(introduced_at, ?1) WHERE graded_at > ?1`,
       [now],
     ],
-    ['UPDATE review_log SET reviewed_at = ?1, day = ?2 WHERE reviewed_at > ?1', [now, today]],
+    // Left where they are, those cards would use up the limit of new ones when that date came.
     ['INSERT OR IGNORE INTO day_tally (day) VALUES (?)', [today]],
     [
-      `UPDATE day_tally SET ${['reviews', 'correct', 'introduced'].map(addLater).join(', ')}
+      `UPDATE day_tally SET introduced = (SELECT sum(introduced) FROM day_tally WHERE day >= ?1)
         WHERE day = ?1`,
       [today],
     ],
-    ['DELETE FROM day_tally WHERE day > ?', [today]],
+    ['UPDATE day_tally SET introduced = 0 WHERE day > ?', [today]],
   ]);
   return true;
 }

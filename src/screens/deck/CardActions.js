@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button.js';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
+import { LongJob, useLongJob } from '../../components/ui/LongJob.js';
 import { removeFromDeck, resetToNew, setSuspended } from '../../context/deck/deckActions.js';
 import { notify } from '../../context/host/notices.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
@@ -11,11 +12,13 @@ const QUESTIONS = {
   Reset: {
     text: 'A card that is reset loses its schedule, and waits among the new cards. Its note and its history stay.',
     change: resetToNew,
+    doing: 'Resetting',
     done: 'reset',
   },
   Remove: {
     text: 'A card’s schedule, note and history are deleted with it, so your accuracy chart changes too. This cannot be undone.',
     change: removeFromDeck,
+    doing: 'Removing',
     done: 'removed',
   },
 };
@@ -31,7 +34,8 @@ export function CardActions({ cards, onDone }) {
     verb: /** @type {keyof typeof QUESTIONS} */ ('Reset'),
     isOpen: false,
   });
-  const ids = cards.map(({ id }) => id);
+  const job = useLongJob();
+  const ids = cards.map(({ deckId }) => deckId);
   const disabled = ids.length === 0;
   const resumes = !disabled && cards.every(({ suspended }) => suspended);
   const counted = countOf(ids.length, 'card');
@@ -42,35 +46,39 @@ export function CardActions({ cards, onDone }) {
     notify(`${counted} ${done}.`);
     onDone(done);
   }
-  const { text, change, done } = QUESTIONS[verb];
+  const { text, change, doing, done } = QUESTIONS[verb];
   return (
     <>
-      <ButtonRow>
-        <Button
-          kind="secondary"
-          label={resumes ? 'Resume' : 'Suspend'}
-          disabled={disabled}
-          onPress={() => apply(setSuspended(ids, !resumes), resumes ? 'resumed' : 'suspended')}
-        />
-        <Button
-          kind="secondary"
-          label="Reset"
-          disabled={disabled}
-          onPress={() => setQuestion({ verb: 'Reset', isOpen: true })}
-        />
-        <Button
-          kind="danger"
-          label="Remove"
-          disabled={disabled}
-          onPress={() => setQuestion({ verb: 'Remove', isOpen: true })}
-        />
-      </ButtonRow>
+      {job.percent !== null ? (
+        <LongJob label={`${doing} ${counted}`} percent={job.percent} />
+      ) : (
+        <ButtonRow>
+          <Button
+            kind="secondary"
+            label={resumes ? 'Resume' : 'Suspend'}
+            disabled={disabled}
+            onPress={() => apply(setSuspended(ids, !resumes), resumes ? 'resumed' : 'suspended')}
+          />
+          <Button
+            kind="secondary"
+            label="Reset"
+            disabled={disabled}
+            onPress={() => setQuestion({ verb: 'Reset', isOpen: true })}
+          />
+          <Button
+            kind="danger"
+            label="Remove"
+            disabled={disabled}
+            onPress={() => setQuestion({ verb: 'Remove', isOpen: true })}
+          />
+        </ButtonRow>
+      )}
       <ConfirmDialog
         isOpen={isOpen}
         title={`${verb} ${ids.length === 1 ? 'this card' : counted}?`}
         text={text}
         confirmLabel={`${verb} ${ids.length === 1 ? 'card' : 'cards'}`}
-        onConfirm={() => apply(change(ids), done)}
+        onConfirm={() => job.run((onProgress) => apply(change(ids, onProgress), done))}
         onClose={() => setQuestion({ verb, isOpen: false })}
       />
     </>

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { RELEARN_MINUTES } from '../../core/review/scheduler.js';
+import { RELEARN_MINUTES } from '../../core/review/schedule.js';
 import { countOf } from '../../core/text/wording.js';
 import { GRADES } from '../review/GradeButtons.js';
 

@@ -50,7 +50,7 @@ export function CardScreen({ navigation, route: { params } }) {
         <FacePanel face={{ ...card, meaning: card.sense ?? card.meaning }} />
         <Section title="Your note">
           {/* A card that is added again can get the id that it had. */}
-          <NoteField key={`${card.id} ${card.createdAt}`} card={card} />
+          <NoteField key={`${card.deckId} ${card.createdAt}`} card={card} />
         </Section>
         <Section title={`Schedule · ${cardStatus(card, now).text}`}>
           <Figures

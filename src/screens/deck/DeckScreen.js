@@ -143,7 +143,7 @@ export function DeckScreen({ navigation }) {
           <CardRow
             card={item}
             now={counts.now}
-            isChosen={chosen?.has(item.id)}
+            isChosen={chosen?.has(item.deckId)}
             onPress={chosen ? toggle : open}
             onLongPress={toggle}
           />

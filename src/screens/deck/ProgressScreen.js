@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { TalliedKnownButton } from '../../components/deck/KnownButton.js';
+import { CountedKnownButton } from '../../components/deck/KnownButton.js';
 import { Badges } from '../../components/dictionary/Badges.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
@@ -14,8 +14,8 @@ import { percentOf } from '../../core/text/wording.js';
 import { ForecastChart } from './ForecastChart.js';
 
 /** @param {NonNullable<ReturnType<typeof useProgress>>['levels'][number]} props */
-function LevelProgress({ level, ...tally }) {
-  const { size, unseen, learnt } = tally;
+function LevelProgress({ level, ...counts }) {
+  const { size, unseen, learnt } = counts;
   const percent = percentOf(learnt, size || 1);
   const [all, done, begun] = [size, learnt, size - unseen - learnt].map((count) =>
     count.toLocaleString('en-US'),
@@ -30,9 +30,9 @@ function LevelProgress({ level, ...tally }) {
         <AppText bold>{percent}%</AppText>
       </View>
       <ProgressBar label={`${trackName(level)} learnt`} percent={percent} />
-      <TalliedKnownButton
+      <CountedKnownButton
         scope={level}
-        tally={tally}
+        counts={counts}
         label={`I know ${trackName(level)}`}
         style={styles.known}
       />
@@ -54,8 +54,8 @@ export function ProgressScreen({ navigation }) {
             <ForecastChart today={today} days={[due, ...progress.forecast.slice(1)]} />
           </Section>
           <Section title="Levels">
-            {progress.levels.map((tally) => (
-              <LevelProgress key={tally.level} {...tally} />
+            {progress.levels.map((counts) => (
+              <LevelProgress key={counts.level} {...counts} />
             ))}
             <AppText variant="small" color="muted">
               A card counts as learnt once its interval reaches {LEARNT_DAYS} days, or you mark it

@@ -57,7 +57,7 @@ describe('with one word in the deck', () => {
 
   function storedNote() {
     const db = new DatabaseSync(join(device.folders.learner, 'learner.db'));
-    const { note } = db.prepare('SELECT note FROM card').get();
+    const { note } = db.prepare('SELECT note FROM item').get();
     db.close();
     return note;
   }

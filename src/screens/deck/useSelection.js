@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 /**
  * @import { DeckFilter } from '../../core/deck/filter.js'
- * @typedef {Pick<import('../../core/review/card.js').Card, 'id' | 'suspended'>} Chosen
+ * @typedef {Pick<import('../../core/review/card.js').Card, 'deckId' | 'suspended'>} Chosen
  * @typedef {{ from?: DeckFilter, cards: Map<number, Chosen> }} Selection
  */
 
@@ -24,7 +24,7 @@ export function useSelection(listed) {
     (/** @type {Chosen} */ card) =>
       setSelection((before) => {
         const cards = new Map(cardsIn(before, listed));
-        if (!cards.delete(card.id)) cards.set(card.id, card);
+        if (!cards.delete(card.deckId)) cards.set(card.deckId, card);
         return { from: listed, cards };
       }),
     [listed],
@@ -34,7 +34,7 @@ export function useSelection(listed) {
     toggle,
     clear: useCallback(() => setSelection((before) => before && NONE), []),
     choose: (/** @type {Chosen[]} */ cards) =>
-      setSelection({ from: listed, cards: new Map(cards.map((card) => [card.id, card])) }),
+      setSelection({ from: listed, cards: new Map(cards.map((card) => [card.deckId, card])) }),
     end: () => setSelection(null),
   };
 }

@@ -19,7 +19,7 @@ const heightOf = (percent) => ((HEIGHT - 1) * percent) / 100;
 
 /**
  * A bar for each day's share of cards remembered.
- * @param {{ days: import('../../core/review/accuracy.js').DayTally[] }} props
+ * @param {{ days: import('../../core/review/accuracy.js').DayCount[] }} props
  */
 export function AccuracyChart({ days }) {
   const { colors } = useTheme();

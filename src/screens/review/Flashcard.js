@@ -16,7 +16,7 @@ import { CardFront } from './CardFront.js';
  * @param {import('../../core/review/card.js').Card} props.card
  * @param {import('../../core/subject.js').Subject | null} props.subject
  * @param {React.ReactNode} props.action
- * @param {(grade: import('../../core/review/scheduler.js').Grade) => void} props.onGrade
+ * @param {(grade: import('../../core/review/schedule.js').Grade) => void} props.onGrade
  */
 export function Flashcard({ card, subject, action, onGrade }) {
   const [isShown, setShown] = useState(false);

@@ -1,19 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { RADIUS, SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { countOf } from '../../core/text/wording.js';
-import {
-  AGAIN,
-  EASY,
-  GOOD,
-  HARD,
-  nextInterval,
-  RELEARN_MINUTES,
-} from '../../core/review/scheduler.js';
+import { AGAIN, EASY, GOOD, HARD, RELEARN_MINUTES } from '../../core/review/schedule.js';
+import { applyGrade } from '../../core/review/scheduler.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Tappable } from '../../components/ui/Tappable.js';
 
-/** @import { Grade, Schedule } from '../../core/review/scheduler.js' */
+/** @import { Grade, Schedule } from '../../core/review/schedule.js' */
 
 export const GRADES = /** @type {const} */ ([
   { grade: AGAIN, name: 'Again', color: 'vermilion' },
@@ -32,10 +27,11 @@ export const MAX_GRADE_SCALE = 1.4;
  */
 export function GradeButtons({ card, onGrade }) {
   const { colors } = useTheme();
+  const { now } = useQueueCounts();
   return (
     <View style={styles.row}>
       {GRADES.map(({ grade, name, color }) => {
-        const days = nextInterval(card, grade);
+        const days = applyGrade(card, grade, now).intervalDays;
         return (
           <Tappable
             key={grade}

@@ -1,22 +1,19 @@
 import capitalize from 'lodash/capitalize.js';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState } from 'react';
 import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Stepper } from '../../components/ui/Stepper.js';
 import { StudyPlanFields } from '../../components/lessons/StudyPlanFields.js';
 import { Toggle } from '../../components/ui/Toggle.js';
-import { resetProgress } from '../../context/deck/deckActions.js';
-import { notify } from '../../context/host/notices.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useSpeech } from '../../context/speech/SpeechProvider.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPEECH_RATE, THEMES } from '../../core/settings.js';
 import { ReminderFields } from './ReminderFields.js';
+import { ResetProgress } from './ResetProgress.js';
 
 const SPEECH_SAMPLE = 'こんにちは。日本語を勉強しましょう。';
 
@@ -25,13 +22,9 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useAppDispatch();
   const settings = useSettings();
   const { say } = useSpeech();
-  const [isAsking, setAsking] = useState(false);
 
   /** @param {Parameters<typeof changeSettings>[0]} preferences */
   const change = (preferences) => dispatch(changeSettings(preferences));
-  async function reset() {
-    if (await dispatch(resetProgress())) notify('Your progress has been reset.');
-  }
 
   return (
     <Screen title="Settings" onBack={navigation.goBack}>
@@ -95,17 +88,9 @@ export function SettingsScreen({ navigation }) {
             label="About and credits"
             onPress={() => navigation.navigate('About')}
           />
-          <Button kind="danger" label="Reset progress" onPress={() => setAsking(true)} />
+          <ResetProgress />
         </Section>
       </Page>
-      <ConfirmDialog
-        isOpen={isAsking}
-        title="Reset progress?"
-        text="This deletes all your cards, notes and reviews, your lesson, writing and reading progress, your test and practice results, your own texts and the saved news. It cannot be undone. Your settings, streak and backups stay."
-        confirmLabel="Reset"
-        onConfirm={reset}
-        onClose={() => setAsking(false)}
-      />
     </Screen>
   );
 }

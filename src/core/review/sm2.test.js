@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { local, travelTo } from '../../../testing/localTime.js';
-import { AGAIN, applyGrade, EASY, GOOD, HARD, newSchedule, nextInterval } from './scheduler.js';
+import { AGAIN, EASY, GOOD, HARD } from './schedule.js';
+import { applyGrade, newSchedule } from './scheduler.js';
 
 const NOW = Date.UTC(2027, 0, 5, 12);
 const cardWith = (fields) => ({ ...newSchedule(0), state: 'review', ...fields });
+const nextInterval = (card, grade) => applyGrade(card, grade, NOW).intervalDays;
 const after = (grades) =>
   grades.reduce((card, grade) => applyGrade(card, grade, NOW), newSchedule(0));
 
