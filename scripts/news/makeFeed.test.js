@@ -71,6 +71,20 @@ test('Atom and text files make one feed, the newest first', async () => {
   ]);
 });
 
+test('items with one link and no guid are all kept, and a date may end in JST', async () => {
+  const item = (title, text) => `<item><title>${title}</title><link>https://example.org/</link>
+    <pubDate>Tue, 05 Jan 2027 09:00:00 JST</pubDate><description>${text}</description></item>`;
+  const items = [item('天気', '雨です。'), item('天気', '雪です。'), item('電車', '雨です。')];
+  serve(rss(items.join('') + items[0]));
+  const articles = await make(server.url);
+  expect(articles.map(({ publishedAt }) => publishedAt)).toEqual(
+    Array(3).fill(Date.UTC(2027, 0, 5)),
+  );
+
+  serve(rss(items.slice(1).join('')));
+  expect(articles).toEqual(expect.arrayContaining(await make(server.url)));
+});
+
 test('a feed is read in the encoding that it declares', async () => {
   const item = `<item><title>\x89\x4a</title><description>\x89\x4a</description>${DATE}</item>`;
   serve(Buffer.from(rss(item, '<?xml version="1.0" encoding="Shift_JIS"?>'), 'latin1'));

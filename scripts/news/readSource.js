@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseFeed } from 'feedsmith';
+import { readFeedDate } from '../../src/core/news/feedDate.js';
 import {
   paragraphsText,
   plainParagraphs,
@@ -64,12 +65,19 @@ function readXml(source, bytes, contentType = '') {
     bytes.toString('latin1', 0, 200).match(/<\?xml[^>]*encoding=["']([\w-]+)/)?.[1] ??
     contentType.match(/charset="?([\w-]+)/i)?.[1] ??
     'UTF-8';
-  return entriesOf(decode(bytes, encoding, 'it')).map(
-    ({ name, title = '', paragraphs, date = '' }) => ({
-      id: idOf(source, name ?? title),
-      title,
-      paragraphs,
-      publishedAt: Date.parse(date),
+  const entries = entriesOf(decode(bytes, encoding, 'it'));
+  const byName = Map.groupBy(entries, ({ name, title }) => name ?? title ?? '');
+  return [...byName].flatMap(([name, alike]) =>
+    alike.map(({ title = '', paragraphs, date = '' }) => {
+      // Some feeds link every item to their front page, and then only the content tells them apart.
+      const content = alike.length > 1 ? [date, title, paragraphsText(paragraphs)] : [];
+      return {
+        id: idOf(source, [name, ...content].join('\n')),
+        title,
+        paragraphs,
+        // Node also reads forms of no standard, such as 2027/01/05 09:00.
+        publishedAt: readFeedDate(date) || Date.parse(date),
+      };
     }),
   );
 }

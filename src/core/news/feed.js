@@ -1,10 +1,10 @@
 /** @import { StoredArticle } from './article.js' */
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import moment from 'moment';
 import { LEVELS } from '../levels.js';
 import { cleanText, paragraphsText, rubyParagraphs } from '../reading/paragraphs.js';
 import { LONGEST_TEXT } from './article.js';
+import { readFeedDate } from './feedDate.js';
 
 export const MOST_ARTICLES = 50;
 export const MOST_FEED_BYTES = 5_000_000;
@@ -21,6 +21,9 @@ export class FeedError extends Error {}
 /** @param {unknown} value */
 const textOf = (value) => (typeof value === 'string' ? cleanText(value).trim() : '');
 
+/** Each run of space is matched once, so that a long one takes no longer than its length. @param {string} text */
+const inOneLine = (text) => text.replace(/\s+/g, (space) => (space.includes('\n') ? ' ' : space));
+
 /** @param {string} text @param {number} most */
 const fits = (text, most) => text !== '' && text.length <= most;
 
@@ -30,19 +33,19 @@ const fits = (text, most) => text !== '' && text.length <= most;
  */
 export function readItem(item) {
   const id = Number.isFinite(item?.id) ? String(item.id) : textOf(item?.id);
-  const title = textOf(item?.title).replace(/\s*\n\s*/g, ' ');
+  const title = inOneLine(textOf(item?.title));
   const ruby = textOf(item?.bodyRuby);
   const bodyRuby = fits(ruby, LONGEST_RUBY_BODY) ? ruby : null;
   const body = textOf(item?.body) || paragraphsText(rubyParagraphs(bodyRuby ?? ''));
-  const published = moment(textOf(item?.publishedAt), [moment.ISO_8601, moment.RFC_2822], true);
+  const publishedAt = readFeedDate(textOf(item?.publishedAt));
   const isGood =
     fits(id, LONGEST_ID) &&
     fits(title, LONGEST_TITLE) &&
     fits(body, LONGEST_TEXT) &&
-    published.isValid();
+    !Number.isNaN(publishedAt);
   if (!isGood) return null;
   const level = LEVELS.find((name) => name === textOf(item.level).toUpperCase()) ?? null;
-  return { id, title, body, bodyRuby, publishedAt: published.valueOf(), level };
+  return { id, title, body, bodyRuby, publishedAt, level };
 }
 
 /**

@@ -32,6 +32,33 @@ test('an item is taken as servers really write it', () => {
   ]);
 });
 
+test.each([
+  'Tue, 05 Jan 2027 09:00:00 JST',
+  '5 Jan 2027 09:00 JST',
+  '2027-01-05 09:00:00 JST',
+  'Tue, 05 Jan 2027 09:00:00 +0900 (JST)',
+  'Tue, 05 Jan 2027 09:00:00 +09:00',
+  'Friday, 05 Jan 2027 09:00:00 +0900',
+  'Mon, 04 Jan 2027 19:00:00 EST',
+  'Tue, 05 Jan 2027 00:00:00 UTC',
+])('%s is midnight in UTC', (publishedAt) => {
+  expect(read(newsItem(1, { publishedAt }))).toMatchObject([{ publishedAt: Date.UTC(2027, 0, 5) }]);
+});
+
+// Work that grew with the square of the length would take many minutes over a million.
+test.each(['id', 'title', 'body', 'publishedAt'])(
+  'a million wide spaces in its %s cost only that item',
+  (field) => {
+    const padded = newsItem(1, { [field]: `雨${'\u3000'.repeat(1_000_000)}雨` });
+    expect(read(padded, newsItem(2)).map(({ id }) => id)).toEqual(['item-2']);
+  },
+);
+
+test('a title of several lines becomes one', () => {
+  const [{ title }] = read(newsItem(1, { title: '大雨 \n\n\u3000東京\u3000大阪' }));
+  expect(title).toBe('大雨 東京\u3000大阪');
+});
+
 test('of two items with one id, the later stands', () => {
   expect(read(newsItem(1), newsItem(2, { id: 'item-1' }))).toMatchObject([
     { title: 'ニュース2番' },
