@@ -51,8 +51,11 @@ test.describe('a double tap', () => {
       await expect(learner.button('In deck')).toBeVisible();
 
       await page.goto(`${site.url}?lesson/n5-greetings`);
+      await doubleTap('Next');
+      await learner.sees('2 / 14');
       await learner.readToTheEnd();
-      await learner.press('Previous');
+      await doubleTap('Previous');
+      await learner.sees('13 / 14');
       await doubleTap('Next');
       await expect(learner.button('Finish')).toBeVisible();
       await doubleTap('Finish');

@@ -29,7 +29,7 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const [position, setPosition] = useState(resumeAt);
-  // Runs ahead of `position` while a page is being saved, so that quick taps all count.
+  // Runs ahead of `position` while a page is being saved, so that quick keys and swipes all count.
   const heading = useRef(position);
 
   const turn = useCallback(
@@ -66,7 +66,6 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
             label="Previous"
             icon={ChevronLeft}
             disabled={position === 0}
-            repeats="previous"
             onPress={() => turn(-1)}
             style={[
               styles.previous,
@@ -76,7 +75,6 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
           <Button
             label={isLast ? finishLabel : 'Next'}
             onPress={isLast ? onFinish : () => turn(1)}
-            repeats={isLast ? undefined : 'next'}
             style={styles.next}
           />
         </View>
