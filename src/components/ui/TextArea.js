@@ -1,12 +1,14 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { JAPANESE_FONT, RADIUS, SPACE, TYPE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { roomFor, TextLimit } from './TextLimit.js';
 
 /**
- * A box for several lines of text. Longer text scrolls within it.
- * @param {{ label: string, lines: number } & import('react-native').TextInputProps} props
+ * A box for several lines of text. Longer text scrolls within it. A `limit`, in characters, is stated
+ * below the box. Text past it is shown as too long, and is for the caller to refuse.
+ * @param {{ label: string, lines: number, limit?: number } & Omit<import('react-native').TextInputProps, 'maxLength'>} props
  */
-export function TextArea({ label, lines, ...rest }) {
+export function TextArea({ label, lines, limit, ...rest }) {
   const { colors, dark, textZoom, textScale } = useTheme();
   const look = {
     height: lines * TYPE.body.lineHeight * textScale + 2 * SPACE.md,
@@ -16,19 +18,24 @@ export function TextArea({ label, lines, ...rest }) {
     fontSize: TYPE.body.fontSize * textZoom,
   };
   return (
-    <TextInput
-      multiline
-      aria-label={label}
-      placeholderTextColor={colors.muted}
-      keyboardAppearance={dark ? 'dark' : 'light'}
-      textAlignVertical="top"
-      style={[styles.box, look]}
-      {...rest}
-    />
+    <View style={styles.field}>
+      <TextInput
+        maxLength={limit && roomFor(limit)}
+        multiline
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        textAlignVertical="top"
+        style={[styles.box, look]}
+        {...rest}
+      />
+      {limit !== undefined && <TextLimit text={rest.value ?? ''} limit={limit} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
   box: {
     padding: SPACE.md,
     borderWidth: 1,

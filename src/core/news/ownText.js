@@ -2,6 +2,7 @@ import truncate from 'lodash/truncate.js';
 import { cleanText } from '../reading/paragraphs.js';
 import { sentencesOf } from '../reading/sentences.js';
 import { hasJapanese } from '../text/japanese.js';
+import { charactersOver } from '../text/textLimit.js';
 import { countOf } from '../text/wording.js';
 import { LONGEST_TEXT } from './article.js';
 
@@ -15,7 +16,7 @@ const TITLE_LENGTH = 40;
 export function checkOwnText(pasted) {
   const body = cleanText(pasted).trim();
   if (!body) return { fault: 'Paste or type some Japanese first.' };
-  if ([...body].length > LONGEST_TEXT) {
+  if (charactersOver(pasted, LONGEST_TEXT)) {
     return {
       fault: `This is longer than ${countOf(LONGEST_TEXT, 'character')}. Paste it in parts.`,
     };

@@ -5,6 +5,7 @@ import { DiscardGuard } from '../../components/ui/DiscardGuard.js';
 import { TextArea } from '../../components/ui/TextArea.js';
 import { writeNote } from '../../context/deck/deckActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
+import { charactersOver } from '../../core/text/textLimit.js';
 
 const TYPING_PAUSE_MS = 400;
 const LONGEST_WAIT_MS = 2000;
@@ -50,9 +51,15 @@ export function NoteField({ card: { id, note } }) {
   const dispatch = useAppDispatch();
   const [text, setText] = useState(note ?? '');
   const [isUnsaved, setUnsaved] = useState(false);
+  // An import can bring a longer note, which must still be open to correction.
+  const [limit] = useState(Math.max(LONGEST_NOTE, [...text].length));
   const draft = useMemo(
-    () => draftFor((typed) => dispatch(writeNote(id, typed)), setUnsaved),
-    [dispatch, id],
+    () =>
+      draftFor(
+        async (typed) => !charactersOver(typed, limit) && dispatch(writeNote(id, typed)),
+        setUnsaved,
+      ),
+    [dispatch, id, limit],
   );
   useEffect(() => {
     // No timer runs while a phone has the app in the background, where it may be killed.
@@ -68,7 +75,7 @@ export function NoteField({ card: { id, note } }) {
         label="Your note"
         lines={3}
         placeholder="Shown on the back of the card"
-        maxLength={Math.max(LONGEST_NOTE, text.length)}
+        limit={limit}
         value={text}
         onChangeText={(typed) => {
           setText(typed);

@@ -89,6 +89,19 @@ describe('with one word in the deck', () => {
     expect(storedNote()).toBe('my note');
   });
 
+  test('a note past its stated limit is neither cut nor saved, until it is shortened', async () => {
+    await typeNote('𠮟'.repeat(6000));
+    await sees('Too long to save, by 1,000 characters. The limit is 5,000 characters.');
+    expect((await noteField()).props.maxLength).toBeGreaterThan('𠮟'.repeat(6000).length);
+    await press('Back');
+    await press('Cancel');
+    expect(storedNote()).toBeNull();
+
+    await fireEvent.changeText(await noteField(), '𠮟'.repeat(5000));
+    await sees('Up to 5,000 characters');
+    await waitFor(() => expect(storedNote()).toBe('𠮟'.repeat(5000)), PATIENT);
+  });
+
   test('a note that found no room is saved when its screen is left', async () => {
     await typeNote('my note');
     device.setStorageFull(true);

@@ -4,16 +4,13 @@ import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { DiscardGuard } from '../../components/ui/DiscardGuard.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { roomFor, TextLimit } from '../../components/ui/TextLimit.js';
 import { keepOwnText } from '../../context/news/newsActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { JAPANESE_FONT, RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { LONGEST_TEXT } from '../../core/news/article.js';
 import { checkOwnText } from '../../core/news/ownText.js';
-import { countOf } from '../../core/text/wording.js';
-
-/** Far past the limit, so that a huge paste is refused, not cut short, and yet stalls nothing. */
-const MOST_IN_THE_BOX = 3 * LONGEST_TEXT;
 
 /** @param {import('../../navigations/routes.js').StackProps<'OwnText'>} props */
 export function OwnTextScreen({ navigation }) {
@@ -51,17 +48,16 @@ export function OwnTextScreen({ navigation }) {
       footer={<Button label="Save and read" disabled={isSaving} onPress={save} />}
     >
       <View style={styles.form}>
-        <AppText
-          role={fault ? 'alert' : undefined}
-          variant="small"
-          maxScale={1.5}
-          color={fault ? 'vermilion' : 'muted'}
-        >
-          {fault ?? `Japanese text, up to ${countOf(LONGEST_TEXT, 'character')}`}
-        </AppText>
+        {fault ? (
+          <AppText role="alert" variant="small" maxScale={1.5} color="vermilion">
+            {fault}
+          </AppText>
+        ) : (
+          <TextLimit text={text} limit={LONGEST_TEXT} />
+        )}
         <TextInput
           aria-label="Japanese text"
-          placeholder="Paste it here"
+          placeholder="Paste some Japanese here"
           placeholderTextColor={colors.muted}
           multiline
           autoFocus
@@ -69,7 +65,7 @@ export function OwnTextScreen({ navigation }) {
             setText(typed);
             setFault(undefined);
           }}
-          maxLength={MOST_IN_THE_BOX}
+          maxLength={roomFor(LONGEST_TEXT)}
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck={false}
