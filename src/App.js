@@ -14,19 +14,20 @@ export function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StoreProvider>
         <ThemeProvider>
-          <ErrorBoundary
-            onError={logDrawingError}
-            fallbackRender={({ error, resetErrorBoundary }) => (
-              <ErrorScreen error={error} onRetry={resetErrorBoundary} />
-            )}
-          >
-            <SpeechProvider>
-              <GestureHandlerRootView>
-                <RootNavigator />
-              </GestureHandlerRootView>
-            </SpeechProvider>
-          </ErrorBoundary>
-          <NoticeHost />
+          <NoticeHost>
+            <ErrorBoundary
+              onError={logDrawingError}
+              fallbackRender={({ error, resetErrorBoundary }) => (
+                <ErrorScreen error={error} onRetry={resetErrorBoundary} />
+              )}
+            >
+              <SpeechProvider>
+                <GestureHandlerRootView>
+                  <RootNavigator />
+                </GestureHandlerRootView>
+              </SpeechProvider>
+            </ErrorBoundary>
+          </NoticeHost>
         </ThemeProvider>
       </StoreProvider>
     </SafeAreaProvider>

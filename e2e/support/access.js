@@ -5,6 +5,8 @@ import { expect, test } from './test.js';
 const SETUPS = [
   { width: 360, height: 640, colorScheme: 'light', textPercent: 100 },
   { width: 360, height: 640, colorScheme: 'dark', textPercent: 200 },
+  // The largest text at which things still stand side by side.
+  { width: 360, height: 640, colorScheme: 'light', textPercent: 137.5 },
   { width: 800, height: 360, colorScheme: 'dark', textPercent: 100 },
   { width: 430, height: 932, colorScheme: 'light', textPercent: 200 },
 ];

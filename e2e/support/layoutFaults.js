@@ -1,4 +1,4 @@
-/** Runs in the page: controls that are too small or unnamed, and text that is cut off. */
+/** Runs in the page: controls that are too small or unnamed, text that is cut off, and split words. */
 export function findLayoutFaults() {
   const TARGET = 48;
   const faults = [];
@@ -23,6 +23,13 @@ export function findLayoutFaults() {
     if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
       faults.push(`overflows: ${data}`);
     if (own.left < 0 || own.right > innerWidth + 0.5) faults.push(`off the side: ${data}`);
+    for (const { 0: word, index } of data.matchAll(/(?<!\S)[A-Za-z]{2,15}(?![^\s.,:?!])/g)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+        faults.push(`split between lines: ${word}`);
+    }
     const box = element.closest(CONTROLS)?.getBoundingClientRect();
     if (box && (own.right > box.right + 0.5 || own.bottom > box.bottom + 0.5))
       faults.push(`leaves its control: ${data}`);

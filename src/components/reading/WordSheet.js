@@ -19,6 +19,7 @@ import { highlightOf } from '../japanese/Sentence.js';
 import { AppText } from '../ui/AppText.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Message } from '../ui/Message.js';
+import { Notice } from '../ui/NoticeHost.js';
 import { isSecondTap } from '../ui/secondTap.js';
 import { OtherMatches } from './OtherMatches.js';
 import { SheetEntry } from './SheetEntry.js';
@@ -104,37 +105,40 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
           {arrow(-1, 'Previous word', ChevronLeft)}
           {arrow(1, 'Next word', ChevronRight)}
         </View>
-        <ScrollView
-          key={`${lookup.start} ${word?.id}`}
-          tabIndex={0}
-          contentContainerStyle={styles.body}
-        >
-          {words && word && (
-            <>
-              <SheetEntry
-                word={word}
-                form={lookup.candidates.find(({ id }) => id === word.id)?.form}
-                onOpen={() => {
-                  onClose();
-                  openItem(wordFace(word));
-                }}
-              />
-              <OtherMatches
-                words={words.filter((other) => other !== word)}
-                onChoose={({ id }) => setChosen({ start: lookup.start, id })}
-              />
-            </>
-          )}
-          {words?.length === 0 && (
-            <>
-              <Message
-                title="Not in the dictionary"
-                text="It may be a name, a number or a rare spelling."
-              />
-              <StarterNotice />
-            </>
-          )}
-        </ScrollView>
+        <View style={styles.fill}>
+          <ScrollView
+            key={`${lookup.start} ${word?.id}`}
+            tabIndex={0}
+            contentContainerStyle={styles.body}
+          >
+            {words && word && (
+              <>
+                <SheetEntry
+                  word={word}
+                  form={lookup.candidates.find(({ id }) => id === word.id)?.form}
+                  onOpen={() => {
+                    onClose();
+                    openItem(wordFace(word));
+                  }}
+                />
+                <OtherMatches
+                  words={words.filter((other) => other !== word)}
+                  onChoose={({ id }) => setChosen({ start: lookup.start, id })}
+                />
+              </>
+            )}
+            {words?.length === 0 && (
+              <>
+                <Message
+                  title="Not in the dictionary"
+                  text="It may be a name, a number or a rare spelling."
+                />
+                <StarterNotice />
+              </>
+            )}
+          </ScrollView>
+          <Notice />
+        </View>
         {word && (
           <View style={[styles.footer, { borderColor: colors.hairline }]}>
             <SheetToggle key={word.id} newCard={cardFor(word, sentenceAround(segments, lookup))} />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { Notice } from './NoticeHost.js';
 import { Page } from './Screen.js';
 
 /**
@@ -19,9 +20,12 @@ export function FullPage({ children }) {
         { backgroundColor: colors.background, paddingTop: top, paddingBottom: bottom },
       ]}
     >
-      <Page>
-        <View style={styles.middle}>{children}</View>
-      </Page>
+      <View style={styles.window}>
+        <Page>
+          <View style={styles.middle}>{children}</View>
+        </Page>
+        <Notice />
+      </View>
     </View>
   );
 }

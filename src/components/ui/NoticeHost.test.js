@@ -1,7 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { notify } from '../../context/host/notices.js';
-import { NoticeHost } from './NoticeHost.js';
+import { Notice, NoticeHost } from './NoticeHost.js';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -10,9 +9,9 @@ const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 
 test('a notice stays its time, whenever it follows the last', async () => {
   await render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <NoticeHost />
-    </SafeAreaInsetsContext>,
+    <NoticeHost>
+      <Notice />
+    </NoticeHost>,
   );
   for (let gap = 4990; gap <= 5500; gap += 10) {
     await act(() => notify('First'));

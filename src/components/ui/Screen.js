@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,14 +6,17 @@ import { COLUMN_WIDTH, SPACE, TOUCH_TARGET } from '../../context/theme/theme.js'
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
+import { Notice } from './NoticeHost.js';
 
 /** A pinned title that grew to 200% would leave a small phone little room for the page. */
 const MAX_TITLE_SCALE = 1.5;
 /** On a phone's side the footer stands beside the page, which needs all the height. */
 const ASIDE_WIDTH = 288;
 
-/** A browser makes room for its keyboard itself. There this view would only measure the page. */
+/** In a browser the page itself ends at the keyboard. There this view would only measure the page. */
 const AboveKeyboard = Platform.OS === 'web' ? View : KeyboardAvoidingView;
+
+const NoticeWhileInFront = () => useIsFocused() && <Notice />;
 
 /**
  * A screen's frame: title, body and pinned footer, inside the safe area and the column, and above the
@@ -54,7 +58,10 @@ export function Screen({ title, onBack, action, footer, children }) {
           {action}
         </View>
         <View style={[styles.fill, isShort && styles.sideBySide]}>
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>
+            {children}
+            <NoticeWhileInFront />
+          </View>
           {footer && (
             <View
               style={[styles.footer, { borderColor: colors.hairline }, isShort && styles.aside]}

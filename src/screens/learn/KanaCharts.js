@@ -23,7 +23,7 @@ function ChartTile({ script, onOpen }) {
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
     >
       <AppText variant="listWord">{inScript('あ', script)}</AppText>
-      <View style={styles.fill}>
+      <View>
         <AppText bold>{scriptName(script)}</AppText>
         <AppText variant="caption" color="muted">
           Chart · {percent}%
@@ -35,11 +35,10 @@ function ChartTile({ script, onOpen }) {
 
 /** @param {{ onOpen: (script: Script) => void }} props */
 export function KanaCharts({ onOpen }) {
-  const { largeText } = useTheme();
   return (
-    <View style={[styles.tiles, !largeText && styles.sideBySide]}>
+    <View style={styles.tiles}>
       {SCRIPTS.map((script) => (
-        <View key={script} style={!largeText && styles.fill}>
+        <View key={script} style={styles.grow}>
           <ChartTile script={script} onOpen={onOpen} />
         </View>
       ))}
@@ -48,9 +47,15 @@ export function KanaCharts({ onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-  sideBySide: { flexDirection: 'row' },
-  fill: { flex: 1 },
+  // Each tile is as wide as its words need, and the second goes below when the two do not fit.
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+  },
+  grow: { flexGrow: 1 },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
