@@ -54,6 +54,11 @@ test.each(['id', 'title', 'body', 'publishedAt'])(
   },
 );
 
+test('a million accents on one letter are cut short', () => {
+  const [{ title }] = read(newsItem(1, { title: `雨${'\u0301\u0316'.repeat(500_000)}` }));
+  expect(title).toHaveLength(31);
+});
+
 test('a title of several lines becomes one', () => {
   const [{ title }] = read(newsItem(1, { title: '大雨 \n\n\u3000東京\u3000大阪' }));
   expect(title).toBe('大雨 東京\u3000大阪');

@@ -14,6 +14,8 @@ export const cleanText = (text) =>
     .replace(/\r\n?|[\u2028\u2029\v\f]/g, '\n')
     .replace(/[\t ]+/g, ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cs}\uFEFF]/gu, '')
+    // Normalising a run of marks takes the square of its length, and no letter bears so many.
+    .replace(/(\p{M}{30})\p{M}+/gu, '$1')
     .normalize('NFC');
 
 /**
