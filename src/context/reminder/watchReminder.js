@@ -1,6 +1,7 @@
 import { nextReminderAt, REMINDER_TEXT } from '../../core/reminder/reminderTime.js';
 import { logError } from '../../platform/log.js';
 import { listenToReminder, setReminder } from '../../platform/reminder';
+import { refreshTimeZone } from '../../platform/timeZone.js';
 import { readSettings } from '../settings/storedSettings.js';
 
 /** @type {(() => void) | null} */
@@ -8,8 +9,10 @@ let tapListener = null;
 let isTapWaiting = false;
 
 /** @param {string} time */
-export const setReminderFor = (time) =>
-  setReminder(REMINDER_TEXT, nextReminderAt(time, Date.now()));
+export function setReminderFor(time) {
+  refreshTimeZone();
+  return setReminder(REMINDER_TEXT, nextReminderAt(time, Date.now()));
+}
 
 /** Keeps Android's reminder at its local time through a change of clocks, with the app closed. */
 async function setNextReminder() {

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { nextRecountAt } from '../../core/review/queue.js';
+import { refreshTimeZone } from '../../platform/timeZone.js';
 import { catchUpWithClock, launch } from '../launch/launchActions.js';
 import { createAppStore } from './store.js';
 import { useAppDispatch, useAppSelector } from './storeHooks.js';
@@ -11,12 +12,13 @@ import { useOnReturn } from '../host/useOnReturn.js';
 /** Timers stand still while a computer sleeps, so a long wait is taken in steps. */
 const LONGEST_WAIT_MS = 60_000;
 
-/** Keeps the counts true as time passes. */
+/** Keeps the counts true as time passes, and as the time zone changes. */
 function QueueClock() {
   const dispatch = useAppDispatch();
   const isReady = useAppSelector((state) => state.launch.phase === 'ready');
   const counts = useAppSelector((state) => state.review.counts);
   const catchUp = useCallback(() => {
+    refreshTimeZone();
     if (isReady) dispatch(catchUpWithClock());
   }, [dispatch, isReady]);
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { local, travelTo } from '../../../testing/localTime.js';
+import { rememberOffsets } from '../../../testing/native/hermesTimeZone.js';
 import { notifications } from '../../../testing/native/notifications.js';
 import {
   installApp,
@@ -100,6 +101,21 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await remindsAt('2027-03-27 19:00');
   });
 
+  test('after each flight, today and the reminder follow the new zone, which Hermes is not told of', async () => {
+    const flyTo = rememberOffsets();
+    await turnOn();
+    await press('Back');
+    for (const [zone, today, reminder] of [
+      ['Pacific/Kiritimati', /^Saturday.* 27/, '2027-03-27T19:00+14:00'],
+      ['America/New_York', /^Friday.* 26/, '2027-03-26T19:00-04:00'],
+    ]) {
+      flyTo(zone);
+      await comeBack();
+      await sees(today);
+      await waitFor(() => expect(notifications.nextTimes).toEqual([Date.parse(reminder)]), PATIENT);
+    }
+  });
+
   test('with permission withdrawn later, the switch goes off on return', async () => {
     await turnOn();
     notifications.withdrawPermission();
@@ -132,4 +148,18 @@ test('on Android, turning off only the reminder’s channel counts as a refusal'
   await flipSwitch();
   await sees(/Notifications are off/);
   await letAppRest();
+});
+
+test('on Android, a reminder that comes after a flight sets the next by the new zone', async () => {
+  travelTo('Europe/Berlin');
+  setClock('2027-03-26 12:00');
+  await installApp('android');
+  await press('Settings');
+  const flyTo = rememberOffsets();
+  await turnOn();
+  await closeApp();
+  setClock('2027-03-26 19:01');
+  flyTo('Asia/Tokyo');
+  await notifications.deliver();
+  expect(notifications.nextTimes).toEqual([Date.parse('2027-03-27T19:00+09:00')]);
 });
