@@ -104,6 +104,14 @@ test('every class of React Native that a library imports on Android still exists
   assert.deepEqual(missing, []);
 });
 
+test("the reminders' core comes from its own folder alone, at the version that is there", () => {
+  const folder = 'node_modules/@notifee/react-native/android';
+  const gradle = read(`${folder}/build.gradle`);
+  const [version] = found(gradle, /group: 'app\.notifee', name:'core', version: '(.*)'/);
+  assert.ok(existsSync(`${folder}/libs/app/notifee/core/${version}/core-${version}.aar`), version);
+  assert.match(gradle, /exclusiveContent \{[^]*android\/libs"[^]*includeGroup "app\.notifee"/);
+});
+
 test('the privacy manifest gives a reason for each such call in a library, and collects nothing', () => {
   const manifest = read('ios/Kotoba/PrivacyInfo.xcprivacy');
   const declared = found(manifest, /NSPrivacyAccessedAPICategory(\w+)/);

@@ -43,3 +43,14 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await expect(saveFile(FILE)).rejects.toThrow('No space left');
   });
 });
+
+test.each([
+  ['the phone’s own storage, over a longer file', ['w', 'wt', 'rwt'], 20],
+  ['a drive that refuses "wt", over a longer file', ['w', 'rwt'], 20],
+  ['a drive that only streams', ['w'], 0],
+])('on Android a file is saved exactly to %s', async (_, acceptedModes, length) => {
+  device.reset('android');
+  Object.assign(fileDialogs, { acceptedModes, existing: Buffer.alloc(length, 1) });
+  await saveFile(FILE);
+  expect(fileDialogs.saved[0].bytes).toEqual(Buffer.from(BYTES));
+});

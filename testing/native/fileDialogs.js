@@ -1,8 +1,14 @@
+import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { rejection } from './bridge.js';
 
 const CACHE = '/app data/Caches';
 const DOCUMENTS = '/app data/Documents';
+
+/** The modes in which the patched library tries to open the file that it saves to, in their order. */
+const WRITE_MODES = readFileSync('patches/@react-native-documents+picker+12.1.0.patch', 'utf8')
+  .match(/^\+.*/gm)
+  .flatMap((line) => [...line.matchAll(/"(r?wt?)"/g)].map(([, mode]) => mode));
 
 const fresh = () => ({
   /** The file that the next "open" dialog chooses, as `{ name, bytes }`. Null cancels it. */
@@ -10,6 +16,10 @@ const fresh = () => ({
   cancelsSave: false,
   /** Whether the place that is chosen to save to has no room. */
   full: false,
+  /** On Android, the modes that the app which holds that place accepts. */
+  acceptedModes: ['w', 'wt', 'rwt'],
+  /** What the file that is chosen to save to holds already. */
+  existing: Buffer.alloc(0),
   /** Every file saved through the dialog, as `{ name, bytes }`. */
   saved: [],
   /** The app's own files and what it was allowed to read, by path or content URI. */
@@ -34,9 +44,18 @@ function read(path) {
   return bytes;
 }
 
+/** From Android 10 on, a file that is opened without "t" keeps whatever is not written over. */
+function overExisting(bytes) {
+  const mode = WRITE_MODES.find((tried) => fileDialogs.acceptedModes.includes(tried));
+  if (!mode) throw rejection('EUNSPECIFIED', `Unsupported mode: ${WRITE_MODES.at(-1)}`);
+  if (mode.includes('t')) return bytes;
+  return Buffer.concat([bytes, fileDialogs.existing.subarray(bytes.length)]);
+}
+
 function copyOut(uri, name) {
   if (fileDialogs.full) throw rejection('EUNSPECIFIED', 'ENOSPC (No space left on device)');
-  fileDialogs.saved.push({ name, bytes: read(decodeURI(new URL(uri).pathname)) });
+  const bytes = read(decodeURI(new URL(uri).pathname));
+  fileDialogs.saved.push({ name, bytes: Platform.OS === 'android' ? overExisting(bytes) : bytes });
   return [{ uri: `content://documents/${fileDialogs.saved.length}`, name, error: null }];
 }
 
