@@ -2,6 +2,7 @@
 import './firstVisit.js';
 import { AppRegistry } from 'react-native';
 import { App } from '../src/App.js';
+import { keepAboveKeyboard } from './keyboard.js';
 import { keepForOffline } from './offline.js';
 
 AppRegistry.registerComponent('Kotoba', () => App);
@@ -9,4 +10,5 @@ AppRegistry.runApplication(
   'Kotoba',
   /** @type {any} */ ({ rootTag: document.getElementById('root') }),
 );
+keepAboveKeyboard();
 keepForOffline();

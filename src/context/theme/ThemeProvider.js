@@ -11,12 +11,16 @@ const LARGE_TEXT = 1.4;
 /** A window lower than this and wider is a phone on its side. */
 const SHORT_WINDOW = 520;
 
+/** A window lower than this is a small phone, where a page must be tight to fit between its bars. */
+const LOW_WINDOW = 720;
+
 const ThemeContext = createContext({
   ...LIGHT,
   textZoom,
   textScale: textZoom,
   largeText: false,
   isShort: false,
+  isLow: false,
 });
 
 export const useTheme = () => useContext(ThemeContext);
@@ -29,6 +33,7 @@ export function ThemeProvider({ children }) {
   const { fontScale, width, height } = useWindowDimensions();
   const textScale = fontScale * textZoom;
   const isShort = height < SHORT_WINDOW && width > SHORT_WINDOW;
+  const isLow = height < LOW_WINDOW;
   const theme = useMemo(
     () => ({
       ...(dark ? DARK : LIGHT),
@@ -36,8 +41,9 @@ export function ThemeProvider({ children }) {
       textScale,
       largeText: textScale >= LARGE_TEXT,
       isShort,
+      isLow,
     }),
-    [dark, textScale, isShort],
+    [dark, textScale, isShort, isLow],
   );
 
   const { background } = theme.colors;

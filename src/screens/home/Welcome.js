@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
@@ -10,10 +11,15 @@ import { StudyPlanFields } from '../../components/lessons/StudyPlanFields.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
+
+const PROMISE =
+  'Learn words in short lessons, then review each one just before you would forget it.';
 
 export function Welcome() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { isLow } = useTheme();
   const settings = useSettings();
   /** Each answer is saved at once, since the tabs lead away from here. @param {(stored: typeof settings) => Partial<typeof settings>} change */
   const answer = (change) =>
@@ -28,14 +34,15 @@ export function Welcome() {
         />
       }
     >
-      <Page>
-        <View style={styles.greeting}>
-          <Headword text="ようこそ" />
-          <Message
-            title="A few words every day"
-            text="Learn words in short lessons, then review each one just before you would forget it."
-          />
-        </View>
+      <Page contentContainerStyle={[styles.page, isLow && styles.lowPage]}>
+        {isLow ? (
+          <AppText color="muted">{PROMISE}</AppText>
+        ) : (
+          <View style={styles.greeting}>
+            <Headword text="ようこそ" />
+            <Message title="A few words every day" text={PROMISE} />
+          </View>
+        )}
         <SettingRow
           stacked
           label="Can you read hiragana and katakana?"
@@ -59,4 +66,8 @@ export function Welcome() {
   );
 }
 
-const styles = StyleSheet.create({ greeting: { paddingTop: SPACE.sm } });
+const styles = StyleSheet.create({
+  page: { gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.xs },
+  lowPage: { gap: SPACE.lg },
+  greeting: { paddingTop: SPACE.sm },
+});
