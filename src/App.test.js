@@ -19,6 +19,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Speak the word');
     await waitFor(() => expect(device.speaking).toHaveLength(1), PATIENT);
     device.failSpeech();
+    await sees('The voice failed or was interrupted. Try it again.');
     await press('Add to flashcards');
     await sees('In deck');
     expect(device.spoken).toEqual([{ text: '食べる', language: 'ja-JP', speed: 1 }]);

@@ -80,7 +80,10 @@ export const installVoices = (page, voices) =>
       }
     };
     speechSynthesis.getVoices = () => window.voices;
-    speechSynthesis.speak = (utterance) => window.spoken.push(utterance);
+    speechSynthesis.speak = (utterance) => {
+      window.spoken.push(utterance);
+      utterance.onstart();
+    };
   }, voices);
 
 export const JAPANESE_VOICE = { lang: 'ja-JP', localService: true };

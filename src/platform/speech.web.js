@@ -1,8 +1,25 @@
 import { mostNatural } from './speechVoices.js';
 
 const VOICE_LIST_WAIT_MS = 1000;
+/** A browser may drop speech with no event at all. A voice that works has begun by then. */
+const START_WAIT_MS = 4000;
 
 const synthesis = /** @type {SpeechSynthesis | undefined} */ (window.speechSynthesis);
+
+/**
+ * On iOS a page's speech is dropped until some has been asked for within a tap. Much of ours comes later:
+ * after a read, a stroke or a time-out. So the first tap asks for a silence.
+ */
+function allowSpeech() {
+  if (synthesis?.speaking) return;
+  synthesis?.speak(Object.assign(new SpeechSynthesisUtterance(''), { volume: 0 }));
+  stopSpeaking();
+}
+// Only WebKit has this event.
+if (synthesis && 'GestureEvent' in window) {
+  for (const type of ['click', 'keydown'])
+    addEventListener(type, allowSpeech, { capture: true, once: true });
+}
 
 /** Remote voices are left out: they need the network, and send the text to another host. */
 function findVoice() {
@@ -42,8 +59,15 @@ export async function speak(text, rate) {
     lang: 'ja-JP',
   });
   return new Promise((resolve) => {
-    utterance.onend = () => resolve(true);
-    utterance.onerror = () => resolve(false);
+    const giveUp = setTimeout(() => end(false), START_WAIT_MS);
+    /** @param {boolean} finished */
+    function end(finished) {
+      clearTimeout(giveUp);
+      resolve(finished);
+    }
+    utterance.onstart = () => clearTimeout(giveUp);
+    utterance.onend = () => end(true);
+    utterance.onerror = () => end(false);
     synthesis.speak(utterance);
   });
 }

@@ -34,3 +34,55 @@ test.each([
 test('speech that fails is not finished', async () => {
   expect((await speakAmong([KYOKO], 'onerror')).finished).toBe(false);
 });
+
+describe('in Safari on iOS, after WebKit’s SpeechSynthesis.cpp', () => {
+  let speech, heard, tap;
+  beforeEach(() => {
+    jest.useFakeTimers();
+    const page = new EventTarget();
+    let [isInTap, isAllowed] = [false, false];
+    heard = [];
+    Object.assign(globalThis, {
+      GestureEvent: class {},
+      addEventListener: page.addEventListener.bind(page),
+      SpeechSynthesisUtterance: class {
+        constructor(text) {
+          this.text = text;
+        }
+      },
+      speechSynthesis: {
+        getVoices: () => [{ ...KYOKO, lang: 'ja-JP', localService: true }],
+        cancel() {},
+        speak(utterance) {
+          isAllowed ||= isInTap;
+          if (!isAllowed || !utterance.text) return;
+          heard.push(utterance.text);
+          utterance.onstart();
+          setTimeout(utterance.onend, 20_000);
+        },
+      },
+    });
+    tap = () => {
+      isInTap = true;
+      page.dispatchEvent(new Event('click'));
+      isInTap = false;
+    };
+    jest.isolateModules(() => (speech = require('./speech.web.js')));
+  });
+  afterEach(() => jest.useRealTimers());
+
+  async function speakToTheEnd() {
+    const finished = speech.speak('ねこ', 1);
+    jest.runAllTimers();
+    return { finished: await finished, heard };
+  }
+
+  test('speech that no tap began is heard, once anything has been tapped', async () => {
+    tap();
+    expect(await speakToTheEnd()).toEqual({ finished: true, heard: ['ねこ'] });
+  });
+
+  test('speech that is dropped without a word counts as failed', async () => {
+    expect(await speakToTheEnd()).toEqual({ finished: false, heard: [] });
+  });
+});

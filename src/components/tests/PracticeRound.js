@@ -1,12 +1,15 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeys } from '../../context/host/useKeys.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { recordAnswer } from '../../context/tests/roundActions.js';
-import { answerRound, roundResult, startRound } from '../../core/tests/round.js';
+import { SPACE } from '../../context/theme/theme.js';
+import { answerRound, roundResult, startRound, withoutListening } from '../../core/tests/round.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { QuestionView } from './QuestionView.js';
+import { VoiceFailure } from './VoiceFailure.js';
 
 /** @import { Chosen, Question } from '../../core/tests/question.js' */
 
@@ -24,6 +27,7 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
   const [round, setRound] = useState(() => startRound(questions));
   const [turn, setTurn] = useState(0);
   const [chosen, setChosen] = useState(/** @type {Chosen | undefined} */ (undefined));
+  const [isSilent, setSilent] = useState(false);
   const [{ question, isRepeat }] = round.waiting;
   const isRight = chosen === question.answer;
   const left = round.waiting.length - Number(isRight);
@@ -43,35 +47,64 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
   }
   useKeys(chosen === undefined ? {} : { ' ': goOn });
 
+  function leaveListeningOut() {
+    const rest = withoutListening(round);
+    if (rest.waiting.length === 0) return onDone(roundResult(rest));
+    setRound(rest);
+    setSilent(false);
+  }
+
+  // The verdict stands beside the button, so that a small phone has room for all the options.
   const footer = (
-    <>
+    <View style={styles.footer}>
       <AppText
         role="status"
         variant="small"
         bold
-        centered
         maxScale={1.4}
         color={chosen === undefined ? 'muted' : isRight ? 'green' : 'vermilion'}
+        style={styles.verdict}
       >
         {chosen === undefined && (isRepeat ? 'One more try' : ' ')}
         {chosen !== undefined && (isRight ? 'Correct' : 'Not yet. It will come again.')}
       </AppText>
       {chosen === undefined ? (
-        <Button kind="plain" label="I don’t know" onPress={() => choose(null)} />
+        <Button
+          kind="plain"
+          label="I don’t know"
+          onPress={() => choose(null)}
+          style={styles.button}
+        />
       ) : (
-        <Button label="Continue" onPress={goOn} />
+        <Button label="Continue" onPress={goOn} style={styles.button} />
       )}
-    </>
+    </View>
   );
   return (
     <QuestionScreen
       title={title}
       onBack={onBack}
-      footer={footer}
+      footer={!isSilent && footer}
       place={`${left} to go`}
       percent={(100 * (round.total - left)) / round.total}
     >
-      <QuestionView key={turn} question={question} chosen={chosen} onChoose={choose} />
+      {isSilent ? (
+        <VoiceFailure onRetry={() => setSilent(false)} onLeaveOut={leaveListeningOut} />
+      ) : (
+        <QuestionView
+          key={turn}
+          question={question}
+          chosen={chosen}
+          onChoose={choose}
+          onSilence={() => setSilent(true)}
+        />
+      )}
     </QuestionScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  verdict: { flexGrow: 1, flexBasis: '35%' },
+  button: { flexGrow: 1, minWidth: '50%' },
+});

@@ -1,5 +1,5 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpeech } from '../../context/speech/SpeechProvider.js';
 import { SPACE, TOUCH_TARGET } from '../../context/theme/theme.js';
@@ -29,25 +29,34 @@ const Word = ({ text }) =>
     <Headword text={text} />
   );
 
-/** @param {{ text: string }} props */
-function Listen({ text }) {
+/** @param {{ text: string, onSilence?: () => void }} props */
+function Listen({ text, onSilence }) {
   const { say } = useSpeech();
-  useEffect(() => void say(text), [say, text]);
+  const wasHeard = useRef(false);
+  async function play() {
+    if (await say(text, wasHeard.current ? undefined : onSilence)) wasHeard.current = true;
+  }
+  const playAtOnce = useEffectEvent(play);
+  useEffect(() => void playAtOnce(), [text]);
   return (
     <Button
       kind="secondary"
       icon={Volume2}
       label="Play again"
-      onPress={() => say(text)}
+      onPress={play}
       style={styles.listen}
     />
   );
 }
 
-/** @param {{ prompt: import('../../core/tests/question.js').Prompt }} props */
-export function PromptView({ prompt }) {
+/**
+ * @param {object} props
+ * @param {import('../../core/tests/question.js').Prompt} props.prompt
+ * @param {() => void} [props.onSilence] Called if it is only spoken, and could not be heard.
+ */
+export function PromptView({ prompt, onSilence }) {
   const { picture, word, reading, lines, english, note, speech } = prompt;
-  if (speech && isSpokenOnly(prompt)) return <Listen text={speech} />;
+  if (speech && isSpokenOnly(prompt)) return <Listen text={speech} onSilence={onSilence} />;
   return (
     <>
       {picture && <Picture svg={picture} label="The picture" size={PICTURE_SIZE} />}

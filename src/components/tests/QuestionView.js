@@ -22,10 +22,11 @@ const MARKS = /** @type {const} */ ({
  * @param {import('../../core/tests/question.js').Question} props.question
  * @param {string} [props.lead] A line above the question, such as the name of its section.
  * @param {(place: number) => void} props.onChoose
+ * @param {() => void} [props.onSilence] Called if it is only spoken, and could not be heard.
  * @param {import('../../core/tests/question.js').Chosen} [props.chosen] Once given, the answer shows.
  */
-export function QuestionView({ question, lead, onChoose, chosen }) {
-  const { colors, isShort } = useTheme();
+export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
+  const { colors, isShort, isLow } = useTheme();
   const { ask, prompt, solution = prompt, options, answer } = question;
   const isOpen = chosen === undefined;
   /** @param {number} place */
@@ -35,25 +36,26 @@ export function QuestionView({ question, lead, onChoose, chosen }) {
   /** @param {number} place */
   const markOf = (place) =>
     (!isOpen && place === answer && MARKS.right) || (place === chosen && MARKS.wrong) || null;
+  const stack = isLow ? styles.lowStack : styles.stack;
   return (
-    <Page contentContainerStyle={styles.page}>
+    <Page contentContainerStyle={[styles.page, isLow && styles.lowPage]}>
       {lead && (
         <AppText role="status" variant="small" color="muted" bold centered>
           {lead}
         </AppText>
       )}
-      <View style={[styles.body, isShort && styles.sideBySide]}>
-        <Panel style={[styles.panel, isShort && styles.half]}>
+      <View style={[styles.body, isLow && styles.lowBody, isShort && styles.sideBySide]}>
+        <Panel style={[styles.panel, isLow && styles.lowPanel, isShort && styles.half]}>
           {(isOpen || solution === prompt) && (
             <AppText role="heading" aria-level={2} variant="small" color="muted" centered>
               {ask}
             </AppText>
           )}
-          <View testID="prompt" style={styles.stack}>
-            <PromptView prompt={isOpen ? prompt : solution} />
+          <View testID="prompt" style={stack}>
+            <PromptView prompt={isOpen ? prompt : solution} onSilence={onSilence} />
           </View>
         </Panel>
-        <View role="group" aria-label="Options" style={[styles.stack, isShort && styles.half]}>
+        <View role="group" aria-label="Options" style={[stack, isShort && styles.half]}>
           {options.map((option, place) => {
             const mark = markOf(place);
             const borderColor = colors[mark?.color ?? (isOpen ? 'outline' : 'hairline')];
@@ -89,6 +91,10 @@ const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: 0, justifyContent: 'center' },
   panel: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm },
   stack: { gap: SPACE.sm },
+  lowPage: { gap: SPACE.xs, paddingTop: 0, paddingBottom: SPACE.sm },
+  lowBody: { gap: SPACE.sm },
+  lowPanel: { gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
+  lowStack: { gap: SPACE.xs },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

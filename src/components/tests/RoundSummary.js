@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { countOf } from '../../core/text/wording.js';
 import { Button } from '../ui/Button.js';
 import { Figures } from '../ui/Figures.js';
 import { Message } from '../ui/Message.js';
@@ -17,7 +18,12 @@ import { SolutionLine } from './SolutionLine.js';
  * @param {() => void} props.onBack
  * @param {React.ReactNode} [props.children] A button that leads on, in place of Done.
  */
-export function RoundSummary({ title, result: { total, right, missed }, onBack, children }) {
+export function RoundSummary({
+  title,
+  result: { total, right, missed, unheard },
+  onBack,
+  children,
+}) {
   const { colors } = useTheme();
   return (
     <Screen
@@ -26,7 +32,14 @@ export function RoundSummary({ title, result: { total, right, missed }, onBack, 
       footer={children ?? <Button label="Done" onPress={onBack} />}
     >
       <Page>
-        <Message title={missed.length ? 'Round finished' : 'Right every time'}>
+        <Message
+          title={missed.length || unheard ? 'Round finished' : 'Right every time'}
+          text={
+            unheard
+              ? `The voice failed, so this leaves out ${countOf(unheard, 'listening question')}.`
+              : undefined
+          }
+        >
           <Panel>
             <Figures
               figures={[

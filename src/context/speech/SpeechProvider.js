@@ -17,7 +17,7 @@ import { useAppSelector } from '../store/storeHooks.js';
 /**
  * @typedef {object} Voice
  * @property {boolean} hasVoice
- * @property {(speakerId: string, text: string) => Promise<boolean>} sayFor
+ * @property {(speakerId: string, text: string, onSilence?: () => void) => Promise<boolean>} sayFor
  * @property {(speakerId: string) => void} stopFor
  */
 
@@ -25,12 +25,17 @@ const SpeechContext = createContext(/** @type {Voice} */ ({}));
 
 /**
  * Speech that stops when the component goes or its screen is left. `say` resolves once it has ended:
- * with true, unless it failed, was stopped or cut off by other speech, or had no voice.
+ * with true, unless it failed, was stopped or cut off by other speech, or had no voice. The learner is told
+ * of a failed or missing voice, unless `onSilence` is given to deal with it.
  */
 export function useSpeech() {
   const { hasVoice, sayFor, stopFor } = useContext(SpeechContext);
   const id = useId();
-  const say = useCallback((/** @type {string} */ text) => sayFor(id, text), [id, sayFor]);
+  const say = useCallback(
+    (/** @type {string} */ text, /** @type {(() => void) | undefined} */ onSilence = undefined) =>
+      sayFor(id, text, onSilence),
+    [id, sayFor],
+  );
   const stop = useCallback(() => stopFor(id), [id, stopFor]);
   useFocusEffect(useCallback(() => stop, [stop]));
   return { hasVoice, say, stop };
@@ -63,14 +68,16 @@ export function SpeechProvider({ children }) {
 
   const voice = useMemo(() => {
     /** @type {Voice['sayFor']} */
-    async function sayFor(speakerId, text) {
+    async function sayFor(speakerId, text, onSilence) {
       const speech = (playing.current = { speakerId });
-      if (!hasVoice && !(await lookForVoice())) {
-        notify('Install a Japanese voice in system settings');
-        return false;
-      }
-      const finished = playing.current === speech && (await speak(text, rate));
-      return finished && playing.current === speech;
+      const isWanted = () => playing.current === speech;
+      const canSpeak = hasVoice || (await lookForVoice());
+      const finished = canSpeak && isWanted() && (await speak(text, rate));
+      if (finished || !isWanted()) return finished && isWanted();
+      if (onSilence) onSilence();
+      else if (canSpeak) notify('The voice failed or was interrupted. Try it again.');
+      else notify('Install a Japanese voice in system settings');
+      return false;
     }
     return { hasVoice, sayFor, stopFor };
   }, [hasVoice, lookForVoice, rate, stopFor]);

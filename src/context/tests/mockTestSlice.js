@@ -13,6 +13,7 @@ import { SECONDS_A_QUESTION } from '../../core/tests/mockTest.js';
  * @property {Chosen[]} chosen One for each question that is over.
  * @property {number | null} deadline Of the present question, in a timed test.
  * @property {number | null} timedOutAt When the question before it ran out, if it did.
+ * @property {boolean} isSilent Whether the present question could not be heard. Its timer waits.
  */
 
 /** A tap this soon after a time-out was meant for the question that has gone. */
@@ -31,6 +32,7 @@ const slice = createSlice({
       chosen: [],
       deadline: deadlineFrom(test.setup, now),
       timedOutAt: null,
+      isSilent: false,
     }),
 
     /**
@@ -40,6 +42,7 @@ const slice = createSlice({
      */
     questionEnded(test, { payload: { position, chosen, now } }) {
       if (!test || position !== test.chosen.length || position === test.questions.length) return;
+      if (test.isSilent) return;
       if (test.timedOutAt !== null && Math.abs(now - test.timedOutAt) < LATE_TAP_MS) return;
       const isLate = chosen === null || (test.deadline !== null && now >= test.deadline);
       test.chosen.push(isLate ? null : chosen);
@@ -47,9 +50,28 @@ const slice = createSlice({
       test.deadline = deadlineFrom(test.setup, now);
     },
 
+    /** @param {TestInProgress | null} test */
+    voiceFailed(test) {
+      if (test) Object.assign(test, { isSilent: true, deadline: null, timedOutAt: null });
+    },
+
+    /**
+     * Asks the present question afresh, or the next one once all listening has been taken out.
+     * @param {TestInProgress | null} test
+     * @param {PayloadAction<{ canListen: boolean, now: number }>} action
+     */
+    silenceEnded(test, { payload: { canListen, now } }) {
+      if (!test?.isSilent) return;
+      const isKept = test.questions.map(({ type }) => canListen || type !== 'listening');
+      test.questions = test.questions.filter((_, at) => isKept[at]);
+      test.chosen = test.chosen.filter((_, at) => isKept[at]);
+      test.isSilent = false;
+      test.deadline = deadlineFrom(test.setup, now);
+    },
+
     testClosed: () => null,
   },
 });
 
-export const { testBegun, questionEnded, testClosed } = slice.actions;
+export const { testBegun, questionEnded, voiceFailed, silenceEnded, testClosed } = slice.actions;
 export const mockTestReducer = slice.reducer;

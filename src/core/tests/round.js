@@ -1,4 +1,5 @@
-import { remixed } from './question.js';
+import partition from 'lodash/partition.js';
+import { isSpokenOnly, remixed } from './question.js';
 
 /**
  * @import { Chosen, Question, Random } from './question.js'
@@ -8,8 +9,9 @@ import { remixed } from './question.js';
  * @property {{ question: Question, isRepeat: boolean }[]} waiting The first is being asked.
  * @property {number} total
  * @property {Question[]} missed Those that were wrong the first time.
+ * @property {number} unheard How many were left out unasked, since the voice failed.
  *
- * @typedef {{ total: number, right: number, missed: Question[] }} RoundResult By first answers.
+ * @typedef {{ total: number, right: number, missed: Question[], unheard: number }} RoundResult By first answers.
  */
 
 /** @param {Question[]} questions @returns {Round} */
@@ -17,6 +19,7 @@ export const startRound = (questions) => ({
   waiting: questions.map((question) => ({ question, isRepeat: false })),
   total: questions.length,
   missed: [],
+  unheard: 0,
 });
 
 /**
@@ -34,5 +37,19 @@ export function answerRound(round, chosen, random) {
   };
 }
 
+/** Drops what can only be heard. A question that has had its first answer still counts. @param {Round} round @returns {Round} */
+export function withoutListening(round) {
+  const [spoken, waiting] = partition(round.waiting, ({ question }) =>
+    isSpokenOnly(question.prompt),
+  );
+  const unheard = spoken.filter(({ isRepeat }) => !isRepeat).length;
+  return { ...round, waiting, total: round.total - unheard, unheard };
+}
+
 /** @param {Round} round @returns {RoundResult} */
-export const roundResult = ({ total, missed }) => ({ total, right: total - missed.length, missed });
+export const roundResult = ({ total, missed, unheard }) => ({
+  total,
+  right: total - missed.length,
+  missed,
+  unheard,
+});

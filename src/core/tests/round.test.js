@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { seededRandom } from '../../../scripts/chance/seededRandom.js';
-import { answerRound, roundResult, startRound } from './round.js';
+import { answerRound, roundResult, startRound, withoutListening } from './round.js';
 
 const questionOn = (name) => ({ ask: name, options: [name, 'x', 'y', 'z'], answer: 0 });
 
@@ -23,4 +23,12 @@ test('a round ends once each question is right, and counts only first answers', 
     }),
     { seed: 1, numRuns: 50 },
   );
+});
+
+test('listening that is left out is not counted, unless it had been answered', () => {
+  const prompts = [{ speech: 'あ' }, { speech: 'い' }, { word: 'う', speech: 'う' }];
+  const begun = startRound(prompts.map((prompt) => ({ ...questionOn('a'), prompt })));
+  const round = withoutListening(answerRound(begun, null, Math.random));
+  expect(round.waiting).toMatchObject([{ question: { prompt: { word: 'う' } } }]);
+  expect(roundResult(round)).toMatchObject({ total: 2, right: 1, unheard: 1 });
 });

@@ -2,13 +2,19 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { QuestionScreen } from '../../components/tests/QuestionScreen.js';
 import { QuestionView } from '../../components/tests/QuestionView.js';
+import { VoiceFailure } from '../../components/tests/VoiceFailure.js';
 import { Button } from '../../components/ui/Button.js';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { useAppDispatch, useAppSelector } from '../../context/store/storeHooks.js';
 import { discardTest, finishTest } from '../../context/tests/mockTestActions.js';
-import { questionEnded, testClosed } from '../../context/tests/mockTestSlice.js';
+import {
+  questionEnded,
+  silenceEnded,
+  testClosed,
+  voiceFailed,
+} from '../../context/tests/mockTestSlice.js';
 import { trackName } from '../../core/lessons/tracks.js';
 import { partName } from '../../core/tests/mockTest.js';
 import { Countdown } from './Countdown.js';
@@ -23,7 +29,7 @@ import { Countdown } from './Countdown.js';
 /** @param {{ test: TestInProgress, navigation: Props['navigation'] }} props */
 function Sitting({ test, navigation }) {
   const dispatch = useAppDispatch();
-  const { attemptId, setup, questions, chosen, deadline, timedOutAt } = test;
+  const { attemptId, setup, questions, chosen, deadline, timedOutAt, isSilent } = test;
   const [wayOut, setWayOut] = useState(/** @type {NavigationAction | null} */ (null));
   const [saving, setSaving] = useState(/** @type {'due' | 'failed' | 'done'} */ ('due'));
   const position = chosen.length;
@@ -42,6 +48,8 @@ function Sitting({ test, navigation }) {
   /** @param {import('../../core/tests/question.js').Chosen} place */
   const end = (place) =>
     !wayOut && dispatch(questionEnded({ position, chosen: place, now: Date.now() }));
+  /** @param {boolean} canListen */
+  const goOn = (canListen) => dispatch(silenceEnded({ canListen, now: Date.now() }));
   async function leave() {
     if (wayOut) navigation.dispatch(wayOut);
     await dispatch(discardTest(attemptId));
@@ -71,14 +79,22 @@ function Sitting({ test, navigation }) {
         )
       }
     >
-      {saving === 'failed' ? (
+      {saving === 'failed' && (
         <Page>
           <Message title="Your result is not saved yet" text="Your answers are still here.">
             <Button label="Save again" onPress={save} />
           </Message>
         </Page>
-      ) : (
-        <QuestionView key={shown} question={question} lead={lead || undefined} onChoose={end} />
+      )}
+      {isSilent && <VoiceFailure onRetry={() => goOn(true)} onLeaveOut={() => goOn(false)} />}
+      {saving !== 'failed' && !isSilent && (
+        <QuestionView
+          key={shown}
+          question={question}
+          lead={lead || undefined}
+          onChoose={end}
+          onSilence={() => dispatch(voiceFailed())}
+        />
       )}
       <ConfirmDialog
         isOpen={wayOut !== null}
