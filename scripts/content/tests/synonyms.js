@@ -1,19 +1,13 @@
 /** @import { BuildEntry } from '../mergeEntries.js' */
 import _ from 'lodash';
+import { isEverydayWord } from '../../../src/core/dictionary/entry.js';
 import { stemsOf } from '../../../src/core/text/englishWords.js';
+import { bareGloss } from '../../../src/core/tests/foils.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 
 /** Dates and counts share most of their words, and yet make the best wrong options for each other. */
 const NUMBER =
   /^(?:one|two|three|four|five|six|seven|eight|nine|ten|first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|twentieth)(?= of the month| \(things)/;
-
-/** @param {string} gloss */
-const bare = (gloss) =>
-  gloss
-    .toLowerCase()
-    .replace(/\s*\([^)]*\)/g, '')
-    .replace(/^(?:to be|to|an?|the) |[.!?]+$/g, '')
-    .trim();
 
 /** @param {Iterable<string>} some @param {Set<string>} others */
 function meet(some, others) {
@@ -30,26 +24,30 @@ function meet(some, others) {
 export function synonymJudge(entries) {
   const taught = new Map(_.filter(entries, 'level').map((entry) => [entry.id, entry]));
   const byHeadword = Map.groupBy(entries, ({ headword }) => headword);
-  const byReading = Map.groupBy(taught.values(), ({ reading }) => toHiragana(reading));
+  const byReading = Map.groupBy(entries.filter(isEverydayWord), ({ reading }) =>
+    toHiragana(reading),
+  );
   /** @param {BuildEntry} entry */
-  const courseGlosses = (entry) => `${entry.courseMeaning}`.split('; ').map(bare);
+  const courseGlosses = (entry) => `${entry.courseMeaning}`.split('; ').map(bareGloss);
 
   /** @type {Map<string, Set<string>>} */
   const related = new Map([...taught.values()].flatMap(courseGlosses).map((g) => [g, new Set()]));
-  const senses = entries.flatMap((entry) => entry.senses.map(({ glosses }) => glosses.map(bare)));
+  const senses = entries.flatMap((entry) =>
+    entry.senses.map(({ glosses }) => glosses.map(bareGloss)),
+  );
   for (const glosses of [...senses, ...[...taught.values()].map(courseGlosses)]) {
     for (const gloss of glosses) glosses.forEach((other) => related.get(gloss)?.add(other));
   }
 
   const profileOf = _.memoize((/** @type {number} */ id) => {
     const entry = /** @type {BuildEntry} */ (taught.get(id));
-    // Seen without furigana, or only heard, a word may be taken for any of these.
+    // Seen without furigana or in kana, or only heard, a word may be taken for any of these.
     const alike = [byHeadword.get(entry.headword), byReading.get(toHiragana(entry.reading))];
     const glosses = alike
       .flatMap((same) => same ?? [])
       .flatMap((word) => [..._.flatMap(word.senses, 'glosses'), word.courseMeaning ?? ''])
-      .flatMap((gloss) => gloss.split('; ').map(bare));
-    const firstSense = entry.senses[0].glosses.map(bare);
+      .flatMap((gloss) => gloss.split('; ').map(bareGloss));
+    const firstSense = entry.senses[0].glosses.map(bareGloss);
     return {
       forms: new Set([...entry.spellings, ...entry.readings].map(({ text }) => toHiragana(text))),
       glosses: new Set(_.compact(glosses)),

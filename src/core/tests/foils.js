@@ -3,6 +3,14 @@ import { FOIL_COUNT } from './question.js';
 
 /** @import { Face } from '../item.js' */
 
+/** A gloss without what does not change its sense. @param {string} gloss */
+export const bareGloss = (gloss) =>
+  gloss
+    .toLowerCase()
+    .replace(/ ?\([^()]*\)/g, '')
+    .replace(/^(?:to be|to|an?|the) |[.!?]+$/g, '')
+    .trim();
+
 /**
  * Whether one could be taken for the other, as far as their faces show.
  * @param {Face} a @param {Face} b
