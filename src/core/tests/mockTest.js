@@ -18,6 +18,7 @@ import { OPTION_COUNT, shuffled } from './question.js';
  * @property {0 | 1} timed
  * @property {number} finishedAt
  * @property {number} score
+ * @property {string[]} leftOut The names of the parts that were not asked.
  *
  * @typedef {{ question: Question, chosen: import('./question.js').Chosen }} Answer
  */
@@ -122,8 +123,18 @@ export const isRight = ({ question, chosen }) => chosen === question.answer;
 /** The least score that passes. @param {number} count */
 export const passMark = (count) => Math.ceil((PASS_PERCENT * count) / 100);
 
-/** @param {Pick<Attempt, 'score' | 'count'>} attempt */
-export const hasPassed = ({ score, count }) => score >= passMark(count);
+/** @param {Track} track @param {Answer[]} answers */
+export const partsLeftOut = (track, answers) =>
+  partsOf(track)
+    .filter((part) => !answers.some(({ question }) => asks(part, question.type)))
+    .map(({ name }) => name);
+
+/** No score passes with a part left out. @param {Pick<Attempt, 'score' | 'count' | 'leftOut'>} attempt */
+export const hasPassed = ({ score, count, leftOut }) =>
+  leftOut.length === 0 && score >= passMark(count);
+
+/** @param {Pick<Attempt, 'leftOut'>} attempt */
+export const leftOutNote = ({ leftOut }) => `${leftOut.join(' and ')} left out`;
 
 /** @param {Pick<Attempt, 'score' | 'count'>} attempt */
 export const percentScored = ({ score, count }) => percentOf(score, count);

@@ -8,7 +8,8 @@ test.each([
   [23, 40, false],
   [24, 40, true],
 ])('%i of %i passes: %s', (score, count, passes) => {
-  expect(hasPassed({ score, count })).toBe(passes);
+  expect(hasPassed({ score, count, leftOut: [] })).toBe(passes);
+  expect(hasPassed({ score, count, leftOut: ['Listening'] })).toBe(false);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { hasPassed, isRight } from '../../core/tests/mockTest.js';
+import { hasPassed, isRight, partsLeftOut } from '../../core/tests/mockTest.js';
 import { tallyAnswer } from './answerTally.js';
 
 /**
@@ -6,8 +6,13 @@ import { tallyAnswer } from './answerTally.js';
  * @import { Answer, Attempt, TestSetup } from '../../core/tests/mockTest.js'
  */
 
-const FINISHED = `SELECT id, track, question_count AS count, timed, finished_at AS finishedAt, score
+const FINISHED = `SELECT id, track, question_count AS count, timed, finished_at AS finishedAt, score,
+  CASE WHEN track = 'JFT' AND NOT EXISTS (SELECT 1 FROM test_answer WHERE attempt_id = test_attempt.id AND type = 'listening')
+    THEN '["Listening"]' END AS leftOut
   FROM test_attempt WHERE finished_at IS NOT NULL`;
+
+/** @param {any} row @returns {Attempt} */
+const toAttempt = (row) => ({ ...row, leftOut: JSON.parse(row.leftOut ?? '[]') });
 
 /** @param {Database} db @param {TestSetup} setup @param {number} now @returns {Promise<number>} Its id. */
 export async function beginAttempt(db, { track, count, isTimed }, now) {
@@ -30,9 +35,11 @@ export const discardAttempt = (db, id) =>
  * question, and so outlives a change to the course.
  * @param {Database} db @param {number} id @param {Answer[]} answers @param {number} now
  */
-export function finishAttempt(db, id, answers, now) {
+export async function finishAttempt(db, id, answers, now) {
+  const [{ track }] = await db.query('SELECT track FROM test_attempt WHERE id = ?', [id]);
   const score = answers.filter(isRight).length;
-  const passed = hasPassed({ score, count: answers.length });
+  const leftOut = partsLeftOut(track, answers);
+  const passed = hasPassed({ score, count: answers.length, leftOut });
   /** @param {Answer} answer @param {number} position @returns {Statement[]} */
   function save(answer, position) {
     const { question, chosen } = answer;
@@ -51,8 +58,8 @@ export function finishAttempt(db, id, answers, now) {
   }
   return db.batch([
     [
-      'UPDATE test_attempt SET finished_at = ?, score = ?, passed = ? WHERE id = ?',
-      [now, score, Number(passed), id],
+      'UPDATE test_attempt SET finished_at = ?, score = ?, passed = ?, question_count = ? WHERE id = ?',
+      [now, score, Number(passed), answers.length, id],
     ],
     ...answers.flatMap(save),
   ]);
@@ -62,8 +69,13 @@ export function finishAttempt(db, id, answers, now) {
  * @param {Database} db @param {TestSetup['track']} track @param {number} most
  * @returns {Promise<Attempt[]>} The latest first.
  */
-export const getAttempts = (db, track, most) =>
-  db.query(`${FINISHED} AND track = ? ORDER BY finished_at DESC, id DESC LIMIT ?`, [track, most]);
+export const getAttempts = async (db, track, most) =>
+  (
+    await db.query(`${FINISHED} AND track = ? ORDER BY finished_at DESC, id DESC LIMIT ?`, [
+      track,
+      most,
+    ])
+  ).map(toAttempt);
 
 /**
  * @param {Database} db @param {number} id
@@ -80,5 +92,5 @@ export async function getFinishedAttempt(db, id) {
     const question = JSON.parse(row.question);
     return { question, chosen: row.chosen === null ? null : question.options.indexOf(row.chosen) };
   });
-  return { attempt, answers };
+  return { attempt: toAttempt(attempt), answers };
 }

@@ -9,7 +9,7 @@ import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { dayOf } from '../../core/days.js';
 import { trackName } from '../../core/lessons/tracks.js';
-import { hasPassed, PASS_PERCENT, percentScored } from '../../core/tests/mockTest.js';
+import { hasPassed, leftOutNote, PASS_PERCENT, percentScored } from '../../core/tests/mockTest.js';
 import { shortDate } from '../../core/text/wording.js';
 
 /** @import { Attempt } from '../../core/tests/mockTest.js' */
@@ -79,6 +79,7 @@ function AttemptRow({ attempt, onOpen }) {
         <AppText variant="small" color="muted">
           {shortDate(dayOf(finishedAt))}
           {timed ? ' · timed' : ''}
+          {attempt.leftOut.length ? ` · ${leftOutNote(attempt)}` : ''}
         </AppText>
       </View>
       <AppText variant="small" bold={isPass} color={isPass ? 'green' : 'muted'}>

@@ -14,7 +14,13 @@ import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { useResult } from '../../context/tests/testQueries.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { trackName } from '../../core/lessons/tracks.js';
-import { addedReport, hasPassed, passMark, percentScored } from '../../core/tests/mockTest.js';
+import {
+  addedReport,
+  hasPassed,
+  leftOutNote,
+  passMark,
+  percentScored,
+} from '../../core/tests/mockTest.js';
 import { MistakeRow } from './MistakeRow.js';
 
 /** @typedef {NonNullable<ReturnType<typeof useResult>>} Result */
@@ -23,6 +29,8 @@ import { MistakeRow } from './MistakeRow.js';
 function Scores({ attempt, parts, mistakes }) {
   const { track, score, count } = attempt;
   const isPass = hasPassed(attempt);
+  const isWhole = attempt.leftOut.length === 0;
+  const verdict = isPass ? 'Passed' : 'Not passed yet';
   return (
     <View style={styles.scores}>
       <Panel>
@@ -33,13 +41,18 @@ function Scores({ attempt, parts, mistakes }) {
           centered
           color={isPass ? 'green' : 'text'}
         >
-          {isPass ? 'Passed' : 'Not passed yet'}
+          {isWhole ? verdict : leftOutNote(attempt)}
         </AppText>
+        {!isWhole && (
+          <AppText centered>
+            No Japanese voice could be played, so this is neither a pass nor a fail.
+          </AppText>
+        )}
         <Figures
           figures={[
             { label: 'Score', value: `${score}/${count}` },
             { label: 'Percent', value: `${percentScored(attempt)}%` },
-            { label: 'Pass mark', value: `${passMark(count)}/${count}` },
+            ...(isWhole ? [{ label: 'Pass mark', value: `${passMark(count)}/${count}` }] : []),
           ]}
         />
         <AppText variant="caption" color="muted" centered>

@@ -5,6 +5,7 @@ import { Choice } from '../../components/ui/Choice.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Toggle } from '../../components/ui/Toggle.js';
+import { useSpeech } from '../../context/speech/SpeechProvider.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { beginTest, discardTest } from '../../context/tests/mockTestActions.js';
 import { useAttempts } from '../../context/tests/testQueries.js';
@@ -17,6 +18,7 @@ export function TestSetupScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const { targetLevel } = useSettings();
   const track = TRACKS.find((name) => name === route.params?.level) ?? targetLevel;
+  const { hasVoice } = useSpeech();
   const attempts = useAttempts(track);
   const [count, setCount] = useState(QUESTION_COUNTS[0]);
   const [isTimed, setTimed] = useState(false);
@@ -50,7 +52,9 @@ export function TestSetupScreen({ navigation, route }) {
             {track === 'JFT'
               ? 'An unofficial test in four sections: vocabulary, conversation, listening and reading.'
               : 'Vocabulary: meanings, readings of kanji, and words for meanings.'}{' '}
-            The pass mark is {PASS_PERCENT}%.
+            {track === 'JFT' && !hasVoice
+              ? 'This device has no Japanese voice, so listening will be left out, and there will be no pass or fail.'
+              : `The pass mark is ${PASS_PERCENT}%.`}
           </AppText>
         </SettingRow>
         <SettingRow label="Questions" stacked>

@@ -1,11 +1,22 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { rightPlace, wrongPlace } from '../../../testing/answerKey.js';
+import { device } from '../../../testing/native/device.js';
 import { pressSystemBack } from '../../../testing/native/window.js';
-import { installApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
+import { installApp, openApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
 
 const realNow = Date.now;
-afterEach(() => (Date.now = realNow));
+afterEach(() => {
+  Date.now = realNow;
+  AppState.currentState = 'active';
+});
+// Or a change of state would also wake the apps of earlier tests.
+beforeEach(() => AppState.addEventListener.mockClear());
+
+async function moveApp(state) {
+  AppState.currentState = state;
+  await act(async () => AppState.addEventListener.mock.lastCall[1](state));
+}
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
@@ -44,13 +55,84 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Start the test');
     await sees('1 / 10');
     Date.now = () => start + 30_000;
-    await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+    await moveApp('active');
     await sees('Time ran out on the last question.');
 
     Date.now = () => start + 31_000;
     for (let number = 2; number <= 10; number += 1) await answer(number, rightPlace);
     await sees('9/10');
     await sees('Time ran out');
+  });
+
+  test('however long the app is suspended, only the present question runs out', async () => {
+    const start = realNow();
+    Date.now = () => start;
+    await press('Timer', 'switch');
+    await press('Start the test');
+    await sees('1 / 10');
+    Date.now = () => start + 600_000;
+    await moveApp('background');
+    await sees('1 / 10');
+    await moveApp('active');
+    await sees('2 / 10');
+    expect(screen.getByLabelText('30 seconds left')).toBeOnTheScreen();
+  });
+
+  describe('a JFT Basic test', () => {
+    const pressAnOption = () =>
+      userEvent.press(within(screen.getByLabelText('Options')).getAllByRole('button')[0]);
+    async function answerUntil(text) {
+      while (!screen.queryByText(text) && screen.queryByLabelText('Options')) await pressAnOption();
+      await sees(text);
+    }
+    async function endSpeech(end) {
+      await waitFor(() => expect(device.speaking).toHaveLength(1), PATIENT);
+      await act(async () => end());
+    }
+
+    beforeEach(() => press('JFT', 'radio'));
+
+    test('waits while the voice has failed, and can go on without listening', async () => {
+      const start = realNow();
+      Date.now = () => start;
+      await press('20', 'radio');
+      await press('Timer', 'switch');
+      await press('Start the test');
+      await sees('1 / 20');
+      await answerUntil('Listening');
+      await endSpeech(device.failSpeech);
+      await sees('The voice did not play');
+      expect(screen.queryByLabelText('Options')).toBeNull();
+
+      Date.now = () => start + 90_000;
+      await press('Try the voice again');
+      await endSpeech(device.finishSpeech);
+      await sees('11 / 20');
+      expect(screen.getByLabelText('30 seconds left')).toBeOnTheScreen();
+      await pressAnOption();
+      await endSpeech(device.failSpeech);
+      await press('Leave listening out');
+      await sees('11 / 15');
+      await answerUntil('15 / 15');
+      await pressAnOption();
+      await sees(/^\d+\/15$/);
+      await sees('Listening left out');
+    });
+
+    test('with no voice says so first, and then neither passes nor fails', async () => {
+      device.setVoices([]);
+      await screen.unmount();
+      await openApp();
+      await press('Mock test');
+      await press('JFT', 'radio');
+      await sees(/no Japanese voice, so listening will be left out/);
+      await press('Start the test');
+      await sees('1 / 10');
+      await answerUntil('Listening left out');
+      expect(screen.queryByText(/^(Passed|Not passed yet|Pass mark)$/)).toBeNull();
+      await press('Back');
+      await sees(/ · Listening left out$/);
+    });
   });
 
   // Android's key, and the dismissal that iOS reports when it has refused a swipe.
