@@ -1,10 +1,18 @@
 // What hosts and networks do to a download, as values for `site.intercept`.
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildPaths } from '../../scripts/content/buildFolder.js';
+import { FIRST_VISIT_FOLDER } from '../../scripts/web/firstVisitDictionary.js';
+import { packFile } from '../../scripts/web/packFile.js';
 import { STARTER_APP } from './test.js';
 
+const firstVisitParts = await packFile(buildPaths(FIRST_VISIT_FOLDER).database);
+
 export const isPart = (file) => file.startsWith('parts/');
-export const isOfFullDictionary = (file) => isPart(file) && !existsSync(join(STARTER_APP, file));
+export const isOfFullDictionary = (file) =>
+  isPart(file) &&
+  !existsSync(join(STARTER_APP, file)) &&
+  !firstVisitParts.some(({ part }) => part.file === file);
 
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length / 2);
 

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { build } from 'vite';
 import buildStarter from '../content/buildStarter.cjs';
 import { newsPlugin } from '../news/newsPlugin.js';
+import { FIRST_VISIT_FOLDER, writeFirstVisitDictionary } from './firstVisitDictionary.js';
 import { fontPlugin } from './fontPlugin.js';
 import { offlinePlugin } from './offlinePlugin.js';
 
@@ -20,7 +21,14 @@ export const APP = {
  */
 export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
   // A first visit runs on the starter until the full dictionary has come.
-  if (contentFolder !== STARTER_FOLDER) buildStarter();
+  if (contentFolder !== STARTER_FOLDER) {
+    buildStarter();
+    await writeFirstVisitDictionary({
+      starterFolder: STARTER_FOLDER,
+      contentFolder,
+      outFolder: FIRST_VISIT_FOLDER,
+    });
+  }
   await build({
     configFile: false,
     root: 'web',
@@ -49,7 +57,7 @@ export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
     plugins: [
       newsPlugin(newsUrl),
       fontPlugin(),
-      offlinePlugin({ contentFolder, starterFolder: STARTER_FOLDER }),
+      offlinePlugin({ contentFolder, starterFolder: FIRST_VISIT_FOLDER }),
     ],
   });
 }

@@ -28,7 +28,7 @@ function listFiles(folder) {
 /**
  * Adds SQLite and the dictionaries to the build in parts, tells the app of them as PACKS, and
  * writes the service worker.
- * @param {{ contentFolder: string, starterFolder: string }} folders The same one twice for a build
+ * @param {{ contentFolder: string, starterFolder: string }} folders The second is not read in a build
  *   on the starter alone.
  * @returns {Promise<import('vite').Plugin>}
  */
