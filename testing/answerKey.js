@@ -6,7 +6,7 @@ const { words } = readCourse('content');
 /** The place of the one option that belongs with a word or a meaning. */
 export function rightPlace(prompt, options) {
   const belonging = words
-    .filter(({ writing, meaning }) => prompt === writing || prompt === meaning)
+    .filter(({ writing, reading, meaning }) => [writing, reading, meaning].includes(prompt))
     .flatMap(({ writing, reading, meaning }) => [writing, reading, meaning]);
   const right = options.filter((option) => belonging.includes(option));
   if (right.length !== 1) throw new Error(`${prompt} has ${right.length} answers in ${options}`);

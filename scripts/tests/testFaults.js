@@ -24,6 +24,7 @@ export function faultFinder(entries) {
   const taught = _.filter(entries, 'level');
   const byMeaning = Map.groupBy(taught, ({ level, courseMeaning }) => `${level} ${courseMeaning}`);
   const byHeadword = Map.groupBy(taught, ({ level, headword }) => `${level} ${headword}`);
+  const byReading = Map.groupBy(taught, ({ level, reading }) => `${level} ${reading}`);
   const bySpelling = Map.groupBy(
     entries.flatMap(({ spellings, readings }) => spellings.map(({ text }) => ({ text, readings }))),
     ({ text }) => text,
@@ -35,10 +36,10 @@ export function faultFinder(entries) {
       const readings = _.flatMap(bySpelling.get(entry.headword), 'readings');
       return readings.some(({ text }) => toHiragana(text) === option) && 'is a reading of it too';
     }
-    const words = (optionsIn === 'english' ? byMeaning : byHeadword).get(
-      `${entry.level} ${option}`,
+    const words = (optionsIn === 'english' ? [byMeaning] : [byHeadword, byReading]).flatMap(
+      (index) => index.get(`${entry.level} ${option}`) ?? [],
     );
-    if (!words) return 'is of another level';
+    if (!words.length) return 'is of another level';
     const isFair = (/** @type {Entry} */ word) =>
       [formsOf, glossesOf].some((list) => _.intersection(list(word), list(entry)).length);
     return words.every(isFair) && 'shares a gloss, a spelling or a reading with it';
@@ -51,12 +52,12 @@ export function faultFinder(entries) {
       return [`${options} are not four different options`];
     if (item?.kind !== 'word') return [];
     const entry = byId[item.key];
-    const japanese = type === 'reading' ? entry.reading : entry.headword;
-    const right = question.optionsIn === 'english' ? entry.courseMeaning : japanese;
+    const japanese = type === 'reading' ? [entry.reading] : [entry.headword, entry.reading];
+    const right = question.optionsIn === 'english' ? [entry.courseMeaning] : japanese;
     return options.flatMap((option, place) => {
       const fault =
         place === answer
-          ? option !== right && 'is marked right'
+          ? !right.includes(option) && 'is marked right'
           : wrongOptionFault(question, entry, option);
       return fault ? `${entry.headword} (${type}): ${option} ${fault}` : [];
     });

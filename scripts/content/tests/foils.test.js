@@ -3,6 +3,7 @@ import { phraseFoils } from './phraseFoils.js';
 import { pictureFoilChooser } from './pictureFoils.js';
 import { readingFoilChooser } from './readingFoils.js';
 import { synonymJudge } from './synonyms.js';
+import { answersItself, testWords } from './testWords.js';
 import { wordFoilChooser } from './wordFoils.js';
 
 /** Rows of "spelling|readings|the course's meaning|the dictionary's glosses". With no meaning, a word is not in the course. */
@@ -149,4 +150,45 @@ test('a phrase’s foils are met as it is, and none could stand in for it', () =
   );
   const [{ foils }] = phraseFoils([{ id: 'a', phrases }], [['sorry', 'pardon']], seededRandom(1));
   expect(foils.map(({ id }) => id).sort()).toEqual(['bye', 'no', 'yes']);
+});
+
+describe('a word of the course', () => {
+  const kanjiLevels = new Map(Object.entries({ 本: 'N5', 天: 'N5', 屋: 'N4' }));
+  function asTested(row, level = 'N5') {
+    const [writing, reading, meaning] = row.split('|');
+    const words = [{ writing, reading, meaning, pos: ['n'] }];
+    return testWords({ wordLessons: [{ level, words }] }, kanjiLevels)[0];
+  }
+
+  test.each([
+    ['本|ほん|book', 'N5', false],
+    ['本棚|ほんだな|bookshelf', 'N1', true],
+    ['本屋|ほんや|bookshop', 'N5', true],
+    ['本屋|ほんや|bookshop', 'N4', false],
+  ])('%s has a kanji that is too hard for %s: %s', (row, level, expected) => {
+    expect(asTested(row, level).hasHardKanji).toBe(expected);
+  });
+
+  test.each([
+    ['こたつ|こたつ|kotatsu (heated table)', true],
+    ['天ぷら|てんぷら|tempura', true],
+    ['東京|とうきょう|Tōkyō', true],
+    ['富士山|ふじさん|Mount Fuji', true],
+    ['カメラ|カメラ|camera', true],
+    ['兄|あに|an older brother', false],
+  ])('%s answers itself: %s', (row, expected) => {
+    expect(answersItself(asTested(row))).toBe(expected);
+  });
+});
+
+test('a name is no wrong option for a thing', () => {
+  const { words, rules } = courseOf([
+    '本|ほん|book',
+    '米国|べいこく|America',
+    '卵|たまご|egg',
+    '犬|いぬ|dog',
+    '山|やま|mountain',
+  ]);
+  const choose = wordFoilChooser(words, rules);
+  expect(manyTimes(() => choose(words[0])).flat()).not.toContain(words[1]);
 });

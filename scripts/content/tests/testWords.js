@@ -1,4 +1,12 @@
 /** @import { Course } from '../course/readCourse.js' */
+/** @import { Level } from '../../../src/core/levels.js' */
+import _ from 'lodash';
+import { LEVELS } from '../../../src/core/levels.js';
+import { kanjiIn } from '../../../src/core/text/japanese.js';
+import { romanize } from '../../../src/core/text/romanize.js';
+
+/** A shorter English word, such as "an" or "one", stands inside many readings by chance. */
+const SHORTEST_PART = 4;
 
 /** By a word's first JMdict code. Whatever else there is falls into one class of small words. */
 const BROAD_CLASSES = /** @type {const} */ ([
@@ -16,23 +24,50 @@ const BROAD_CLASSES = /** @type {const} */ ([
 /** @param {string[]} pos */
 const broadClass = ([code]) => BROAD_CLASSES.find(([codes]) => codes.test(code))?.[1] ?? 'particle';
 
+/** Tōkyō, toukyou and Tokyo become one, and so do tenpura and tempura. @param {string} latin */
+const looseSpelling = (latin) =>
+  _.deburr(latin.toLowerCase())
+    .replace(/'/g, '')
+    .replace(/ou|oo/g, 'o')
+    .replace(/uu/g, 'u')
+    .replace(/m(?=[bp])/g, 'n');
+
+/**
+ * Whether its English holds its own sound, as "kotatsu" and "Mount Fuji" do.
+ * @param {{ reading: string, meaning: string }} word
+ */
+function namesItself({ reading, meaning }) {
+  const sound = looseSpelling(romanize(reading));
+  return _.words(looseSpelling(meaning)).some(
+    (word) => word === sound || (word.length >= SHORTEST_PART && sound.includes(word)),
+  );
+}
+
 /**
  * The course's words, each with its lesson and the group within which options are drawn.
- * @param {Course} course
+ * @param {Pick<Course, 'wordLessons'>} course
+ * @param {Map<string, Level>} kanjiLevels With none, as on the starter, no kanji counts as too hard.
  */
-export const testWords = ({ wordLessons }) =>
-  wordLessons.flatMap(({ id: lesson, level, words }) =>
-    words.map(({ id, writing, reading, meaning, pos }) => {
+export const testWords = ({ wordLessons }, kanjiLevels) =>
+  wordLessons.flatMap(({ id: lesson, level, words }) => {
+    const taughtBy = LEVELS.slice(0, LEVELS.indexOf(level) + 1);
+    /** @param {string} kanji */
+    const isTooHard = (kanji) => !taughtBy.some((easy) => easy === kanjiLevels.get(kanji));
+    return words.map(({ id, writing, reading, meaning, pos }) => {
       const wordClass = broadClass(pos);
-      return { id, writing, reading, meaning, level, lesson, wordClass, group: level + wordClass };
-    }),
-  );
+      return {
+        ...{ id, writing, reading, meaning, level, lesson, wordClass, group: level + wordClass },
+        hasHardKanji: kanjiLevels.size > 0 && kanjiIn(writing).some(isTooHard),
+        namesItself: namesItself({ reading, meaning }),
+      };
+    });
+  });
 
 /** @typedef {ReturnType<typeof testWords>[number]} TestWord */
 
-/**
- * Particles and endings are grammar. Past N4, katakana are easy, and a loanword answers itself.
- * @param {TestWord} word
- */
-export const isWorthTesting = ({ wordClass, level, writing }) =>
-  wordClass !== 'particle' && (level === 'N5' || level === 'N4' || !/^[ァ-ー]+$/.test(writing));
+/** Particles and endings are grammar. @param {TestWord} word */
+export const isWorthTesting = ({ wordClass }) => wordClass !== 'particle';
+
+/** Whether its sound gives its English away, as a loanword's does. @param {TestWord} word */
+export const answersItself = ({ writing, namesItself }) =>
+  namesItself || /^[ァ-ー]+$/.test(writing);

@@ -10,8 +10,18 @@ const THEMED_CLASSES = ['noun', 'verb', 'adjective'];
 const STRANGERS_TRIED = 30;
 
 /** What a learner could tell options apart by, without knowing any of them. @param {TestWord} word */
-const lookOf = ({ group, writing, meaning }) =>
-  `${group} ${/[ァ-ヺ]/.test(writing)} ${meaning.startsWith('to ')}`;
+const lookOf = ({ group, wordClass, writing, meaning, namesItself }) =>
+  [
+    group,
+    /[ァ-ヺ]/.test(writing),
+    meaning.startsWith('to '),
+    // A name, such as Osaka, stands out among things.
+    wordClass === 'noun' && /^[A-Z][a-z]/.test(meaning),
+    namesItself,
+  ].join();
+
+/** As a test shows it. @param {TestWord} word */
+const isInKanji = ({ writing, hasHardKanji }) => hasKanji(writing) && !hasHardKanji;
 
 /** The same for words that differ only in voicing, doubling or vowel length. @param {string} kana */
 const roughSound = (kana) =>
@@ -28,8 +38,8 @@ const roughSound = (kana) =>
  * @param {(a: number, b: number) => boolean} rules.areSynonyms
  * @param {string[]} rules.lookAlikeKanji Groups of characters.
  * @param {string[][]} rules.closeWords Groups of spellings that are near in meaning.
- * @param {boolean} rules.isCautious Keep away from where synonyms gather: a word's theme, its kanji
- *   (重大, 重要) and its close words.
+ * @param {boolean} rules.isCautious Keep away from where synonyms gather: a word's theme and its kanji
+ *   (重大, 重要).
  * @param {Random} rules.random
  * @returns {(word: TestWord) => TestWord[] | null}
  */
@@ -62,16 +72,15 @@ export function wordFoilChooser(words, rules) {
     const kanji = [...word.writing].filter(hasKanji);
     /** @param {TestWord} other */
     const isNear = ({ writing }) =>
-      close.includes(writing) || kanji.some((one) => writing.includes(one));
+      close.includes(writing) || (isCautious && kanji.some((one) => writing.includes(one)));
     /** @param {TestWord} other */
     const fits = (other) =>
       (isThemed || other.lesson !== word.lesson) &&
-      !(isCautious && isNear(other)) &&
+      !isNear(other) &&
       taken.every(({ id }) => id !== other.id && !areSynonyms(id, other.id));
     /** @param {TestWord[]} candidates */
     function take(candidates) {
-      const inScript = (/** @type {TestWord} */ { writing }) =>
-        hasKanji(writing) === hasKanji(word.writing);
+      const inScript = (/** @type {TestWord} */ other) => isInKanji(other) === isInKanji(word);
       const found = _.partition(shuffled(candidates, random, STRANGERS_TRIED), inScript)
         .flat()
         .find(fits);

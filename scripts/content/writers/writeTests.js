@@ -3,12 +3,13 @@ import _ from 'lodash';
 import { LEVELS } from '../../../src/core/levels.js';
 import { SET_BREAK } from '../../../src/data/content/testMaterial.js';
 import { seededRandom } from '../../chance/seededRandom.js';
+import { kanjiLevels } from '../kanji/kanjiLevels.js';
 import { phraseFoils, useOf } from '../tests/phraseFoils.js';
 import { pictureFoilChooser } from '../tests/pictureFoils.js';
 import { readingFoilChooser } from '../tests/readingFoils.js';
 import { readTestContent } from '../tests/readTestContent.js';
 import { synonymJudge } from '../tests/synonyms.js';
-import { isWorthTesting, testWords } from '../tests/testWords.js';
+import { answersItself, isWorthTesting, testWords } from '../tests/testWords.js';
 import { wordFoilChooser } from '../tests/wordFoils.js';
 import { writeTable } from './writeTable.js';
 
@@ -25,9 +26,12 @@ const idsOf = (list) => _.map(list, 'id').join(' ');
  * The wrong options of every question, and what each track can ask.
  * @type {import('./writeTable.js').Writer}
  */
-export function writeTests(db, { kind, contentDir, course, entries }) {
+export function writeTests(db, content) {
+  const { kind, contentDir, course, entries } = content;
   const { notices, lookAlikeKanji, closeWords, closePhrases } = readTestContent(contentDir);
-  const words = testWords(course).filter(({ meaning }) => !QUOTES_JAPANESE.test(meaning));
+  const words = testWords(course, kanjiLevels(content)).filter(
+    ({ meaning }) => !QUOTES_JAPANESE.test(meaning),
+  );
   const rules = {
     entries,
     lookAlikeKanji,
@@ -48,19 +52,20 @@ export function writeTests(db, { kind, contentDir, course, entries }) {
     .map((word) => ({
       ...word,
       sets: _.compact(_.times(SETS_OF_FOILS[kind], () => wordFoils(word))),
-      reads: readingFoils(word),
+      reads: word.hasHardKanji ? null : readingFoils(word),
       depicts: jftLessons.has(word.lesson) ? pictureFoils(word) : null,
     }))
     .filter(({ sets }) => sets.length);
   writeTable(
     db,
     'test_word',
-    '(entry_id INTEGER PRIMARY KEY, foils TEXT, readings TEXT, picture_foils TEXT)',
-    asked.map(({ id, sets, reads, depicts }) => [
+    '(entry_id INTEGER PRIMARY KEY, foils TEXT, readings TEXT, picture_foils TEXT, in_kana INTEGER)',
+    asked.map(({ id, sets, reads, depicts, hasHardKanji }) => [
       id,
       sets.map(idsOf).join(SET_BREAK),
       reads && reads.join(' '),
       depicts && idsOf(depicts),
+      Number(hasHardKanji),
     ]),
   );
 
@@ -86,7 +91,7 @@ export function writeTests(db, { kind, contentDir, course, entries }) {
   function wordPools(track, isInTrack) {
     const pool = testable.filter(isInTrack);
     return [
-      [track, 'word', idsOf(pool)],
+      [track, 'word', idsOf(_.reject(pool, answersItself))],
       [track, 'reading', idsOf(_.filter(pool, 'reads'))],
       [track, 'picture', idsOf(_.filter(pool, 'depicts'))],
     ];

@@ -4,7 +4,12 @@ import { askedSubject, itemQuestion } from '../../core/tests/itemQuestions.js';
 import { anyOf } from '../../core/tests/question.js';
 import { getEntries } from '../../data/content/entries.js';
 import { getPhrases } from '../../data/content/phrases.js';
-import { getPhraseFoils, getPictures, getWordMaterial } from '../../data/content/testMaterial.js';
+import {
+  getKeysInKana,
+  getPhraseFoils,
+  getPictures,
+  getWordMaterial,
+} from '../../data/content/testMaterial.js';
 
 /**
  * @import { Database } from '../../data/database.js'
@@ -21,9 +26,10 @@ const keysOf = (wanted) => wanted.map(({ key }) => key);
 /**
  * Questions whose wrong options were chosen when the course was built.
  * @param {Database} content @param {Wanted[]} wanted @param {Random} random
+ * @param {{ keepsToLevel?: boolean }} [options] Write in kana a word that has a kanji above its level.
  * @returns {Promise<Question[]>} Without the words that have none.
  */
-export async function wordQuestions(content, wanted, random) {
+export async function wordQuestions(content, wanted, random, { keepsToLevel = false } = {}) {
   const [material, pictures] = await Promise.all([
     getWordMaterial(content, keysOf(wanted)),
     getPictures(content, keysOf(wanted.filter(({ type }) => type === 'picture'))),
@@ -41,15 +47,17 @@ export async function wordQuestions(content, wanted, random) {
   const keys = drawn.flatMap(({ key, foilKeys }) => [key, ...foilKeys]);
   const entries = await getEntries(content, [...new Set(keys)].map(Number));
   const faces = keyBy(entries.map(wordFace), 'key');
+  const inKana = keepsToLevel ? await getKeysInKana(content, keys) : [];
+  /** @param {string} key */
+  const shown = (key) =>
+    inKana.includes(key) ? { ...faces[key], headword: faces[key].reading } : faces[key];
 
   return drawn.map(({ type, key, foilKeys, asked }) => {
-    const face = faces[key];
+    const face = shown(key);
     const { spoken, readings } = material[key];
     const foils =
-      type === 'reading'
-        ? readings.map((reading) => ({ ...face, reading }))
-        : foilKeys.map((foilKey) => faces[foilKey]);
-    asked ??= { ...face, spoken: spoken ?? face.headword, picture: pictures[key] };
+      type === 'reading' ? readings.map((reading) => ({ ...face, reading })) : foilKeys.map(shown);
+    asked ??= { ...face, spoken: spoken ?? faces[key].headword, picture: pictures[key] };
     return itemQuestion(type, asked, foils, random);
   });
 }

@@ -18,7 +18,9 @@ export async function drawMockTest(content, setup, random) {
     /** @type {Wanted[]} */ (plan.filter(({ pool }) => pools.includes(pool)));
   const onItems = keyBy(
     [
-      ...(await wordQuestions(content, from('word', 'reading', 'picture'), random)),
+      ...(await wordQuestions(content, from('word', 'reading', 'picture'), random, {
+        keepsToLevel: true,
+      })),
       ...(await phraseQuestions(content, from('said', 'heard'), random)),
     ],
     'item.key',

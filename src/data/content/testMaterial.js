@@ -49,6 +49,12 @@ export async function getWordMaterial(db, keys) {
   );
 }
 
+/** Those of some words that have a kanji above their level. @param {Database} db @param {string[]} keys */
+export async function getKeysInKana(db, keys) {
+  const select = 'SELECT entry_id FROM test_word WHERE in_kana AND entry_id';
+  return (await selectIn(db, select, keys.map(Number))).map((row) => String(row.entry_id));
+}
+
 /** @param {Database} db @param {string[]} keys @returns {Promise<Record<string, string>>} SVG by key. */
 export async function getPictures(db, keys) {
   const select =
