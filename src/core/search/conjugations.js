@@ -7,6 +7,7 @@
  * @property {string} from
  * @property {string} to
  * @property {string} becomes
+ * @property {boolean} [isWhole] Whether `from` must be the whole word.
  */
 
 /** The class of a form that takes no further ending. */
@@ -208,7 +209,7 @@ const obligation = (name) => [
   [name, 'だめ'],
 ];
 
-/** The whole table. It is built on demand, to keep it out of the app's start. */
+/** The whole table. It is built on demand, to keep it out of the app's start. @returns {ConjugationRule[]} */
 export const conjugationRules = () => [
   ...VERBS.flatMap(verbRules),
   // 勉強, 勉強する, 勉強できる
@@ -220,6 +221,11 @@ export const conjugationRules = () => [
     ['negative', 'せず せずに せぬ'],
     ['"should"', 'すべき', 'adj-na'],
   ]),
+  // 私にできる is no form of にする.
+  ...rules('vs-i', 'する', [['potential', 'できる', 'v1']]).map((rule) => ({
+    ...rule,
+    isWhole: true,
+  })),
   ...['ある', '有る', '在る'].flatMap((aru) =>
     rules('v5r-i', aru, [['negative', 'ない 無い', 'adj-i']]),
   ),

@@ -120,7 +120,7 @@ export function chainsOf(text) {
     for (let at = 0; at < rules.length; at++) {
       const rule = rules[at];
       const stem = word.slice(0, word.length - rule.to.length);
-      if (!stem && needsStem(rule)) continue;
+      if (stem ? rule.isWhole : needsStem(rule)) continue;
       const before = stem + rule.from;
       if (isAmong(found, before, rule.base)) continue;
       found.push({ word: before, wordClass: rule.base, chain: [rule].concat(chain) });
