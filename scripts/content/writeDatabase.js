@@ -2,6 +2,7 @@
 import { DatabaseSync } from '../sqlite/nodeDatabase.js';
 import { writeDictionary } from './dictionary/writeDictionary.js';
 import { fingerprint } from './fingerprint.js';
+import { writeGrammar } from './grammar/writeGrammar.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
 import { writeHomographs } from './writers/writeHomographs.js';
@@ -24,6 +25,7 @@ const WRITERS = [
   writeTagNames,
   writeCourseWords,
   writePhrases,
+  writeGrammar,
   writePictures,
   writeReadings,
   writeLessons,

@@ -54,6 +54,15 @@ export const KINDS = /** @type {const} */ ({
     hasCards: false,
     screenOf: null,
   },
+  // A form of some class of words, by which the conjugation drill counts its answers.
+  form: {
+    one: 'form',
+    several: 'forms',
+    heading: 'Forms',
+    lessonType: null,
+    hasCards: false,
+    screenOf: null,
+  },
   own: {
     one: 'card',
     several: 'cards',

@@ -4,6 +4,7 @@ import { kanaText, plainText } from './text/markup.js';
 
 /**
  * @import { Entry, Example, Word } from './dictionary/entry.js'
+ * @import { Point } from './grammar/point.js'
  * @import { Face, Item } from './item.js'
  * @import { TaughtKana } from './kana/kana.js'
  * @import { Kanji } from './kanji/kanji.js'
@@ -14,7 +15,7 @@ import { kanaText, plainText } from './text/markup.js';
  * @property {string} when When it is said.
  *
  * An item with all that its lesson page and its card show.
- * @typedef {Item & Face & ({ kind: 'word', word: Word } | { kind: 'phrase', phrase: Phrase } | { kind: 'kanji', kanji: Kanji } | { kind: 'kana', kana: TaughtKana })} Subject
+ * @typedef {Item & Face & ({ kind: 'word', word: Word } | { kind: 'phrase', phrase: Phrase } | { kind: 'kanji', kanji: Kanji } | { kind: 'kana', kana: TaughtKana } | { kind: 'grammar', point: Point })} Subject
  */
 
 /** @param {Pick<Entry, 'id' | 'headword' | 'reading' | 'senses' | 'courseMeaning'>} entry @returns {Item & Face} */

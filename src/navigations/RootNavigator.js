@@ -9,9 +9,11 @@ import { ArticleScreen } from '../screens/article/ArticleScreen.js';
 import { QuestionsScreen } from '../screens/article/QuestionsScreen.js';
 import { FirstVisitScreen } from '../screens/FirstVisitScreen.js';
 import { BackupScreen } from '../screens/backup/BackupScreen.js';
+import { ConjugationScreen } from '../screens/conjugation/ConjugationScreen.js';
 import { CardScreen } from '../screens/deck/CardScreen.js';
 import { DeckScreen } from '../screens/deck/DeckScreen.js';
 import { ProgressScreen } from '../screens/deck/ProgressScreen.js';
+import { GrammarScreen } from '../screens/grammar/GrammarScreen.js';
 import { ImportScreen } from '../screens/import/ImportScreen.js';
 import { KanaScreen } from '../screens/kana/KanaScreen.js';
 import { KanjiScreen } from '../screens/KanjiScreen.js';
@@ -64,6 +66,8 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Word" component={WordScreen} />
         <Stack.Screen name="Phrase" component={PhraseScreen} />
+        <Stack.Screen name="Grammar" component={GrammarScreen} />
+        <Stack.Screen name="Conjugation" component={ConjugationScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="Questions" component={QuestionsScreen} />
         <Stack.Screen name="OwnText" component={OwnTextScreen} />

@@ -10,6 +10,8 @@
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabParams> | undefined} Tabs
  * @property {{ id: number, sense?: number }} Word
  * @property {{ id: string }} Phrase
+ * @property {{ id: string }} Grammar
+ * @property {{ point?: string } | undefined} Conjugation
  * @property {import('../core/news/article.js').ArticleKey} Article
  * @property {{ id: string }} Questions
  * @property {undefined} OwnText
@@ -63,6 +65,8 @@ export const PATHS = {
     },
     Word: { path: 'word/:id', parse: { id: Number, sense: Number } },
     Phrase: 'phrase/:id',
+    Grammar: 'grammar/:id',
+    Conjugation: 'conjugation',
     Article: 'read/:source',
     Questions: 'questions/:id',
     OwnText: 'own-text',

@@ -14,6 +14,7 @@ export function listenForKeys(actions) {
     const action = actions[event.key] ?? actions[event.code.replace(/^Digit/, '')];
     const isOnButton = event.target instanceof HTMLButtonElement;
     if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (event.target instanceof HTMLInputElement) return;
     if (document.querySelector('[aria-modal="true"]')) return;
     if (event.key === ' ' && isTabbing && isOnButton) return;
     event.preventDefault();

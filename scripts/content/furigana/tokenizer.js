@@ -9,17 +9,19 @@ import { toHiragana } from '../../../src/core/text/kana.js';
  * @property {string} base Its dictionary form.
  * @property {string | null} reading In hiragana; null for a word that the tokenizer does not know.
  * @property {string} pos IPADIC's class and subclasses, such as 名詞,接尾,助数詞.
+ * @property {string} [inflection] How it conjugates and its form, such as 一段,連用形.
  * @property {boolean} [settled] Whether JMdict has had the last word on its reading.
  *
  * @typedef {(text: string) => Token[]} Tokenize
  */
 
 /** @param {kuromoji.IpadicFeatures} features @returns {Token} */
-const toToken = ({ surface_form, basic_form, reading, pos, pos_detail_1, pos_detail_2 }) => ({
+const toToken = ({ surface_form, basic_form, reading, pos, ...rest }) => ({
   text: surface_form,
   base: basic_form === '*' ? surface_form : basic_form,
   reading: reading ? toHiragana(reading) : null,
-  pos: [pos, pos_detail_1, pos_detail_2].join(),
+  pos: [pos, rest.pos_detail_1, rest.pos_detail_2].join(),
+  inflection: [rest.conjugated_type, rest.conjugated_form].join(),
 });
 
 /** @param {Token[]} tokens */

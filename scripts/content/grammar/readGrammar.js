@@ -1,4 +1,5 @@
 /** @import { Sign } from '../../../src/core/grammar/point.js' */
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import _ from 'lodash';
 import { SIGN_FORMS } from '../../../src/core/grammar/point.js';
@@ -130,5 +131,9 @@ export function readGrammar(contentDir) {
   const points = lessons.flatMap(({ points, level }) =>
     points.map((point) => ({ ...point, level })),
   );
-  return { lessons, points };
+  const orderFile = join(contentDir, 'grammar', 'order.tsv');
+  const order = existsSync(orderFile)
+    ? readTable(orderFile, ['lesson', 'before', 'jft'], ['before', 'jft']).rows
+    : [];
+  return { lessons, points, order };
 }

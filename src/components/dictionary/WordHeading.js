@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
 import { wordFace } from '../../core/subject.js';
 import { romanize } from '../../core/text/romanize.js';
+import { WordClasses } from '../conjugation/WordClasses.js';
 import { FacePanel } from '../japanese/FacePanel.js';
 import { Picture } from '../japanese/Picture.js';
-import { AppText } from '../ui/AppText.js';
 import { Badges } from './Badges.js';
 
 /** After a word's main class, these tell a learner little. */
@@ -27,12 +27,10 @@ export function WordHeading({ word, sense }) {
       {course?.picture && <Picture svg={course.picture} label={`Picture: ${face.meaning}`} />}
       <View style={styles.facts}>
         {course && (
-          <AppText variant="small" color="green" centered style={styles.wraps}>
-            {course.pos
-              .filter((code, at) => at === 0 || !MINOR_CLASSES.includes(code))
-              .map((code) => word.tagNames[code] ?? code)
-              .join(', ')}
-          </AppText>
+          <WordClasses
+            codes={course.pos.filter((code, at) => at === 0 || !MINOR_CLASSES.includes(code))}
+            tagNames={word.tagNames}
+          />
         )}
         <Badges level={word.level} common={word.common} />
       </View>
@@ -48,5 +46,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
-  wraps: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ function placedRuns(segments) {
  * Japanese text with its furigana, which a screen reader meets as one piece.
  * @param {object} props
  * @param {Segment[]} props.segments
- * @param {'sentence' | 'listWord'} [props.variant]
+ * @param {'inline' | 'sentence' | 'listWord' | 'longHeadword'} [props.variant]
  * @param {boolean} [props.isSpaced] Every line has room for furigana, whether it has any or not.
  * @param {Range} [props.highlight]
  * @param {(piece: Range) => void} [props.onPressAt] A keyboard or a screen reader presses it all.

@@ -1,4 +1,26 @@
-/** @import { Segment } from '../dictionary/entry.js' */
+/** @import { Example, Segment } from '../dictionary/entry.js' */
+/** @import { Level } from '../levels.js' */
+import { kanaText, parseMarkup, plainText } from '../text/markup.js';
+
+/**
+ * As much of a point as a link to it shows. Its Japanese, here and below, is in the course's markup.
+ * @typedef {{ id: string, level: Level, pattern: string, meaning: string }} PointSummary
+ *
+ * @typedef {object} GapSentence
+ * @property {Example} example Its marked part is the gap.
+ * @property {string} cue The dictionary form of a word in the gap, or empty.
+ * @property {string[]} fair Every right answer, in kana.
+ * @property {string[]} near Other patterns that would also do, in kana.
+ * @property {string[]} wrong The wrong options of a round.
+ *
+ * @typedef {object} PointDetails
+ * @property {string[]} attaches
+ * @property {string} explanation
+ * @property {(PointSummary & { difference: string })[]} confused
+ * @property {GapSentence[]} sentences
+ *
+ * @typedef {PointSummary & PointDetails} Point
+ */
 
 /** What may stand just before a sign's text. */
 export const SIGN_FORMS = /** @type {const} */ ([
@@ -22,3 +44,22 @@ export const SIGN_FORMS = /** @type {const} */ ([
 
 /** The part of a sentence that a card hides. @param {Segment[][]} words */
 export const gapOf = (words) => words.flat().filter(({ marked }) => marked);
+
+/** @param {string} markup */
+export const segmentsOf = (markup) => parseMarkup(markup).flat();
+
+/** The pattern without its furigana. @param {Pick<PointSummary, 'pattern'>} point */
+export const patternText = ({ pattern }) => plainText(segmentsOf(pattern));
+
+/** @param {string} id @returns {import('../item.js').Item} */
+export const grammarItem = (id) => ({ kind: 'grammar', key: id });
+
+/** @param {Point} point @returns {import('../subject.js').Subject} */
+export const grammarSubject = (point) => ({
+  kind: 'grammar',
+  key: point.id,
+  headword: patternText(point),
+  reading: kanaText(segmentsOf(point.pattern)),
+  meaning: point.meaning,
+  point,
+});

@@ -1,3 +1,4 @@
+import { sentenceToAskIn } from '../grammar/particles.js';
 import { mixOptions } from './question.js';
 
 /**
@@ -12,7 +13,7 @@ import { mixOptions } from './question.js';
  * @property {string} spoken
  * @property {string} picture
  * @property {Example} example A word's sentence.
- * @property {Segment[]} segments A phrase with its furigana.
+ * @property {Segment[]} segments A phrase with its furigana, or a particle in its sentence.
  * @property {string} when When a phrase is said.
  *
  * @typedef {Face & Pick<Asked, 'segments'>} Foil
@@ -34,7 +35,7 @@ export const withReading = (asked) => ({
 });
 
 /** @param {Segment[]} segments */
-const withGap = (segments) =>
+export const withGap = (segments) =>
   segments.flatMap((segment, at) =>
     segment.marked ? (segments[at - 1]?.marked ? [] : GAP) : segment,
   );
@@ -105,7 +106,7 @@ export function itemQuestion(type, asked, foils, random) {
   return {
     type,
     item: { kind: asked.kind, key: asked.key },
-    ask,
+    ask: asked.kind === 'word' && asked.segments ? 'What does the underlined part mean?' : ask,
     prompt: prompt(asked),
     solution: solutionOf(type, asked),
     optionsIn: optionOf === AS.meaning ? 'english' : 'japanese',
@@ -118,7 +119,10 @@ export function askedSubject(subject) {
   const { kind, key, headword, reading, meaning } = subject;
   const face = { kind, key, headword, reading, meaning };
   if (subject.kind === 'word') {
-    return { ...face, spoken: subject.word.spoken, example: subject.word.course?.example };
+    const { spoken, course } = subject.word;
+    const sentence = sentenceToAskIn(subject.word);
+    if (sentence) return { ...face, spoken: sentence.spoken, segments: sentence.segments };
+    return { ...face, spoken, example: course?.example };
   }
   if (subject.kind !== 'phrase') return face;
   const { example, when } = subject.phrase;

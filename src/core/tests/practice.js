@@ -3,6 +3,8 @@
  * @import { ItemQuestionType } from './itemQuestions.js'
  */
 
+import { sentenceToAskIn } from '../grammar/particles.js';
+
 export const ROUND_SIZE = 10;
 
 /** Two particles or set phrases can often fill one gap, whatever the translation says. */
@@ -16,6 +18,7 @@ const FITS_ONE_GAP = /^(n|v.*|adj-(i|na|no)|adv)$/;
 function typesFor(subject) {
   if (!subject) return ['meaning'];
   if (subject.kind === 'word') {
+    if (sentenceToAskIn(subject.word)) return ['meaning'];
     const hasGap = FITS_ONE_GAP.test(subject.word.course?.pos[0] ?? '');
     return hasGap ? ['meaning', 'gap', 'listening'] : ['meaning', 'listening'];
   }

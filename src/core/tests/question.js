@@ -23,6 +23,8 @@ import { parseMarkup, plainText } from '../text/markup.js';
  * @property {string[]} options Japanese ones are in the course's markup, and so can have furigana.
  * @property {'english' | 'japanese'} optionsIn
  * @property {number} answer The place of the right option.
+ * @property {import('../text/typedAnswer.js').TypedKey} [typed] Given where the one option is to be typed.
+ * @property {string} [point] The grammar point that explains the answer.
  *
  * The place of an option, or null where none was chosen.
  * @typedef {number | null} Chosen

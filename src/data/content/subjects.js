@@ -1,10 +1,12 @@
 /** @import { Item } from '../../core/item.js' */
 /** @import { Subject } from '../../core/subject.js' */
 /** @import { Database } from '../database.js' */
+import { grammarSubject } from '../../core/grammar/point.js';
 import { itemId } from '../../core/item.js';
 import { kanaSubject } from '../../core/kana/kana.js';
 import { kanjiSubject } from '../../core/kanji/kanji.js';
 import { phraseSubject, wordSubject } from '../../core/subject.js';
+import { getPoints } from './grammar.js';
 import { getKana } from './kana.js';
 import { getKanji } from './kanji.js';
 import { getPhrases } from './phrases.js';
@@ -14,6 +16,7 @@ import { getWords } from './words.js';
 const READERS = {
   word: async (db, keys) => (await getWords(db, keys.map(Number))).map(wordSubject),
   phrase: async (db, keys) => (await getPhrases(db, keys)).map(phraseSubject),
+  grammar: async (db, keys) => (await getPoints(db, keys)).map(grammarSubject),
   kanji: async (db, keys) => (await getKanji(db, keys)).map(kanjiSubject),
   kana: async (db, keys) => (await getKana(db, keys)).map(kanaSubject),
 };

@@ -1,5 +1,6 @@
 import { CourseUsage } from '../../components/dictionary/CourseUsage.js';
 import { WordHeading } from '../../components/dictionary/WordHeading.js';
+import { GrammarPage } from '../../components/grammar/GrammarPage.js';
 import { KanaPage } from '../../components/kana/KanaPage.js';
 import { KanjiPage } from '../../components/kanji/KanjiPage.js';
 import { PhrasePage } from '../../components/lessons/PhrasePage.js';
@@ -23,6 +24,8 @@ export function LessonPage({ subject }) {
       );
     case 'kanji':
       return <KanjiPage kanji={subject.kanji} inLesson />;
+    case 'grammar':
+      return <GrammarPage point={subject.point} />;
     case 'kana':
       return <KanaPage kana={subject.kana} />;
     case 'phrase':

@@ -1,4 +1,5 @@
 import { WordHeading } from '../../components/dictionary/WordHeading.js';
+import { PointExplained } from '../../components/grammar/GrammarPage.js';
 import { ExampleRow } from '../../components/japanese/ExampleRow.js';
 import { FacePanel } from '../../components/japanese/FacePanel.js';
 import { KanjiAnswer } from '../../components/kanji/KanjiPage.js';
@@ -7,6 +8,7 @@ import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Section } from '../../components/ui/Section.js';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
+import { sentenceFor } from '../../core/grammar/gapCard.js';
 import { KINDS } from '../../core/kinds.js';
 import { ownExample } from '../../core/review/card.js';
 
@@ -28,6 +30,13 @@ function Answer({ card, subject }) {
     }
     case 'kanji':
       return <KanjiAnswer kanji={subject.kanji} />;
+    case 'grammar':
+      return (
+        <>
+          <ExampleRow example={sentenceFor(subject.point, card.reps).example} />
+          <PointExplained point={subject.point} />
+        </>
+      );
     case 'phrase':
       return <PhrasePage phrase={subject.phrase} />;
     default:

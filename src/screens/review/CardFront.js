@@ -1,20 +1,45 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Headword } from '../../components/japanese/Headword.js';
 import { Picture } from '../../components/japanese/Picture.js';
+import { Sentence } from '../../components/japanese/Sentence.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
 import { lookalikeHint } from '../../core/dictionary/lookalikeHint.js';
+import { sentenceToAskIn } from '../../core/grammar/particles.js';
 import { romanize } from '../../core/text/romanize.js';
 import { romanizeSentence } from '../../core/text/romanizeSentence.js';
+import { GapFront } from './GapFront.js';
 
 /** @import { ShownCard } from '../../context/review/reviewSlice.js' */
 
+/** A particle's card shows it in the course's sentence, unless it teaches another sense. @param {ShownCard} shown */
+const sentenceOf = ({ card, subject }) =>
+  subject?.kind === 'word' && card.sense === null ? sentenceToAskIn(subject.word) : null;
+
+/** What the card asks. @param {ShownCard} props */
+function Prompt({ card, subject }) {
+  if (subject?.kind === 'grammar') return <GapFront point={subject.point} reps={card.reps} />;
+  const sentence = sentenceOf({ card, subject });
+  if (!sentence) return <Headword text={(subject ?? card).headword} />;
+  return (
+    <View style={styles.centered}>
+      <Sentence segments={sentence.segments} variant="listWord" />
+      <AppText color="muted" centered>
+        What does {subject?.headword} do here?
+      </AppText>
+    </View>
+  );
+}
+
 /** The lines of the hint for a beginner; none where it would give nothing. @param {ShownCard} shown */
 function readingHint({ card, subject }) {
-  if (card.kind === 'kanji' || card.reading === '') return [];
+  if (card.kind === 'kanji' || card.kind === 'grammar' || card.reading === '') return [];
+  const sentence = sentenceOf({ card, subject });
+  if (sentence) return [romanizeSentence(sentence.words)];
   const { headword, reading } = subject ?? card;
   const romaji =
     subject?.kind === 'phrase'
@@ -30,7 +55,10 @@ export function CardFront({ card, subject }) {
   const word = subject?.kind === 'word' ? subject.word : null;
   const picture = pictureOnFront && card.sense === null && word?.course?.picture;
   const hint = showRomaji ? readingHint({ card, subject }) : [];
-  const lines = [word && lookalikeHint(word), ...(isHinted ? hint : [])].filter(Boolean);
+  const lines = [
+    word && !sentenceOf({ card, subject }) ? lookalikeHint(word) : null,
+    ...(isHinted ? hint : []),
+  ].filter(Boolean);
   return (
     <Panel style={styles.front}>
       {card.kind === 'kanji' && (
@@ -39,7 +67,7 @@ export function CardFront({ card, subject }) {
         </AppText>
       )}
       {picture && <Picture svg={picture} label="A picture of its meaning" />}
-      <Headword text={(subject ?? card).headword} />
+      <Prompt card={card} subject={subject} />
       {lines.map((line) => (
         <AppText key={line} color="muted" centered>
           {line}
@@ -57,4 +85,7 @@ export function CardFront({ card, subject }) {
   );
 }
 
-const styles = StyleSheet.create({ front: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  front: { flexGrow: 1, justifyContent: 'center' },
+  centered: { alignItems: 'center', gap: SPACE.sm },
+});

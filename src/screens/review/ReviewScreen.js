@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import Library from 'lucide-react-native/icons/library';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
@@ -24,6 +24,7 @@ export function ReviewScreen({ navigation }) {
   const current = useAppSelector(({ review }) => review.current);
   const turn = useAppSelector(({ review }) => review.turn);
   const canUndo = useAppSelector(({ review }) => review.lastGrade !== null);
+  const [isTyping, setTyping] = useState(false);
 
   // Not its focus: a look at a word does not end the sitting.
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index].name === 'Review');
@@ -61,6 +62,8 @@ export function ReviewScreen({ navigation }) {
     <Flashcard
       key={`${turn} ${current.card.id}`}
       {...current}
+      isTyping={isTyping}
+      onTyping={setTyping}
       action={
         <>
           <AppText variant="small" color="muted" maxScale={1.5}>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { ConjugationTable } from '../../components/conjugation/ConjugationTable.js';
 import { ExampleRow } from '../../components/japanese/ExampleRow.js';
 import { KanjiRow } from '../../components/kanji/LinkRow.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Section } from '../../components/ui/Section.js';
 import { useKanjiIn } from '../../context/kanji/kanjiQueries.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { classedWord } from '../../core/conjugation/table.js';
 import { kanjiSpelling } from '../../core/dictionary/entry.js';
 import { otherForms } from '../../core/dictionary/otherForms.js';
 
@@ -46,6 +48,7 @@ export function FurtherSections({ word }) {
           </View>
         </Section>
       )}
+      <ConjugationTable word={classedWord(word, word.course?.pos)} />
       {word.examples.length > 0 && (
         <Section title={word.course ? 'More examples' : 'Examples'}>
           {word.examples.map((example, index) => (

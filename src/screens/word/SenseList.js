@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
+import { WordClasses } from '../../components/conjugation/WordClasses.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 
@@ -32,9 +33,7 @@ export function SenseList({ senses, tagNames }) {
       {shown.map((sense, index) => (
         <View key={index}>
           {sense.pos.length > 0 && !isEqual(sense.pos, shown[index - 1]?.pos) && (
-            <AppText variant="small" color="green">
-              {named(sense.pos).join(', ')}
-            </AppText>
+            <WordClasses codes={sense.pos} tagNames={tagNames} />
           )}
           <View style={styles.sense}>
             {senses.length > 1 && <AppText color="muted">{index + 1}.</AppText>}

@@ -1,0 +1,59 @@
+// Every list writes its patterns in its own way: Verb + てはいけない, 〜(よ)うとする, に対して／に対する.
+import { fold } from '../search/fold.js';
+import { hasJapanese } from '../text/japanese.js';
+
+/** Each pair of brackets doubles the spellings, so a query full of them is cut short. */
+const MOST_SPELLINGS = 24;
+
+const BRACKETS = /[([{【]([^()[\]{}【】]*)[)\]}】]/;
+const OR = /[/|・,、;]/;
+const JOINTS = /[~〜+…]|\.\.+/g;
+
+/** What stands for the words around a pattern. */
+const SLOT_IN_LATIN =
+  /\b(?:(?:i|na)[- ]?adj(?:ective)?s?|verbs?|nouns?|adj(?:ective)?s?|form|stem|plain|casual|dictionary|phrase|[abvxy]\d?|n\d)\b/g;
+const SLOT_IN_JAPANESE =
+  /[いなイナ]?形容詞|動詞|名詞|(?:辞書|普通|連用|意向|ます)形|(?<=[てたば]|ない)形/g;
+
+/** Whether it is written as a pattern is, and so is hardly a word. @param {string} text */
+export const looksLikePattern = (text) => /[~〜～+＋]/.test(text);
+
+/** With and without each part in brackets. @param {string} text @returns {string[]} */
+function withoutBrackets(text) {
+  let spellings = [text];
+  while (spellings.some((one) => BRACKETS.test(one))) {
+    spellings = spellings.slice(0, MOST_SPELLINGS).flatMap((one) => {
+      const inside = one.match(BRACKETS)?.[1];
+      if (inside === undefined) return one;
+      return [...inside.split(OR), ''].map((part) => one.replace(BRACKETS, () => part));
+    });
+  }
+  return spellings;
+}
+
+/** @param {string} text */
+function withoutSlots(text) {
+  const folded = fold(text.replace(JOINTS, ' '));
+  if (!hasJapanese(folded)) {
+    return folded
+      .replace(SLOT_IN_LATIN, ' ')
+      .replace(/[-?!.]/g, ' ')
+      .replace(/ +/g, ' ')
+      .trim();
+  }
+  const japanese = folded.replace(/[ -~。「」]/g, '');
+  return (looksLikePattern(text) && japanese.replace(SLOT_IN_JAPANESE, '')) || japanese;
+}
+
+/**
+ * The bare spellings that a pattern stands for, in folded Japanese or in romaji.
+ * @param {string} pattern
+ */
+export function spellingsIn(pattern) {
+  const alternatives = withoutBrackets(pattern.replace(/[①-⑳]/g, '').normalize('NFKC')).flatMap(
+    (text) => text.split(OR),
+  );
+  const spellings = [...new Set(alternatives.map(withoutSlots))].filter(Boolean);
+  const japanese = spellings.filter(hasJapanese);
+  return (japanese.length ? japanese : spellings).slice(0, MOST_SPELLINGS);
+}
