@@ -4,93 +4,63 @@ import { hasJapanese } from '../../../src/core/text/japanese.js';
 import { isHiragana } from '../../../src/core/text/kana.js';
 import {
   bestKey,
-  bucketOfId,
-  bucketOfSound,
+  ENGLISH_KEY,
   isListedStart,
   isLongestGram,
+  kanjiKey,
   mayExtend,
+  soundKey,
+  wordListKey,
 } from '../../../src/core/search/indexKeys.js';
-import { encodeVocabulary, vocabularyKey } from '../../../src/core/search/nearestSpelling.js';
-import { kanjiKey } from '../../../src/core/search/partKana.js';
-import {
-  encodePostings,
-  postingOf,
-  RANK_LIMIT,
-  underFingerprint,
-} from '../../../src/core/search/postings.js';
+import { encodePostings, postingOf, RANK_LIMIT } from '../../../src/core/search/postings.js';
 import { BAND } from '../../../src/core/search/probes.js';
 import { MAX_RESULTS, placeOf } from '../../../src/core/search/rank.js';
 import { EDGE, lineAt, splitTerms } from '../../../src/core/search/terms.js';
 import { shortenVowels } from '../../../src/core/search/vowelLength.js';
-import { encodeWordList, wordKey } from '../../../src/core/search/wordList.js';
+import { encodeWordList } from '../../../src/core/search/wordList.js';
+
+/** The starter, which a first visit downloads, is below this. */
+const SMALL_DICTIONARY = 20_000;
 
 /**
  * A gram in more entries than this is frequent. Higher numbers make a smaller index and a slower
  * search. Most searches are answered by the starts of terms, so those lists are kept short.
- * @param {string} gram
+ * @param {string} gram @param {number} entryCount
  */
-function mostListed(gram) {
+function mostListed(gram, entryCount) {
+  if (entryCount < SMALL_DICTIONARY) return 512;
   if (gram[0] === EDGE) return 64;
   return hasJapanese(gram) ? 128 : 256;
 }
 
-/** @typedef {Searchable & { id: number, words: string[], english: string[], kanji: string[] }} Indexed */
+/** @typedef {Searchable & { common: boolean } & Record<'words' | 'english' | 'kanji', string[]>} Indexed */
 /** @typedef {[key: string, list: string]} List */
 
 /** @param {number[]} numbers */
 const listOf = (numbers) => encodePostings(_.sortedUniq(Uint32Array.from(numbers).sort()));
 
 /** @param {Indexed} entry */
-function bucketsOf({ id, terms }) {
-  const japanese = splitTerms(terms).filter(hasJapanese);
-  const withLongVowels = japanese.filter(
-    (term) => isHiragana(term) && shortenVowels(term) !== term,
-  );
-  return [bucketOfId(id), ...withLongVowels.map((term) => bucketOfSound(shortenVowels(term)))];
-}
+const soundKeysOf = ({ terms }) =>
+  splitTerms(terms)
+    .filter((term) => isHiragana(term) && shortenVowels(term) !== term)
+    .map((term) => soundKey(shortenVowels(term)));
 
-/** @param {Indexed[]} entries @returns {List[]} */
-function bucketLists(entries) {
-  /** @type {Map<string, number[]>} */
-  const buckets = new Map();
-  for (const entry of entries) {
-    for (const { key, fingerprint } of bucketsOf(entry)) {
-      const number = underFingerprint(fingerprint, postingOf(entry));
-      if (!buckets.get(key)?.push(number)) buckets.set(key, [number]);
-    }
-  }
-  return [...buckets].map(([key, numbers]) => [key, listOf(numbers)]);
+/** Lists each entry under its keys. @param {Indexed[]} entries @param {(entry: Indexed) => string[]} keysOf @returns {List[]} */
+function postingLists(entries, keysOf) {
+  const uses = entries.flatMap((entry) => keysOf(entry).map((key) => ({ key, entry })));
+  return [...Map.groupBy(uses, ({ key }) => key)].map(([key, listed]) => [
+    key,
+    listOf(listed.map(({ entry }) => postingOf(entry))),
+  ]);
 }
 
 /** @param {Indexed[]} entries @returns {List[]} */
 function wordLists(entries) {
-  const words = entries.flatMap((entry) =>
-    entry.words.map((word) => ({ word, posting: postingOf(entry) })),
+  const words = _.sortBy(entries, postingOf).flatMap(({ words, freqRank }) =>
+    words.map((word) => ({ word, freqRank })),
   );
-  const byKey = Map.groupBy(_.sortBy(words, 'posting'), ({ word }) => wordKey(word));
+  const byKey = Map.groupBy(words, ({ word }) => wordListKey(word));
   return [...byKey].map(([key, listed]) => [key, encodeWordList(listed)]);
-}
-
-/** @param {Indexed[]} entries The most useful first. @returns {List[]} */
-function vocabularyLists(entries) {
-  const words = entries.flatMap(({ english, freqRank }) =>
-    english.map((word) => ({ word, freqRank })),
-  );
-  const byKey = Map.groupBy(_.uniqBy(words, 'word'), ({ word }) =>
-    vocabularyKey(word[0], word.length),
-  );
-  return [...byKey].map(([key, listed]) => [key, encodeVocabulary(listed)]);
-}
-
-/** @param {Indexed[]} entries @returns {List[]} */
-function kanjiLists(entries) {
-  const uses = entries.flatMap((entry) =>
-    entry.kanji.map((kanji) => ({ kanji, posting: postingOf(entry) })),
-  );
-  return [...Map.groupBy(uses, ({ kanji }) => kanjiKey(kanji))].map(([key, listed]) => [
-    key,
-    listOf(_.map(listed, 'posting')),
-  ]);
 }
 
 /** All terms as one text, with the entry at each position of it. @param {Indexed[]} entries */
@@ -109,7 +79,7 @@ function asOneText(entries) {
     const line = lineAt(entryAt(position).terms, position - starts[owners[position]]);
     return placeOf(
       { band: BAND.substring, lesser: false, distance: 0, rivalsExact: false },
-      postingOf(entryAt(position)),
+      entryAt(position),
       line,
     );
   }
@@ -156,7 +126,11 @@ function* gramLists(entries) {
         if (!frequent.has(tailOf(gram))) continue;
         // An entry's first position is on its most prominent line.
         const firsts = _.sortedUniqBy(positions, entryAt);
-        if (firsts.length <= mostListed(gram) || isLongestGram(gram) || (start && next === EDGE)) {
+        if (
+          firsts.length <= mostListed(gram, entries.length) ||
+          isLongestGram(gram) ||
+          (start && next === EDGE)
+        ) {
           yield [gram, postingsAt(firsts)];
           continue;
         }
@@ -172,14 +146,14 @@ function* gramLists(entries) {
 
 /**
  * The rows of the search index.
- * @param {Indexed[]} entries
+ * @param {Indexed[]} entries The most useful first.
  * @returns {Generator<List>}
  */
 export function* indexLists(entries) {
   if (entries.length >= RANK_LIMIT) throw new Error('The dictionary has outgrown RANK_LIMIT.');
-  yield* bucketLists(entries);
+  yield [ENGLISH_KEY, _.uniq(entries.flatMap(({ english }) => english)).join(' ')];
   yield* wordLists(entries);
-  yield* vocabularyLists(entries);
-  yield* kanjiLists(entries);
+  yield* postingLists(entries, soundKeysOf);
+  yield* postingLists(entries, ({ kanji }) => kanji.map(kanjiKey));
   yield* gramLists(entries);
 }

@@ -1,12 +1,11 @@
 /** @import { DatabaseSync } from 'node:sqlite' */
 /** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { WordCounts } from '../sources/readWordCounts.js' */
-import { mainSenseOf } from '../../../src/core/search/entryTerms.js';
-import { searchTextOf } from '../../../src/core/search/searchText.js';
-import { recordOf } from '../../../src/data/content/dictionaryTables.js';
 import { packEntry } from '../../../src/data/content/packedEntry.js';
+import { mainSenseOf } from './entryTerms.js';
 import { sortByUsefulness } from './frequency.js';
 import { indexLists } from './indexLists.js';
+import { searchTextOf } from './searchText.js';
 
 /**
  * Creates and fills the entry table and the search index.
@@ -16,23 +15,22 @@ import { indexLists } from './indexLists.js';
  * @returns {Map<number, number>} The freqRank of each entry, by id.
  */
 export function writeDictionary(db, entries, wordCounts) {
-  // The longest list must fit in a page, or every lookup that passes it reads it whole. Inside a
+  // Most lists should fit in a page, since a lookup that passes a longer one reads it whole. Inside a
   // transaction, the size takes effect at the VACUUM that ends the build.
   db.exec('PRAGMA page_size = 8192');
-  db.exec('CREATE TABLE entry (freq_rank INTEGER PRIMARY KEY, id INTEGER, record TEXT)');
-  const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?)');
+  db.exec(`CREATE TABLE entry (
+    freq_rank INTEGER PRIMARY KEY, id INTEGER, standing INTEGER, classes TEXT, terms TEXT, packed TEXT
+  )`);
+  const insert = db.prepare('INSERT INTO entry VALUES (?, ?, ?, ?, ?, ?)');
   const searchables = sortByUsefulness(entries, wordCounts).map((entry, index) => {
     const { id, common } = entry;
     const text = searchTextOf(entry);
-    const { classes, terms } = text;
+    const { standing, classes, terms } = text;
     const freqRank = index + 1;
-    insert.run(
-      freqRank,
-      id,
-      recordOf({ classes, terms, packed: packEntry(entry, terms, mainSenseOf(entry)) }),
-    );
+    insert.run(freqRank, id, standing, classes, terms, packEntry(entry, terms, mainSenseOf(entry)));
     return { id, freqRank, common, ...text };
   });
+  db.exec('CREATE INDEX entry_by_id ON entry (id)');
 
   db.exec('CREATE TABLE posting (key TEXT PRIMARY KEY, list TEXT NOT NULL) WITHOUT ROWID');
   const insertList = db.prepare('INSERT INTO posting VALUES (?, ?)');

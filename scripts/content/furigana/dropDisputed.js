@@ -33,7 +33,7 @@ function groupOverlapping(rubies) {
 
 /** A compound, or a word that JMdict links, is safe on one opinion. @param {Token} token */
 const needsSecondOpinion = ({ text, settled }) =>
-  !settled && kanjiIn(text).length === 1 && !text.includes('々');
+  !settled && [...text].flatMap(kanjiIn).length === 1 && !text.includes('々');
 
 /**
  * Takes the reading off each token that the app's own splitter does not read alike.

@@ -77,10 +77,6 @@ const CAUTIONS = [
   ['dated', ['dated', 'obs', 'arch']],
   ['rare', ['rare']],
 ];
-const CAUTION_TAGS = new Set(CAUTIONS.flatMap(([, tags]) => tags));
-
-/** @param {string} tag */
-const isCautionTag = (tag) => CAUTION_TAGS.has(tag);
 
 const GLOSSES_IN_A_SUMMARY = 3;
 
@@ -98,9 +94,7 @@ export const isOffensive = (sense) => sense.tags.some((tag) => OFFENSIVE_TAGS.in
 
 /** @param {Pick<Sense, 'tags'>} sense */
 export const cautionOf = ({ tags }) =>
-  tags.length && tags.some(isCautionTag)
-    ? CAUTIONS.find(([, codes]) => codes.some((code) => tags.includes(code)))?.[0]
-    : undefined;
+  CAUTIONS.find(([, codes]) => tags.some((tag) => codes.includes(tag)))?.[0];
 
 /**
  * The senses that hold for the headword and its reading: the plain ones, then slang and the like,
@@ -118,22 +112,13 @@ export function studySenses({ headword, reading, senses }) {
 
 /**
  * The label is part of the text, so that it goes wherever the meaning does.
- * @template T
- * @param {T[]} glosses
- * @param {string[]} tags
- * @param {(gloss: T) => string} textOf Asked only for those that are shown.
+ * @param {Pick<Sense, 'glosses' | 'tags'>} sense
  */
-export function summarizeGlosses(glosses, tags, textOf) {
-  const caution = cautionOf({ tags });
-  let summary = caution ? `(${caution}) ` : '';
-  for (let at = 0; at < glosses.length && at < GLOSSES_IN_A_SUMMARY; at++) {
-    summary += at ? `; ${textOf(glosses[at])}` : textOf(glosses[at]);
-  }
-  return summary;
+export function summarizeSense(sense) {
+  const caution = cautionOf(sense);
+  const summary = sense.glosses.slice(0, GLOSSES_IN_A_SUMMARY).join('; ');
+  return caution ? `(${caution}) ${summary}` : summary;
 }
-
-/** @param {Pick<Sense, 'glosses' | 'tags'>} sense */
-export const summarizeSense = ({ glosses, tags }) => summarizeGlosses(glosses, tags, String);
 
 /**
  * The one line that rows and cards lead with.

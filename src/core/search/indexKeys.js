@@ -55,46 +55,25 @@ export function gramsIn(text) {
   return grams;
 }
 
-/** The key of a frequent gram's best entries. Folding leaves no capital in a gram. */
-export const bestKey = (/** @type {string} */ gram) => `B${gram}`;
+// Folding leaves no capital in a gram, so a capital sets each other kind of key apart.
 
-/**
- * A row that many things share, since a row for each would double the index, and the number that
- * tells one of them from most others.
- * @typedef {{ key: string, fingerprint: number }} Bucket
- */
+/** The best 50 entries of a gram that is in too many to list. @param {string} gram */
+export const bestKey = (gram) => `B${gram}`;
 
-const BUCKETS = 2 ** 13;
-const FINGERPRINTS = 2 ** 8;
-const IDS_IN_A_BUCKET = 500;
+/** The words with long vowels that sound like this once those are made short. @param {string} kana */
+export const soundKey = (kana) => `S${kana}`;
 
-/** FNV-1a. @param {string} text @param {number} [hash] Of what comes before the text. */
-export function hashOf(text, hash = 0x811c9dc5) {
-  for (let at = 0; at < text.length; at++) {
-    hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193) >>> 0;
-  }
-  return hash;
-}
+/** The everyday words that have this kanji and another. @param {string} kanji */
+export const kanjiKey = (kanji) => `K${kanji}`;
 
-/**
- * Where the words with long vowels are listed that sound like this once those are made short.
- * @param {string} shortened
- * @returns {Bucket}
- */
-export function bucketOfSound(shortened) {
-  const hash = hashOf(shortened);
-  return {
-    key: `H${Math.floor(hash / FINGERPRINTS) % BUCKETS}`,
-    fingerprint: hash % FINGERPRINTS,
-  };
-}
+/** How many UTF-16 units of a word choose its list. */
+export const WORD_START = 2;
 
-/**
- * Where a JMdict number is listed. No two share a fingerprint.
- * @param {number} id
- * @returns {Bucket}
- */
-export const bucketOfId = (id) => ({
-  key: `I${Math.floor(id / IDS_IN_A_BUCKET)}`,
-  fingerprint: id % IDS_IN_A_BUCKET,
-});
+/** Those units, short of any that is half a character, which SQLite could not store. @param {string} word */
+export const startOf = (word) => word.slice(0, WORD_START).replace(/[\uD800-\uDBFF]$/, '');
+
+/** The list of `wordList.js` that has the word. @param {string} word */
+export const wordListKey = (word) => `W${startOf(word)}`;
+
+/** The English words of everyday entries, the commonest first, with spaces between them. */
+export const ENGLISH_KEY = 'E';

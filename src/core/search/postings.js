@@ -1,13 +1,10 @@
-/** @import { Searchable } from './terms.js' */
-
-// A posting is an entry as one number. A list of them is stored as printable ASCII, because the
+// A posting is an entry's freqRank and whether it is common, as one number. A list of them is stored as printable ASCII, because the
 // phone's SQLite bridge cannot carry blobs.
 
 /** More than there will ever be entries. */
 export const RANK_LIMIT = 400_000;
-const POSTING_LIMIT = 2 * RANK_LIMIT;
 
-/** Common words come first, as they do in a band. @param {Pick<Searchable, 'freqRank' | 'common'>} entry */
+/** Common words come first, as they do in a band. @param {{ freqRank: number, common: boolean }} entry */
 export const postingOf = ({ freqRank, common }) => freqRank + (common ? 0 : RANK_LIMIT);
 
 /** @param {number} posting */
@@ -35,8 +32,8 @@ export function encodePostings(numbers) {
   return text;
 }
 
-/** @param {string} text @param {number} limit It stops at the first number that reaches this. */
-export function decodePostings(text, limit = Infinity) {
+/** @param {string} text */
+export function decodePostings(text) {
   const numbers = [];
   let number = 0;
   let weight = 1;
@@ -44,18 +41,7 @@ export function decodePostings(text, limit = Infinity) {
     const digit = text.charCodeAt(at) - FIRST_CHARACTER;
     number += (digit % BASE) * weight;
     weight = digit < BASE ? 1 : weight * BASE;
-    if (digit >= BASE) continue;
-    if (number >= limit) break;
-    numbers.push(number);
+    if (digit < BASE) numbers.push(number);
   }
   return numbers;
 }
-
-/** A bucket's list holds each posting under a fingerprint. @param {number} fingerprint @param {number} posting */
-export const underFingerprint = (fingerprint, posting) => fingerprint * POSTING_LIMIT + posting;
-
-/** @param {string} list @param {number} fingerprint */
-export const postingsInBucket = (list, fingerprint) =>
-  decodePostings(list, underFingerprint(fingerprint + 1, 0))
-    .filter((number) => number >= underFingerprint(fingerprint, 0))
-    .map((number) => number % POSTING_LIMIT);

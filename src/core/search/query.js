@@ -1,3 +1,4 @@
+import { hasJapanese } from '../text/japanese.js';
 import { fold } from './fold.js';
 
 /** In characters: 𠮟 is one, though a string counts it as two units. */
@@ -15,4 +16,13 @@ export function queryState(text) {
   if (trimmed.length > LONGEST_TEXT_READ) return 'tooLong';
   if (!fold(trimmed)) return 'blank';
   return [...trimmed.normalize('NFC')].length > MAX_QUERY_LENGTH ? 'tooLong' : 'ready';
+}
+
+/** @typedef {{ text: string, folded: string, isJapanese: boolean }} Query `text` is as typed. */
+
+/** @param {string} text @returns {Query | null} Null if it is blank or too long. */
+export function queryOf(text) {
+  if (queryState(text) !== 'ready') return null;
+  const folded = fold(text);
+  return { text, folded, isJapanese: hasJapanese(folded) };
 }

@@ -1,9 +1,9 @@
-/** @import { Level } from '../levels.js' */
+// The order of the matches. docs/search.md gives the reasons for it.
 /** @import { Probe } from './probes.js' */
 /** @import { Searchable } from './terms.js' */
-import { isCommon, postingOf, RANK_LIMIT, rankOf } from './postings.js';
+import { RANK_LIMIT } from './postings.js';
 import { BAND } from './probes.js';
-import { LINE, lineAt } from './terms.js';
+import { hasClass, LINE, lineAt, STANDING } from './terms.js';
 
 export const MAX_RESULTS = 50;
 
@@ -20,12 +20,22 @@ const FAR_RARER = 2.5;
 /** The commonest words are all about as basic, so ranks are compared as if this many came first. */
 const BASIC_WORDS = 1000;
 
-/** Common or not, the likelier reading of the query or not, a main term or not. */
-const GROUPS_IN_A_BAND = 2 * 2 * 2;
-const PLACES_IN_A_GROUP = (BASIC_WORDS + RANK_LIMIT) * Math.max(...RARER_BY_LINE) * FAR_RARER;
+/**
+ * The tier of a common word and of an uncommon one, by band. A common word's conjugation goes
+ * before an uncommon exact match: きて is 来る before it is 来手.
+ */
+const TIERS = [
+  [0, 2],
+  [1, 3],
+  [4, 5],
+  [6, 7],
+  [8, 9],
+  [10, 11],
+];
 
-/** Where a word that is both English and romaji shows its other side, at the latest. */
-const OTHER_SIDE_BY = 3;
+/** The likelier reading of the query or a lesser one, each on a main term or a minor one. */
+const GROUPS_IN_A_TIER = 4;
+const PLACES_IN_A_GROUP = (BASIC_WORDS + RANK_LIMIT) * Math.max(...RARER_BY_LINE) * FAR_RARER;
 
 /**
  * @template {Searchable} [T=Searchable]
@@ -38,90 +48,80 @@ const OTHER_SIDE_BY = 3;
  */
 
 /**
- * The order of the results as one number, the lowest first: band, then common before uncommon,
- * then a main match before a lesser one, then frequency.
+ * A match's place as one number, the lowest first: by tier, then by group, then by rarity.
  * @param {Pick<Probe, 'band' | 'lesser' | 'distance' | 'rivalsExact'>} probe
- * @param {number} posting
+ * @param {Pick<Searchable, 'freqRank' | 'standing'>} entry
  * @param {number} line Of the term that matched.
  */
-export function placeOf({ band, lesser, distance, rivalsExact }, posting, line) {
-  const common = isCommon(posting);
-  const isMain = line < LINE.minor;
-  const isRival = rivalsExact && common && isMain;
-  let half = isRival ? 0 : 2 * band + (common ? 0 : 1);
-  // A common word's conjugation goes before a rare exact match: きて is 来る before it is 来手.
-  if (band === BAND.exact && !common) half += 1;
-  if (band === BAND.conjugated && common && !isRival) half -= 1;
-  const group = (half * GROUPS_IN_A_BAND) / 2 + (lesser ? 2 : 0) + (isMain ? 0 : 1);
-  const rarer =
-    band < BAND.prefix && isMain ? RARER_BY_LINE[Math.min(line + distance, LINE.minor)] : 1;
-  const rarity = (BASIC_WORDS + rankOf(posting)) * rarer * (isRival ? FAR_RARER : 1);
-  return group * PLACES_IN_A_GROUP + rarity;
+export function placeOf({ band, lesser, distance, rivalsExact }, { freqRank, standing }, line) {
+  const isWhole = band < BAND.prefix;
+  // Nobody asked for a slang or dated word that only has the query in it.
+  const isMain = line < LINE.minor && (isWhole || standing !== STANDING.cautioned);
+  const isCommon = standing === STANDING.common;
+  const isRival = rivalsExact && isCommon && isMain;
+
+  const tier = isRival ? 0 : TIERS[band][isCommon ? 0 : 1];
+  const group = (lesser ? 2 : 0) + (isMain ? 0 : 1);
+  const rarer = isWhole && isMain ? RARER_BY_LINE[Math.min(line + distance, LINE.minor)] : 1;
+  const rarity = (BASIC_WORDS + freqRank) * rarer * (isRival ? FAR_RARER : 1);
+  return (tier * GROUPS_IN_A_TIER + group) * PLACES_IN_A_GROUP + rarity;
 }
 
+/** The best place that an entry could have, before it is read. @param {Probe} probe @param {number} freqRank @param {boolean} common */
+export const bestPlaceOf = (probe, freqRank, common) =>
+  placeOf(probe, { freqRank, standing: common ? STANDING.common : STANDING.uncommon }, LINE.lead);
+
+/** @param {Probe} probe @param {Searchable} entry */
+const fits = ({ classes, accepts }, entry) =>
+  (!classes || classes.some((code) => hasClass(entry, code))) && (!accepts || accepts(entry));
+
 /**
- * The entry's best match, if it has one. The index only spares this function most entries.
+ * The entry's best match, if it has one.
  * @template {Searchable} T
  * @param {T} entry
- * @param {Probe[]} probes In order of band.
+ * @param {Probe[]} probes
  */
 export function matchEntry(entry, probes) {
-  const { terms, classes } = entry;
+  const { terms } = entry;
   /** @type {Match<T> | undefined} */
   let best;
   for (const probe of probes) {
-    if (best && probe.band > Math.max(best.probe.band, BAND.near)) break;
     const position = probe.pattern ? terms.search(probe.pattern) : terms.indexOf(probe.text);
-    if (position < 0 || (probe.slip && probe.rivalsExact && !entry.common)) continue;
-    if (probe.classes && !classes.split(' ').some((code) => probe.classes?.includes(code)))
-      continue;
+    if (position < 0 || !fits(probe, entry)) continue;
     const line = lineAt(terms, position);
-    const place = placeOf(probe, postingOf(entry), line);
+    const place = placeOf(probe, entry, line);
     if (!best || place < best.place) best = { entry, probe, position, line, place };
   }
   return best;
 }
 
+/** @param {Match} a @param {Match} b */
+export const byPlace = (a, b) => a.place - b.place || a.entry.freqRank - b.entry.freqRank;
+
 /**
+ * The matches that take the first places, so that a learner sees them without scrolling.
+ * @template {Searchable} T
+ * @param {Match<T>[]} sorted
+ */
+function leadersOf(sorted) {
+  const exact = sorted.filter(({ probe }) => probe.band === BAND.exact);
+  // The best exact match leads if it is a beginner's word: "obasan" is おばさん before おばあさん.
+  const isBeginners = exact[0]?.entry.standing === STANDING.beginner && exact[0].line === LINE.lead;
+  const firstTwo = isBeginners ? [exact[0], sorted[0]] : sorted.slice(0, 2);
+  // Letters may be English or romaji, and the many verbs for "take" must leave room for 竹.
+  const otherSide = exact.find(
+    ({ probe, entry }) =>
+      probe.romaji !== firstTwo[0].probe.romaji && entry.standing === STANDING.common,
+  );
+  return otherSide ? [...firstTwo, otherSide] : firstTwo;
+}
+
+/**
+ * The best 50 matches in order.
  * @template {Searchable} T
  * @param {Match<T>[]} matches
  */
-export const bestMatches = (matches) =>
-  matches
-    .sort((a, b) => a.place - b.place || a.entry.freqRank - b.entry.freqRank)
-    .slice(0, MAX_RESULTS);
-
-/** @template T @param {T[]} items @param {number} from @param {number} to */
-function movedUp(items, from, to) {
-  const moved = [...items];
-  moved.splice(to, 0, ...moved.splice(from, 1));
-  return moved;
-}
-
-/**
- * Moves up the best common word of the side that lost, so that the many verbs for "take" leave
- * room for 竹.
- * @template {Searchable} T
- * @param {Match<T>[]} best
- */
-export function showBothSides(best) {
-  const at = best.findIndex(
-    ({ probe, entry }) =>
-      probe.band === BAND.exact && entry.common && probe.romaji !== best[0].probe.romaji,
-  );
-  return at < OTHER_SIDE_BY ? best : movedUp(best, at, OTHER_SIDE_BY - 1);
-}
-
-/**
- * JMdict does not mark every beginner's word as common. Such a word still leads when it is the best
- * exact match: "obasan" is おばさん before おばあさん.
- * @template {Searchable} T
- * @param {Match<T>[]} best
- * @param {(entry: T) => Level | null} levelOf
- */
-export function leadWithBeginnersWord(best, levelOf) {
-  const at = best.findIndex(({ probe }) => probe.band === BAND.exact);
-  if (at <= 0 || best[at].entry.common || best[at].line !== LINE.lead) return best;
-  const level = levelOf(best[at].entry);
-  return level === 'N5' || level === 'N4' ? movedUp(best, at, 0) : best;
+export function rank(matches) {
+  const best = [...matches].sort(byPlace).slice(0, MAX_RESULTS);
+  return [...new Set([...leadersOf(best), ...best])];
 }

@@ -24,23 +24,15 @@ import { LINE, termAt } from './terms.js';
  * @property {string | null} matchedAs The other spelling or reading that matched.
  */
 
-/**
- * As much of an entry as a row needs: the tags of the sense that it shows, and on demand that
- * sense's summary and all the spellings, readings and senses.
- * @typedef {Pick<Entry, 'id' | 'headword' | 'reading' | 'level' | 'common' | 'courseMeaning'>
- *   & { tags: string[], pos: string[], summary: () => string, forms: () => string[], senses: () => Entry['senses'] }} Glance
- */
+/** @param {Match} match */
+const termOf = ({ entry, position }) => termAt(entry.terms, position);
 
-/** Which sense the row shows. @param {Match} match */
-export const senseShown = ({ line }) => (line < LINE.senses ? 'main' : line - LINE.senses);
-
-/** @param {Glance} glance @param {Match} match */
-function otherFormMatched(glance, { entry, position, line }) {
-  if (line === LINE.lead || line >= LINE.senses) return null;
-  const term = termAt(entry.terms, position);
+/** The spelling or reading that matched, unless the row shows it anyway. @param {Entry} entry @param {Match} match */
+function otherFormMatched({ spellings, readings }, match) {
+  if (match.line === LINE.lead || match.line >= LINE.senses) return null;
+  const term = termOf(match);
   if (!hasJapanese(term)) return null;
-  // Most forms are their own term, which saves folding them.
-  const forms = glance.forms();
+  const forms = [...spellings, ...readings].map(({ text }) => text);
   return forms.includes(term) ? term : (forms.find((form) => fold(form) === term) ?? null);
 }
 
@@ -48,36 +40,37 @@ function otherFormMatched(glance, { entry, position, line }) {
 const bare = (gloss) => englishTerms(fold(gloss)).short;
 
 /**
- * The sense that matched, where the course teaches quite another: "terrible" finds すごい by its first
- * sense, and a row that said "amazing" would not show why.
- * @param {Glance} glance @param {Match} match
+ * The index of the sense that matched, where the main meaning would not show why the entry is a
+ * result. "terrible" finds すごい by its first sense, which the course teaches as "amazing".
+ * @param {Entry} entry @param {Match} match
  */
-function senseNotTaught({ courseMeaning, senses }, { entry, position, probe }) {
+function otherSenseMatched({ courseMeaning, senses }, match) {
+  const { line, probe } = match;
+  if (line >= LINE.senses) return line - LINE.senses;
   if (!courseMeaning || probe.romaji || probe.band >= BAND.prefix) return null;
-  const term = termAt(entry.terms, position);
+  const term = termOf(match);
   if (hasJapanese(term)) return null;
   const taught = fold(courseMeaning);
   // Without its last letter, "study" is also in "studies".
   if (taught.includes(term.replace(/(?<=...)[ey]$/, ''))) return null;
-  const all = senses();
-  const index = all.findIndex(({ glosses }) => glosses.some((gloss) => bare(gloss) === term));
-  const isTaught = index < 0 || all[index].glosses.some((gloss) => taught.includes(bare(gloss)));
-  return isTaught ? null : { ...all[index], index };
+  const index = senses.findIndex(({ glosses }) => glosses.some((gloss) => bare(gloss) === term));
+  const isTaught = index < 0 || senses[index].glosses.some((gloss) => taught.includes(bare(gloss)));
+  return isTaught ? null : index;
 }
 
+/** Whether the match's row shows no other sense or spelling, as most do not. @param {Match} match */
+export const showsOnlyLead = ({ line, probe }) => line === LINE.lead && probe.band >= BAND.prefix;
+
 /**
- * @param {Glance} glance
- * @param {Match} match
+ * @param {Entry} entry
+ * @param {Partial<Pick<SearchResult, 'sense' | 'form' | 'romaji' | 'whole' | 'matchedAs'>>} how
  * @returns {SearchResult}
  */
-export function toResult(glance, match) {
-  const { id, headword, reading, pos, level, common, courseMeaning } = glance;
-  const shown = senseShown(match);
-  const other = shown === 'main' ? senseNotTaught(glance, match) : null;
-  const sense = shown === 'main' ? (other?.index ?? null) : shown;
-  const meaning =
-    (sense === null && courseMeaning) || (other ? summarizeSense(other) : glance.summary());
-  const matchedAs = otherFormMatched(glance, match);
+export function entryResult(entry, how) {
+  const { id, headword, reading, level, common, senses } = entry;
+  const { sense = null, form = null, romaji = false, whole = true, matchedAs = null } = how;
+  const meaning = sense === null ? mainMeaning(entry) : summarizeSense(senses[sense]);
+  const { pos } = senses[0];
   return {
     id,
     headword,
@@ -87,22 +80,19 @@ export function toResult(glance, match) {
     pos,
     level,
     common,
-    form: match.probe.form,
-    romaji: match.probe.romaji,
-    whole: match.probe.band < BAND.prefix,
+    form,
+    romaji,
+    whole,
     matchedAs,
   };
 }
 
-/**
- * The row of a word that was found in some other way than by a probe.
- * @param {Entry} entry
- * @param {string | null} form
- * @returns {SearchResult}
- */
-export function entryResult(entry, form) {
-  const { id, headword, reading, level, common, senses } = entry;
-  const meaning = mainMeaning(entry);
-  const how = { form, romaji: false, whole: true, matchedAs: null };
-  return { id, headword, reading, meaning, sense: null, pos: senses[0].pos, level, common, ...how };
-}
+/** The row of an entry that a probe matched. @param {Entry} entry @param {Match} match */
+export const toResult = (entry, match) =>
+  entryResult(entry, {
+    sense: otherSenseMatched(entry, match),
+    form: match.probe.form,
+    romaji: match.probe.romaji,
+    whole: match.probe.band < BAND.prefix,
+    matchedAs: otherFormMatched(entry, match),
+  });

@@ -112,25 +112,17 @@ function stepsAt(text, at) {
   return syllableAt(text, at);
 }
 
-/** @type {Map<string, string[]>} */
-const completionsByLetters = new Map();
-
 /**
  * The kana that unfinished letters can lead to: "m" to ま, み, む, め or も.
  * @param {string} letters
  */
 function completionsOf(letters) {
   if (!/^[b-df-hj-km-np-tv-z][hsy]?$/.test(letters)) return [];
-  let completions = completionsByLetters.get(letters);
-  if (!completions) {
-    const all = [...KANA_BY_SPELLING]
-      .filter(([spelling]) => spelling.startsWith(letters))
-      .flatMap(([, kana]) => kana);
-    // き already stands for きゃ, as the start of a word.
-    completions = [...new Set(all)].filter((kana) => kana.length === 1 || !all.includes(kana[0]));
-    completionsByLetters.set(letters, completions);
-  }
-  return completions;
+  const all = [...KANA_BY_SPELLING]
+    .filter(([spelling]) => spelling.startsWith(letters))
+    .flatMap(([, kana]) => kana);
+  // き already stands for きゃ, as the start of a word.
+  return [...new Set(all)].filter((kana) => kana.length === 1 || !all.includes(kana[0]));
 }
 
 /** @param {KanaReading[]} readings */

@@ -14,10 +14,16 @@ const LINE_BREAK = '\n';
 export const LINE = { lead: 0, second: 1, main: 2, minor: 3, senses: 4 };
 
 /**
+ * `beginner` is a word of N5 or N4 that JMdict does not mark as common. `cautioned` is an uncommon
+ * word that is slang, vulgar, dated or rare.
+ */
+export const STANDING = { common: 0, uncommon: 1, beginner: 2, cautioned: 3 };
+
+/**
  * What ranking reads of an entry.
  * @typedef {object} Searchable
  * @property {number} freqRank
- * @property {boolean} common
+ * @property {number} standing
  * @property {string} classes Its word classes that conjugate, separated by spaces.
  * @property {string} terms
  */
@@ -40,15 +46,8 @@ export function joinTerms(placed) {
 /** @param {string} terms */
 export const splitTerms = (terms) => terms.split(/[\t\n]+/).slice(1, -1);
 
-/** One of `splitTerms`, without splitting the rest. @param {string} terms @param {number} index */
-export function nthTerm(terms, index) {
-  let start = 1;
-  for (let passed = 0; passed < index; passed++) {
-    start = terms.indexOf(EDGE, start) + 1;
-    if (terms[start] === LINE_BREAK) start = terms.indexOf(EDGE, start) + 1;
-  }
-  return terms.slice(start, terms.indexOf(EDGE, start));
-}
+/** @param {Pick<Searchable, 'classes'>} entry @param {string} code */
+export const hasClass = ({ classes }, code) => classes.split(' ').includes(code);
 
 /** @param {string} terms @param {number} position */
 export function lineAt(terms, position) {

@@ -23,8 +23,7 @@ export function bestPath(startingAt, joinCost) {
   function stepTo(steps, piece) {
     let total = Infinity;
     let before = null;
-    for (let at = 0; at < steps.length; at++) {
-      const step = steps[at];
+    for (const step of steps) {
       const cost = step.total + joinCost(step.piece, piece);
       if (cost >= total) continue;
       total = cost;
@@ -38,11 +37,10 @@ export function bestPath(startingAt, joinCost) {
   function leave(at) {
     const limit = least[at] + BEAM;
     const steps = endingAt[at].filter(({ total }) => total < limit);
-    const pieces = startingAt[at];
-    for (let index = 0; index < pieces.length; index++) {
-      const { end, cost } = pieces[index];
+    for (const piece of startingAt[at]) {
+      const { end, cost } = piece;
       if (least[at] + cost + BEST_JOIN >= least[end] + BEAM) continue;
-      const step = stepTo(steps, pieces[index]);
+      const step = stepTo(steps, piece);
       endingAt[end].push(step);
       if (step.total < least[end]) least[end] = step.total;
     }

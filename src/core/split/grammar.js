@@ -1,6 +1,6 @@
 // Which kinds of word follow one another, as far as splitting needs to know.
 /** @import { ConjugationRule } from '../search/conjugations.js' */
-/** @import { Known } from './pieces.js' */
+/** @import { IndexedEntry } from './matches.js' */
 /** @import { Inflection } from './spans.js' */
 import { MASU_STEM } from '../search/conjugations.js';
 
@@ -31,7 +31,7 @@ const ROLE_BY_CLASS = {
   conj: 'opening',
 };
 
-/** @param {Known} known @param {Inflection | null} inflection @returns {Role} */
+/** @param {IndexedEntry} entry @param {Inflection | null} inflection @returns {Role} */
 export function roleOf({ pos }, inflection) {
   if (pos.includes('prt') || pos.includes('cop')) return 'particle';
   if (inflection) return inflection.chain.at(-1)?.becomes === MASU_STEM ? 'stem' : 'verb';
@@ -103,8 +103,7 @@ const FORM_OF_COPULA = 3;
  */
 export function endingCost(chain) {
   let cost = 0;
-  for (let at = 0; at < chain.length; at++) {
-    const { name, base, to } = chain[at];
+  for (const { name, base, to } of chain) {
     if (base === 'n' || name === 'question' || to === 'をする') return Infinity;
     if (LITERARY_NEGATIVE.test(to)) cost += LITERARY;
     cost += base === 'cop' ? FORM_OF_COPULA : (RARER_FORMS[name] ?? ANY_ENDING);

@@ -1,15 +1,19 @@
 // The entries that a term may be, with all of their cost that is the same wherever it stands.
+/** @import { Entry } from '../dictionary/entry.js' */
 /** @import { Role } from './grammar.js' */
-/** @import { Known } from './pieces.js' */
-/** @import { Lookup } from './spans.js' */
-import { isEverydayWord } from '../dictionary/entry.js';
+/** @import { Span } from './spans.js' */
+import { isEverydayWord, isUsualForm } from '../dictionary/entry.js';
 import { EDGE, LINE, lineAt } from '../search/terms.js';
-import { isHiragana } from '../text/kana.js';
+import { isHiragana, toHiragana } from '../text/kana.js';
 import { roleOf } from './grammar.js';
 
 /**
- * @typedef {object} Match
- * @property {Known} known
+ * An entry with what the build worked out for it: its terms, its word classes that conjugate, and
+ * the word classes of the sense that it leads with.
+ * @typedef {Entry & { terms: string, classes: string, pos: string[] }} IndexedEntry
+ *
+ * @typedef {object} TermMatch
+ * @property {IndexedEntry} entry
  * @property {Role} role When it is not conjugated.
  * @property {boolean} isAlsoSuffix
  * @property {number} cost
@@ -36,65 +40,70 @@ const NOT_KANA = /[^ぁ-ー]/;
 const STARTS_IN_KATAKANA = /^[ァ-ヺ]/;
 export const HAS_KATAKANA = /[ァ-ヺ]/;
 
-/** @param {Known} known @param {string} term */
-function hiraganaCost(known, term) {
-  const rare = isEverydayWord(known) ? 0 : COST.rareInKana;
-  if (known.headword === known.reading) return rare;
-  const isOften = term.length > 1 && known.level && known.hasKanaSense();
+/** Whether any sense is usually written in kana. @param {Entry} entry */
+const hasKanaSense = ({ senses }) => senses.some(({ tags }) => tags.includes('uk'));
+
+/** @param {Entry} entry @param {string} term */
+const isRareForm = ({ spellings, readings }, term) =>
+  [...spellings, ...readings].some((form) => !isUsualForm(form) && toHiragana(form.text) === term);
+
+/** @param {IndexedEntry} entry @param {string} term */
+function hiraganaCost(entry, term) {
+  const rare = isEverydayWord(entry) ? 0 : COST.rareInKana;
+  if (entry.headword === entry.reading) return rare;
+  const isOften = term.length > 1 && entry.level && hasKanaSense(entry);
   return rare + (isOften ? COST.oftenInKana : COST.inKana[Math.min(term.length, 3)]);
 }
 
-/** @param {Known} known @param {string} term @param {boolean} isKatakana */
-function scriptCosts(known, term, isKatakana) {
-  const { headword, reading } = known;
+/** @param {IndexedEntry} entry @param {string} term @param {boolean} isKatakana */
+function scriptCosts(entry, term, isKatakana) {
+  const { headword, reading } = entry;
   if (NOT_KANA.test(term)) return { whole: 0, fragment: 0 };
   if (isKatakana !== STARTS_IN_KATAKANA.test(reading)) {
     // アテナ is a name, and not 宛名.
-    const isKanjiWord = isKatakana && headword !== reading && !known.hasKanaSense();
+    const isKanjiWord = isKatakana && headword !== reading && !hasKanaSense(entry);
     const cost = COST.otherScript * (isKanjiWord ? 2 : 1);
     return { whole: cost, fragment: cost };
   }
   if (isKatakana) return { whole: 0, fragment: COST.shortLoanword };
-  const whole = hiraganaCost(known, term);
+  const whole = hiraganaCost(entry, term);
   return { whole, fragment: HAS_KATAKANA.test(reading) ? whole : 2 * COST.otherScript };
 }
 
 /** @param {string} code */
 const isSuffixCode = (code) => code.endsWith('suf');
 
-/** @param {Known} known @param {string} term @param {boolean} isKatakana @param {number} line @returns {Match} */
-function toMatch(known, term, isKatakana, line) {
-  let rarity = Math.log(known.freqRank + COMMONEST);
-  if (known.pos[0] === 'exp' && !isEverydayWord(known) && !isHiragana(term)) {
+/** @param {IndexedEntry} entry @param {string} term @param {boolean} isKatakana @param {number} line @returns {TermMatch} */
+function toMatch(entry, term, isKatakana, line) {
+  let rarity = Math.log(entry.freqRank + COMMONEST);
+  if (entry.pos[0] === 'exp' && !isEverydayWord(entry) && !isHiragana(term)) {
     rarity += COST.rareExpression;
   }
   const isLead = line === LINE.lead;
-  const spelling = isLead ? 0 : known.isRareForm(term) ? COST.rareSpelling : COST.otherSpelling;
-  const { whole, fragment } = scriptCosts(known, term, isKatakana);
-  const role = roleOf(known, null);
+  const spelling = isLead ? 0 : isRareForm(entry, term) ? COST.rareSpelling : COST.otherSpelling;
+  const { whole, fragment } = scriptCosts(entry, term, isKatakana);
+  const role = roleOf(entry, null);
   return {
-    known,
+    entry,
     role,
     isAlsoSuffix:
-      role === 'noun' ? known.pos.some(isSuffixCode) : role === 'prefix' && known.hasSuffixSense(),
+      role === 'noun'
+        ? entry.pos.some(isSuffixCode)
+        : role === 'prefix' && entry.senses.some(({ pos }) => pos.some(isSuffixCode)),
     cost: rarity + (spelling + whole),
     costAsFragment: rarity + (spelling + fragment),
   };
 }
 
 /**
- * @param {Lookup} lookup
+ * @param {Span} span
  * @param {boolean} isKatakana
- * @param {(posting: number) => Known | undefined} knownAt
+ * @param {(freqRank: number) => IndexedEntry | undefined} entryAt
  */
-export function findMatches({ term, postings }, isKatakana, knownAt) {
-  const needle = EDGE + term + EDGE;
-  const matches = [];
-  for (let at = 0; at < postings.length; at++) {
-    const known = knownAt(postings[at]);
-    const position = known?.terms.indexOf(needle) ?? -1;
-    if (!known || position < 0) continue;
-    matches.push(toMatch(known, term, isKatakana, lineAt(known.terms, position)));
-  }
-  return matches;
-}
+export const findMatches = ({ term, freqRanks }, isKatakana, entryAt) =>
+  freqRanks.flatMap((freqRank) => {
+    const entry = entryAt(freqRank);
+    const position = entry?.terms.indexOf(EDGE + term + EDGE) ?? -1;
+    if (!entry || position < 0) return [];
+    return toMatch(entry, term, isKatakana, lineAt(entry.terms, position));
+  });

@@ -1,10 +1,9 @@
 // The pieces that a passage could be made of. A cost is about the logarithm of a piece's rarity.
-/** @import { Entry } from '../dictionary/entry.js' */
-/** @import { Searchable } from '../search/terms.js' */
 /** @import { Role } from './grammar.js' */
-/** @import { Match } from './matches.js' */
+/** @import { IndexedEntry, TermMatch } from './matches.js' */
 /** @import { Passage } from './passage.js' */
 /** @import { Inflection, Span } from './spans.js' */
+import { hasClass } from '../search/terms.js';
 import { counterReading } from '../text/counts.js';
 import { readByContext } from './contextRules.js';
 import { roleOf } from './grammar.js';
@@ -14,17 +13,12 @@ import { readByFurigana, SCRIPT } from './passage.js';
 import { isReadAs } from './readings.js';
 
 /**
- * What splitting reads of an entry.
- * @typedef {Omit<Searchable, 'classes'> & Pick<Entry, 'id' | 'headword' | 'reading' | 'level'>
- *   & { pos: string[], firstClass: string, wordClasses: string[], isRareForm: (term: string) => boolean, hasKanaSense: () => boolean,
- *   hasSuffixSense: () => boolean, whole: () => Entry }} Known
- *
  * @typedef {object} Piece
  * @property {number} start
  * @property {number} end
  * @property {number} cost
  * @property {Role} role
- * @property {{ known: Known, term: string, inflection: Inflection | null } | null} word
+ * @property {{ entry: IndexedEntry, term: string, inflection: Inflection | null } | null} word
  */
 
 const COST = {
@@ -53,39 +47,36 @@ function isFragment({ written, scripts }, start, end) {
   );
 }
 
-/** The next that conjugates in this way. @param {Match[]} matches @param {Inflection | null} inflection @param {number} at */
-function nextFitting(matches, inflection, at) {
-  if (!inflection) return at;
-  while (at < matches.length && !matches[at].known.wordClasses.includes(inflection.wordClass)) at++;
-  return at;
-}
-
-/** @param {Passage} passage @param {Span} span @param {Inflection | null} inflection @param {Match[]} matches @param {Piece[]} pieces */
-function addWords(passage, span, inflection, matches, pieces) {
+/**
+ * The pieces of a span's entries, in one conjugation or in none.
+ * @param {Passage} passage @param {Span} span @param {Inflection | null} inflection @param {TermMatch[]} matches
+ * @returns {Piece[]}
+ */
+function wordPieces(passage, span, inflection, matches) {
   const { written, folded, scripts, furigana } = passage;
-  const { start } = span;
+  const { start, term } = span;
   const { end } = inflection ?? span;
-  const { term } = span.lookup;
-  let at = nextFitting(matches, inflection, 0);
-  if (at === matches.length) return;
+  const fitting = matches.filter(
+    ({ entry }) => !inflection || hasClass(entry, inflection.wordClass),
+  );
+  if (!fitting.length) return [];
   const above = furigana.length ? readByFurigana(passage, start, end) : null;
   const hint = above ?? (scripts[start] === SCRIPT.kanji && readByContext(written, start, end));
   const text = hint ? folded.slice(start, end) : '';
   const splits = (furigana[start] === null ? 1 : 0) + (furigana[end] === null ? 1 : 0);
   const asFragment = isFragment(passage, start, end);
-  for (; at < matches.length; at = nextFitting(matches, inflection, at + 1)) {
-    const match = matches[at];
-    const word = { known: match.known, term, inflection };
-    const role = inflection ? roleOf(match.known, inflection) : match.role;
+  return fitting.flatMap((match) => {
+    const word = { entry: match.entry, term, inflection };
+    const role = inflection ? roleOf(match.entry, inflection) : match.role;
     let cost = asFragment ? match.costAsFragment : match.cost;
     cost += (inflection?.cost ?? 0) + COST.splitFurigana * splits;
     if (scripts[start] === SCRIPT.digit) cost += COST.number;
     if (hint && hint !== text && !isReadAs(word, text, hint)) {
       cost += above ? COST.againstFurigana : COST.againstContext;
     }
-    pieces.push({ start, end, cost, role, word });
-    if (!inflection && match.isAlsoSuffix) pieces.push({ start, end, cost, role: 'suffix', word });
-  }
+    const piece = { start, end, cost, role, word };
+    return !inflection && match.isAlsoSuffix ? [piece, { ...piece, role: 'suffix' }] : piece;
+  });
 }
 
 export const NUMERAL = '(?:\\d+(?:[,.]\\d+)*|[〇一二三四五六七八九十百千万億兆])+';
@@ -135,18 +126,13 @@ function otherPieces({ written, scripts }) {
 /**
  * @param {Passage} passage
  * @param {Span[]} spans
- * @param {(posting: number) => Known | undefined} knownAt
+ * @param {(freqRank: number) => IndexedEntry | undefined} entryAt
  */
-export function findPieces(passage, spans, knownAt) {
-  const pieces = otherPieces(passage);
-  spans.forEach((span) => {
-    const { start, lookup, inflections } = span;
-    const isKatakana = passage.scripts[start] === SCRIPT.katakana;
-    const matches = (lookup.matches ??= findMatches(lookup, isKatakana, knownAt));
-    if (!inflections) return addWords(passage, span, null, matches, pieces);
-    for (let at = 0; at < inflections.length; at++) {
-      addWords(passage, span, inflections[at], matches, pieces);
-    }
+export function findPieces(passage, spans, entryAt) {
+  const words = spans.flatMap((span) => {
+    const matches = findMatches(span, passage.scripts[span.start] === SCRIPT.katakana, entryAt);
+    const inflections = span.inflections ?? [null];
+    return inflections.flatMap((inflection) => wordPieces(passage, span, inflection, matches));
   });
-  return pieces;
+  return [...otherPieces(passage), ...words];
 }

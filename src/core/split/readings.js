@@ -44,7 +44,7 @@ function inflect({ term, inflection }, text, reading) {
 
 /** Whether any reading of the entry fits. @param {Word} word @param {string} text @param {string} kana */
 export function isReadAs(word, text, kana) {
-  const { terms } = word.known;
+  const { terms } = word.entry;
   if (!word.inflection) return terms.includes(EDGE + kana + EDGE);
   return terms.split(EDGE).some((term) => isHiragana(term) && inflect(word, text, term) === kana);
 }
@@ -54,13 +54,12 @@ export function isReadAs(word, text, kana) {
  * @param {Word} word @param {string} text Folded.
  */
 export function usualReading(word, text) {
-  const { known, term } = word;
+  const { entry, term } = word;
   if (isHiragana(term)) return inflect(word, text, term);
-  if (toHiragana(known.headword) === term) return inflect(word, text, toHiragana(known.reading));
-  const fitting = known
-    .whole()
-    .readings.filter(({ onlyFor }) => onlyFor?.some((form) => toHiragana(form) === term) ?? true)
+  if (toHiragana(entry.headword) === term) return inflect(word, text, toHiragana(entry.reading));
+  const fitting = entry.readings
+    .filter(({ onlyFor }) => onlyFor?.some((form) => toHiragana(form) === term) ?? true)
     .map(({ text: reading }) => reading);
-  const reading = fitting.includes(known.reading) ? known.reading : fitting[0];
+  const reading = fitting.includes(entry.reading) ? entry.reading : fitting[0];
   return reading ? inflect(word, text, toHiragana(reading)) : null;
 }

@@ -1,6 +1,8 @@
 /** @import { Passage } from './passage.js' */
-/** @import { Known, Piece } from './pieces.js' */
+/** @import { IndexedEntry } from './matches.js' */
+/** @import { Piece } from './pieces.js' */
 /** @import { Span } from './spans.js' */
+import uniqBy from 'lodash/uniqBy.js';
 import { nameOf } from '../search/deinflect.js';
 import { counterReading, readNumeral } from '../text/counts.js';
 import { isHiragana } from '../text/kana.js';
@@ -15,7 +17,7 @@ import { isReadAs, usualReading } from './readings.js';
  * @typedef {object} TextWord
  * @property {number} start In UTF-16 units of the text as given.
  * @property {number} end
- * @property {(Pick<Known, 'id' | 'level' | 'firstClass'> & { form: string | null })[]} candidates
+ * @property {(Pick<IndexedEntry, 'id' | 'level'> & { firstClass: string, form: string | null })[]} candidates
  *   The likeliest first.
  * @property {string | null} reading Of the whole word as it stands, in hiragana, where it is sure.
  */
@@ -100,35 +102,31 @@ function sureReading(passage, start, likely) {
   return readings.every((reading) => reading === readings[0]) ? readings[0] : null;
 }
 
-/** Each entry once. @param {Piece[]} pieces */
-function toCandidates(pieces) {
-  /** @type {TextWord['candidates']} */
-  const candidates = [];
-  for (let at = 0; at < pieces.length && candidates.length < MOST_CANDIDATES; at++) {
-    const { word } = pieces[at];
-    if (!word || candidates.some(({ id }) => id === word.known.id)) continue;
-    const { id, level, firstClass } = word.known;
-    candidates.push({
+/** Each entry once. @param {Piece[]} pieces @returns {TextWord['candidates']} */
+const toCandidates = (pieces) =>
+  uniqBy(
+    pieces.flatMap(({ word }) => word ?? []),
+    ({ entry }) => entry.id,
+  )
+    .slice(0, MOST_CANDIDATES)
+    .map(({ entry: { id, level, senses }, inflection }) => ({
       id,
       level,
-      firstClass,
-      form: word.inflection && nameOf(word.inflection.chain),
-    });
-  }
-  return candidates;
-}
+      firstClass: senses[0].pos[0],
+      form: inflection && nameOf(inflection.chain),
+    }));
 
 /**
  * Chooses the likeliest words of a whole passage. docs/search.md says how.
  * @param {Passage} passage
  * @param {Span[]} spans
- * @param {(posting: number) => Known | undefined} knownAt
+ * @param {(freqRank: number) => IndexedEntry | undefined} entryAt
  * @returns {TextWord[]}
  */
-export function splitWords(passage, spans, knownAt) {
+export function splitWords(passage, spans, entryAt) {
   /** @type {Piece[][]} */
   const startingAt = Array.from({ length: passage.folded.length }, () => []);
-  findPieces(passage, spans, knownAt).forEach((piece) => startingAt[piece.start].push(piece));
+  findPieces(passage, spans, entryAt).forEach((piece) => startingAt[piece.start].push(piece));
   const join = joinCostIn(passage);
   const path = bestPath(startingAt, join);
 
@@ -150,7 +148,7 @@ export function splitWords(passage, spans, knownAt) {
   const ends = new Set(path.map(({ end }) => end));
   const idioms = path.flatMap(({ start, end }) =>
     startingAt[start].filter(
-      (piece) => piece.end > end + 1 && ends.has(piece.end) && piece.word?.known.pos[0] === 'exp',
+      (piece) => piece.end > end + 1 && ends.has(piece.end) && piece.word?.entry.pos[0] === 'exp',
     ),
   );
 

@@ -1,8 +1,6 @@
 /** @import { Entry } from '../../core/dictionary/entry.js' */
 /** @import { Database } from '../database.js' */
-import { bucketOfId } from '../../core/search/indexKeys.js';
-import { postingsInBucket } from '../../core/search/postings.js';
-import { readLists, readRows } from './dictionaryTables.js';
+import { readRowsById } from './dictionaryTables.js';
 import { unpackEntry } from './packedEntry.js';
 
 /**
@@ -11,14 +9,6 @@ import { unpackEntry } from './packedEntry.js';
  * @returns {Promise<Entry[]>} In the order of `ids`, without those that the dictionary lacks.
  */
 export async function getEntries(db, ids) {
-  const buckets = [...new Set(ids)].map(bucketOfId);
-  const lists = await readLists(
-    db,
-    buckets.map(({ key }) => key),
-  );
-  const postings = buckets.flatMap(({ key, fingerprint }) =>
-    postingsInBucket(lists.get(key) ?? '', fingerprint),
-  );
-  const rows = new Map((await readRows(db, postings)).map((row) => [row.id, row]));
-  return ids.flatMap((id) => rows.get(id) ?? []).map(unpackEntry);
+  const rows = new Map((await readRowsById(db, ids)).map((row) => [row.id, row]));
+  return ids.flatMap((id) => rows.get(id) ?? []).map((row) => unpackEntry(row));
 }

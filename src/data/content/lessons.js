@@ -2,7 +2,6 @@
 /** @import { Track } from '../../core/lessons/tracks.js' */
 /** @import { Database } from '../database.js' */
 import { kindTaughtBy } from '../../core/kinds.js';
-import { keptFor } from '../keptFor.js';
 
 const LESSONS = 'SELECT id, type, track, number, title, preview, keys FROM lesson';
 
@@ -31,13 +30,8 @@ export async function getSomeLessons(db, track, { after, count }) {
   return rows.map(toLesson);
 }
 
-/** Learn, the deck's filter and Progress each read whole tracks again after every change to a card. */
-const tracksRead = keptFor(() => /** @type {Partial<Record<Track, Lesson[]>>} */ ({}));
-
 /** A track's lessons in order. @param {Database} db @param {Track} track */
-export async function getLessons(db, track) {
-  return (tracksRead(db)[track] ??= await getSomeLessons(db, track, { after: 0, count: -1 }));
-}
+export const getLessons = (db, track) => getSomeLessons(db, track, { after: 0, count: -1 });
 
 /**
  * @param {Database} db
@@ -54,9 +48,6 @@ export async function getLesson(db, id, track = 'N5') {
 
 /** @param {Database} db @param {Track} track @returns {Promise<string[]>} In order. */
 export async function getLessonIds(db, track) {
-  const [{ ids }] = await db.query(
-    'SELECT group_concat(id, ?) AS ids FROM (SELECT id FROM lesson WHERE track = ? ORDER BY number)',
-    [LIST_BREAK, track],
-  );
-  return ids?.split(LIST_BREAK) ?? [];
+  const rows = await db.query('SELECT id FROM lesson WHERE track = ? ORDER BY number', [track]);
+  return rows.map(({ id }) => id);
 }

@@ -3,39 +3,32 @@
 /** @import { Item } from '../../core/item.js' */
 /** @import { NewCard } from '../../core/review/card.js' */
 /** @import { Database } from '../database.js' */
-import chunk from 'lodash/chunk.js';
 import { chooseEntry, chooseHomophone, kanaInDoubt } from '../../core/import/chooseEntry.js';
 import { readNotation } from '../../core/import/notation.js';
 import { ownCard, withReadingApart } from '../../core/import/ownCard.js';
 import { itemId } from '../../core/item.js';
 import { CARD_KINDS } from '../../core/kinds.js';
 import { fold } from '../../core/search/fold.js';
-import { hashOf } from '../../core/search/indexKeys.js';
-import { postingOf } from '../../core/search/postings.js';
-import { postingsOfWord, wordKey } from '../../core/search/wordList.js';
+import { wordListKey } from '../../core/search/indexKeys.js';
+import { ranksOfWord } from '../../core/search/wordList.js';
 import { wordFace } from '../../core/subject.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { getEntries } from './entries.js';
-import { ENTRIES_A_READ, getFaces } from './faces.js';
+import { getFaces } from './faces.js';
 import { unpackEntry } from './packedEntry.js';
 import { searchDictionary } from './search.js';
 
 /**
- * Reads at once all the entries that may have any of the terms.
+ * Reads at once all the entries that have any of the terms.
  * @param {Database} db @param {string[]} terms Folded.
  * @returns {Promise<(term: string) => Entry[]>}
  */
 async function lookUp(db, terms) {
-  const lists = await readLists(db, terms.map(wordKey));
-  const postings = new Map(
-    terms.map((term) => [term, postingsOfWord(lists.get(wordKey(term)) ?? '', hashOf(term))]),
-  );
-  /** @type {Map<number, Entry>} */
-  const entries = new Map();
-  for (const some of chunk([...new Set([...postings.values()].flat())], ENTRIES_A_READ)) {
-    for (const row of await readRows(db, some)) entries.set(postingOf(row), unpackEntry(row));
-  }
-  return (term) => postings.get(term)?.flatMap((posting) => entries.get(posting) ?? []) ?? [];
+  const lists = await readLists(db, terms.map(wordListKey));
+  const ranks = new Map(terms.map((term) => [term, ranksOfWord(lists, term)]));
+  const rows = await readRows(db, [...ranks.values()].flat());
+  const entries = new Map(rows.map((row) => [row.freqRank, unpackEntry(row)]));
+  return (term) => ranks.get(term)?.flatMap((rank) => entries.get(rank) ?? []) ?? [];
 }
 
 /**

@@ -1,11 +1,11 @@
 // What an entry can be found by, and how prominent each of those terms is.
-/** @import { Entry, Reading, Sense, Spelling } from '../dictionary/entry.js' */
-import { isEverydayWord, studySenses } from '../dictionary/entry.js';
-import { romanize } from '../text/romanize.js';
-import { americanSpellingsOf } from './english.js';
-import { englishTerms, fold } from './fold.js';
-import { readRomaji } from './romaji.js';
-import { LINE } from './terms.js';
+/** @import { Entry, Reading, Sense, Spelling } from '../../../src/core/dictionary/entry.js' */
+import { isEverydayWord, studySenses } from '../../../src/core/dictionary/entry.js';
+import { romanize } from '../../../src/core/text/romanize.js';
+import { americanSpellingsOf } from '../../../src/core/search/english.js';
+import { englishTerms, fold } from '../../../src/core/search/fold.js';
+import { readRomaji } from '../../../src/core/search/romaji.js';
+import { LINE } from '../../../src/core/search/terms.js';
 
 /**
  * @typedef {Omit<Entry, 'freqRank' | 'readings'>

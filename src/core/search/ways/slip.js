@@ -1,8 +1,14 @@
 // What a learner may have meant, who misheard or mistyped one sound of a Japanese word.
-import { isHiragana } from '../text/kana.js';
-import { readRomaji } from './romaji.js';
-import { lengthenersOf } from './vowelLength.js';
+import { isEverydayWord } from '../../dictionary/entry.js';
+import { isHiragana } from '../../text/kana.js';
+import { LIKELIHOOD } from '../answer.js';
+import { partedInTwo } from '../english.js';
+import { BAND, wholeTerm } from '../probes.js';
+import { readRomaji } from '../romaji.js';
+import { lengthenersOf } from '../vowelLength.js';
+import { conjugationProbes } from './japanese.js';
 
+const MOST_RESULTS = 3;
 const SHORTEST = 3;
 const LONGEST = 12;
 
@@ -73,7 +79,7 @@ const kanaOf = (letters) => readRomaji(letters).whole[0]?.kana ?? '';
  * Kana at most one slip away from a word in kana or romaji.
  * @param {string} folded
  */
-export function slipsOf(folded) {
+function slipsOf(folded) {
   const kana = /^[a-z]+$/.test(folded)
     ? kanaOf(folded) || kanaOf(withWhisperedVowels(folded))
     : folded;
@@ -85,4 +91,23 @@ export function slipsOf(folded) {
     ...SLIPS.flatMap(([places, choices]) => rewritten(kana, places, choices)),
   ]);
   return [...slips].filter((slip) => slip !== folded);
+}
+
+/** がつこう, "ganbate", or two English words run together. @type {import('../ways.js').GuessingWay} */
+export async function asSlip({ folded, isJapanese }, _doubt, dictionary) {
+  const romaji = !isJapanese;
+  const probes = [
+    ...partedInTwo(folded).map((term) => wholeTerm(BAND.exact, term)),
+    ...slipsOf(folded)
+      .flatMap((kana) => [
+        { word: kana, classes: null, form: null },
+        // A slip and a rare form at once are too much to suppose.
+        ...conjugationProbes(kana).filter(({ rivalsExact }) => rivalsExact),
+      ])
+      .map(({ word, classes, form }) =>
+        wholeTerm(BAND.near, `${word}`, { word, classes, form, romaji }),
+      ),
+  ];
+  const results = (await dictionary.lookUp(probes)).filter(isEverydayWord).slice(0, MOST_RESULTS);
+  return { likelihood: LIKELIHOOD.misspelt, results };
 }

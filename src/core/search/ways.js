@@ -1,0 +1,48 @@
+// Every way in which a query is read. To teach the search a new one, add it to one of these lists.
+/** @import { Entry, Segment } from '../dictionary/entry.js' */
+/** @import { TextWord } from '../split/splitWords.js' */
+/** @import { Guess } from './answer.js' */
+/** @import { Doubt } from './doubt.js' */
+/** @import { Probe } from './probes.js' */
+/** @import { Query } from './query.js' */
+/** @import { SearchResult } from './result.js' */
+import { asEnglish } from './ways/english.js';
+import { asEnglishWords } from './ways/englishWords.js';
+import { asJapanese } from './ways/japanese.js';
+import { asPartlyInKana } from './ways/partlyInKana.js';
+import { asRespelled } from './ways/respelled.js';
+import { asRomaji } from './ways/romaji.js';
+import { asRomajiSentence, asSentence } from './ways/sentence.js';
+import { asSlip } from './ways/slip.js';
+
+/**
+ * Takes the query at its word, and says what to look for. It gives nothing where it does not apply.
+ * @typedef {(query: Query) => Probe[]} LiteralWay
+ *
+ * Supposes that the query is not simply a word, and asks the dictionary what else it may be.
+ * @typedef {(query: Query, doubt: Doubt, dictionary: Dictionary) => Promise<Guess | null>} GuessingWay
+ *
+ * What a guessing way may ask for.
+ * @typedef {object} Dictionary
+ * @property {(probes: Probe[]) => Promise<SearchResult[]>} lookUp The best matches, in order.
+ * @property {(text: string) => Promise<SearchResult[]>} search The same, for a text taken literally.
+ * @property {(segments: Segment[]) => Promise<TextWord[]>} split
+ * @property {(ids: number[]) => Promise<Entry[]>} entries
+ * @property {() => Promise<string[]>} englishWords Those of everyday entries, the commonest first.
+ */
+
+/** @type {LiteralWay[]} */
+const LITERAL_WAYS = [asJapanese, asEnglish, asRomaji];
+
+/** None depends on another. `answerOf` chooses among their guesses. @type {GuessingWay[]} */
+export const GUESSING_WAYS = [
+  asSentence,
+  asRomajiSentence,
+  asSlip,
+  asPartlyInKana,
+  asRespelled,
+  asEnglishWords,
+];
+
+/** @param {Query} query */
+export const literalProbes = (query) => LITERAL_WAYS.flatMap((way) => way(query));
