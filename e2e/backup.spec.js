@@ -41,7 +41,27 @@ async function openBackupScreen(learner) {
   await learner.sees(/^You have/);
 }
 
-const pagesOf = ({ buffer }) => buffer.toString().split('\n').slice(1);
+const pagesOf = ({ buffer }) =>
+  buffer
+    .toString()
+    .split('\n')
+    .filter((line) => line.startsWith('{"table"'));
+
+test('a second restore says what it drops, and a reset what stays', async ({ site, learner }) => {
+  await learner.start(site.url);
+  await learner.takeNextLesson();
+  await openBackupScreen(learner);
+  await choose(learner, { buffer: FIXTURE });
+  await learner.press('Restore');
+  await learner.sees('Earlier data');
+  await choose(learner, { buffer: FIXTURE });
+  await learner.sees(/This deletes the earlier data .* \(14 cards and 0 reviews\), for good/);
+  await learner.press('Restore');
+  await learner.sees(/^6 cards and 8 reviews, set aside/);
+  await learner.press('Back');
+  await learner.press('Reset progress');
+  await learner.sees(/stay\. So does the earlier data .* \(6 cards and 8 reviews\)/);
+});
 
 test('restored data still opens once the browser has lost its IndexedDB', async ({
   page,

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { testAccess } from './support/access.js';
-import { expect, test } from './support/test.js';
+import { expect, FULL_APP, test } from './support/test.js';
 
 const LIST = [
   'Word,Reading,Meaning',
@@ -90,6 +90,26 @@ test('“I know this” on a word and a lesson skips the new cards, and is undon
   await learner.openTab('Home');
   await learner.seesFigure('New cards', 0);
   await learner.sees(/Your next review is in \d+ days/);
+});
+
+test.describe('with the full dictionary', () => {
+  test.use({ appFolder: FULL_APP });
+
+  test('the deck’s search finds a card by a spelling that it does not show', async ({
+    page,
+    site,
+    learner,
+  }) => {
+    await learner.start(site.url);
+    await learner.takeNextLesson();
+    await learner.search('tsubuyaku');
+    await learner.tap(learner.results.first());
+    await learner.press('Add to flashcards');
+    await learner.press('Back');
+    await openDeck(learner);
+    await page.getByRole('searchbox', { name: 'Search your deck' }).fill('呟く');
+    await expect(rowsOf(page)).toHaveText([/^つぶやく/]);
+  });
 });
 
 test('a long list is read on as it is scrolled', async ({ page, site, learner }) => {
