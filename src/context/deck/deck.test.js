@@ -51,6 +51,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     for (const text of ['ずんだ', 'ｽﾞﾝﾀﾞ', 'ZUNDA', '餅', '%']) {
       expect(await headwords({ text })).toEqual(['ズンダ餅']);
     }
+    expect(await headwords({ text: `${'あ'.repeat(3)}${' '.repeat(100)}x` })).toEqual([]);
     for (const text of ['aaa', 'xylophone', '_', "it's a_"]) {
       expect(await headwords({ text })).toEqual(['あああ']);
     }

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import { fold } from '../search/fold.js';
-import { MAX_QUERY_LENGTH } from '../search/query.js';
+import { queryState } from '../search/query.js';
 import { readRomaji } from '../search/romaji.js';
 import { toKatakana } from '../text/kana.js';
 
@@ -18,12 +18,12 @@ const inEitherKana = (kana) =>
  * What a card must hold to match a search: LIKE patterns for any of its text, with ^ as their
  * escape, and GLOB patterns for its reading.
  * @param {string} typed
- * @returns {{ anywhere: string[], inReading: string[] }} Both empty for a blank box.
+ * @returns {{ anywhere: string[], inReading: string[] }} Both empty for a text that is blank or too long.
  */
 export function searchPatterns(typed) {
-  const text = typed.trim().slice(0, MAX_QUERY_LENGTH);
+  if (queryState(typed) !== 'ready') return { anywhere: [], inReading: [] };
+  const text = typed.trim();
   const folded = fold(text);
-  if (!folded) return { anywhere: [], inReading: [] };
   const { whole, unfinished } = readRomaji(folded);
   // As in the dictionary, half-typed romaji is only the start of a word: "gak" is がく or がっこ.
   const starts = unfinished.slice(0, 1).flatMap(({ kana, next }) => next.map((end) => kana + end));

@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq.js';
 import { startOfDay } from '../../core/days.js';
 import { OFTEN_MISSED } from '../../core/deck/filter.js';
 import { searchPatterns } from '../../core/deck/searchPatterns.js';
+import { queryState } from '../../core/search/query.js';
 import { CARD_COLUMNS, IS_FIRST_CARD, IS_KNOWN, ITEMS_WITH_CARD, STANDING } from './cards.js';
 
 /**
@@ -72,7 +73,7 @@ function whereOf({ text, kind, status, levelItems, foundWords, today }) {
     kind !== 'all' && `${kind === 'word' ? '+' : ''}kind = ?`,
     // Levels are the dictionary's, and change with it, so no card stores one.
     levelItems && isAmong(levelItems),
-    holdsText.length && `(${[isAmong(foundWords), ...holdsText].join(' OR ')})`,
+    queryState(text) !== 'blank' && `(${[isAmong(foundWords), ...holdsText].join(' OR ')})`,
   ];
   return {
     where: conditions.filter(Boolean).join(' AND '),

@@ -6,11 +6,13 @@ import { List } from '../../components/ui/List.js';
 import { Message } from '../../components/ui/Message.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
+import { SearchTooLong } from '../../components/ui/SearchTooLong.js';
 import { useDeckPage } from '../../context/deck/deckQueries.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { filterNames, WHOLE_DECK } from '../../core/deck/filter.js';
 import { isDeckEmpty } from '../../core/review/queue.js';
+import { queryState } from '../../core/search/query.js';
 import { ButtonRow } from '../../components/ui/ButtonRow.js';
 import { CardActions } from './CardActions.js';
 import { CardRow } from './CardRow.js';
@@ -99,16 +101,20 @@ export function DeckScreen({ navigation }) {
   );
   const nothingFits = page?.cards.length === 0 && (
     <View style={styles.padded}>
-      <Message title="No cards match" text={filterNames(page.filter).join(' · ')}>
-        <Button
-          kind="secondary"
-          label="Show all cards"
-          onPress={() => {
-            type('');
-            narrow(WHOLE_DECK);
-          }}
-        />
-      </Message>
+      {queryState(page.filter.text) === 'tooLong' ? (
+        <SearchTooLong />
+      ) : (
+        <Message title="No cards match" text={filterNames(page.filter).join(' · ')}>
+          <Button
+            kind="secondary"
+            label="Show all cards"
+            onPress={() => {
+              type('');
+              narrow(WHOLE_DECK);
+            }}
+          />
+        </Message>
+      )}
     </View>
   );
   function footer() {
