@@ -17,7 +17,7 @@ function readReading(path) {
   const fields = /** @type {const} */ (['japanese', 'english', 'answers']);
   const { title: englishTitle, rows } = readTable(path, ['part', ...fields], fields);
   for (const row of rows) {
-    const needed = PARTS[row.part];
+    const needed = Object.hasOwn(PARTS, row.part) && PARTS[row.part];
     if (!needed) throw faultAt(row.place, 'a part is a title, a paragraph or a question.');
     const missing = needed.find((field) => !row[field]);
     if (missing) throw faultAt(row.place, `a ${row.part} needs the field "${missing}".`);

@@ -35,7 +35,7 @@ export async function wordQuestions(content, wanted, random, { keepsToLevel = fa
     getPictures(content, keysOf(wanted.filter(({ type }) => type === 'picture'))),
   ]);
   const drawn = wanted
-    .filter(({ key }) => key in material)
+    .filter(({ key }) => Object.hasOwn(material, key))
     .map((word) => {
       const { foilSets, pictureFoils } = material[word.key];
       if (word.type === 'reading') return { ...word, foilKeys: [] };
@@ -68,7 +68,7 @@ export async function phraseQuestions(content, wanted, random) {
   const phrases = await getPhrases(content, Object.entries(foilsOf).flat(2));
   const asked = keyBy(phrases.map(phraseSubject).map(askedSubject), 'key');
   return wanted
-    .filter(({ key }) => key in foilsOf)
+    .filter(({ key }) => Object.hasOwn(foilsOf, key))
     .map(({ type, key }) => {
       const foils = foilsOf[key].map((id) => asked[id]);
       return itemQuestion(type, asked[key], foils, random);

@@ -3,28 +3,31 @@ import { romanize } from './romanize.js';
 
 /** @import { Segment } from '../dictionary/entry.js' */
 
-/** @type {Record<string, string>} */
-const SIGNS = {
-  '。': '. ',
-  '、': ', ',
-  '？': '? ',
-  '！': '! ',
-  '「': ' “',
-  '」': '” ',
-  '…': '… ',
-  '〜': '…',
-};
-const SIGN = new RegExp(`([${Object.keys(SIGNS).join('')}])`);
+const SIGNS = new Map(
+  Object.entries({
+    '。': '. ',
+    '、': ', ',
+    '？': '? ',
+    '！': '! ',
+    '「': ' “',
+    '」': '” ',
+    '…': '… ',
+    '〜': '…',
+  }),
+);
+const SIGN = new RegExp(`([${[...SIGNS.keys()].join('')}])`);
 
-/** What is not said as it is spelled, when it stands alone. @type {Record<string, string>} */
-const AS_SAID = { は: 'wa', へ: 'e', こんにちは: 'konnichiwa', こんばんは: 'konbanwa' };
+/** What is not said as it is spelled, when it stands alone. */
+const AS_SAID = new Map(
+  Object.entries({ は: 'wa', へ: 'e', こんにちは: 'konnichiwa', こんばんは: 'konbanwa' }),
+);
 
 /** @param {Segment[]} word */
 function romanizeWord(word) {
   const written = plainText(word).split(SIGN);
   return kanaText(word)
     .split(SIGN)
-    .map((kana, at) => SIGNS[kana] ?? AS_SAID[written[at]] ?? romanize(kana, NO_PARTICLES))
+    .map((kana, at) => SIGNS.get(kana) ?? AS_SAID.get(written[at]) ?? romanize(kana, NO_PARTICLES))
     .join('');
 }
 
