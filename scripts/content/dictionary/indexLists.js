@@ -28,7 +28,7 @@ const SMALL_DICTIONARY = 20_000;
  * @param {string} gram @param {number} entryCount
  */
 function mostListed(gram, entryCount) {
-  if (entryCount < SMALL_DICTIONARY) return 512;
+  if (entryCount < SMALL_DICTIONARY) return 768;
   if (gram[0] === EDGE) return 64;
   return hasJapanese(gram) ? 128 : 256;
 }
@@ -151,7 +151,7 @@ function* gramLists(entries) {
  */
 export function* indexLists(entries) {
   if (entries.length >= RANK_LIMIT) throw new Error('The dictionary has outgrown RANK_LIMIT.');
-  yield [ENGLISH_KEY, _.uniq(entries.flatMap(({ english }) => english)).join(' ')];
+  yield [ENGLISH_KEY, ` ${_.uniq(entries.flatMap(({ english }) => english)).join(' ')} `];
   yield* wordLists(entries);
   yield* postingLists(entries, soundKeysOf);
   yield* postingLists(entries, ({ kanji }) => kanji.map(kanjiKey));

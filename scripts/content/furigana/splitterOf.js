@@ -8,9 +8,6 @@ import { unpackIndexedEntry } from '../../../src/data/content/packedEntry.js';
 
 /** @typedef {(text: string) => TextWord[]} Split */
 
-/** The commonest entries. All of them would take the build past its 2 GB. */
-const KEPT_IN_MEMORY = 8000;
-
 /**
  * The app's splitter for the build, whose writers cannot wait for a promise.
  * @param {import('node:sqlite').DatabaseSync} db Has its dictionary written already.
@@ -20,11 +17,9 @@ export function splitterOf(db) {
   const rows = db.prepare("SELECT key, list FROM posting WHERE key GLOB 'W*'").all();
   const lists = new Map(rows.map(({ key, list }) => [String(key), String(list)]));
   const row = db.prepare(`${ENTRY_ROWS} WHERE freq_rank = ?`);
-  /** @param {number} freqRank */
-  const read = (freqRank) => unpackIndexedEntry(/** @type {any} */ (row.get(freqRank)));
-  const readOnce = _.memoize(read);
-  /** @param {number} freqRank */
-  const entryAt = (freqRank) => (freqRank < KEPT_IN_MEMORY ? readOnce : read)(freqRank);
+  const entryAt = _.memoize((/** @type {number} */ freqRank) =>
+    unpackIndexedEntry(/** @type {any} */ (row.get(freqRank))),
+  );
   return (text) => {
     const passage = toPassage([{ text }]);
     return splitWords(passage, findSpans(passage, findEndings(passage), lists), entryAt);

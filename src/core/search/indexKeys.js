@@ -75,5 +75,5 @@ export const startOf = (word) => word.slice(0, WORD_START).replace(/[\uD800-\uDB
 /** The list of `wordList.js` that has the word. @param {string} word */
 export const wordListKey = (word) => `W${startOf(word)}`;
 
-/** The English words of everyday entries, the commonest first, with spaces between them. */
+/** The English words of everyday entries, the commonest first, each between spaces. */
 export const ENGLISH_KEY = 'E';

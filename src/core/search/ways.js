@@ -28,7 +28,7 @@ import { asSlip } from './ways/slip.js';
  * @property {(text: string) => Promise<SearchResult[]>} search The same, for a text taken literally.
  * @property {(segments: Segment[]) => Promise<TextWord[]>} split
  * @property {(ids: number[]) => Promise<Entry[]>} entries
- * @property {() => Promise<string[]>} englishWords Those of everyday entries, the commonest first.
+ * @property {() => Promise<string>} englishWords What the index has under `ENGLISH_KEY`.
  */
 
 /** @type {LiteralWay[]} */

@@ -5,6 +5,7 @@
 /** @import { IndexedEntry } from '../../core/split/matches.js' */
 /** @import { EntryRow } from './dictionaryTables.js' */
 import dropRightWhile from 'lodash/dropRightWhile.js';
+import isEqual from 'lodash/isEqual.js';
 import { splitTerms, STANDING } from '../../core/search/terms.js';
 import { toKatakana } from '../../core/text/kana.js';
 
@@ -14,6 +15,12 @@ const GLOSS_BREAK = '; ';
 
 /** @param {...unknown} values */
 const fields = (...values) => dropRightWhile(values, (value) => !value).map((value) => value || 0);
+
+/** Most entries have no forms but these, which are then left out. @param {PackedText} headword @param {PackedText} reading */
+const impliedForms = (headword, reading) => ({
+  readings: [reading],
+  spellings: headword === reading ? [] : [headword],
+});
 
 /**
  * @param {Omit<Entry, 'freqRank'>} entry
@@ -50,14 +57,16 @@ export function packEntry(entry, terms, mainSense) {
     entry.level,
     entry.courseMeaning?.split(GLOSS_BREAK).map(pack),
   );
+  const [readings, spellings] = [entry.readings.map(packForm), entry.spellings.map(packForm)];
+  const implied = impliedForms(pack(entry.headword), pack(entry.reading));
   const further = senses.slice(main + 1);
   const rest = fields(
-    entry.readings.map(packForm),
-    entry.spellings.length && entry.spellings.map(packForm),
+    !isEqual(readings, implied.readings) && readings,
+    !isEqual(spellings, implied.spellings) && spellings,
     further.length && further,
     entry.listMeaning,
   );
-  return `${JSON.stringify(lead)}\n${JSON.stringify(rest)}`;
+  return (rest.length ? [lead, rest] : [lead]).map((line) => JSON.stringify(line)).join('\n');
 }
 
 /** @param {string | 0 | undefined} codes */
@@ -67,7 +76,7 @@ const unpackCodes = (codes) => (codes ? codes.split(' ') : []);
 function unpackRow({ id, freqRank, standing, terms, packed }, leadOnly) {
   const [lead, rest] = packed.split('\n');
   const [leading, reading = 0, headword = 0, level, course] = JSON.parse(lead);
-  const [readings = [], spellings, further, list] = leadOnly ? [] : JSON.parse(rest);
+  const [readings, spellings, further, list] = leadOnly || !rest ? [] : JSON.parse(rest);
   const texts = splitTerms(terms);
   /** @param {PackedText} text */
   function unpack(text) {
@@ -92,13 +101,14 @@ function unpackRow({ id, freqRank, standing, terms, packed }, leadOnly) {
     note: note || null,
     onlyFor: onlyFor ? onlyFor.map(unpack) : [],
   });
+  const implied = impliedForms(headword, reading);
   /** @type {Entry} */
   const entry = {
     id,
     headword: unpack(headword),
     reading: unpack(reading),
-    spellings: spellings ? spellings.map(unpackSpelling) : [],
-    readings: readings.map(unpackReading),
+    spellings: (spellings || implied.spellings).map(unpackSpelling),
+    readings: (readings || implied.readings).map(unpackReading),
     senses: (further ? leading.concat(further) : leading).map(unpackSense),
     courseMeaning: course ? course.map(unpack).join(GLOSS_BREAK) : null,
     listMeaning: list || null,
@@ -111,8 +121,8 @@ function unpackRow({ id, freqRank, standing, terms, packed }, leadOnly) {
 
 /**
  * @param {EntryRow} row
- * @param {{ leadOnly?: boolean }} [options] Leaves out the spellings, the readings, and the senses
- *   after the main one. Unpacking those for 50 results would make a search a fifth slower.
+ * @param {{ leadOnly?: boolean }} [options] Leaves out the other spellings and readings, and the
+ *   senses after the main one. Unpacking those for 50 results would make a search a fifth slower.
  */
 export const unpackEntry = (row, { leadOnly = false } = {}) => unpackRow(row, leadOnly).entry;
 

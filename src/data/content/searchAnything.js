@@ -17,7 +17,7 @@ const dictionaryIn = (db) => ({
   search: (text) => searchDictionary(db, text),
   split: (segments) => splitText(db, segments),
   entries: (ids) => getEntries(db, ids),
-  englishWords: async () => (await readLists(db, [ENGLISH_KEY])).get(ENGLISH_KEY)?.split(' ') ?? [],
+  englishWords: async () => (await readLists(db, [ENGLISH_KEY])).get(ENGLISH_KEY) ?? '',
 });
 
 /**

@@ -4,22 +4,26 @@ import { LIKELIHOOD } from '../answer.js';
 
 const MENDABLE = /^[a-z]{4,20}$/;
 const TWO_SLIPS_FROM = 7;
-const MOST_WORDS = 8;
+/** The respelled text must be in one gloss, and few are longer. */
+const MOST_WORDS = 4;
 
 /**
  * The word that is the fewest slips away. Of several it takes one that starts alike, and then the
  * commonest. A slip in the first letter must be the only one.
  * @param {string} word
- * @param {string[]} vocabulary The commonest first.
+ * @param {string} vocabulary Words between spaces, the commonest first.
  * @returns {string} The word itself if it is spelt well, or if nothing is near it.
  */
 function nearestSpelling(word, vocabulary) {
-  if (!MENDABLE.test(word)) return word;
+  if (!MENDABLE.test(word) || vocabulary.includes(` ${word} `)) return word;
   const mostSlips = word.length < TWO_SLIPS_FROM ? 1 : 2;
-  const afterStart = word.slice(2);
-  const near = vocabulary
+  // Measuring every word would take 20 ms, so a pattern first picks those that could be near: they
+  // start alike and have few letters that the word lacks, or differ at the start alone.
+  const withLikeStart = `${word[0]}[${word}]*(?:[^ ${word}][${word}]*){0,${mostSlips}}`;
+  const couldBeNear = new RegExp(` (?:${withLikeStart}|[a-z]{1,3}${word.slice(2)})(?= )`, 'g');
+  const near = (vocabulary.match(couldBeNear) ?? [])
+    .map((other) => other.trim())
     .filter((other) => Math.abs(other.length - word.length) <= mostSlips)
-    .filter((other) => other[0] === word[0] || other.endsWith(afterStart))
     .map((other) => ({
       other,
       slips: editDistance(word, other).steps,
