@@ -2,7 +2,7 @@
 /** @import { Entry, Reading, Sense, Spelling } from '../../../src/core/dictionary/entry.js' */
 import { isEverydayWord, studySenses } from '../../../src/core/dictionary/entry.js';
 import { romanize } from '../../../src/core/text/romanize.js';
-import { americanSpellingsOf } from '../../../src/core/search/english.js';
+import { americanSpellingsOf } from '../../../src/core/search/englishForms.js';
 import { englishTerms, fold } from '../../../src/core/search/fold.js';
 import { readRomaji } from '../../../src/core/search/romaji.js';
 import { LINE } from '../../../src/core/search/terms.js';

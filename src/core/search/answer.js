@@ -11,7 +11,7 @@ import { MAX_RESULTS } from './rank.js';
  * @property {boolean} byWord Whether the query was taken word by word.
  *
  * What a query may be that is not simply a word.
- * @typedef {Pick<Answer, 'results'> & Partial<Answer> & { likelihood: number }} Guess
+ * @typedef {Pick<Answer, 'results'> & Partial<Answer> & { likelihood: number }} GuessedAnswer
  */
 
 /** Which guess is believed when several find something, the likeliest first. */
@@ -23,13 +23,13 @@ export const LIKELIHOOD = {
   respelled: 2,
   /** Almost any kana can be cut into words. */
   unmarkedSentence: 3,
-  englishWords: 4,
+  englishSentence: 4,
 };
 
 /**
  * The likeliest guess that found anything, and after it the query's own matches.
  * @param {SearchResult[]} matches
- * @param {(Guess | null)[]} guesses
+ * @param {(GuessedAnswer | null)[]} guesses
  * @returns {Answer}
  */
 export function answerOf(matches, guesses) {

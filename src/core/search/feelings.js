@@ -1,4 +1,4 @@
-import { verbsOf } from './english.js';
+import { verbsOf } from './englishForms.js';
 
 /**
  * English verbs for causing a feeling, without those whose noun is something else: move, bore. No

@@ -4,7 +4,7 @@ import { STOP_WORDS } from '../text/englishWords.js';
 import { hasJapanese } from '../text/japanese.js';
 import { kanaText, plainText } from '../text/markup.js';
 import { romanizeSentence } from '../text/romanizeSentence.js';
-import { singularsOf } from './english.js';
+import { singularsOf } from './englishForms.js';
 import { fold } from './fold.js';
 import { queryState } from './query.js';
 import { readRomaji } from './romaji.js';

@@ -1,13 +1,13 @@
 // Every way in which a query is read. To teach the search a new one, add it to one of these lists.
 /** @import { Entry, Segment } from '../dictionary/entry.js' */
 /** @import { TextWord } from '../split/splitWords.js' */
-/** @import { Guess } from './answer.js' */
+/** @import { GuessedAnswer } from './answer.js' */
 /** @import { Doubt } from './doubt.js' */
 /** @import { Probe } from './probes.js' */
 /** @import { Query } from './query.js' */
 /** @import { SearchResult } from './result.js' */
 import { asEnglish } from './ways/english.js';
-import { asEnglishWords } from './ways/englishWords.js';
+import { asEnglishSentence } from './ways/englishSentence.js';
 import { asJapanese } from './ways/japanese.js';
 import { asPartlyInKana } from './ways/partlyInKana.js';
 import { asRespelled } from './ways/respelled.js';
@@ -20,7 +20,7 @@ import { asSlip } from './ways/slip.js';
  * @typedef {(query: Query) => Probe[]} LiteralWay
  *
  * Supposes that the query is not simply a word, and asks the dictionary what else it may be.
- * @typedef {(query: Query, doubt: Doubt, dictionary: Dictionary) => Promise<Guess | null>} GuessingWay
+ * @typedef {(query: Query, doubt: Doubt, dictionary: Dictionary) => Promise<GuessedAnswer | null>} GuessingWay
  *
  * What a guessing way may ask for.
  * @typedef {object} Dictionary
@@ -41,7 +41,7 @@ export const GUESSING_WAYS = [
   asSlip,
   asPartlyInKana,
   asRespelled,
-  asEnglishWords,
+  asEnglishSentence,
 ];
 
 /** @param {Query} query */

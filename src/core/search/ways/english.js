@@ -9,7 +9,7 @@ import {
   qualitiesOf,
   singularsOf,
   verbsOf,
-} from '../english.js';
+} from '../englishForms.js';
 import { causesOf, feelingVerbOf } from '../feelings.js';
 import { englishTerms } from '../fold.js';
 import { BAND, partsOfTerms, probe, wholeTerm } from '../probes.js';

@@ -17,8 +17,8 @@ const MOST_WORDS = 4;
 function nearestSpelling(word, vocabulary) {
   if (!MENDABLE.test(word) || vocabulary.includes(` ${word} `)) return word;
   const mostSlips = word.length < TWO_SLIPS_FROM ? 1 : 2;
-  // Measuring every word would take 20 ms, so a pattern first picks those that could be near: they
-  // start alike and have few letters that the word lacks, or differ at the start alone.
+  // Measuring every word would take 20 ms without a JIT, so a pattern first picks those that could
+  // be near: they start alike and have few letters that the word lacks, or differ at the start alone.
   const withLikeStart = `${word[0]}[${word}]*(?:[^ ${word}][${word}]*){0,${mostSlips}}`;
   const couldBeNear = new RegExp(` (?:${withLikeStart}|[a-z]{1,3}${word.slice(2)})(?= )`, 'g');
   const near = (vocabulary.match(couldBeNear) ?? [])

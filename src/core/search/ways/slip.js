@@ -2,7 +2,7 @@
 import { isEverydayWord } from '../../dictionary/entry.js';
 import { isHiragana } from '../../text/kana.js';
 import { LIKELIHOOD } from '../answer.js';
-import { partedInTwo } from '../english.js';
+import { partedInTwo } from '../englishForms.js';
 import { BAND, wholeTerm } from '../probes.js';
 import { readRomaji } from '../romaji.js';
 import { lengthenersOf } from '../vowelLength.js';

@@ -1,4 +1,10 @@
-import { adjectivesOf, americanSpellingsOf, nounsOf, singularsOf, verbsOf } from './english.js';
+import {
+  adjectivesOf,
+  americanSpellingsOf,
+  nounsOf,
+  singularsOf,
+  verbsOf,
+} from './englishForms.js';
 
 test.each([
   ['apples', 'apple'],
