@@ -10,7 +10,7 @@ import { unpackStrokes } from '../../../src/data/content/strokes.js';
 
 const MOST_LOOK_ALIKES = 16;
 /** Forms nearer than this cannot be told apart in handwriting: 剝 and 剥, or り and リ. */
-const LEAST_GAP = { inScript: 0.1, acrossScripts: 0.5 };
+const LEAST_GAP = { inScript: 0.1, acrossScripts: 0.4 };
 
 /** Whether one drawing could have every stroke's ends in reach of both characters. @param {Stroke[]} a @param {Stroke[]} b */
 const couldPassFor = (a, b) =>
