@@ -19,7 +19,6 @@ import { report } from './checks/report.js';
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
 import { checkKanji } from './kanji/checks/checkKanji.js';
-import { readKanjiCourse } from './kanji/readKanjiCourse.js';
 import { checkGrammar } from './grammar/checkGrammar.js';
 import { readGrammar } from './grammar/readGrammar.js';
 import { checkReadings } from './readings/checkReadings.js';
@@ -62,13 +61,11 @@ report(
   checkTestContent(CONTENT_DIR, course, jmdict.entries),
 );
 
-const writtenKanji = readKanjiCourse(CONTENT_DIR);
 const characters = await readCharacters(sourcesDir, SOURCES);
-const kanji = await checkKanji(writtenKanji, { course, entries: jmdict.entries, characters });
-report(`kanji: ${writtenKanji.pages.size} pages in ${writtenKanji.lessons.length} lessons`, [
-  ...kanji.faults,
-  kanji.unwritten.length > 0 && `${kanji.unwritten.length} jōyō kanji have no page`,
-]);
+report(
+  `kanji: ${course.kanji.pages.size} pages in ${course.kanji.lessons.length} lessons`,
+  (await checkKanji(course, jmdict.entries, characters)).faults,
+);
 
 const grade = courseGrader(course, jmdict.entries, await loadTokenizer());
 for (const level of LEVELS) {

@@ -3,12 +3,9 @@ import { parseArgs } from 'node:util';
 import { ContentError } from '../content/ContentError.js';
 import { CONTENT_DIR, readCourse } from '../content/course/readCourse.js';
 import { checkKanji } from '../content/kanji/checks/checkKanji.js';
-import { readKanjiCourse } from '../content/kanji/readKanjiCourse.js';
 import { SOURCES } from '../content/sources/catalogue.js';
 import { chooseSources } from '../content/sources/chooseSources.js';
 import { readCharacters, readSources } from '../content/sources/readSources.js';
-
-const UNWRITTEN_SHOWN = 100;
 
 const { values, positionals } = parseArgs({
   options: { doubts: { type: 'boolean' } },
@@ -20,20 +17,19 @@ const isAskedFor = (line) => !positionals.length || positionals.some((name) => l
 try {
   const dir = chooseSources(process.env.CONTENT_SOURCES).origin?.dir;
   if (!dir) throw new ContentError('The check needs the sources. See docs/content.md.');
-  const written = readKanjiCourse(CONTENT_DIR);
-  const { faults, doubts, unwritten } = await checkKanji(written, {
-    course: readCourse(CONTENT_DIR),
-    entries: (await readSources(dir, SOURCES)).jmdict.entries,
-    characters: await readCharacters(dir, SOURCES),
-  });
+  const course = readCourse(CONTENT_DIR);
+  const { jmdict } = await readSources(dir, SOURCES);
+  const { faults, doubts } = await checkKanji(
+    course,
+    jmdict.entries,
+    await readCharacters(dir, SOURCES),
+  );
   for (const fault of faults.filter(isAskedFor)) console.log(fault);
   if (values.doubts) for (const doubt of doubts.filter(isAskedFor)) console.log(`? ${doubt}`);
-  console.log(`${written.pages.size} kanji: ${faults.length} faults, ${doubts.length} doubts.`);
-  if (unwritten.length) {
-    const some = unwritten.slice(0, UNWRITTEN_SHOWN).join('');
-    console.log(`${unwritten.length} jōyō kanji have no row, such as ${some}`);
-  }
-  if (faults.length || unwritten.length) process.exitCode = 1;
+  console.log(
+    `${course.kanji.pages.size} kanji: ${faults.length} faults, ${doubts.length} doubts.`,
+  );
+  if (faults.length) process.exitCode = 1;
 } catch (error) {
   if (!(error instanceof ContentError)) throw error;
   console.error(error.message);

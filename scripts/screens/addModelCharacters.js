@@ -6,7 +6,6 @@ import { CONTENT_DIR, readCourse } from '../content/course/readCourse.js';
 import { mergeEntries } from '../content/mergeEntries.js';
 import { readCharacters } from '../content/sources/readSources.js';
 import { writeKanji } from '../content/writers/writeKanji.js';
-import { writeLessons } from '../content/writers/writeLessons.js';
 import { writeStrokes } from '../content/writers/writeStrokes.js';
 import { DatabaseSync } from '../sqlite/nodeDatabase.js';
 import { MODEL_CHARACTER_FILES } from './modelCharacters.js';
@@ -24,13 +23,12 @@ const loadContent = _.once(async () => {
   return { course, characters, entries, freqRanks: new Map() };
 });
 
-/** Gives a copy of the starter dictionary the model-written characters, and their lesson. @param {string} path */
+/** Gives a copy of the starter dictionary the model-written characters. @param {string} path */
 export async function addModelCharacters(path) {
   const content = await loadContent();
   const db = new DatabaseSync(path);
-  db.exec('BEGIN; DROP TABLE kanji; DROP TABLE strokes; DROP TABLE lesson');
-  for (const write of [writeKanji, writeStrokes, writeLessons])
-    write(db, /** @type {any} */ (content));
+  db.exec('BEGIN; DROP TABLE kanji; DROP TABLE strokes');
+  for (const write of [writeKanji, writeStrokes]) write(db, /** @type {any} */ (content));
   db.exec('COMMIT');
   db.close();
 }

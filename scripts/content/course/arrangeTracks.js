@@ -3,7 +3,7 @@
 import _ from 'lodash';
 import { LEVELS } from '../../../src/core/levels.js';
 import { plainText } from '../../../src/core/text/markup.js';
-import { addKanjiLessons } from '../kanji/addKanjiLessons.js';
+import { addKanjiLessons, toBuildLesson } from '../kanji/addKanjiLessons.js';
 
 /** @typedef {Pick<Lesson, 'id' | 'type' | 'title' | 'preview'> & { keys: string[] }} BuildLesson */
 
@@ -11,7 +11,7 @@ const WORDS_IN_A_PREVIEW = 4;
 
 /**
  * Each track's lessons, in order.
- * @param {Pick<LoadedContent, 'course' | 'characters'>} content
+ * @param {Pick<LoadedContent, 'course'>} content
  * @returns {Record<string, BuildLesson[]>}
  */
 export function arrangeTracks(content) {
@@ -31,12 +31,15 @@ export function arrangeTracks(content) {
     preview: [plainText(phrases[0].words.flat())],
     keys: _.map(phrases, 'id'),
   }));
-  const byId = _.keyBy([...vocabulary, ...phrases], 'id');
+  const byId = _.keyBy(
+    [...vocabulary, ...phrases, ...course.kanji.lessons.map(toBuildLesson)],
+    'id',
+  );
   return {
     ...Object.fromEntries(
       LEVELS.map((level) => [
         level,
-        addKanjiLessons(_.filter(vocabulary, { level }), level, content),
+        addKanjiLessons(_.filter(vocabulary, { level }), course.kanji.lessons),
       ]),
     ),
     JFT: course.jftLessonIds.map((id) => byId[id]),

@@ -3,6 +3,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { LEVELS } from '../../../src/core/levels.js';
+import { readKanjiCourse } from '../kanji/readKanjiCourse.js';
 import { readPhraseLesson } from './readPhraseLesson.js';
 import { faultAt, onceOnly, readTable } from './readTable.js';
 import { readEntryNumber, readWordLesson } from './readWordLesson.js';
@@ -81,12 +82,14 @@ export function readCourse(dir) {
     const once = onceOnly();
     for (const { id, place } of rows) once(id, place);
   }
+  const kanji = readKanjiCourse(dir, wordLessons);
   return {
     wordLessons,
     phraseLessons,
     words,
     phrases,
-    jftLessonIds: readJftTrack(dir, lessons),
+    kanji,
+    jftLessonIds: readJftTrack(dir, [...lessons, ...kanji.lessons]),
     pictures: readPictures(dir, words),
   };
 }

@@ -1,9 +1,6 @@
-import { kanjiIn } from '../../../src/core/text/japanese.js';
 /** @import { Level } from '../../../src/core/levels.js' */
-/** @import { LoadedContent } from '../loadContent.js' */
-
-/** One word alone would put 鍵 at N5. */
-const WORDS_THAT_PLACE_A_KANJI = 3;
+/** @import { Course } from '../course/readCourse.js' */
+import { kanjiIn } from '../../../src/core/text/japanese.js';
 
 /**
  * @template Word
@@ -22,21 +19,13 @@ export function wordsByKanji(words, writingOf) {
 }
 
 /**
- * The level of each kanji that is taught. A jōyō kanji that the list omits, such as 分, stands at the
- * level by which three course words have used it, or else at N1.
- * @param {Pick<LoadedContent, 'course' | 'characters'>} content
+ * The level of each kanji that is taught, which is that of its lesson.
+ * @param {{ course: Course }} content
  * @returns {Map<string, Level>}
  */
-export function kanjiLevels({ course, characters: { kanji, levels } }) {
-  const words = wordsByKanji(course.words, ({ writing }) => writing);
-  return new Map(
-    kanji
-      .filter(({ character, isJoyo }) => isJoyo || levels.has(character))
-      .map(({ character }) => [
-        character,
-        levels.get(character) ??
-          words.get(character)?.[WORDS_THAT_PLACE_A_KANJI - 1]?.level ??
-          'N1',
-      ]),
+export const kanjiLevels = ({ course }) =>
+  new Map(
+    course.kanji.lessons.flatMap(({ kanji, level }) =>
+      kanji.map((character) => [character, level]),
+    ),
   );
-}

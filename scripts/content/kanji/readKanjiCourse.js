@@ -79,18 +79,23 @@ function byKey(rows, keyOf) {
 
 /**
  * Reads the written kanji. content/kanji/README.md describes the files.
- * @param {string} contentDir
+ * @param {string} contentDir @param {{ id: string, level: Level }[]} wordLessons
  */
-export function readKanjiCourse(contentDir) {
+export function readKanjiCourse(contentDir, wordLessons) {
   const dir = join(contentDir, 'kanji');
   /** @template Row @param {string} name @param {(path: string) => Row[]} read */
   const rowsOf = (name, read) => (existsSync(join(dir, name)) ? read(join(dir, name)) : []);
-  const pages = globSync(join(dir, 'pages', '*.tsv'))
-    .sort()
-    .flatMap(readPages);
-  return {
-    pages: byKey(pages, ({ character }) => character),
-    parts: byKey(rowsOf('parts.tsv', readParts), ({ shape }) => shape),
-    lessons: [...byKey(rowsOf('lessons.tsv', readLessons), ({ id }) => id).values()],
-  };
+  const files = globSync(join(dir, 'pages', '*.tsv')).sort();
+  const pages = byKey(files.flatMap(readPages), ({ character }) => character);
+  const lessons = rowsOf('lessons.tsv', readLessons);
+  const once = onceOnly();
+  for (const { id, level, kanji, after, place } of lessons) {
+    for (const key of [id, ...kanji]) once(key, place);
+    const unwritten = kanji.find((character) => !pages.has(character));
+    if (unwritten) throw faultAt(place, `${unwritten} has no row in kanji/pages.`);
+    if (!wordLessons.some((lesson) => lesson.id === after && lesson.level === level)) {
+      throw faultAt(place, `no word lesson of ${level} is ${after}.`);
+    }
+  }
+  return { pages, parts: byKey(rowsOf('parts.tsv', readParts), ({ shape }) => shape), lessons };
 }

@@ -14,6 +14,7 @@ import { childrenOf, listenForRecords } from './xmlRecords.js';
  * @property {string} strokes Packed.
  * @property {number} strokeCount
  * @property {Part[]} parts The largest that have a name.
+ * @property {boolean} isAllParts Whether those hold every stroke, and each stands whole and as it is.
  * @property {string[]} shapes Every one that is named, at any depth, and what each comes from.
  */
 
@@ -40,6 +41,18 @@ const partsIn = (group, whole) =>
     return isPart ? [{ shape, origin }] : partsIn(child, whole);
   });
 
+/** @param {XmlElement} element @param {string} whole @returns {boolean} */
+function isAllParts({ name, attributes, children }, whole) {
+  if (name === 'path') return false;
+  const shape = attributes['kvg:element'] ?? whole;
+  if (shape === whole) return children.every((child) => isAllParts(child, whole));
+  // A variant that has a character of its own, as 亻 has, names its original too.
+  const isAltered = attributes['kvg:variant'] && !attributes['kvg:original'];
+  return (
+    [...shape].length === 1 && !isAltered && !attributes['kvg:partial'] && !attributes['kvg:part']
+  );
+}
+
 /** @param {XmlElement} group @returns {string[]} */
 const shapesIn = (group) =>
   childrenOf(group, 'g').flatMap((child) => [
@@ -60,6 +73,7 @@ function toDrawing(character, svg) {
     strokes: packStrokes(strokes),
     strokeCount: strokes.length,
     parts: _.uniqBy(partsIn(groups[0], character), 'shape'),
+    isAllParts: isAllParts(groups[0], character),
     shapes: _.uniq(shapesIn(groups[0])),
   };
 }

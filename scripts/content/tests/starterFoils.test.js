@@ -31,7 +31,7 @@ test('no word of the starter has a wrong option from one of its groups', () => {
 });
 
 test.each([
-  ['本当', 'ほんと'],
+  ['毎年', 'まいねん'],
   ['愛想', 'あいそう'],
   ['三角形', 'さんかっけい'],
   ['石', 'せき'],

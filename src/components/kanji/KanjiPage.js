@@ -6,6 +6,7 @@ import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { shortMeaning, showReading } from '../../core/kanji/kanji.js';
 import { countOf } from '../../core/text/wording.js';
 import { Badges } from '../dictionary/Badges.js';
+import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { Headword } from '../japanese/Headword.js';
 import { WordLine } from '../reading/WordLine.js';
 import { AppText } from '../ui/AppText.js';
@@ -13,9 +14,10 @@ import { Button } from '../ui/Button.js';
 import { Panel } from '../ui/Panel.js';
 import { Section } from '../ui/Section.js';
 import { StrokeOrder } from '../writing/StrokeOrder.js';
+import { Aid } from './Aid.js';
 import { LinkRow } from './LinkRow.js';
 
-/** @import { Kanji, KanjiReading } from '../../core/kanji/kanji.js' */
+/** @import { Kanji, KanjiPart, KanjiReading } from '../../core/kanji/kanji.js' */
 
 const READINGS_IN_AN_ANSWER = 3;
 const READING_WIDTH = 96;
@@ -41,7 +43,7 @@ function Readings({ title, readings }) {
       {readings.map(
         ({ text, word }) =>
           word && (
-            <LinkRow key={text} item={word}>
+            <LinkRow key={text} item={word.item}>
               <View style={[styles.fill, !largeText && styles.sideBySide]}>
                 <AppText variant="inline" color="primary" style={!largeText && styles.reading}>
                   {showReading(text)}
@@ -68,14 +70,51 @@ const BothReadings = ({ on, kun }) => (
   </>
 );
 
+/** The keyword stands out from the rest. @param {{ kanji: Kanji }} props */
+function Meanings({ kanji }) {
+  const [keyword, ...others] = kanji.meanings;
+  return (
+    <AppText variant="lead" color="muted" centered>
+      {keyword ? (
+        <AppText variant="lead" bold>
+          {keyword}
+        </AppText>
+      ) : (
+        shortMeaning(kanji)
+      )}
+      {others.map((meaning) => `, ${meaning}`).join('')}
+    </AppText>
+  );
+}
+
+/** @param {{ part: KanjiPart, sound: Kanji['sound'] }} props */
+function PartRow({ part: { shape, name, kanji }, sound }) {
+  const notes = [
+    kanji && kanji !== shape && `A form of ${kanji}.`,
+    sound?.shape === shape && `${sound.isExact ? 'Gives' : 'Hints at'} the sound ${sound.reading}.`,
+  ].filter(Boolean);
+  return (
+    <LinkRow item={kanji ? { kind: 'kanji', key: kanji } : null}>
+      <AppText variant="listWord">{shape}</AppText>
+      <View style={styles.fill}>
+        <AppText>{name}</AppText>
+        {notes.length > 0 && (
+          <AppText variant="small" color="muted">
+            {notes.join(' ')}
+          </AppText>
+        )}
+      </View>
+    </LinkRow>
+  );
+}
+
 /** The back of a kanji's card, which keeps to what was to be recalled. @param {{ kanji: Kanji }} props */
 export const KanjiAnswer = ({ kanji }) => (
   <>
     <Panel>
       <Headword text={kanji.character} />
-      <AppText variant="lead" centered>
-        {shortMeaning(kanji)}
-      </AppText>
+      <Meanings kanji={kanji} />
+      {kanji.aid && <Aid text={kanji.aid} variant="small" color="muted" centered />}
     </Panel>
     <BothReadings
       on={kanji.on.slice(0, READINGS_IN_AN_ANSWER)}
@@ -86,7 +125,7 @@ export const KanjiAnswer = ({ kanji }) => (
 
 /** A kanji on its own screen and in a lesson. @param {{ kanji: Kanji, inLesson?: boolean }} props */
 export function KanjiPage({ kanji, inLesson }) {
-  const { character, level, meanings, strokes, strokeCount, parts, words } = kanji;
+  const { character, level, strokes, strokeCount, parts, aid, sound, words } = kanji;
   const navigation = useNavigation();
   return (
     <>
@@ -98,10 +137,8 @@ export function KanjiPage({ kanji, inLesson }) {
           </View>
           {strokes && <StrokeOrder character={character} strokes={strokes} playsAtOnce />}
         </View>
-        <AppText variant="lead" centered>
-          {meanings.join(', ') || shortMeaning(kanji)}
-        </AppText>
-        {strokes ? (
+        <Meanings kanji={kanji} />
+        {strokes && (
           <Button
             kind="secondary"
             icon={PenLine}
@@ -115,25 +152,22 @@ export function KanjiPage({ kanji, inLesson }) {
               )
             }
           />
-        ) : (
+        )}
+        {!strokes && strokeCount !== null && (
           <AppText variant="small" color="muted" centered>
             {countOf(strokeCount, 'stroke')}. No stroke order is recorded for this rare kanji.
           </AppText>
         )}
       </Panel>
-      <BothReadings on={kanji.on} kun={kanji.kun} />
-      {parts.length > 0 && (
-        <Section title="Components">
-          {parts.map(({ shape, kanji: key, meaning }) => (
-            <LinkRow key={shape} item={key ? { kind: 'kanji', key } : null}>
-              <AppText variant="listWord">{shape}</AppText>
-              <AppText style={styles.fill}>
-                {key && key !== shape ? `${meaning} (a form of ${key})` : meaning}
-              </AppText>
-            </LinkRow>
+      {(aid || parts.length > 0) && (
+        <Section title={aid ? 'To remember it' : 'Parts'}>
+          {aid && <Aid text={aid} />}
+          {parts.map((part) => (
+            <PartRow key={part.shape} part={part} sound={sound} />
           ))}
         </Section>
       )}
+      <BothReadings on={kanji.on} kun={kanji.kun} />
       {words.length > 0 && (
         <Section title="Example words">
           {words.map((word) => (
@@ -143,6 +177,7 @@ export function KanjiPage({ kanji, inLesson }) {
           ))}
         </Section>
       )}
+      {!strokes && <StarterNotice lacks="Stroke order" />}
     </>
   );
 }

@@ -1,6 +1,8 @@
-/** @import { Kanji, KanjiSummary } from '../../core/kanji/kanji.js' */
+/** @import { Kanji, KanjiReading, KanjiSummary } from '../../core/kanji/kanji.js' */
 /** @import { Database } from '../database.js' */
-import keyBy from 'lodash/keyBy.js';
+import partition from 'lodash/partition.js';
+import { wordItem } from '../../core/item.js';
+import { isOnReading } from '../../core/kanji/kanji.js';
 import { wordFace } from '../../core/subject.js';
 import { selectIn } from '../database.js';
 import { getEntries } from './entries.js';
@@ -9,8 +11,16 @@ import { codesOf, getStrokes } from './strokes.js';
 
 /**
  * The column `details`, as JSON. Words stand as their JMdict numbers.
- * @typedef {[text: string, wordId?: number]} StoredReading
- * @typedef {[on: StoredReading[], kun: StoredReading[], parts: [shape: string, origin: string][], words: number[]]} StoredDetails
+ * @typedef {[text: string, wordId?: number | null, headword?: string, reading?: string, meaning?: string]} StoredReading
+ *   A word that the course does not teach has its own written face.
+ * @typedef {[shape: string, name: string, kanji?: string]} StoredPart
+ *
+ * @typedef {object} StoredDetails
+ * @property {StoredReading[]} readings
+ * @property {StoredPart[]} parts
+ * @property {number[]} words
+ * @property {string} [aid]
+ * @property {[shape: string, reading: string, isExact: boolean]} [sound]
  */
 
 /** @param {Database} db @param {string} columns @param {string[]} characters @returns {Promise<any[]>} In order. */
@@ -41,37 +51,35 @@ export async function getKanji(db, characters) {
   const rows = await readRows(db, 'code, level, meanings, stroke_count, details', characters);
   /** @type {StoredDetails[]} */
   const details = rows.map((row) => JSON.parse(row.details));
-  const wordIds = details.flatMap(([on, kun, , words]) => [
-    ...[...on, ...kun].flatMap(([, wordId]) => wordId ?? []),
+  const wordIds = details.flatMap(({ readings, words }) => [
+    ...readings.flatMap(([, wordId]) => wordId ?? []),
     ...words,
   ]);
-  const origins = details.flatMap(([, , parts]) => parts.map(([, origin]) => origin));
-  const [entries, summaries, strokes] = await Promise.all([
+  const [entries, strokes] = await Promise.all([
     getEntries(db, [...new Set(wordIds)]),
-    getKanjiSummaries(db, origins),
     getStrokes(db, characters),
   ]);
-  const faces = keyBy(entries.map(wordFace), 'key');
-  const pages = keyBy(summaries, 'character');
-  const toReading = (/** @type {StoredReading} */ [text, wordId = 0]) => ({
-    text,
-    word: faces[wordId] ?? null,
-  });
+  const faces = new Map(entries.map((entry) => [entry.id, wordFace(entry)]));
+
+  /** @param {StoredReading} stored @returns {KanjiReading} */
+  function toReading([text, wordId, headword = '', reading = '', meaning]) {
+    const face = meaning ? { headword, reading, meaning } : faces.get(wordId ?? 0);
+    return { text, word: face ? { ...face, item: wordId ? wordItem(wordId) : null } : null };
+  }
 
   return rows.map((row, at) => {
     const summary = toSummary(row);
-    const [on, kun, parts, words] = details[at];
+    const { readings, parts, words, aid = null, sound } = details[at];
+    const [on, kun] = partition(readings.map(toReading), ({ text }) => isOnReading(text));
     return {
       ...summary,
-      strokeCount: row.stroke_count,
-      on: on.map(toReading),
-      kun: kun.map(toReading),
-      parts: parts.map(([shape, origin]) => ({
-        shape,
-        kanji: origin in pages ? origin : null,
-        meaning: pages[origin]?.meanings[0] ?? '',
-      })),
-      words: words.flatMap((id) => faces[id] ?? []),
+      strokeCount: row.stroke_count ?? null,
+      on,
+      kun,
+      parts: parts.map(([shape, name, kanji = null]) => ({ shape, name, kanji })),
+      aid,
+      sound: sound ? { shape: sound[0], reading: sound[1], isExact: sound[2] } : null,
+      words: words.flatMap((id) => faces.get(id) ?? []),
       strokes: strokes[summary.character] ?? null,
     };
   });

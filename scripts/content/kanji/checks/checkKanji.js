@@ -1,9 +1,9 @@
 /** @import { Course } from '../../course/readCourse.js' */
 /** @import { JmdictEntry } from '../../sources/readJmdict.js' */
 /** @import { Characters } from '../../sources/readSources.js' */
-/** @import { KanjiCourse, WrittenKanji } from '../readKanjiCourse.js' */
+/** @import { WrittenKanji } from '../readKanjiCourse.js' */
 import _ from 'lodash';
-import { joyoIn } from '../joyo.js';
+import { kanjiLessonFaults } from './checkLessons.js';
 import { partDoubts, partFaults, tableFaults } from './checkParts.js';
 import { readingChecker } from './checkReadings.js';
 
@@ -21,10 +21,10 @@ function lacksKeyword({ meanings: [keyword], aid }) {
 
 /**
  * Holds the written kanji against the sources. A fault is wrong for certain, and a doubt wants a reader.
- * @param {KanjiCourse} written
- * @param {{ course: Course, entries: JmdictEntry[], characters: Characters }} sources
+ * @param {Course} course @param {JmdictEntry[]} entries @param {Characters} characters
  */
-export async function checkKanji({ pages, parts }, { course, entries, characters }) {
+export async function checkKanji(course, entries, characters) {
+  const { pages, parts } = course.kanji;
   const checkReadings = readingChecker(course, entries, characters.kanji);
   const found = [...pages.values()].map((page) => {
     const readings = checkReadings(page);
@@ -43,8 +43,11 @@ export async function checkKanji({ pages, parts }, { course, entries, characters
     );
   });
   return {
-    faults: [...(await tableFaults(parts)), ..._.flatMap(found, 'faults')],
+    faults: [
+      ...(await tableFaults(parts)),
+      ..._.flatMap(found, 'faults'),
+      ...kanjiLessonFaults(course, characters),
+    ],
     doubts: _.flatMap(found, 'doubts'),
-    unwritten: joyoIn(characters.kanji).filter((character) => !pages.has(character)),
   };
 }

@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import _ from 'lodash';
 // @ts-expect-error The library has no types.
 import subsetFont from 'subset-font';
+import { isOnReading, plainAid } from '../../../../src/core/kanji/kanji.js';
 import { FONT } from '../../../native/appAssets.js';
 
 const LONGEST_AID = 110;
@@ -42,13 +43,11 @@ export function partFaults({ character, parts, sound, aid, readings }, table) {
     ...parts.map((shape) => !table.has(shape) && `parts.tsv lacks ${shape}`),
     parts.includes(character) && 'it is its own part',
     sound && !parts.includes(sound) && `the sound ${sound} is none of its parts`,
-    sound &&
-      !readings.some(({ text }) => /\p{Script=Katakana}/u.test(text)) &&
-      'it has a sound, but no on reading',
+    sound && !readings.some(({ text }) => isOnReading(text)) && 'it has a sound, but no on reading',
     ..._.difference(names, braced).map((name) => `the aid lacks {${name}}`),
     ..._.difference(braced, names).map((name) => `{${name}} names none of its parts`),
     /[{}]/.test(aid.replace(/\{[^{}]*\}/g, '')) && 'a brace of the aid has no partner',
-    aid.replace(/[{}]/g, '').length > LONGEST_AID && `the aid has over ${LONGEST_AID} characters`,
+    plainAid(aid).length > LONGEST_AID && `the aid has over ${LONGEST_AID} characters`,
   ]);
 }
 
