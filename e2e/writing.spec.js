@@ -1,6 +1,7 @@
 import { Candidate } from '../scripts/browser/Candidate.js';
 import { draw, modelOf } from '../scripts/browser/Writer.js';
 import { openNodeDatabase } from '../scripts/sqlite/nodeDatabase.js';
+import { moved } from '../src/core/writing/geometry.js';
 import { getLessons } from '../src/data/content/lessons.js';
 import { testAccess } from './support/access.js';
 import { expect, FULL_APP, installVoices, JAPANESE_VOICE, test } from './support/test.js';
@@ -51,7 +52,7 @@ test.describe('on the full dictionary', () => {
     learner,
   }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    const strokes = await practiseInLesson({ page, site, learner }, '言', 'N4');
+    const strokes = await practiseInLesson({ page, site, learner }, '言', 'N5');
     await draw(page, strokes[0], 'finger');
     await draw(page, strokes[1], 'pen');
     await learner.sees('Correct. Now stroke 3');
@@ -62,6 +63,40 @@ test.describe('on the full dictionary', () => {
     await learner.sees('Backwards');
     await draw(page, strokes[2], 'finger');
     await learner.sees('Correct. Now stroke 4');
+  });
+
+  test('れ is named when ね was wanted, and the order can be seen at any time', async ({
+    page,
+    site,
+    learner,
+  }) => {
+    await learner.start(site.url);
+    await page.goto(`${site.url}?write/ね`);
+    await learner.sees('a fish caught in the loop');
+    await learner.press('Show the order');
+    await expect(page.getByTestId('animated-stroke')).toBeAttached();
+    await expect(page.getByTestId('animated-stroke')).toHaveCount(0);
+    for (const stroke of await modelOf('れ')) await draw(page, stroke);
+    await learner.sees('That is れ.');
+    await learner.press('Try again');
+    for (const stroke of await modelOf('ね')) await draw(page, stroke);
+    await learner.sees('Done: 2 of 2 strokes right first time.');
+  });
+
+  test('書 passes 6% low with a palm on the square, and leads back to its page', async ({
+    page,
+    site,
+    learner,
+  }) => {
+    await learner.start(site.url);
+    await page.goto(`${site.url}?kanji/書`);
+    await learner.press('Practise');
+    await learner.sees('Draw stroke 1');
+    const strokes = (await modelOf('書')).map((stroke) => moved(stroke, [0, 0.06]));
+    for (const stroke of strokes) await draw(page, stroke, 'finger', [0.95, 0.95]);
+    await learner.sees('Done: 10 of 10 strokes right first time.');
+    await learner.press('Done');
+    await learner.sees('To remember it');
   });
 
   test('a pair of kana is written one square at a time', async ({ page, site, learner }) => {
@@ -115,4 +150,21 @@ test('on the starter, the chart speaks, a drill runs, and strokes say how to get
   await learner.sees('Worth another look');
   await learner.press('Done');
   await learner.sees('Start a drill');
+});
+
+test('on the starter, a kanji has its written page, and its card says that it is a kanji', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.start(site.url);
+  await page.goto(`${site.url}?kanji/校`);
+  await learner.sees('Gives the sound コウ.');
+  await learner.sees('Stroke order comes with the full dictionary');
+  await learner.press('Add to flashcards');
+  await learner.press('Back');
+  await learner.openTab('Review');
+  await learner.sees(/^Kanji$/);
+  await learner.press('Show');
+  await learner.sees('school');
 });

@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import { act, screen } from '@testing-library/react-native';
 import { addModelCharacters } from '../../scripts/screens/addModelCharacters.js';
 import { device } from '../../testing/native/device.js';
-import { drawStroke } from '../../testing/pen.js';
-import { openApp, PATIENT, press, sees } from '../../testing/phoneScreens.js';
+import { drawStroke, touch } from '../../testing/pen.js';
+import { letAppRest, openApp, PATIENT, press, sees } from '../../testing/phoneScreens.js';
 
 const SUN = [
   [
@@ -41,6 +41,8 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press(/^Hiragana chart/);
     await press(/^あ a/);
     await sees('Draw stroke 1 of 3.');
+    await sees(/easel/);
+    await sees(/a in “father”/);
     expect(device.spoken.map(({ text }) => text)).toEqual(['ア']);
     await press('Back');
     await press('Back');
@@ -49,7 +51,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     const box = await screen.findByLabelText('Search the dictionary', {}, PATIENT);
     await act(() => box.props.onChangeText('日曜日'));
     await press(/Sunday/);
-    await press(/day, sun/);
+    await press(/^日 ?day/);
     await press('Practise');
     await sees('Draw stroke 1 of 4.');
     for (const wrong of [1, 2]) await draw(SUN[wrong]);
@@ -58,10 +60,18 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await sees('Out of order: that stroke comes later. Start at the dot.');
     for (const stroke of SUN) await draw(stroke);
     await sees('Done: 3 of 4 strokes right first time.');
+    await press('Done');
+    await sees('To remember it');
   });
 });
 
-test('a learner who cannot read kana is led to see, write and drill them', async () => {
+async function restart() {
+  await letAppRest();
+  await screen.unmount();
+  await openApp();
+}
+
+test('a learner who cannot read kana sees, writes and drills them, and resumes at each stage', async () => {
   await install('android');
   await press('Not yet', 'radio');
   await press('Start learning');
@@ -74,4 +84,46 @@ test('a learner who cannot read kana is led to see, write and drill them', async
   }
   await press('Write them');
   await sees('Draw stroke 1 of 3.');
+  await press('Skip');
+  await sees('Draw stroke 1 of 2.');
+
+  await restart();
+  await press('Continue lesson');
+  await sees('Draw stroke 1 of 2.');
+  await press('Skip');
+  // The model characters have no strokes for う, え and お.
+  for (const aid of [/stone lands/, /runner/]) {
+    await sees(aid);
+    await press('Next character');
+  }
+  await press('Start the drill');
+  await sees('5 to go');
+
+  await restart();
+  await press('Continue lesson');
+  await sees('5 to go');
+});
+
+test('a palm on the square drops no stroke, and is none itself', async () => {
+  await install('ios');
+  await press('Start learning');
+  await press('Learn', 'tab');
+  await press(/^Hiragana chart/);
+  await press(/^い i/);
+  await sees('Draw stroke 1 of 2.');
+  await touch('down', 7, [0.9, 0.9]);
+  await draw([
+    [22, 30],
+    [23, 60],
+    [32, 80],
+    [42, 74],
+  ]);
+  await touch('move', 7, [0.8, 0.95]);
+  await draw([
+    [72, 34],
+    [84, 52],
+    [88, 70],
+  ]);
+  await touch('up', 7, [0.8, 0.95]);
+  await sees('Done: 2 of 2 strokes right first time.');
 });

@@ -9,6 +9,7 @@ import { toHiragana } from '../../../src/core/text/kana.js';
  */
 
 const STEM_ENDINGS = new Map(_.zip([...'うくぐすつぬぶむる'], [...'いきぎしちにびみり']));
+const AFTER_N = new Map(_.zip([...'えお'], [...'ねの']));
 const BEFORE_ICHIDAN_RU = /[いきぎしじちにひびみりえけげせぜてでねへべめれ]る$/;
 
 /** The okurigana of a verb as a noun: 動く gives 動き, and 受ける gives 受け. @param {string} stem @param {string} okurigana */
@@ -19,11 +20,13 @@ function nounEndings(stem, okurigana) {
   return BEFORE_ICHIDAN_RU.test(stem + okurigana) ? [rest, rest + ending] : [rest + ending];
 }
 
-/** As it can sound in a compound: はこ as ばこ, がく as がっ. @param {string} sound */
+/** As it can sound in a compound: はこ as ばこ, がく as がっ, おう as のう. @param {string} sound */
 function changedSounds(sound) {
   const starts = ['', '\u3099', '\u309a'].map((mark) =>
     (sound[0] + mark + sound.slice(1)).normalize('NFC'),
   );
+  const afterN = AFTER_N.get(sound[0]);
+  if (afterN) starts.push(afterN + sound.slice(1));
   const all = starts.flatMap((start) => [start, start.replace(/(?<=.)[きくちつ]$/, 'っ')]);
   return _.without(all, sound).filter(({ length }) => length === sound.length);
 }

@@ -21,6 +21,11 @@ export default async function writing({ page, learner, picture, url }) {
   await page.goto(`${url}?lesson/hiragana-vowels`);
   await picture('kana-lesson', /^3 strokes$/);
 
+  await page.goto(`${url}?write/き`);
+  await picture('kana-writing', 'Draw stroke 1');
+
+  await page.goto(`${url}?kanji/校`);
+  await picture('kanji-parts', 'To remember it');
   await page.goto(`${url}?kanji/言`);
   await picture('kanji', /^7 strokes$/);
   await learner.press('Practise');

@@ -24,13 +24,17 @@ export function readingChecker(course, entries, kanjidic) {
   /** @param {string} character @param {WrittenReading} written */
   function readingFault(character, { text, word }) {
     const listed = [...known[character].on, ...known[character].kun];
-    if (!listed.includes(text)) return `KANJIDIC2 lacks ${text}: it has ${listed.join(' ')}`;
+    const stemOf = (/** @type {string} */ reading) => reading.replace(/\..*/, '.');
+    // KANJIDIC2 has な.い for 亡, and learners meet it as な.くなる.
+    if (!listed.map(stemOf).includes(stemOf(text)))
+      return `KANJIDIC2 lacks ${text}: it has ${listed.join(' ')}`;
     if (!word.writing.includes(character)) return `${word.writing} is not written with it`;
     const { writing, reading } = word;
-    const isShown = readingsIn(writing, reading).length
-      ? readingsIn(writing, reading, (use) => use.character !== character || use.reading === text)
-          .length > 0
-      : mayShow(word, character, text);
+    const isShown =
+      listed.includes(text) && readingsIn(writing, reading).length
+        ? readingsIn(writing, reading, (use) => use.character !== character || use.reading === text)
+            .length > 0
+        : mayShow(word, character, text);
     return !isShown && `${writing} (${reading}) does not show ${text}`;
   }
 
