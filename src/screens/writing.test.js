@@ -96,6 +96,7 @@ test('a learner who cannot read kana sees, writes and drills them, and resumes a
     await sees(aid);
     await press('Next character');
   }
+  await sees(/whirlpool/);
   await press('Start the drill');
   await sees('5 to go');
 
