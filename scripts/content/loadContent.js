@@ -2,12 +2,14 @@
 /** @import { Course } from './course/readCourse.js' */
 /** @import { BuildEntry } from './mergeEntries.js' */
 /** @import { WordCounts } from './sources/readWordCounts.js' */
+import { join } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { readGrammar } from './grammar/readGrammar.js';
 import { mergeEntries } from './mergeEntries.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
-import { SOURCES } from './sources/catalogue.js';
+import { OPEN_JTALK_FILE, SOURCES } from './sources/catalogue.js';
+import { NO_OPEN_JTALK, readOpenJtalk } from './sources/readOpenJtalk.js';
 import { NO_CHARACTERS, readCharacters, readSources } from './sources/readSources.js';
 import { speechHints } from './speechHints.js';
 import { findUses } from './findUses.js';
@@ -20,6 +22,7 @@ import { findUses } from './findUses.js';
  * @property {import('./grammar/readGrammar.js').Grammar} grammar
  * @property {BuildEntry[]} entries
  * @property {import('./sources/readSources.js').Characters} characters
+ * @property {() => import('./sources/readOpenJtalk.js').OpenJtalk} openJtalk Unpacks 113 MB, so let go of it after use.
  * @property {WordCounts} wordCounts
  * @property {Map<string, string>} tagDescriptions
  * @property {string | null} dictionaryDate
@@ -65,6 +68,8 @@ export async function loadContent(
     grammar,
     entries,
     characters,
+    openJtalk: () =>
+      sourcesDir ? readOpenJtalk(join(sourcesDir, OPEN_JTALK_FILE)) : NO_OPEN_JTALK,
     wordCounts,
     tagDescriptions: jmdict.tagDescriptions,
     dictionaryDate: jmdict.date,

@@ -1,4 +1,4 @@
-import { globSync, readFileSync } from 'node:fs';
+import { existsSync, globSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fingerprint } from './fingerprint.js';
 
@@ -6,6 +6,13 @@ const BUILD_SCRIPT = 'scripts/content/build.js';
 /** Read as files, and so not among the imports. */
 const PICTURES = 'node_modules/openmoji/package.json';
 const IMPORT = /^(?:import|\}).* from '([^':]+)';$/gm;
+
+/** A workspace may hoist a library to the folder above. @param {string} name */
+function manifestOf(name) {
+  const library = name.split('/', name.startsWith('@') ? 2 : 1);
+  const path = join('node_modules', ...library, 'package.json');
+  return existsSync(path) ? path : join('..', path);
+}
 
 /**
  * A module and all that it imports. A library stands as its package.json, which has its version.
@@ -17,10 +24,7 @@ export function codeBehind(path, found = new Set()) {
   found.add(path);
   for (const [, name] of readFileSync(path, 'utf8').matchAll(IMPORT)) {
     if (name.startsWith('.')) codeBehind(join(dirname(path), name), found);
-    else
-      found.add(
-        join('node_modules', ...name.split('/', name.startsWith('@') ? 2 : 1), 'package.json'),
-      );
+    else found.add(manifestOf(name));
   }
   return found;
 }

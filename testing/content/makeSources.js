@@ -5,10 +5,12 @@ import { gzipSync } from 'node:zlib';
 import {
   JMDICT_FILE,
   KANJIDIC_FILE,
+  OPEN_JTALK_FILE,
   WORD_COUNTS_FILE,
 } from '../../scripts/content/sources/catalogue.js';
 import { hashSource } from '../../scripts/content/sources/verifySource.js';
 import { MODEL_CHARACTER_FILES } from '../../scripts/screens/modelCharacters.js';
+import { TINY_OPEN_JTALK } from './tinyOpenJtalk.js';
 import { TINY_WORD_COUNTS } from './tinyWordCounts.js';
 
 const FIXTURES = 'testing/content';
@@ -39,6 +41,7 @@ export function makeSources(dir, { jmdict = TINY_JMDICT, host = 'http://127.0.0.
   const files = {
     [JMDICT_FILE]: gzipSync(jmdict),
     [WORD_COUNTS_FILE]: TINY_WORD_COUNTS,
+    [OPEN_JTALK_FILE]: TINY_OPEN_JTALK,
     ...MODEL_CHARACTER_FILES,
     'n5.csv': `${LIST_HEADER}3000001,たべる,食べる,"to eat, to feed"\n`,
     'n4.csv': `${LIST_HEADER}3000005,だいこん,大根,daikon\n3000002,する,,to do\n3000003,からい,辛い,hot\n`,

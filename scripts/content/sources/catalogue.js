@@ -2,7 +2,7 @@
  * @typedef {object} SourceFile
  * @property {string} name Its file name, in the cache and in a CONTENT_SOURCES folder.
  * @property {string} url
- * @property {string} [sha256] For a file that never changes. A zip's is of the drawings in it.
+ * @property {string} [sha256] For a file that never changes. An archive's is of the files read from it.
  * @property {{ bytes: number, entries: number }} [atLeast] For JMdict and KANJIDIC2, which change.
  */
 
@@ -11,6 +11,7 @@ export const WORD_COUNTS_FILE = 'tubelex-ja-base-pos.tsv.xz';
 export const KANJIDIC_FILE = 'kanjidic2.xml.gz';
 export const KANJIVG_FILE = 'kanjivg-20250816-main.zip';
 export const KANJI_LEVELS_FILE = 'JLPT_kanji_ALL.csv';
+export const OPEN_JTALK_FILE = 'open_jtalk-1.11.tar.gz';
 
 const LISTS_URL =
   'https://raw.githubusercontent.com/stephenmk/yomitan-jlpt-vocab/f92f43449d8ecb5692065f7e9c407b243ca939b1/original_data';
@@ -58,5 +59,10 @@ export const SOURCES = [
     name: KANJI_LEVELS_FILE,
     url: `${KANJI_LEVELS_URL}/${KANJI_LEVELS_FILE}`,
     sha256: '1f2b7b2f40813772833da44ad52e60cce32ac893806e9c05a57417f54087a63a',
+  },
+  {
+    name: OPEN_JTALK_FILE,
+    url: `https://downloads.sourceforge.net/open-jtalk/${OPEN_JTALK_FILE}`,
+    sha256: 'e6d18c65e37d52b653d97fce49b2280bded4c4b496070e17479cfeda1a9c6f81',
   },
 ];

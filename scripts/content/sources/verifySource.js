@@ -2,10 +2,11 @@
 import { statSync } from 'node:fs';
 import { ContentError } from '../ContentError.js';
 import { fingerprint } from '../fingerprint.js';
-import { JMDICT_FILE, KANJIDIC_FILE, KANJIVG_FILE } from './catalogue.js';
+import { JMDICT_FILE, KANJIDIC_FILE, KANJIVG_FILE, OPEN_JTALK_FILE } from './catalogue.js';
 import { readJmdict } from './readJmdict.js';
 import { readKanjidic } from './readKanjidic.js';
 import { unzipDrawings } from './readKanjivg.js';
+import { unpackOpenJtalk } from './readOpenJtalk.js';
 
 const CHANGING = {
   [JMDICT_FILE]: { title: 'JMdict', read: readJmdict },
@@ -13,11 +14,13 @@ const CHANGING = {
 };
 
 /**
- * The hash that is pinned. The same drawings can be zipped in many ways, so theirs leaves the zip out.
+ * The hash that is pinned. The same files can be packed in many ways, so an archive's is of its files.
  * @param {string} name @param {string} path
  */
-export const hashSource = (name, path) =>
-  name === KANJIVG_FILE ? fingerprint([], unzipDrawings(path).flat()) : fingerprint([path]);
+export function hashSource(name, path) {
+  if (name === KANJIVG_FILE) return fingerprint([], unzipDrawings(path).flat());
+  return fingerprint(name === OPEN_JTALK_FILE ? unpackOpenJtalk(path) : [path]);
+}
 
 /**
  * What a quick look finds wrong with a source's file, or null.
