@@ -1,4 +1,5 @@
 /** @import { Token } from '../furigana/tokenizer.js' */
+import _ from 'lodash';
 
 /** @typedef {(tokens: Token[], at: number) => boolean} Matcher */
 
@@ -6,10 +7,11 @@ const ANY_RUN = '…';
 
 /**
  * A term is words, or a colon and tags, or both: `て/で:接続助詞`. A slash parts alternatives. Commas
- * join tags that must all be there.
+ * join tags that must all be there, and `!` takes any other token.
  * @param {string} term @returns {(token: Token) => boolean}
  */
 function termTest(term) {
+  if (term.startsWith('!')) return _.negate(termTest(term.slice(1)));
   // In 、/:名詞 each alternative stands for itself.
   if (term.includes('/:')) {
     const tests = term.split(/\/(?=:)/).map(termTest);

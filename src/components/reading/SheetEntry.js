@@ -5,6 +5,7 @@ import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { mainMeaning, studySenses, summarizeSense } from '../../core/dictionary/entry.js';
 import { romanize } from '../../core/text/romanize.js';
+import { WordClasses } from '../conjugation/WordClasses.js';
 import { Badges } from '../dictionary/Badges.js';
 import { SpeakerButton } from '../japanese/SpeakerButton.js';
 import { AppText } from '../ui/AppText.js';
@@ -16,9 +17,14 @@ const MOST_SENSES = 4;
 
 /**
  * As much of an entry as a reader needs to go on.
- * @param {{ word: import('../../core/dictionary/entry.js').Word, form?: string | null, onOpen: () => void }} props
+ * @param {object} props
+ * @param {import('../../core/dictionary/entry.js').Word} props.word
+ * @param {string | null} [props.form]
+ * @param {() => void} props.onOpen
+ * @param {() => void} props.onLeave Called before a link leads away.
+ * @param {React.ReactNode} props.children Goes under the meaning.
  */
-export function SheetEntry({ word, form, onOpen }) {
+export function SheetEntry({ word, form, onOpen, onLeave, children }) {
   const { showRomaji } = useSettings();
   const meaning = mainMeaning(word);
   const senses = studySenses(word);
@@ -29,7 +35,6 @@ export function SheetEntry({ word, form, onOpen }) {
     .filter(({ glosses }) => glosses.length > 0)
     .map(summarizeSense)
     .slice(0, MOST_SENSES);
-  const classes = (word.course?.pos ?? senses[0].pos).map((code) => word.tagNames[code] ?? code);
   return (
     <>
       <View style={styles.top}>
@@ -53,11 +58,14 @@ export function SheetEntry({ word, form, onOpen }) {
       <AppText variant="lead" aria-live="polite">
         {meaning}
       </AppText>
+      {children}
       <View style={styles.facts}>
         <Badges level={word.level} common={word.common} />
-        <AppText variant="small" color="green" style={styles.wraps}>
-          {classes.join(', ')}
-        </AppText>
+        <WordClasses
+          codes={word.course?.pos ?? senses[0].pos}
+          tagNames={word.tagNames}
+          onLeave={onLeave}
+        />
       </View>
       {others.length > 0 && (
         <AppText variant="small" color="muted">

@@ -15,6 +15,7 @@ import { wordFace } from '../../core/subject.js';
 import { parseMarkup, plainText } from '../../core/text/markup.js';
 import { DeckToggle } from '../deck/DeckToggle.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
+import { PatternLink } from '../grammar/PatternLink.js';
 import { highlightOf } from '../japanese/Sentence.js';
 import { AppText } from '../ui/AppText.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -120,7 +121,15 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
                     onClose();
                     openItem(wordFace(word));
                   }}
-                />
+                  onLeave={onClose}
+                >
+                  <PatternLink
+                    text={plainText(segments)}
+                    lookups={lookups}
+                    place={lookups.findIndex(({ start }) => start === lookup.start)}
+                    onLeave={onClose}
+                  />
+                </SheetEntry>
                 <OtherMatches
                   words={words.filter((other) => other !== word)}
                   onChoose={({ id }) => setChosen({ start: lookup.start, id })}

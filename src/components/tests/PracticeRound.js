@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { QuestionView } from './QuestionView.js';
+import { TypedQuestionView } from './TypedQuestionView.js';
 import { VoiceFailure } from './VoiceFailure.js';
 
 /** @import { Chosen, Question } from '../../core/tests/question.js' */
@@ -88,9 +89,17 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
       place={`${left} to go`}
       percent={(100 * (round.total - left)) / round.total}
     >
-      {isSilent ? (
-        <VoiceFailure onRetry={() => setSilent(false)} onLeaveOut={leaveListeningOut} />
-      ) : (
+      {isSilent && <VoiceFailure onRetry={() => setSilent(false)} onLeaveOut={leaveListeningOut} />}
+      {question.typed && (
+        <TypedQuestionView
+          key={turn}
+          question={question}
+          chosen={chosen}
+          onChoose={choose}
+          onGoOn={goOn}
+        />
+      )}
+      {!isSilent && !question.typed && (
         <QuestionView
           key={turn}
           question={question}

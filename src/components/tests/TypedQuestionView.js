@@ -17,7 +17,7 @@ import { Page } from '../ui/Screen.js';
  * A prompt whose answer is typed. It is small enough to stay in sight above a keyboard, and the
  * field keeps its focus, so that Enter checks and Enter goes on.
  * @param {object} props
- * @param {Question & Required<Pick<Question, 'typed'>>} props.question
+ * @param {Question} props.question
  * @param {Chosen} [props.chosen]
  * @param {(chosen: Chosen) => void} props.onChoose
  * @param {() => void} props.onGoOn
@@ -31,7 +31,7 @@ export function TypedQuestionView({ question, chosen, onChoose, onGoOn }) {
   const { word, reading, note } = isOpen ? prompt : solution;
 
   async function check() {
-    if (!text.trim()) return;
+    if (!typed || !text.trim()) return;
     const isTyped = await dispatch(readTyped(text, typed.furigana));
     onChoose(typed.answers.some(isTyped) ? answer : null);
   }

@@ -1,10 +1,11 @@
 import keyBy from 'lodash/keyBy.js';
 import { dayOf } from '../../core/days.js';
+import { gapQuestion, gapRound } from '../../core/grammar/gapQuestions.js';
 import { itemId } from '../../core/item.js';
 import { firstFoils } from '../../core/tests/foils.js';
 import { askedSubject, itemQuestion, withReading } from '../../core/tests/itemQuestions.js';
 import { practiceType, ROUND_SIZE } from '../../core/tests/practice.js';
-import { shuffled } from '../../core/tests/question.js';
+import { anyOf, shuffled } from '../../core/tests/question.js';
 import { getLesson } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getLatestCards, getWeakCards } from '../../data/learner/revision.js';
@@ -25,6 +26,10 @@ const PEERS_FROM_THE_DECK = 100;
 /** @param {Item} item */
 const isKanji = ({ kind }) => kind === 'kanji';
 
+/** @param {(Subject | undefined)[]} subjects */
+const pointsAmong = (subjects) =>
+  subjects.flatMap((subject) => (subject?.kind === 'grammar' ? subject.point : []));
+
 /**
  * A question on each item. Where the course has no wrong options for one, its peers supply them.
  * @param {Databases['content']} content
@@ -44,6 +49,9 @@ async function questionsOn(content, entrants, { peers, canListen, random }) {
     [
       ...(await wordQuestions(content, ofKind('word'), random)),
       ...(await phraseQuestions(content, ofKind('phrase'), random)),
+      ...pointsAmong(entrants.map(({ subject }) => subject)).map((point) =>
+        gapQuestion(point, anyOf(point.sentences, random), random),
+      ),
     ],
     ({ item }) => (item ? itemId(item) : ''),
   );
@@ -69,6 +77,7 @@ export async function readLessonRound({ content }, { lessonId, canListen }, rand
   const lesson = await getLesson(content, lessonId);
   if (!lesson) return [];
   const peers = await getSubjects(content, lesson.items);
+  if (lesson.type === 'grammar') return gapRound(pointsAmong(peers), random);
   const entrants = peers.map((subject) => ({ face: subject, subject }));
   const drawn = await questionsOn(content, entrants, { peers, canListen, random });
   return drawn

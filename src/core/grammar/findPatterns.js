@@ -14,6 +14,8 @@ import { stagesOf } from './wordStages.js';
  */
 
 const LONGEST_SIGN = 16;
+/** No pattern reaches further from a word, and a paragraph may be long. */
+const WORDS_AROUND = 6;
 
 /** @param {{ id: string, signs: Sign[] }[]} points @returns {SignIndex} */
 export function indexSigns(points) {
@@ -67,10 +69,11 @@ export function findPatterns(given, words, index) {
 /**
  * The point that a word stands in, by the longest sign around it. Where two points have an equal
  * claim, neither is named.
- * @param {PatternUse[]} uses @param {Range} word
+ * @param {string} text @param {TextWord[]} words @param {number} place The word's. @param {SignIndex} index
  */
-export function patternAt(uses, word) {
-  const around = uses.filter((use) => overlaps(use, word));
+export function patternAround(text, words, place, index) {
+  const near = words.slice(Math.max(0, place - WORDS_AROUND), place + WORDS_AROUND + 1);
+  const around = findPatterns(text, near, index).filter((use) => overlaps(use, words[place]));
   const longest = maxBy(around, 'length');
   const isSure = around.every(
     ({ id, length }) => id === longest?.id || length < Number(longest?.length),

@@ -6,7 +6,8 @@
  */
 export async function drawDeckWords(db, most) {
   const rows = await db.query(
-    `SELECT key FROM card WHERE kind = 'word' AND suspended = 0 ORDER BY state = 'new', random() LIMIT ?`,
+    `SELECT key FROM item JOIN card ON item_id = item.id WHERE kind = 'word' AND suspended = 0
+      GROUP BY key ORDER BY min(state = 'new'), random() LIMIT ?`,
     [most],
   );
   return rows.map(({ key }) => Number(key));
@@ -22,6 +23,6 @@ export async function getMissedForms(db) {
 
 /** @param {Database} db @returns {Promise<string[]>} The ids of the deck's grammar points. */
 export async function getDeckPoints(db) {
-  const rows = await db.query("SELECT key FROM card WHERE kind = 'grammar'");
+  const rows = await db.query("SELECT key FROM item WHERE kind = 'grammar'");
   return rows.map(({ key }) => key);
 }
