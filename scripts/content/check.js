@@ -20,6 +20,7 @@ import { loadTokenizer } from './furigana/tokenizer.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
 import { checkKanji } from './kanji/checks/checkKanji.js';
 import { checkGrammar } from './grammar/checkGrammar.js';
+import { checkOrder } from './grammar/checkOrder.js';
 import { readGrammar } from './grammar/readGrammar.js';
 import { checkReadings } from './readings/checkReadings.js';
 import { SOURCES } from './sources/catalogue.js';
@@ -67,7 +68,8 @@ report(
   (await checkKanji(course, jmdict.entries, characters)).faults,
 );
 
-const grade = courseGrader(course, jmdict.entries, await loadTokenizer());
+const tokenize = await loadTokenizer();
+const grade = courseGrader(course, jmdict.entries, tokenize);
 for (const level of LEVELS) {
   const graded = _.filter(course.words, { level }).map(({ words }) => grade(words, level));
   const [known, unknown] = ['known.length', 'unknown.length'].map((path) => _.sumBy(graded, path));
@@ -80,7 +82,9 @@ for (const level of LEVELS) {
 
 const grammar = readGrammar(CONTENT_DIR);
 const isAllowed = readingJudge(jmdict.entries);
-for (const level of LEVELS) report(...checkGrammar(grammar, level, { isAllowed, grade }));
+for (const level of LEVELS) report(...checkGrammar(grammar, level, { isAllowed, grade, tokenize }));
+const order = await checkOrder({ contentDir: CONTENT_DIR, course, grammar, db, tokenize });
+report(order.figures, order.faults);
 
 report(...checkReadings(CONTENT_DIR, jmdict.entries, grade));
 

@@ -1,8 +1,11 @@
 // Usage: npm run -s search < queries.txt. Prints one line of JSON for each line read.
+import { findPoints, indexPoints } from '../../src/core/grammar/findPoints.js';
+import { patternText } from '../../src/core/grammar/point.js';
 import { withPhrases } from '../../src/core/search/answer.js';
 import { findPhrases } from '../../src/core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../src/core/search/query.js';
 import { getEntries } from '../../src/data/content/entries.js';
+import { getAllPoints } from '../../src/data/content/grammar.js';
 import { readPhraseIndex } from '../../src/data/content/phrases.js';
 import { searchAnything } from '../../src/data/content/searchAnything.js';
 import { answerLines } from './answerLines.js';
@@ -10,11 +13,17 @@ import { openDictionary } from './openDictionary.js';
 
 const db = await openDictionary();
 const phraseIndex = await readPhraseIndex(db);
+const grammarIndex = indexPoints(await getAllPoints(db));
 
 /** @param {string} query */
 async function answer(query) {
   if (queryState(query) === 'tooLong') {
-    return { query, results: [], error: `A query has at most ${MAX_QUERY_LENGTH} characters.` };
+    return {
+      query,
+      results: [],
+      grammar: [],
+      error: `A query has at most ${MAX_QUERY_LENGTH} characters.`,
+    };
   }
   const found = await searchAnything(db, query);
   const entries = await getEntries(
@@ -32,7 +41,12 @@ async function answer(query) {
     const [kanji, kana] = [spellings, readings].map((forms) => forms.map(({ text }) => text));
     return { id, headword, kanji, kana, level, common, meaning, form };
   });
-  return { query, results, ...(found.respelled && { respelled: found.respelled }) };
+  const grammar = findPoints(grammarIndex, query).map((point) => ({
+    id: point.id,
+    pattern: patternText(point),
+    level: point.level,
+  }));
+  return { query, results, grammar, ...(found.respelled && { respelled: found.respelled }) };
 }
 
 await answerLines(answer);

@@ -30,6 +30,16 @@ test('answers each line with a line of JSON', () => {
   ]);
 });
 
+test('names the grammar that a line may be', () => {
+  const { lines } = search('てはいけません\ndog\n');
+  expect(lines[0].grammar[0]).toEqual({
+    id: 'te-wa-ikenai',
+    pattern: '〜てはいけない',
+    level: 'N5',
+  });
+  expect(lines[1].grammar).toEqual([]);
+});
+
 test('reads a file from Windows, with no last line end, as any other', () => {
   expect(search('\uFEFFdog\r\n猫').lines).toEqual(search('dog\n猫\n').lines);
 });

@@ -3,6 +3,7 @@
 import _ from 'lodash';
 import { LEVELS } from '../../../src/core/levels.js';
 import { plainText } from '../../../src/core/text/markup.js';
+import { withGrammar } from '../grammar/placeGrammar.js';
 import { addKanjiLessons, toBuildLesson } from '../kanji/addKanjiLessons.js';
 
 /** @typedef {Pick<Lesson, 'id' | 'type' | 'title' | 'preview'> & { keys: string[] }} BuildLesson */
@@ -11,11 +12,11 @@ const WORDS_IN_A_PREVIEW = 4;
 
 /**
  * Each track's lessons, in order.
- * @param {Pick<LoadedContent, 'course'>} content
+ * @param {Pick<LoadedContent, 'course' | 'grammar'>} content
  * @returns {Record<string, BuildLesson[]>}
  */
 export function arrangeTracks(content) {
-  const { course } = content;
+  const { course, grammar } = content;
   const vocabulary = course.wordLessons.map(({ id, title, level, words }) => ({
     id,
     type: /** @type {const} */ ('vocab'),
@@ -39,9 +40,17 @@ export function arrangeTracks(content) {
     ...Object.fromEntries(
       LEVELS.map((level) => [
         level,
-        addKanjiLessons(_.filter(vocabulary, { level }), course.kanji.lessons),
+        withGrammar(
+          addKanjiLessons(_.filter(vocabulary, { level }), course.kanji.lessons),
+          level,
+          grammar,
+        ),
       ]),
     ),
-    JFT: course.jftLessonIds.map((id) => byId[id]),
+    JFT: withGrammar(
+      course.jftLessonIds.map((id) => byId[id]),
+      'JFT',
+      grammar,
+    ),
   };
 }

@@ -29,10 +29,11 @@ try {
 
   const grammar = readGrammar(CONTENT_DIR);
   const { entries } = await readJmdict(join(sourcesDir, JMDICT_FILE));
-  const grade = courseGrader(readCourse(CONTENT_DIR), entries, await loadTokenizer());
+  const tokenize = await loadTokenizer();
+  const grade = courseGrader(readCourse(CONTENT_DIR), entries, tokenize);
   const isAllowed = readingJudge(entries);
   for (const level of levels) {
-    report(...checkGrammar(grammar, level, { isAllowed, grade }));
+    report(...checkGrammar(grammar, level, { isAllowed, grade, tokenize }));
     if (!flags.words) continue;
     for (const { place, unknown } of gradeSentences(_.filter(grammar.points, { level }), grade)) {
       if (unknown.length) console.log(`     ${place}: above ${level}: ${unknown.join(' ')}`);

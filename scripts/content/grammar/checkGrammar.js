@@ -1,5 +1,5 @@
 /** @import { Level } from '../../../src/core/levels.js' */
-/** @import { ReadingJudge } from './checkPoint.js' */
+/** @import { Judges } from './checkPoint.js' */
 /** @import { CoursePoint, Grammar } from './readGrammar.js' */
 /** @typedef {ReturnType<typeof import('../checks/course/gradeWords.js').wordGrader>} Grade */
 import _ from 'lodash';
@@ -52,10 +52,10 @@ export const gradeSentences = (points, grade) =>
 /**
  * Checks one level of the grammar.
  * @param {Grammar} grammar @param {Level} level
- * @param {{ isAllowed: ReadingJudge, grade: Grade }} judges
+ * @param {Judges & { grade: Grade }} judges
  * @returns {[figures: string, faults: string[]]}
  */
-export function checkGrammar(grammar, level, { isAllowed, grade }) {
+export function checkGrammar(grammar, level, { grade, ...judges }) {
   const lessons = _.filter(grammar.lessons, { level });
   const points = _.filter(grammar.points, { level });
   const ids = new Set(_.map(grammar.points, 'id'));
@@ -72,7 +72,7 @@ export function checkGrammar(grammar, level, { isAllowed, grade }) {
           title.length > LONGEST_TITLE && `its title has over ${LONGEST_TITLE} characters`,
         ]),
       ),
-      ...points.flatMap((point) => pointFaults(point, isAllowed)),
+      ...points.flatMap((point) => pointFaults(point, judges)),
       ...repetitions(grammar, level),
       ..._.flatMap(points, 'confused').flatMap(({ id, place }) =>
         at(place, [!ids.has(id) && `no point is ${id}`]),

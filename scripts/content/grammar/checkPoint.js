@@ -1,11 +1,13 @@
 /** @import { CoursePoint, CourseSentence } from './readGrammar.js' */
 /** @typedef {(text: string, reading: string) => boolean} ReadingJudge */
+/** @typedef {{ isAllowed: ReadingJudge, tokenize: import('../furigana/tokenizer.js').Tokenize }} Judges */
 import _ from 'lodash';
 import { gapOf } from '../../../src/core/grammar/point.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 import { hasKanji, kanaText, parseMarkup, plainText } from '../../../src/core/text/markup.js';
 import { unvoiced } from '../checks/course/allowedReadings.js';
 import { sentenceFaults } from '../checks/course/checkSentence.js';
+import { fairAnswers } from './fairAnswers.js';
 
 const MOST = { meaning: 40, explanation: 80, difference: 35, attaches: 8, confused: 3 };
 const FEWEST_SENTENCES = 4;
@@ -46,8 +48,10 @@ function looseFuriganaFaults(markup, isAllowed, vouchedFor = '') {
 /** @param {string} text */
 const kana = (text) => ({ text });
 
-/** @param {CourseSentence} row @param {CoursePoint} point @param {ReadingJudge} isAllowed */
-function gapFaults({ sentence, words, cue, also, near, wrong }, { level, pattern }, isAllowed) {
+/** @param {CourseSentence} row @param {CoursePoint} point @param {Judges} judges */
+function gapFaults(row, { level, pattern }, { isAllowed, tokenize }) {
+  const { sentence, words, cue, also, near, wrong } = row;
+  const { fair } = fairAnswers(row, tokenize);
   const right = [toHiragana(kanaText(gapOf(words))), ...also.map(toHiragana)];
   const options = wrong.map(saidAs);
   return [
@@ -63,7 +67,7 @@ function gapFaults({ sentence, words, cue, also, near, wrong }, { level, pattern
     wrong.some((option) => /[{}]/.test(option)) && 'a wrong option has braces',
     ...options.map(
       (option) =>
-        [...right, ...near.map(toHiragana)].includes(option) &&
+        [...fair, ...near.map(toHiragana)].includes(option) &&
         `the wrong option ${option} is also a fair answer`,
     ),
   ];
@@ -71,9 +75,10 @@ function gapFaults({ sentence, words, cue, also, near, wrong }, { level, pattern
 
 /**
  * Where a point breaks the format's limits or disagrees with JMdict.
- * @param {CoursePoint} point @param {ReadingJudge} isAllowed
+ * @param {CoursePoint} point @param {Judges} judges
  */
-export function pointFaults(point, isAllowed) {
+export function pointFaults(point, judges) {
+  const { isAllowed } = judges;
   const { pattern, meaning, attaches, explanation, confused, sentences } = point;
   return [
     ...at(point.place, [
@@ -102,6 +107,6 @@ export function pointFaults(point, isAllowed) {
         ...looseFuriganaFaults(difference, isAllowed),
       ]),
     ),
-    ...sentences.flatMap((row) => at(row.place, gapFaults(row, point, isAllowed))),
+    ...sentences.flatMap((row) => at(row.place, gapFaults(row, point, judges))),
   ];
 }

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
+import { FORM_POINTS } from '../../core/conjugation/forms.js';
 import { grammarItem, patternText, segmentsOf } from '../../core/grammar/point.js';
+import { DrillButton } from '../conjugation/DrillButton.js';
 import { Badges } from '../dictionary/Badges.js';
 import { ExampleRow } from '../japanese/ExampleRow.js';
 import { Sentence } from '../japanese/Sentence.js';
@@ -51,6 +53,7 @@ export const GrammarPage = ({ point }) => (
           <ExampleRow key={index} example={example} />
         ))}
       </Section>
+      {FORM_POINTS.includes(point.id) && <DrillButton point={point.id} />}
       {point.confused.length > 0 && (
         <Section title="Not to be confused with">
           {point.confused.map((other) => (

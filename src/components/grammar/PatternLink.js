@@ -24,7 +24,9 @@ export function PatternLink({ text, lookups, place, onLeave }) {
   const id = signs && patternAround(text, lookups, place, signs);
   const point = points?.find((one) => one.id === id);
   if (!point) return null;
-  const name = `${patternText(point)}: ${point.meaning}`;
+  // 〜ている is sure, but not which of its meanings this is.
+  const hasTwin = points?.some((other) => other !== point && other.pattern === point.pattern);
+  const name = hasTwin ? patternText(point) : `${patternText(point)}: ${point.meaning}`;
   return (
     <Tappable
       aria-label={`Grammar: ${name}`}

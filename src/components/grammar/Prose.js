@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
-import { hasJapanese } from '../../core/text/japanese.js';
+import { hasJapanese, JAPANESE } from '../../core/text/japanese.js';
 import { unbreakableRuns } from '../../core/text/lineBreaks.js';
 import { parseMarkup, plainText } from '../../core/text/markup.js';
 import { AppText } from '../ui/AppText.js';
@@ -9,6 +9,13 @@ import { AppText } from '../ui/AppText.js';
 
 /** A longer run of Japanese may break between its characters. */
 const LONGEST_UNBROKEN = 8;
+const JAPANESE_RUN = new RegExp(`[${JAPANESE}]+`, 'gu');
+
+/** Word joiners keep a line from breaking inside ては. @param {string} text */
+const keptWhole = (text) =>
+  text.replace(JAPANESE_RUN, (run) =>
+    run.length > LONGEST_UNBROKEN ? run : [...run].join('\u2060'),
+  );
 
 /** The pieces that a line may break between, with the space after each word. @param {Segment[][]} words */
 const runsOf = (words) =>
@@ -26,7 +33,7 @@ const runsOf = (words) =>
 export function Prose({ markup, color }) {
   const words = parseMarkup(markup);
   if (!words.flat().some(({ reading }) => reading))
-    return <AppText color={color}>{markup}</AppText>;
+    return <AppText color={color}>{keptWhole(markup)}</AppText>;
   return (
     <View accessible role="img" aria-label={words.map(plainText).join(' ')} style={styles.lines}>
       {runsOf(words).map(({ segments, endsWord }, index) => (

@@ -4,6 +4,7 @@ import { readTyped } from '../../context/grammar/typedAnswers.js';
 import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { grammarItem } from '../../core/grammar/point.js';
 import { AnswerField } from '../ui/AnswerField.js';
 import { AppText } from '../ui/AppText.js';
@@ -24,6 +25,7 @@ import { Page } from '../ui/Screen.js';
  */
 export function TypedQuestionView({ question, chosen, onChoose, onGoOn }) {
   const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const openItem = useOpenItem();
   const [text, setText] = useState('');
   const { ask, prompt, solution = prompt, typed, answer, point } = question;
@@ -37,7 +39,7 @@ export function TypedQuestionView({ question, chosen, onChoose, onGoOn }) {
   }
   return (
     <Page contentContainerStyle={styles.page}>
-      <Panel testID="prompt">
+      <Panel testID="prompt" style={styles.panel}>
         <AppText variant="listWord" centered color={isOpen ? 'text' : 'green'}>
           {word}
         </AppText>
@@ -55,12 +57,12 @@ export function TypedQuestionView({ question, chosen, onChoose, onGoOn }) {
       </AppText>
       <View style={styles.row}>
         <AnswerField
-          label="Type it in romaji or Japanese"
+          label="Romaji or Japanese"
           autoFocus
           value={text}
           onChangeText={(next) => isOpen && setText(next)}
           onSubmitEditing={isOpen ? check : onGoOn}
-          style={styles.fill}
+          style={[styles.fill, chosen === null && { color: colors.vermilion }]}
         />
         {isOpen && <Button label="Check" disabled={!text.trim()} onPress={check} />}
       </View>
@@ -73,6 +75,7 @@ export function TypedQuestionView({ question, chosen, onChoose, onGoOn }) {
 
 const styles = StyleSheet.create({
   page: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
+  panel: { gap: SPACE.xs },
   row: { flexDirection: 'row', gap: SPACE.sm },
   fill: { flex: 1 },
 });

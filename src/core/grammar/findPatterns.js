@@ -2,10 +2,11 @@
 /** @import { TextWord } from '../split/splitWords.js' */
 /** @import { Sign } from './point.js' */
 import maxBy from 'lodash/maxBy.js';
+import { FORM_POINTS } from '../conjugation/forms.js';
 import { overlaps } from '../reading/ranges.js';
 import { toHiragana } from '../text/kana.js';
 import { plainEndings } from './plainEndings.js';
-import { stagesOf } from './wordStages.js';
+import { formPointOf, stagesOf } from './wordStages.js';
 
 /**
  * Where a text shows a point. The range begins with the word that the pattern attaches to.
@@ -58,25 +59,29 @@ export function findPatterns(given, words, index) {
           .filter(({ form }) => forms.includes(form))
           .map(({ id }) => ({ id, start, end, length: spelling.length - at })),
       );
-  return staged.flatMap(({ start, stages }) => [
+  return staged.flatMap(({ start, end, stages }) => [
     ...signsAt(start, start, ['any']),
     ...stages
       .filter((stage) => text.startsWith(stage.text, start))
-      .flatMap((stage) => signsAt(start, start + stage.text.length, [...stage.forms, 'any'])),
+      .flatMap(({ text: { length }, forms }) =>
+        signsAt(start, start + length, start + length < end ? [...forms, 'any'] : forms),
+      ),
   ]);
 }
 
 /**
  * The point that a word stands in, by the longest sign around it. Where two points have an equal
- * claim, neither is named.
+ * claim, neither is named. With no sign around it, the word's own form is the point.
  * @param {string} text @param {TextWord[]} words @param {number} place The word's. @param {SignIndex} index
  */
 export function patternAround(text, words, place, index) {
   const near = words.slice(Math.max(0, place - WORDS_AROUND), place + WORDS_AROUND + 1);
-  const around = findPatterns(text, near, index).filter((use) => overlaps(use, words[place]));
-  const longest = maxBy(around, 'length');
-  const isSure = around.every(
-    ({ id, length }) => id === longest?.id || length < Number(longest?.length),
+  const { start, end, candidates } = words[place];
+  const around = findPatterns(text, near, index).filter(
+    (use) => overlaps(use, { start, end }) && !FORM_POINTS.includes(use.id),
   );
-  return isSure ? (longest?.id ?? null) : null;
+  const longest = maxBy(around, 'length');
+  if (!longest) return formPointOf(toHiragana(text.slice(start, end)), candidates[0]);
+  const isSure = around.every(({ id, length }) => id === longest.id || length < longest.length);
+  return isSure ? longest.id : null;
 }

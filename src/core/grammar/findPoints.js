@@ -28,6 +28,9 @@ const OTHER_SPELLING = 0.98;
 const OTHER_ENDING = 0.96;
 /** A query that may be any word must be closer than one that is written as a pattern. */
 const LEAST_SCORE = { word: 0.72, pattern: 0.45 };
+const WEIGHT = { inOnePiece: 0.94, scattered: 0.86 };
+/** Romaji can be read in dozens of ways, which mostly sound the same. */
+const MOST_READINGS = 4;
 const EXACT = OTHER_SPELLING * OTHER_ENDING;
 /** Whatever is this much worse than the best is only noise. */
 const MARGIN = 0.3;
@@ -55,9 +58,8 @@ export const indexPoints = (points) =>
     };
   });
 
-/** From 0 to 1, by the longest run of letters that both have in the same order. @param {string} a @param {string} b */
-function likeness(a, b) {
-  if (a === b) return 1;
+/** How many letters both have in the same order. @param {string} a @param {string} b */
+function lettersInCommon(a, b) {
   const longest = new Array(b.length + 1).fill(0);
   for (let i = 0; i < a.length; i++) {
     for (let j = 1, diagonal = 0; j <= b.length; j++) {
@@ -66,25 +68,40 @@ function likeness(a, b) {
       diagonal = above;
     }
   }
-  // Letters in one piece are better evidence than the same letters scattered.
-  const isInOnePiece = a.includes(b) || b.includes(a);
-  return ((2 * longest[b.length]) / (a.length + b.length)) * (isInOnePiece ? 0.94 : 0.86);
+  return longest[b.length];
 }
 
-/** @param {Key[]} wanted @param {Key[]} keys */
-function bestLikeness(wanted, keys) {
+/**
+ * From 0 to 1. Letters in one piece are better evidence than the same letters scattered.
+ * @param {string} a @param {string} b
+ * @param {number} least Scattered letters take long to count, so they are not where they cannot reach this.
+ */
+function likeness(a, b, least) {
+  if (a === b) return 1;
+  const shareOfOne = 2 / (a.length + b.length);
+  const most = Math.min(a.length, b.length) * shareOfOne;
+  if (a.includes(b) || b.includes(a)) return most * WEIGHT.inOnePiece;
+  if (most * WEIGHT.scattered < least) return 0;
+  return lettersInCommon(a, b) * shareOfOne * WEIGHT.scattered;
+}
+
+/** @param {Key[]} wanted The likeliest first. @param {Key[]} keys @param {number} least */
+function bestLikeness(wanted, keys, least) {
   let best = 0;
-  for (const one of wanted) {
-    for (const key of keys)
-      best = Math.max(best, likeness(one.text, key.text) * one.weight * key.weight);
-  }
+  wanted.forEach((one, at) => {
+    for (const key of keys) {
+      // The others are guesses, too many to compare letter by letter.
+      const alike = likeness(one.text, key.text, at === 0 ? least : Infinity);
+      best = Math.max(best, alike * one.weight * key.weight);
+    }
+  });
   return best;
 }
 
-/** A spelling, and those that it may be the polite form of. @param {string} text @returns {Key[]} */
+/** A spelling, and those that it may be the polite form or the past of. @param {string} text @returns {Key[]} */
 function withPlainForms(text) {
   const affirmatives = chainsOf(text).filter(({ chain }) =>
-    /^polite(?: past)?$/.test(nameOf(chain)),
+    /^(?:polite|past|polite past)$/.test(nameOf(chain)),
   );
   const plain = uniq([...plainEndings(text), ...affirmatives.map(({ word }) => word)]);
   return [{ text, weight: 1 }, ...plain.map((one) => ({ text: one, weight: OTHER_ENDING }))];
@@ -111,19 +128,24 @@ export function findPoints(index, query) {
   const isJapanese = spellings.some(hasJapanese);
   const kana = isJapanese
     ? spellings
-    : spellings.flatMap((text) => readRomaji(text).whole.map((reading) => reading.kana));
+    : spellings.flatMap((text) =>
+        readRomaji(text)
+          .whole.slice(0, MOST_READINGS)
+          .map((reading) => reading.kana),
+      );
   const written = uniq(kana).flatMap(withPlainForms);
   const heard = isJapanese ? [] : uniqBy(written.map(heardKey), 'text');
   const english = isJapanese ? [] : englishWords(query);
+  const enough = LEAST_SCORE[looksLikePattern(query) ? 'pattern' : 'word'];
 
   const scored = index.map((one) => ({
     point: one.point,
     score: isJapanese
-      ? bestLikeness(written, one.written)
-      : Math.max(bestLikeness(heard, one.heard), englishScore(english, one.english)),
+      ? bestLikeness(written, one.written, enough)
+      : Math.max(bestLikeness(heard, one.heard, enough), englishScore(english, one.english)),
   }));
   const best = Math.max(0, ...scored.map(({ score }) => score));
-  const least = Math.max(best - MARGIN, LEAST_SCORE[looksLikePattern(query) ? 'pattern' : 'word']);
+  const least = Math.max(best - MARGIN, enough);
   return scored
     .filter(({ score }) => score >= least)
     .sort((a, b) => b.score - a.score)

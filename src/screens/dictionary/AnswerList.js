@@ -6,12 +6,14 @@ import { List } from '../../components/ui/List.js';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { AnswerNote } from './AnswerNote.js';
+import { GrammarRow } from './GrammarRow.js';
 import { PhraseRow } from './PhraseRow.js';
 import { ResultRow } from './ResultRow.js';
 
 /**
  * @typedef {import('../../core/search/answer.js').Answer & { text: string }} Answer
- * @typedef {ReturnType<typeof import('../../core/search/answer.js').withPhrases>} Rows
+ * @typedef {import('../../core/grammar/findPoints.js').PointResult} PointResult
+ * @typedef {(ReturnType<typeof import('../../core/search/answer.js').withPhrases>[number] | PointResult)[]} Rows
  * @typedef {import('../../navigations/routes.js').TabProps<'Dictionary'>['navigation']} Navigation
  */
 
@@ -42,18 +44,26 @@ function Answers({ answer, rows, navigation }) {
     },
     [navigation],
   );
+  const openPoint = useCallback(
+    (/** @type {string} */ id) => {
+      Keyboard.dismiss();
+      navigation.navigate('Grammar', { id });
+    },
+    [navigation],
+  );
+  /** @param {Rows[number]} row */
+  function drawRow(row) {
+    if ('pattern' in row) return <GrammarRow point={row} onOpen={openPoint} />;
+    if ('text' in row)
+      return <PhraseRow phrase={row} showRomaji={showRomaji} onOpen={openPhrase} />;
+    return <ResultRow result={row} showRomaji={showRomaji} onOpen={openWord} />;
+  }
   return (
     <List
       ref={list}
       testID="results"
       data={rows}
-      renderItem={({ item }) =>
-        'text' in item ? (
-          <PhraseRow phrase={item} showRomaji={showRomaji} onOpen={openPhrase} />
-        ) : (
-          <ResultRow result={item} showRomaji={showRomaji} onOpen={openWord} />
-        )
-      }
+      renderItem={({ item }) => drawRow(item)}
       keyExtractor={rowKey}
       initialNumToRender={ROWS_ON_A_TALL_PHONE}
       windowSize={3}
@@ -61,7 +71,10 @@ function Answers({ answer, rows, navigation }) {
       ListHeaderComponent={
         <>
           <KanjiOffer text={answer.text} />
-          <AnswerNote respelled={answer.respelled} byWord={answer.byWord && !('text' in rows[0])} />
+          <AnswerNote
+            respelled={answer.respelled}
+            byWord={answer.byWord && 'headword' in rows[0]}
+          />
         </>
       }
       ListFooterComponent={Footer}

@@ -6,6 +6,9 @@ import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
 import { usePhraseIndex, useSearch } from '../../context/dictionary/dictionaryQueries.js';
+import { useGrammarIndex } from '../../context/grammar/grammarQueries.js';
+import { findPoints } from '../../core/grammar/findPoints.js';
+import { withPoints } from '../../core/grammar/withPoints.js';
 import { withPhrases } from '../../core/search/answer.js';
 import { findPhrases } from '../../core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../core/search/query.js';
@@ -26,11 +29,12 @@ export function DictionaryScreen({ navigation, route }) {
   const [query, setQuery] = useState(text);
   const answer = useSearch(query);
   const phraseIndex = usePhraseIndex(undefined);
-  const rows = useMemo(
-    () =>
-      answer ? withPhrases(answer.text, answer, findPhrases(phraseIndex ?? [], answer.text)) : [],
-    [answer, phraseIndex],
-  );
+  const grammarIndex = useGrammarIndex(undefined);
+  const rows = useMemo(() => {
+    if (!answer) return [];
+    const others = withPhrases(answer.text, answer, findPhrases(phraseIndex ?? [], answer.text));
+    return withPoints(answer.text, others, findPoints(grammarIndex ?? [], answer.text));
+  }, [answer, phraseIndex, grammarIndex]);
 
   const searchAfterPause = useMemo(() => debounce(setQuery, TYPING_PAUSE_MS), []);
   useEffect(() => searchAfterPause.cancel, [searchAfterPause]);

@@ -12,6 +12,7 @@ const SAMPLES = [
   { kind: 'Kana or kanji', text: 'ねこ' },
   { kind: 'Any conjugated form', text: '飲みました' },
   { kind: 'A whole sentence', text: '電車が遅れています' },
+  { kind: 'Grammar', text: '〜てはいけない' },
 ];
 
 /**

@@ -1,7 +1,5 @@
-import { DrillButton } from '../../components/conjugation/DrillButton.js';
 import { ItemScreen } from '../../components/deck/ItemScreen.js';
 import { GrammarPage } from '../../components/grammar/GrammarPage.js';
-import { FORM_POINTS } from '../../core/conjugation/forms.js';
 
 /** @param {import('../../navigations/routes.js').StackProps<'Grammar'>} props */
 export const GrammarScreen = ({ navigation, route }) => (
@@ -10,11 +8,6 @@ export const GrammarScreen = ({ navigation, route }) => (
     item={{ kind: 'grammar', key: route.params.id }}
     onBack={navigation.goBack}
   >
-    {({ point }) => (
-      <>
-        <GrammarPage point={point} />
-        {FORM_POINTS.includes(point.id) && <DrillButton point={point.id} />}
-      </>
-    )}
+    {({ point }) => <GrammarPage point={point} />}
   </ItemScreen>
 );
