@@ -8,8 +8,8 @@ import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { KanaLesson } from './KanaLesson.js';
 import { Pager } from './Pager.js';
 
-/** The ids of the lessons that were cut from word lists, such as n3-12. */
-const RETIRED_ID = /^(n[1-4])-\d+$/;
+/** The ids of the lessons that were cut from lists, such as n3-12 and n5-kanji-0a1b2c3d. */
+const RETIRED_ID = /^(n[1-4](?=-\d+$)|n[1-5](?=-kanji-[\da-f]{8}$))/;
 
 /** @param {import('../../navigations/routes.js').StackProps<'Lesson'>} props */
 export function LessonScreen({ navigation, route }) {
