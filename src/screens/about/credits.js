@@ -25,7 +25,7 @@ export const CREDITS = [
   },
   {
     title: 'Kanji',
-    text: 'KANJIDIC2 is the property of the Electronic Dictionary Research and Development Group, and is used under the group’s licence, CC BY-SA 4.0. Kanji levels are guided by Jonathan Waller’s lists (CC BY), converted by Bluskyo. The notes on kana are model-written.',
+    text: 'KANJIDIC2 is the property of the Electronic Dictionary Research and Development Group, and is used under the group’s licence, CC BY-SA 4.0. Kanji levels are guided by Jonathan Waller’s lists (CC BY), converted by Bluskyo. The course’s kanji pages and the notes on kana are model-written.',
     links: [
       {
         label: 'The KANJIDIC project',
