@@ -110,9 +110,9 @@ function Practice({ exercise, characters, nextLabel, onNext, onBack }) {
       >
         {feedback.text}
       </AppText>
-      {at > 0 && attempt === NEW_ATTEMPT && (
+      {attempt === NEW_ATTEMPT && (
         <AppText variant="small" color="muted" centered maxScale={MAX_SCALE}>
-          The second kana follows.
+          {at > 0 ? 'The second kana follows.' : 'The play button shows the order.'}
         </AppText>
       )}
     </View>
