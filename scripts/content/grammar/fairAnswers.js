@@ -126,9 +126,9 @@ export function fairAnswers(sentence, tokenize) {
     );
   // To copy the cue is not to make the form that the card asks for.
   const cue = toHiragana(kanaText(segmentsOf(sentence.cue)));
-  const fair = _.union(
-    _.map(right, 'kana'),
-    _.difference(widened(right), _.map(near, 'kana'), [cue]),
-  );
-  return { fair, near: _.difference([...widened(near), ...widened(right)], fair) };
+  const styles = widened(right);
+  const fair = _.union(_.map(right, 'kana'), _.difference(styles, _.map(near, 'kana'), [cue]));
+  // A style of the answer is not restyled again: in kana, 寝る could be taken for 練る.
+  const others = near.filter(({ kana }) => !styles.includes(kana));
+  return { fair, near: _.difference(_.union(_.map(near, 'kana'), widened(others), styles), fair) };
 }

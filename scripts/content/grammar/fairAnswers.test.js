@@ -41,3 +41,8 @@ test('the cue itself and another pattern are only near, in either style', async 
   expect(fair).toEqual(['よみます']);
   expect(near).toEqual(expect.arrayContaining(['よむ', 'よんでいます', 'よんでいる']));
 });
+
+test('a near answer in kana does not bring in the forms of another verb', async () => {
+  const { near } = await answersFor('九時[くじ] に {寝[ね]ます}。', { near: ['ねる'] });
+  expect(near).toEqual(['ねる']);
+});
