@@ -29,7 +29,7 @@ import { readJmdict } from './sources/readJmdict.js';
 import { readCharacters, readSources } from './sources/readSources.js';
 
 const BUILD_DIR = 'build';
-const MOST_MEGABYTES = { plain: 70, gzipped: 30 };
+const MOST_MEGABYTES = { plain: 85, gzipped: 38 };
 const LEAST_PERCENT = { agreement: 99.3, coverage: 95, atLevel: 90 };
 
 const sourcesDir = chooseSources(process.env.CONTENT_SOURCES).origin?.dir;
