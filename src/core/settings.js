@@ -15,6 +15,13 @@ import { count, instant, numberWithin, wholeBetween } from './schemas.js';
  * @property {boolean} isSettingUp Whether Welcome has been answered in part.
  * @property {boolean} readsKana
  * @property {boolean} pictureOnFront
+ * @property {boolean | null} furiganaOnFront Null goes by the target.
+ * @property {boolean} asksRecall
+ * @property {boolean} asksListen
+ * @property {boolean} asksWrite
+ * @property {boolean} speaksByItself
+ * @property {(typeof SCHEDULERS)[number]} scheduler
+ * @property {number} retention The percentage that FSRS aims at.
  * @property {boolean} writingGuide
  * @property {(typeof FURIGANA)[number]} furigana In articles.
  * @property {boolean} reminderOn
@@ -27,6 +34,8 @@ import { count, instant, numberWithin, wholeBetween } from './schemas.js';
 
 export const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
 export const FURIGANA = /** @type {const} */ (['on', 'unlearnt', 'off']);
+export const SCHEDULERS = /** @type {const} */ (['sm2', 'fsrs']);
+export const RETENTION = { min: 80, max: 97, step: 1 };
 export const NEW_PER_DAY = { min: 0, max: 50, step: 1 };
 export const SPEECH_RATE = { min: 0.5, max: 1.5, step: 0.1 };
 
@@ -40,6 +49,13 @@ export const DEFAULT_SETTINGS = {
   isSettingUp: false,
   readsKana: true,
   pictureOnFront: false,
+  furiganaOnFront: null,
+  asksRecall: false,
+  asksListen: false,
+  asksWrite: false,
+  speaksByItself: false,
+  scheduler: 'sm2',
+  retention: 90,
   writingGuide: true,
   furigana: 'on',
   reminderOn: false,
@@ -71,6 +87,13 @@ const FIELDS = {
   isSettingUp: v.boolean(),
   readsKana: v.boolean(),
   pictureOnFront: v.boolean(),
+  furiganaOnFront: v.boolean(),
+  asksRecall: v.boolean(),
+  asksListen: v.boolean(),
+  asksWrite: v.boolean(),
+  speaksByItself: v.boolean(),
+  scheduler: v.picklist(SCHEDULERS),
+  retention: wholeBetween(RETENTION.min, RETENTION.max),
   writingGuide: v.boolean(),
   furigana: v.picklist(FURIGANA),
   reminderOn: v.boolean(),
@@ -98,3 +121,7 @@ export function checkSettings(stored) {
 /** @param {Settings} settings */
 export const preferencesOf = (settings) =>
   /** @type {Preferences} */ (omit(settings, Object.keys(streakOf(settings))));
+
+/** Half of the first words have kanji that come much later. @param {Preferences} settings */
+export const showsFuriganaOnFront = ({ furiganaOnFront, targetLevel }) =>
+  furiganaOnFront ?? ['N5', 'N4', 'JFT'].includes(targetLevel);

@@ -19,9 +19,11 @@ import { KanaScreen } from '../screens/kana/KanaScreen.js';
 import { KanjiScreen } from '../screens/KanjiScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
+import { ListenScreen } from '../screens/listen/ListenScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
 import { PhraseScreen } from '../screens/PhraseScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+import { VoiceScreen } from '../screens/settings/VoiceScreen.js';
 import { MockTestScreen } from '../screens/tests/MockTestScreen.js';
 import { PracticeScreen } from '../screens/tests/PracticeScreen.js';
 import { RetryScreen } from '../screens/tests/RetryScreen.js';
@@ -81,6 +83,7 @@ export function RootNavigator() {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="Practice" component={PracticeScreen} />
+        <Stack.Screen name="Listen" component={ListenScreen} />
         <Stack.Screen name="Revision" component={RevisionScreen} />
         <Stack.Screen name="Tests" component={TestSetupScreen} />
         <Stack.Screen name="Test" component={MockTestScreen} />
@@ -91,6 +94,7 @@ export function RootNavigator() {
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Voice" component={VoiceScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

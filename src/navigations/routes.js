@@ -20,6 +20,7 @@
  * @property {{ target: string, alone?: boolean }} Writing Unless `alone`, the rest of its lesson or chart follows.
  * @property {{ id: string }} Lesson
  * @property {{ id: string, report?: string }} Practice On the lesson of that id, with what Finish did.
+ * @property {{ lesson?: string } | undefined} Listen Today's cards, unless a lesson is named.
  * @property {undefined} Revision
  * @property {{ level?: string } | undefined} Tests
  * @property {{ id: number }} Test
@@ -30,6 +31,7 @@
  * @property {undefined} Progress
  * @property {undefined} Import
  * @property {undefined} Settings
+ * @property {undefined} Voice
  * @property {undefined} Backup
  * @property {undefined} About
  */
@@ -75,6 +77,7 @@ export const PATHS = {
     Writing: { path: 'write/:target', parse: { alone: Boolean } },
     Lesson: 'lesson/:id',
     Practice: { path: 'practice/:id', parse: { report: leftOut }, stringify: { report: leftOut } },
+    Listen: 'listen',
     Revision: 'revision',
     Tests: 'tests',
     Test: { path: 'test/:id', parse: { id: Number } },
@@ -85,6 +88,7 @@ export const PATHS = {
     Progress: 'progress',
     Import: 'import',
     Settings: 'settings',
+    Voice: 'voice',
     Backup: 'backup',
     About: 'about',
   },

@@ -272,6 +272,7 @@ CREATE INDEX item_by_reading ON item (reading);
 CREATE INDEX card_new ON card (priority, due_at) WHERE state = 'new' AND suspended = 0;
 CREATE INDEX card_missed ON card (due_at) WHERE state = 'relearning' AND suspended = 0;
 CREATE INDEX card_by_due_day ON card (due_at) WHERE interval_days > 0 AND suspended = 0;
+CREATE INDEX card_by_last_grade ON card (graded_at);
 CREATE INDEX card_by_lapses ON card (lapses);
 CREATE INDEX card_by_standing ON card (2 * suspended + (state = 'new'), due_at);
 CREATE INDEX revision_by_owed ON revision (owed);

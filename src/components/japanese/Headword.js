@@ -3,10 +3,12 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { SPACE, TYPE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { AppText } from '../ui/AppText.js';
+import { Sentence } from './Sentence.js';
 
 const MAX_SQUARES = 4;
 /** It starts at twice the size of other text, and is easier to read on one line. */
 const MAX_LONG_SCALE = 1.5;
+const LARGE = 1.3;
 const SQUARE = TYPE.headword.lineHeight;
 /** Noto Sans JP sets its characters this far, in ems, below the middle of the line. */
 const FONT_SAG = 0.056;
@@ -42,13 +44,18 @@ function PracticeSquares({ count, size }) {
 
 /**
  * A word written large: in practice squares, if it is short enough.
- * @param {{ text: string }} props
+ * @param {object} props
+ * @param {string} props.text
+ * @param {import('../../core/dictionary/entry.js').Segment[]} [props.furigana] The same text, in runs.
+ * @param {boolean} [props.isLarge] Where it has a card to itself.
  */
-export function Headword({ text }) {
+export function Headword({ text, furigana = [], isLarge }) {
   const { width } = useWindowDimensions();
   const { textScale } = useTheme();
   const count = [...text].length;
+  const hasFurigana = furigana.some(({ reading }) => reading);
   if (count > MAX_SQUARES) {
+    if (hasFurigana) return <Sentence segments={furigana} variant="longHeadword" />;
     return (
       <AppText variant="longHeadword" centered maxScale={MAX_LONG_SCALE} style={styles.long}>
         {text}
@@ -56,9 +63,11 @@ export function Headword({ text }) {
     );
   }
 
-  const size = Math.floor(Math.min(SQUARE * textScale, (width - MARGINS) / count));
+  const size = Math.floor(
+    Math.min(SQUARE * Math.max(textScale, isLarge ? LARGE : 1), (width - MARGINS) / count),
+  );
   const fontSize = (size * TYPE.headword.fontSize) / SQUARE;
-  return (
+  const squares = (
     <View style={[styles.squares, { width: count * size, height: size }]}>
       <PracticeSquares count={count} size={size} />
       <View
@@ -80,6 +89,26 @@ export function Headword({ text }) {
           </AppText>
         ))}
       </View>
+    </View>
+  );
+  if (!hasFurigana) return squares;
+  return (
+    <View style={styles.squares}>
+      <View style={styles.characters}>
+        {furigana.map(({ text: run, reading }, index) => (
+          <AppText
+            key={index}
+            variant="inline"
+            color="muted"
+            centered
+            maxScale={MAX_LONG_SCALE}
+            style={{ width: [...run].length * size }}
+          >
+            {reading}
+          </AppText>
+        ))}
+      </View>
+      {squares}
     </View>
   );
 }

@@ -140,7 +140,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     );
     expect(perDay.length).toBeGreaterThanOrEqual(84);
     expect(_.max(perDay)).toBeLessThanOrEqual(20);
-    const { levels, forecast } = await readProgress(app.databases, '2027-03-01');
+    const { levels, forecast } = await readProgress(app.databases, app.counts);
     expect(levels[0]).toEqual({
       level: 'N5',
       size,

@@ -32,7 +32,7 @@ export const addToDeck = (items) =>
   }));
 
 /** @param {number[]} deckIds @param {(learner: Database) => Promise<void>} write */
-const changeItems = (deckIds, write) =>
+export const changeItems = (deckIds, write) =>
   changeDeck(async (dispatch, getState, { databases }) => {
     await write(databases.learner);
     // Undo puts a card back as it was before its grade, which must not wipe out this change.

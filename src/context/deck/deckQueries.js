@@ -6,6 +6,7 @@ import {
   readDeckCount,
   readDeckIds,
   readDeckPage,
+  readForecast,
   readItemPage,
   readProgress,
   readItemCounts,
@@ -30,6 +31,8 @@ export const useDeckPage = defineQuery('deckPage', readDeckPage, ['cards'], { sh
 export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards'], { showsLast: true });
 
 export const useItemCounts = defineQuery('itemCounts', readItemCounts, ['cards']);
+
+export const useForecast = defineQuery('forecast', readForecast, ['cards']);
 
 export const useProgress = defineQuery('progress', readProgress, ['cards']);
 

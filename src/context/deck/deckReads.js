@@ -4,7 +4,7 @@ import { TRACKS } from '../../core/lessons/tracks.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { searchAnything } from '../../data/content/searchAnything.js';
 import { getSubjects } from '../../data/content/subjects.js';
-import { getCard, getHistory } from '../../data/learner/cards.js';
+import { getCard, getFurtherCards, getHistory } from '../../data/learner/cards.js';
 import { countCards, listDeckIds, listCards } from '../../data/learner/deckList.js';
 import { getForecast } from '../../data/learner/forecast.js';
 import { countItems } from '../../data/learner/known.js';
@@ -13,6 +13,7 @@ import { countItems } from '../../data/learner/known.js';
  * @import { Databases } from '../store/store.js'
  * @import { DeckFilter } from '../../core/deck/filter.js'
  * @import { Item } from '../../core/item.js'
+ * @import { StudyDay } from '../../data/learner/queue.js'
  * @import { Track } from '../../core/lessons/tracks.js'
  */
 
@@ -31,7 +32,7 @@ async function selectionOf(content, filter) {
     levelItems: filter.level === 'all' ? null : await readTrackItems(content, filter.level),
     // A card is found by any spelling of its word, but not by being one word of a sentence.
     foundWords: byWord ? [] : results.map(({ id }) => wordItem(id)),
-    today: dayOf(Date.now()),
+    day: dayOf(Date.now()),
   };
 }
 
@@ -54,7 +55,9 @@ export const readDeckIds = async ({ content, learner }, filter) =>
 /** @param {Databases} databases @param {Item} item */
 export async function readCardWithHistory({ learner }, item) {
   const card = await getCard(learner, item);
-  return card && { card, history: await getHistory(learner, card.id, REVIEWS_SHOWN) };
+  if (!card) return null;
+  const further = await getFurtherCards(learner, card.deckId);
+  return { card, further, history: await getHistory(learner, card.deckId, REVIEWS_SHOWN) };
 }
 
 /** @param {Databases} databases @param {Item[] | Track} scope */
@@ -73,14 +76,18 @@ export async function readItemPage({ content, learner }, item) {
   return { subject: subjects.at(0) ?? null, card };
 }
 
-/** @param {Databases} databases @param {string} today */
-export async function readProgress(databases, today) {
+/** @param {Databases} databases @param {StudyDay} studyDay */
+export const readForecast = ({ learner }, { day, ways }) =>
+  getForecast(learner, day, FORECAST_DAYS, ways);
+
+/** @param {Databases} databases @param {StudyDay} studyDay */
+export async function readProgress(databases, studyDay) {
   const levels = TRACKS.map(async (level) => ({
     level,
     ...(await readItemCounts(databases, level)),
   }));
   return {
     levels: await Promise.all(levels),
-    forecast: await getForecast(databases.learner, today, FORECAST_DAYS),
+    forecast: await readForecast(databases, studyDay),
   };
 }

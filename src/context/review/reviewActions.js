@@ -1,5 +1,8 @@
-import { dayOf } from '../../core/days.js';
+import { addDays, dayOf } from '../../core/days.js';
+import { schedulerOf } from '../../core/review/scheduler.js';
+import { restCard } from '../../data/learner/cards.js';
 import { saveReview, undoReview } from '../../data/learner/reviews.js';
+import { changeItems } from '../deck/deckActions.js';
 import { inTurn } from '../store/inTurn.js';
 import { saveChange } from '../store/saveChange.js';
 import { nextInQueue, recount } from './recount.js';
@@ -28,7 +31,8 @@ export const gradeCard = (grade, shown) =>
     const { turn, current, undone } = getState().review;
     if (turn !== shown.turn || current?.card.id !== shown.cardId) return;
     const now = Date.now();
-    const review = await saveReview(databases.learner, current.card, grade, now);
+    const scheduler = schedulerOf(getState().settings.values);
+    const review = await saveReview(databases.learner, current.card, grade, now, scheduler);
     // A grade that is only corrected still counts for its own day.
     if (undone) await dispatch(recordStudy(undone.at));
     // The next card does not wait for the streak, which a launch can make good from the logs.
@@ -46,3 +50,9 @@ export const undoGrade = () =>
     const queue = await dispatch(nextInQueue({ owed: review.before }));
     dispatch(gradeUndone({ queue, undone: review }));
   });
+
+export const REST_DAYS = 7;
+
+/** Puts off a card that keeps being forgotten, with no grade. @param {import('../../core/review/card.js').Card} card */
+export const giveRest = ({ id, deckId }) =>
+  changeItems([deckId], (learner) => restCard(learner, id, addDays(Date.now(), REST_DAYS)));

@@ -10,6 +10,8 @@ import { AGAIN } from '../../core/review/schedule.js';
  * @typedef {object} ShownCard
  * @property {import('../../core/review/card.js').Card} card
  * @property {import('../../core/subject.js').Subject | null} subject Null where the card is all there is.
+ * @property {string[]} studiedKanji Those of its text that need no furigana.
+ * @property {boolean} isHomophone Whether a listening card needs its sentence to be told apart.
  *
  * The front of the queue. The rest stays in SQLite, so its length costs nothing.
  * @typedef {object} Queue
@@ -21,6 +23,7 @@ import { AGAIN } from '../../core/review/schedule.js';
  * @property {number} activeAt
  * @property {boolean} isFresh Whether the card in front is left over from an earlier sitting.
  * @property {import('../../core/review/accuracy.js').ReviewCount} tally
+ * @property {number | null} goal How many cards are to be passed, once a long queue has been cut short.
  * @property {Review | null} lastGrade
  * @property {Streak | null} streakBefore What undoing the last grade goes back to.
  * @property {Review | null} undone Its card is owed another showing.
@@ -29,7 +32,7 @@ import { AGAIN } from '../../core/review/schedule.js';
  * @typedef {Queue & Sitting} ReviewState
  */
 
-const NO_GRADES = { tally: { reviews: 0, correct: 0 }, lastGrade: null, undone: null };
+const NO_GRADES = { tally: { reviews: 0, correct: 0 }, goal: null, lastGrade: null, undone: null };
 
 /** @param {ReviewState} state @param {Review} review @param {1 | -1} change */
 function count(state, { grade }, change) {
@@ -67,6 +70,8 @@ const slice = createSlice({
       count(state, undone, -1);
       Object.assign(state, queue, { lastGrade: null, undone });
     },
+    /** @param {PayloadAction<number>} action */
+    goalSet: (state, action) => ({ ...state, goal: action.payload }),
     undoWithdrawn: (state) => ({ ...state, lastGrade: null }),
     /** @param {PayloadAction<number>} action The time. */
     reviewOpened: (state, action) => ({
@@ -92,6 +97,7 @@ export const {
   cardGraded,
   streakNoted,
   gradeUndone,
+  goalSet,
   undoWithdrawn,
   reviewOpened,
   reviewLeft,

@@ -9,6 +9,14 @@ import { changeStoredSettings, readSettings } from './storedSettings.js';
  * @typedef {Values | ((stored: import('../../core/settings.js').Settings) => Values)} SettingsChange
  */
 
+const SHAPE_THE_QUEUE = /** @type {const} */ ([
+  'newPerDay',
+  'asksRecall',
+  'asksListen',
+  'asksWrite',
+  'scheduler',
+]);
+
 /** @returns {import('../store/store.js').Thunk} */
 export const loadSettings = () => async (dispatch) => {
   dispatch(settingsRead(await readSettings()));
@@ -17,7 +25,8 @@ export const loadSettings = () => async (dispatch) => {
 /** @param {SettingsChange} change */
 export const changeSettings = (change) =>
   saveChange([], async (dispatch, getState) => {
+    const before = getState().settings.values;
     await dispatch(changeStoredSettings(typeof change === 'function' ? change : () => change));
-    const { settings, review } = getState();
-    if (settings.values.newPerDay !== review.counts?.newPerDay) await dispatch(recount());
+    const { values } = getState().settings;
+    if (SHAPE_THE_QUEUE.some((field) => values[field] !== before[field])) await dispatch(recount());
   });

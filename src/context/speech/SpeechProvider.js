@@ -17,7 +17,7 @@ import { useAppSelector } from '../store/storeHooks.js';
 /**
  * @typedef {object} Voice
  * @property {boolean} hasVoice
- * @property {(speakerId: string, text: string, onSilence?: () => void) => Promise<boolean>} sayFor
+ * @property {(speakerId: string, text: string, pace: number, onSilence?: () => void) => Promise<boolean>} sayFor
  * @property {(speakerId: string) => void} stopFor
  */
 
@@ -27,14 +27,15 @@ const SpeechContext = createContext(/** @type {Voice} */ ({}));
  * Speech that stops when the component goes or its screen is left. `say` resolves once it has ended:
  * with true, unless it failed, was stopped or cut off by other speech, or had no voice. The learner is told
  * of a failed or missing voice, unless `onSilence` is given to deal with it.
+ * @param {number} pace A multiple of the learner's own speed.
  */
-export function useSpeech() {
+export function useSpeech(pace = 1) {
   const { hasVoice, sayFor, stopFor } = useContext(SpeechContext);
   const id = useId();
   const say = useCallback(
     (/** @type {string} */ text, /** @type {(() => void) | undefined} */ onSilence = undefined) =>
-      sayFor(id, text, onSilence),
-    [id, sayFor],
+      sayFor(id, text, pace, onSilence),
+    [id, pace, sayFor],
   );
   const stop = useCallback(() => stopFor(id), [id, stopFor]);
   useFocusEffect(useCallback(() => stop, [stop]));
@@ -68,11 +69,11 @@ export function SpeechProvider({ children }) {
 
   const voice = useMemo(() => {
     /** @type {Voice['sayFor']} */
-    async function sayFor(speakerId, text, onSilence) {
+    async function sayFor(speakerId, text, pace, onSilence) {
       const speech = (playing.current = { speakerId });
       const isWanted = () => playing.current === speech;
       const canSpeak = hasVoice || (await lookForVoice());
-      const finished = canSpeak && isWanted() && (await speak(text, rate));
+      const finished = canSpeak && isWanted() && (await speak(text, rate * pace));
       if (finished || !isWanted()) return finished && isWanted();
       if (onSilence) onSilence();
       else if (canSpeak) notify('The voice failed or was interrupted. Try it again.');

@@ -5,10 +5,11 @@ import { isDay } from '../days.js';
 import { KIND_NAMES } from '../kinds.js';
 import { TRACKS } from '../lessons/tracks.js';
 import { LEVELS } from '../levels.js';
-import { PRIORITY_OF, WAYS } from '../review/card.js';
-import { AGAIN, EASY, STATES } from '../review/schedule.js';
+import { PRIORITY_OF } from '../review/card.js';
+import { AGAIN, EASY, LONGEST_INTERVAL, STATES } from '../review/schedule.js';
 import { EASE } from '../review/sm2.js';
-import { count, instant, wholeBetween } from '../schemas.js';
+import { WAY_NAMES } from '../review/ways.js';
+import { count, instant, numberWithin, wholeBetween } from '../schemas.js';
 
 /** @typedef {{ name: string, type: 'TEXT' | 'INTEGER' | 'REAL', isRequired: boolean }} Column */
 
@@ -16,8 +17,7 @@ const flag = wholeBetween(0, 1);
 const kind = v.picklist(KIND_NAMES);
 const state = v.picklist(STATES);
 const track = v.picklist(TRACKS);
-/** Anki's longest, which an import keeps. */
-const interval = wholeBetween(0, 36_500);
+const interval = wholeBetween(0, LONGEST_INTERVAL);
 /** A million reviews share a few thousand days. */
 const day = v.custom(memoize(isDay));
 
@@ -76,8 +76,11 @@ const RULES = {
   // A drill may count its answers under a kind of its own.
   'answer_tally.kind': v.string(),
   'item.origin': v.picklist(Object.keys(PRIORITY_OF)),
-  'card.way': v.picklist(WAYS),
+  'card.way': v.picklist(WAY_NAMES),
   'card.source': v.picklist(Object.values(PRIORITY_OF)),
+  // The library refuses any other state.
+  'card.stability': numberWithin({ min: 0.001, max: LONGEST_INTERVAL }),
+  'card.difficulty': numberWithin({ min: 1, max: 10 }),
   'card.ease': wholeBetween(EASE.min, EASE.max),
   'review_log.grade': wholeBetween(AGAIN, EASY),
   'test_attempt.left_out': jsonOf(v.array(v.string())),

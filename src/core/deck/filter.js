@@ -1,4 +1,5 @@
 import { KINDS } from '../kinds.js';
+import { FIRST_WAY } from '../review/ways.js';
 
 /** A card that was graded Again this many times is often missed. */
 export const OFTEN_MISSED = 3;
@@ -28,10 +29,18 @@ export const STATUSES = /** @type {const} */ ({
  * @property {import('../levels.js').Level | 'all'} level
  * @property {keyof typeof STATUSES} status
  * @property {keyof typeof ORDERS} order
+ * @property {import('../review/ways.js').Way[]} ways Those whose cards can be due.
  */
 
 /** @type {DeckFilter} */
-export const WHOLE_DECK = { text: '', kind: 'all', level: 'all', status: 'all', order: 'added' };
+export const WHOLE_DECK = {
+  text: '',
+  kind: 'all',
+  level: 'all',
+  status: 'all',
+  order: 'added',
+  ways: [FIRST_WAY],
+};
 
 /** The choices that narrow the list, by name. @param {DeckFilter} filter */
 export const filterNames = ({ kind, level, status }) => [

@@ -7,8 +7,11 @@ import { toKatakana } from '../text/kana.js';
 /** Each is held against every card. "kōhī" has six readings. */
 const MOST_READINGS = 9;
 
+/** For a LIKE whose escape is ^. @param {string} text */
+export const escapeLike = (text) => text.replace(/[%_^]/g, '^$&');
+
 /** @param {string} text */
-const holding = (text) => `%${text.replace(/[%_^]/g, '^$&')}%`;
+const holding = (text) => `%${escapeLike(text)}%`;
 
 /** Cards are not stored folded, so each kana stands as a choice of both scripts. @param {string} kana */
 const inEitherKana = (kana) =>

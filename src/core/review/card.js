@@ -14,13 +14,8 @@ import { kanaText, parseMarkup } from '../text/markup.js';
  * @typedef {Item & Face & CardExtras & { deckId: number }} DeckItem
  *
  * One way of asking an item, with its own schedule.
- * @typedef {DeckItem & Schedule & { id: number, way: (typeof WAYS)[number], suspended: 0 | 1 }} Card
+ * @typedef {DeckItem & Schedule & { id: number, way: import('./ways.js').Way, suspended: 0 | 1 }} Card
  */
-
-/** Every item has this card: it shows the Japanese, and asks for the meaning. */
-export const FIRST_WAY = 'recognise';
-
-export const WAYS = /** @type {const} */ ([FIRST_WAY]);
 
 /** What can bring an item into the deck. New cards are begun from the lowest number up. */
 export const PRIORITY_OF = { learner: 0, import: 1, lesson: 2, known: 2 };

@@ -5,12 +5,13 @@ import { startOfTomorrow } from '../days.js';
  * @typedef {object} QueueCounts
  * @property {number} now When they were counted.
  * @property {string} day Whose cards they are: a sitting keeps its own past midnight.
+ * @property {import('./ways.js').Way[]} ways Those that are asked.
  * @property {number} due
  * @property {number} newAvailable New cards within today's limit.
  * @property {boolean} newWaiting Whether the limit holds more back.
  * @property {number} newPerDay
  * @property {number | null} nextRelearnAt When the next ten-minute card returns.
- * @property {number | null} nextDueAt When the next card after today falls due.
+ * @property {number | null} nextDueAt When a card next falls due, tomorrow at the earliest.
  * @property {boolean} hasSuspended
  */
 

@@ -20,9 +20,11 @@
  *
  * @typedef {Timing & Memory} Schedule
  *
+ * @typedef {{ grade: Grade, day: string, prevInterval: number }} PastReview
+ *
  * @typedef {object} Scheduler
  * @property {string} name Stored in each log.
- * @property {Partial<Memory>} firstMemory
+ * @property {(card: Schedule) => boolean} needsHistory Whether `answer` wants the card with its `history`.
  * @property {(card: Schedule, grade: Grade, now: number) => { intervalDays: number } & Partial<Memory>} answer
  */
 
@@ -32,6 +34,9 @@ export const GOOD = 3;
 export const EASY = 4;
 
 export const STATES = /** @type {const} */ (['new', 'learning', 'review', 'relearning']);
+
+/** A hundred years, as in Anki. */
+export const LONGEST_INTERVAL = 36_500;
 
 export const RELEARN_MINUTES = 10;
 export const RELEARN_MS = RELEARN_MINUTES * 60_000;

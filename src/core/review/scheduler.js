@@ -1,13 +1,17 @@
 // The one door to the scheduler: screens and SQL ask here, and never which rule is in use.
 import { addDays } from '../days.js';
+import { fsrsAt } from './fsrs.js';
+import { statesAfter } from './fsrsMemory.js';
 import { AGAIN, RELEARN_MS } from './schedule.js';
-import { SM2 } from './sm2.js';
+import { EASE, SM2 } from './sm2.js';
 
 /** @import { Grade, Schedule } from './schedule.js' */
 
-const SCHEDULER = SM2;
+export const DEFAULT_SCHEDULER = SM2;
 
-export const SCHEDULER_NAME = SCHEDULER.name;
+/** @param {Pick<import('../settings.js').Preferences, 'scheduler' | 'retention'>} settings */
+export const schedulerOf = ({ scheduler, retention }) =>
+  scheduler === 'fsrs' ? fsrsAt(retention) : SM2;
 
 /** A new card that is passed at under this many days is still being learnt. */
 const SETTLED_DAYS = 3;
@@ -21,10 +25,9 @@ export const newSchedule = (now) => ({
   dueAt: now,
   introducedAt: null,
   gradedAt: null,
-  ease: null,
+  ease: EASE.start,
   stability: null,
   difficulty: null,
-  ...SCHEDULER.firstMemory,
 });
 
 export const SCHEDULE_FIELDS = /** @type {(keyof Schedule)[]} */ (Object.keys(newSchedule(0)));
@@ -41,10 +44,12 @@ function nextState({ state }, intervalDays) {
  * @param {T} card @param {Grade} grade @param {number} now
  * @returns {T}
  */
-export function applyGrade(card, grade, now) {
-  const { intervalDays, ...memory } = SCHEDULER.answer(card, grade, now);
+export function applyGrade(card, grade, now, scheduler = DEFAULT_SCHEDULER) {
+  const { intervalDays, ...memory } = scheduler.answer(card, grade, now);
   return {
     ...card,
+    // A state that FSRS once had is kept current under any scheduler, for a switch back.
+    ...(card.stability !== null && statesAfter(card, now)(grade)),
     ...memory,
     state: nextState(card, intervalDays),
     intervalDays,

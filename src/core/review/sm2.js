@@ -22,7 +22,7 @@ function goodInterval(intervalDays, ease) {
 /** The modified SM-2 of docs/scheduling.md. @type {import('./schedule.js').Scheduler} */
 export const SM2 = {
   name: 'sm2',
-  firstMemory: { ease: EASE.start },
+  needsHistory: () => false,
   answer(card, grade) {
     const ease = card.ease ?? EASE.start;
     const good = goodInterval(card.intervalDays, ease);
@@ -34,7 +34,8 @@ export const SM2 = {
       [EASY]: Math.ceil((good * EASY_PERCENT) / 100),
     };
     return {
-      intervalDays: Math.min(days[grade], MAX_INTERVAL),
+      // A longer interval that came from Anki or FSRS is kept, and grows no further.
+      intervalDays: Math.min(days[grade], Math.max(MAX_INTERVAL, card.intervalDays)),
       ease: clamp(ease + EASE_CHANGE[grade], EASE.min, EASE.max),
     };
   },

@@ -14,8 +14,8 @@ import { KANJI } from './markup.js';
 const KANJI_RUN = new RegExp(`[${KANJI}]+`, 'gu');
 const SIGNS = /[。、,.!?「」…〜~]/g;
 
-/** @param {string} text */
-const bare = (text) => fold(text).replace(SIGNS, '');
+/** Folded, and without punctuation. @param {string} text */
+export const bare = (text) => fold(text).replace(SIGNS, '');
 
 /** Romaji cannot tell the particle は from わ, nor づ from ず. @param {string} kana */
 export const asHeard = (kana) =>

@@ -1,5 +1,5 @@
 import snakeCase from 'lodash/snakeCase.js';
-import { FIRST_WAY } from '../../core/review/card.js';
+import { FIRST_WAY } from '../../core/review/ways.js';
 import { newSchedule, SCHEDULE_FIELDS } from '../../core/review/scheduler.js';
 import { writeIn } from '../database.js';
 
@@ -28,6 +28,8 @@ export const IS_FIRST_CARD = `item.id = item_id AND way = '${FIRST_WAY}'`;
 /** CROSS makes SQLite find the items first. */
 export const ITEMS_WITH_CARD = `item CROSS JOIN card ON ${IS_FIRST_CARD}`;
 
+export const SELECT_CARDS = `SELECT ${CARD_COLUMNS} FROM card CROSS JOIN item ON item.id = item_id`;
+
 /** 0 for a card that is begun, 1 for a new one, and more for a suspended one. It has an index. */
 export const STANDING = "2 * suspended + (state = 'new')";
 
@@ -43,8 +45,10 @@ export const updateSchedule = (card) => [
   [...scheduleValues(card), card.id],
 ];
 
+const LOGS_OF_CARDS = 'card AS logged CROSS JOIN review_log ON card_id = logged.id';
+
 /**
- * A card with its past. `reviews` counts those from before a reset too, which `reps` does not.
+ * A first card with its item's past. `reviews` counts those of every way, and from before a reset.
  * @typedef {Card & { createdAt: number, knownAt: number | null, reviews: number, isKnown: 0 | 1, isMarkable: 0 | 1 }} StoredCard
  */
 
@@ -52,23 +56,58 @@ export const updateSchedule = (card) => [
 export async function getCard(db, { kind, key }) {
   const [card] = await db.query(
     `SELECT ${CARD_COLUMNS}, created_at AS createdAt, known_at AS knownAt, ${IS_KNOWN} AS isKnown,
-      ${IS_MARKABLE} AS isMarkable, (SELECT count(*) FROM review_log WHERE card_id = card.id) AS reviews
+      ${IS_MARKABLE} AS isMarkable, (SELECT count(*) FROM ${LOGS_OF_CARDS} WHERE logged.item_id = item.id) AS reviews
       FROM ${ITEMS_WITH_CARD} WHERE kind = ? AND key = ?`,
     [kind, key],
   );
   return card ?? null;
 }
 
+/** An id can pass to another card, so the item must be the same too. @param {Database} db @param {Card} card @returns {Promise<Card | undefined>} */
+export const getCardById = async (db, { id, kind, key }) =>
+  (
+    await db.query(`${SELECT_CARDS} WHERE card.id = ? AND kind = ? AND key = ?`, [id, kind, key])
+  )[0];
+
+/** @param {Database} db @param {number} deckId @returns {Promise<Card[]>} */
+export const getFurtherCards = (db, deckId) =>
+  db.query(`${SELECT_CARDS} WHERE item_id = ? AND way <> '${FIRST_WAY}' ORDER BY card.id`, [
+    deckId,
+  ]);
+
 /**
- * @param {Database} db @param {number} cardId @param {number} count
- * @returns {Promise<{ id: number, grade: number, day: string, newInterval: number }[]>} The latest first.
+ * @param {Database} db @param {number} deckId @param {number} count
+ * @returns {Promise<{ id: number, way: Card['way'], grade: number, at: number, day: string, newInterval: number }[]>} The latest first.
  */
-export const getHistory = (db, cardId, count) =>
+export const getHistory = (db, deckId, count) =>
   db.query(
-    `SELECT id, grade, day, new_interval AS newInterval FROM review_log WHERE card_id = ?
-      ORDER BY reviewed_at DESC, id DESC LIMIT ?`,
-    [cardId, count],
+    `SELECT review_log.id AS id, way, grade, reviewed_at AS at, day, new_interval AS newInterval
+      FROM ${LOGS_OF_CARDS} WHERE item_id = ? ORDER BY reviewed_at DESC, review_log.id DESC LIMIT ?`,
+    [deckId, count],
   );
+
+/**
+ * The reviews since the card was last new, as far as they were logged.
+ * @param {Database} db @param {Card} card
+ * @returns {Promise<import('../../core/review/schedule.js').PastReview[]>} The oldest first.
+ */
+export async function getPastReviews(db, { id, reps }) {
+  const latestFirst = await db.query(
+    `SELECT grade, day, prev_interval AS prevInterval FROM review_log WHERE card_id = ?
+      ORDER BY reviewed_at DESC, id DESC LIMIT ?`,
+    [id, reps],
+  );
+  return latestFirst.reverse();
+}
+
+/** It comes back as a card of one day. @param {Database} db @param {number} cardId @param {number} dueAt */
+export const restCard = (db, cardId, dueAt) =>
+  db.batch([
+    [
+      "UPDATE card SET state = 'review', interval_days = 1, due_at = ? WHERE id = ?",
+      [dueAt, cardId],
+    ],
+  ]);
 
 /** @param {Database} db @param {number[]} deckIds @param {boolean} isSuspended */
 export const suspendCards = (db, deckIds, isSuspended) =>

@@ -4,6 +4,7 @@ import { OFTEN_MISSED } from '../../core/deck/filter.js';
 import { searchPatterns } from '../../core/deck/searchPatterns.js';
 import { queryState } from '../../core/search/query.js';
 import { CARD_COLUMNS, IS_FIRST_CARD, IS_KNOWN, ITEMS_WITH_CARD, STANDING } from './cards.js';
+import { hasDueSibling, mayComeOn } from './queue.js';
 
 /**
  * @import { Database, SqlValue } from '../database.js'
@@ -14,7 +15,7 @@ import { CARD_COLUMNS, IS_FIRST_CARD, IS_KNOWN, ITEMS_WITH_CARD, STANDING } from
  * @typedef {object} FilterFacts
  * @property {Item[] | null} levelItems
  * @property {Item[]} foundWords What a search of the dictionary for its text gives.
- * @property {string} today
+ * @property {string} day
  *
  * @typedef {import('../../core/deck/filter.js').DeckFilter & FilterFacts} Selection
  */
@@ -29,11 +30,16 @@ const ORDERS = {
   missed: { from: CARDS_WITH_ITEM, by: 'lapses DESC, card.id DESC' },
 };
 
-/** Where all cards have one standing, naming it would make SQLite sort them. @param {Selection} selection */
-const orderOf = ({ order, status }) =>
-  order === 'due' && (status === 'due' || status === 'new')
-    ? { ...ORDERS.due, by: 'due_at, card.id' }
-    : ORDERS[order];
+/** @param {Selection} selection */
+function orderOf({ order, status }) {
+  const { from, by } = ORDERS[order];
+  return {
+    // What is due may be any of an item's cards.
+    from: status === 'due' ? from.replace(IS_FIRST_CARD, 'item.id = item_id') : from,
+    // Where all cards have one standing, naming it would make SQLite sort them.
+    by: order === 'due' && (status === 'due' || status === 'new') ? 'due_at, card.id' : by,
+  };
+}
 
 const SEARCHED = `headword || '\t' || reading || '\t' || meaning || '\t' || coalesce(sense, '')
   || '\t' || coalesce(note, '')`;
@@ -54,7 +60,7 @@ function isAmong(items) {
 }
 
 /** @param {Selection} selection @returns {{ where: string, params: SqlValue[] }} */
-function whereOf({ text, kind, status, levelItems, foundWords, today }) {
+function whereOf({ text, kind, status, levelItems, foundWords, ...studyDay }) {
   const { anywhere, inReading } = searchPatterns(text);
   const holdsText = [
     ...anywhere.map(() => `${SEARCHED} LIKE ? ESCAPE '^'`),
@@ -63,7 +69,8 @@ function whereOf({ text, kind, status, levelItems, foundWords, today }) {
   const conditions = [
     {
       all: '1',
-      due: `${STANDING} = 0 AND due_at < ${startOfDay(today, 1)}`,
+      due: `${STANDING} = 0 AND due_at < ${startOfDay(studyDay.day, 1)} AND ${mayComeOn(studyDay)}
+        AND NOT ${hasDueSibling(studyDay, `sibling.id < card.id AND ${mayComeOn(studyDay)}`)}`,
       new: `${STANDING} = 1`,
       suspended: `${STANDING} >= 2`,
       known: IS_KNOWN,

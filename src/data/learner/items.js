@@ -1,7 +1,8 @@
 // What is in the deck. How each item is asked, and when, is in cards.js.
 import chunk from 'lodash/chunk.js';
 import { itemId } from '../../core/item.js';
-import { FIRST_WAY, PRIORITY_OF } from '../../core/review/card.js';
+import { PRIORITY_OF } from '../../core/review/card.js';
+import { FIRST_WAY } from '../../core/review/ways.js';
 import { newSchedule } from '../../core/review/scheduler.js';
 import { marksFor, MAX_PARAMETERS } from '../database.js';
 import { SCHEDULE_COLUMNS, scheduleValues } from './cards.js';

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { dayOf } from '../../core/days.js';
 import { knownSchedule, lastKnownDay, LEARNT_DAYS, spreadKnown } from '../../core/deck/known.js';
 import { itemId } from '../../core/item.js';
-import { FIRST_WAY } from '../../core/review/card.js';
+import { FIRST_WAY } from '../../core/review/ways.js';
 import { writeIn } from '../database.js';
 import { IS_KNOWN, IS_MARKABLE, ITEMS_WITH_CARD, scheduleValues, SET_SCHEDULE } from './cards.js';
 import { getForecast } from './forecast.js';

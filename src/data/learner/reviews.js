@@ -1,7 +1,7 @@
 import { chartDays } from '../../core/review/accuracy.js';
 import { dayOf } from '../../core/days.js';
 import { AGAIN } from '../../core/review/schedule.js';
-import { applyGrade, SCHEDULER_NAME } from '../../core/review/scheduler.js';
+import { applyGrade, DEFAULT_SCHEDULER } from '../../core/review/scheduler.js';
 import { updateSchedule } from './cards.js';
 import { getDebt, noteMiss, setDebt } from './revision.js';
 
@@ -35,16 +35,25 @@ const countIntroduction = ({ before, day }, change) =>
  * @param {Database} db @param {Card} card @param {Grade} grade @param {number} now
  * @returns {Promise<Review>}
  */
-export async function saveReview(db, card, grade, now) {
-  const after = applyGrade(card, grade, now);
+export async function saveReview(db, card, grade, now, scheduler = DEFAULT_SCHEDULER) {
+  const after = applyGrade(card, grade, now, scheduler);
   const debt = grade === AGAIN ? await getDebt(db, card) : null;
   const review = { before: card, grade, at: now, day: dayOf(now), debt };
   await db.batch([
     updateSchedule(after),
     [
       `INSERT INTO review_log (card_id, grade, reviewed_at, day, prev_state, prev_interval,
-        new_interval, scheduler) VALUES (?, ?, ?, ?, ?, ?, ?, '${SCHEDULER_NAME}')`,
-      [card.id, grade, now, review.day, card.state, card.intervalDays, after.intervalDays],
+        new_interval, scheduler) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        card.id,
+        grade,
+        now,
+        review.day,
+        card.state,
+        card.intervalDays,
+        after.intervalDays,
+        scheduler.name,
+      ],
     ],
     ...countIntroduction(review, 1),
     ...(grade === AGAIN ? [noteMiss(card, now)] : []),

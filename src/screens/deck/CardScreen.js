@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { CardKnownButton } from '../../components/deck/KnownButton.js';
 import { FacePanel } from '../../components/japanese/FacePanel.js';
+import { AppText } from '../../components/ui/AppText.js';
 import { Figures } from '../../components/ui/Figures.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Message } from '../../components/ui/Message.js';
@@ -11,6 +12,7 @@ import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { cardStatus } from '../../core/deck/cardStatus.js';
 import { KINDS } from '../../core/kinds.js';
+import { WAYS } from '../../core/review/ways.js';
 import { CardActions } from './CardActions.js';
 import { CardHistory } from './CardHistory.js';
 import { NoteField } from './NoteField.js';
@@ -18,7 +20,7 @@ import { NoteField } from './NoteField.js';
 /** @param {import('../../navigations/routes.js').StackProps<'Card'>} props */
 export function CardScreen({ navigation, route: { params } }) {
   const found = useCardWithHistory({ kind: params.kind, key: params.item });
-  const { now } = useQueueCounts();
+  const { now, ways } = useQueueCounts();
   const openItem = useOpenItem();
   if (!found) {
     return (
@@ -28,7 +30,7 @@ export function CardScreen({ navigation, route: { params } }) {
     );
   }
 
-  const { card, history } = found;
+  const { card, further } = found;
   return (
     <Screen
       title="Card"
@@ -60,10 +62,16 @@ export function CardScreen({ navigation, route: { params } }) {
               { label: 'Interval, days', value: card.intervalDays },
             ]}
           />
+          {further.map((other) => (
+            <AppText key={other.id} color="muted" centered>
+              {WAYS[other.way].name} ·{' '}
+              {ways.includes(other.way) ? cardStatus(other, now).text : 'Waiting'}
+            </AppText>
+          ))}
           <CardKnownButton scope={[card]} card={card} />
         </Section>
         <Section title="History">
-          <CardHistory card={card} history={history} />
+          <CardHistory {...found} />
         </Section>
       </Page>
     </Screen>

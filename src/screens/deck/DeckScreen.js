@@ -35,7 +35,7 @@ export function DeckScreen({ navigation }) {
   const [asked, setAsked] = useState({ filter: WHOLE_DECK, limit: FIRST_PAGE });
   const [isFiltering, setFiltering] = useState(false);
   const list = useRef(/** @type {import('react-native').FlatList | null} */ (null));
-  const page = useDeckPage(asked);
+  const page = useDeckPage({ ...asked, filter: { ...asked.filter, ways: counts.ways } });
   const selection = useSelection(page?.filter);
   const { chosen, toggle, clear } = selection;
 

@@ -43,8 +43,8 @@ function LevelProgress({ level, ...counts }) {
 /** @param {import('../../navigations/routes.js').StackProps<'Progress'>} props */
 export function ProgressScreen({ navigation }) {
   // The day that `due` is for, which a sitting keeps past midnight.
-  const { day: today, due } = useQueueCounts();
-  const progress = useProgress(today);
+  const { day: today, ways, due } = useQueueCounts();
+  const progress = useProgress({ day: today, ways });
   return (
     <Screen title="Progress" onBack={navigation.goBack}>
       {progress && (

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Headphones from 'lucide-react-native/icons/headphones';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
@@ -8,9 +10,11 @@ import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { useKeys } from '../../context/host/useKeys.js';
 import { moveInLesson } from '../../context/lessons/lessonActions.js';
+import { useAutoSpeech } from '../../context/speech/useAutoSpeech.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { RADIUS, SPACE, SWIPEABLE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { spokenOf } from '../../core/review/cardContent.js';
 import { KnownButtons } from './KnownButtons.js';
 import { LessonPage } from './LessonPage.js';
 import { Swipeable } from './Swipeable.js';
@@ -27,6 +31,8 @@ import { Swipeable } from './Swipeable.js';
  */
 export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBack, onFinish }) {
   const dispatch = useAppDispatch();
+  /** @type {import('../../navigations/routes.js').StackProps<'Lesson'>['navigation']} */
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const [position, setPosition] = useState(resumeAt);
   // Runs ahead of `position` while a page is being saved, so that quick keys and swipes all count.
@@ -44,21 +50,30 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
   );
   useKeys({ ArrowLeft: () => turn(-1), ArrowRight: () => turn(1) });
 
+  useAutoSpeech(spokenOf(subjects[position]));
+
   const isLast = position === subjects.length - 1;
   return (
     <Screen
       title={lesson.title}
       onBack={onBack}
       action={
-        <AppText
-          variant="small"
-          color="muted"
-          maxScale={1.5}
-          aria-live="polite"
-          style={styles.count}
-        >
-          {position + 1} / {subjects.length}
-        </AppText>
+        <>
+          <IconButton
+            label="Listen and repeat"
+            icon={Headphones}
+            onPress={() => navigation.navigate('Listen', { lesson: lesson.id })}
+          />
+          <AppText
+            variant="small"
+            color="muted"
+            maxScale={1.5}
+            aria-live="polite"
+            style={styles.count}
+          >
+            {position + 1} / {subjects.length}
+          </AppText>
+        </>
       }
       footer={
         <View style={styles.buttons}>
@@ -96,7 +111,7 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: SPACE.md },
+  count: { paddingRight: SPACE.md },
   progress: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   previous: { paddingHorizontal: SPACE.xl, borderWidth: 1, borderRadius: RADIUS.md },

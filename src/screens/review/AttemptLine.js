@@ -1,14 +1,45 @@
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
+import { differenceOf } from '../../core/text/difference.js';
 
-const VERDICTS = /** @type {const} */ ({
-  right: { color: 'green', opening: 'Correct' },
-  near: { color: 'amber', opening: 'Good Japanese, but another pattern' },
-  wrong: { color: 'vermilion', opening: 'Not this time. You typed' },
-});
-
-/** Above a card's back: how the typed answer fared. @param {import('./useGapAttempt.js').Attempt} props */
-export const AttemptLine = ({ text, verdict }) => (
-  <AppText role="alert" aria-live="polite" bold centered color={VERDICTS[verdict].color}>
-    {`${VERDICTS[verdict].opening}: ${text.trim()}`}
+/** @param {{ label: string, parts: string[], color: 'green' | 'vermilion' }} props */
+const Compared = ({ label, parts: [before, different, after], color }) => (
+  <AppText variant="sentence" centered>
+    <AppText color="muted">{label} </AppText>
+    {before}
+    <AppText variant="sentence" color={color} style={styles.different}>
+      {different}
+    </AppText>
+    {after}
   </AppText>
 );
+
+/**
+ * Above a card's back: how the typed answer fared.
+ * @param {import('./useTypedAttempt.js').Attempt & { thing: string }} props
+ */
+export function AttemptLine({ text, wanted, verdict, thing }) {
+  if (verdict !== 'wrong') {
+    const opening = verdict === 'right' ? 'Correct' : `Good Japanese, but another ${thing}`;
+    return (
+      <AppText
+        role="alert"
+        aria-live="polite"
+        bold
+        centered
+        color={verdict === 'right' ? 'green' : 'amber'}
+      >
+        {`${opening}: ${text.trim()}`}
+      </AppText>
+    );
+  }
+  const difference = differenceOf(text, wanted);
+  return (
+    <View role="alert">
+      <Compared label="You typed" parts={difference.typed} color="vermilion" />
+      <Compared label="The answer is" parts={difference.wanted} color="green" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ different: { textDecorationLine: 'underline' } });

@@ -11,10 +11,11 @@ import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { sentenceFor } from '../../core/grammar/gapCard.js';
 import { KINDS } from '../../core/kinds.js';
 import { ownExample } from '../../core/review/card.js';
+import { isStubborn, StubbornHelp } from './StubbornHelp.js';
 
 /** @import { ShownCard } from '../../context/review/reviewSlice.js' */
 
-/** The body of a card's back, for each kind of item. @param {ShownCard} props */
+/** The body of a card's back, for each kind of item. @param {Pick<ShownCard, 'card' | 'subject'>} props */
 function Answer({ card, subject }) {
   switch (subject?.kind) {
     case 'word': {
@@ -49,6 +50,7 @@ export function CardBack({ card, subject }) {
   const openItem = useOpenItem();
   return (
     <>
+      {isStubborn(card) && <StubbornHelp card={card} />}
       <Answer card={card} subject={subject} />
       {card.sentence !== null && (
         <Section title="Where you met it">

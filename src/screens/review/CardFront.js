@@ -1,91 +1,64 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Headword } from '../../components/japanese/Headword.js';
-import { Picture } from '../../components/japanese/Picture.js';
-import { Sentence } from '../../components/japanese/Sentence.js';
 import { AppText } from '../../components/ui/AppText.js';
-import { Button } from '../../components/ui/Button.js';
 import { Panel } from '../../components/ui/Panel.js';
-import { useSettings } from '../../context/store/storeHooks.js';
+import { Page } from '../../components/ui/Screen.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { lookalikeHint } from '../../core/dictionary/lookalikeHint.js';
-import { sentenceToAskIn } from '../../core/grammar/particles.js';
-import { romanize } from '../../core/text/romanize.js';
-import { romanizeSentence } from '../../core/text/romanizeSentence.js';
 import { GapFront } from './GapFront.js';
+import { ListenFront } from './ListenFront.js';
+import { ReadFront } from './ReadFront.js';
+import { RecallFront } from './RecallFront.js';
+import { WriteFront } from './WriteFront.js';
 
 /** @import { ShownCard } from '../../context/review/reviewSlice.js' */
 
-/** A particle's card shows it in the course's sentence, unless it teaches another sense. @param {ShownCard} shown */
-const sentenceOf = ({ card, subject }) =>
-  subject?.kind === 'word' && card.sense === null ? sentenceToAskIn(subject.word) : null;
+const FRONTS = { recognise: ReadFront, recall: RecallFront, listen: ListenFront };
 
-/** What the card asks. @param {ShownCard} props */
-function Prompt({ card, subject }) {
-  if (subject?.kind === 'grammar') return <GapFront point={subject.point} reps={card.reps} />;
-  const sentence = sentenceOf({ card, subject });
-  if (!sentence) return <Headword text={(subject ?? card).headword} />;
-  return (
-    <View style={styles.centered}>
-      <Sentence segments={sentence.segments} variant="listWord" />
-      <AppText color="muted" centered>
-        What does {subject?.headword} do here?
-      </AppText>
-    </View>
-  );
+/** What the learner is to do before they turn the card. @param {ShownCard} shown */
+export function taskOf({ card, subject }) {
+  if (subject?.kind === 'grammar') return 'Recall what fills the gap first.';
+  return {
+    recognise: 'Recall its reading and meaning first.',
+    recall: 'Say or type it in Japanese first.',
+    listen: 'Listen, and recall its meaning first.',
+    write: 'Write the kanji first.',
+  }[card.way];
 }
 
-/** The lines of the hint for a beginner; none where it would give nothing. @param {ShownCard} shown */
-function readingHint({ card, subject }) {
-  if (card.kind === 'kanji' || card.kind === 'grammar' || card.reading === '') return [];
-  const sentence = sentenceOf({ card, subject });
-  if (sentence) return [romanizeSentence(sentence.words)];
-  const { headword, reading } = subject ?? card;
-  const romaji =
-    subject?.kind === 'phrase'
-      ? romanizeSentence(subject.phrase.example.words)
-      : romanize(reading, subject?.kind === 'word' ? subject.word : undefined);
-  return reading === headword ? [romaji] : [reading, romaji];
-}
-
-/** @param {ShownCard} props */
-export function CardFront({ card, subject }) {
-  const { showRomaji, pictureOnFront } = useSettings();
-  const [isHinted, setHinted] = useState(false);
-  const word = subject?.kind === 'word' ? subject.word : null;
-  const picture = pictureOnFront && card.sense === null && word?.course?.picture;
-  const hint = showRomaji ? readingHint({ card, subject }) : [];
-  const lines = [
-    word && !sentenceOf({ card, subject }) ? lookalikeHint(word) : null,
-    ...(isHinted ? hint : []),
-  ].filter(Boolean);
+/** @param {ShownCard} shown */
+export function CardFront(shown) {
+  const { card, subject } = shown;
+  // A page that scrolled would take the pen's strokes.
+  if (card.way === 'write') return <WriteFront {...shown} />;
+  const Front = FRONTS[card.way];
   return (
-    <Panel style={styles.front}>
-      {card.kind === 'kanji' && (
-        <AppText variant="small" color="muted" bold centered>
-          Kanji
-        </AppText>
-      )}
-      {picture && <Picture svg={picture} label="A picture of its meaning" />}
-      <Prompt card={card} subject={subject} />
-      {lines.map((line) => (
-        <AppText key={line} color="muted" centered>
-          {line}
-        </AppText>
-      ))}
-      {card.state === 'new' && (
-        <AppText variant="small" color="vermilion" bold centered>
-          New card
-        </AppText>
-      )}
-      {hint.length > 0 && !isHinted && (
-        <Button kind="plain" label="Hint: reading" onPress={() => setHinted(true)} />
-      )}
-    </Panel>
+    <Page>
+      <Panel style={styles.front}>
+        <View style={styles.labels}>
+          {card.kind === 'kanji' && (
+            <AppText variant="small" color="muted" bold>
+              Kanji
+            </AppText>
+          )}
+          {card.state === 'new' && (
+            <AppText variant="small" color="vermilion" bold>
+              New card
+            </AppText>
+          )}
+        </View>
+        <View style={styles.body}>
+          {subject?.kind === 'grammar' ? (
+            <GapFront point={subject.point} reps={card.reps} />
+          ) : (
+            <Front {...shown} />
+          )}
+        </View>
+      </Panel>
+    </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  front: { flexGrow: 1, justifyContent: 'center' },
-  centered: { alignItems: 'center', gap: SPACE.sm },
+  front: { flexGrow: 1, gap: 0 },
+  labels: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.md },
+  body: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm },
 });

@@ -7,31 +7,32 @@ import { GRADE_ROW_HEIGHT, GradeButtons, GRADES, MAX_GRADE_SCALE } from './Grade
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { useKeys } from '../../context/host/useKeys.js';
+import { useAutoSpeech } from '../../context/speech/useAutoSpeech.js';
+import { spokenOfCard } from '../../core/review/cardContent.js';
 import { AttemptLine } from './AttemptLine.js';
 import { CardBack } from './CardBack.js';
-import { CardFront } from './CardFront.js';
-import { useGapAttempt } from './useGapAttempt.js';
+import { CardFront, taskOf } from './CardFront.js';
+import { typedThingOf, useTypedAttempt } from './useTypedAttempt.js';
 
 /**
  * The frame of a card. "Show" stands above where the grades will be, so that a quick learner's next
  * tap is never taken for half of a double tap.
  * @param {object} props
- * @param {import('../../core/review/card.js').Card} props.card
- * @param {import('../../core/subject.js').Subject | null} props.subject
+ * @param {import('../../context/review/reviewSlice.js').ShownCard} props.shown
  * @param {React.ReactNode} props.action
  * @param {(grade: import('../../core/review/schedule.js').Grade) => void} props.onGrade
- * @param {boolean} props.isTyping Whether the last gap was typed, so that the next is ready for it.
+ * @param {boolean} props.isTyping Whether the last answer was typed, so that the next is ready for it.
  * @param {(isTyping: boolean) => void} props.onTyping
  */
-export function Flashcard({ card, subject, action, onGrade, isTyping, onTyping }) {
+export function Flashcard({ shown, action, onGrade, isTyping, onTyping }) {
   const [isShown, setShown] = useState(false);
-  const Side = isShown ? CardBack : CardFront;
-  const hasGap = subject?.kind === 'grammar';
-  const { text, setText, attempt, check } = useGapAttempt({ card, subject });
+  const thing = typedThingOf(shown);
+  const { text, setText, attempt, check } = useTypedAttempt(shown);
+  useAutoSpeech(isShown ? spokenOfCard(shown) : '');
   async function show() {
     if (isShown) return;
-    if (hasGap) onTyping(text !== '');
-    if (!hasGap || (await check())) setShown(true);
+    if (thing) onTyping(text !== '');
+    if (!thing || (await check())) setShown(true);
   }
   const gradeKeys = GRADES.map(({ grade }) => [grade, () => isShown && onGrade(grade)]);
   useKeys({ ' ': show, ...Object.fromEntries(gradeKeys) });
@@ -45,7 +46,7 @@ export function Flashcard({ card, subject, action, onGrade, isTyping, onTyping }
           </AppText>
         ) : (
           <View style={styles.row}>
-            {hasGap && (
+            {thing && (
               <AnswerField
                 label="Type it, if you like"
                 autoFocus={isTyping}
@@ -58,13 +59,13 @@ export function Flashcard({ card, subject, action, onGrade, isTyping, onTyping }
             <Button
               label={text.trim() ? 'Check' : 'Show'}
               onPress={show}
-              style={!hasGap && styles.fill}
+              style={!thing && styles.fill}
             />
           </View>
         )}
       </View>
       {isShown ? (
-        <GradeButtons card={card} onGrade={onGrade} />
+        <GradeButtons card={shown.card} onGrade={onGrade} />
       ) : (
         <View style={styles.prompt}>
           <AppText
@@ -76,8 +77,8 @@ export function Flashcard({ card, subject, action, onGrade, isTyping, onTyping }
             maxScale={MAX_GRADE_SCALE}
           >
             {attempt
-              ? 'That is right too, but this card wants another pattern. Try again.'
-              : `Recall ${hasGap ? 'what fills the gap' : 'its reading and meaning'} first.`}
+              ? `That is right too, but this card wants another ${thing}. Try again.`
+              : taskOf(shown)}
           </AppText>
         </View>
       )}
@@ -85,10 +86,14 @@ export function Flashcard({ card, subject, action, onGrade, isTyping, onTyping }
   );
   return (
     <Screen title="Review" action={action} footer={footer}>
-      <Page key={String(isShown)}>
-        {isShown && attempt && <AttemptLine {...attempt} />}
-        <Side card={card} subject={subject} />
-      </Page>
+      {isShown ? (
+        <Page>
+          {attempt && thing && <AttemptLine {...attempt} thing={thing} />}
+          <CardBack {...shown} />
+        </Page>
+      ) : (
+        <CardFront {...shown} />
+      )}
     </Screen>
   );
 }

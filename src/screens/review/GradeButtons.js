@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useQueueCounts } from '../../context/store/storeHooks.js';
+import { useQueueCounts, useSettings } from '../../context/store/storeHooks.js';
 import { RADIUS, SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { countOf } from '../../core/text/wording.js';
 import { AGAIN, EASY, GOOD, HARD, RELEARN_MINUTES } from '../../core/review/schedule.js';
-import { applyGrade } from '../../core/review/scheduler.js';
+import { applyGrade, schedulerOf } from '../../core/review/scheduler.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Tappable } from '../../components/ui/Tappable.js';
 
@@ -28,10 +28,11 @@ export const MAX_GRADE_SCALE = 1.4;
 export function GradeButtons({ card, onGrade }) {
   const { colors } = useTheme();
   const { now } = useQueueCounts();
+  const scheduler = schedulerOf(useSettings());
   return (
     <View style={styles.row}>
       {GRADES.map(({ grade, name, color }) => {
-        const days = applyGrade(card, grade, now).intervalDays;
+        const days = applyGrade(card, grade, now, scheduler).intervalDays;
         return (
           <Tappable
             key={grade}

@@ -12,8 +12,11 @@ import {
   openReview,
   undoGrade,
 } from '../../context/review/reviewActions.js';
+import { goalSet } from '../../context/review/reviewSlice.js';
 import { useAppDispatch, useAppSelector, useQueueCounts } from '../../context/store/storeHooks.js';
+import { BACKLOG } from '../../core/review/backlog.js';
 import { cardsReady } from '../../core/review/queue.js';
+import { CatchUp } from './CatchUp.js';
 import { Flashcard } from './Flashcard.js';
 import { Summary } from './Summary.js';
 
@@ -24,6 +27,8 @@ export function ReviewScreen({ navigation }) {
   const current = useAppSelector(({ review }) => review.current);
   const turn = useAppSelector(({ review }) => review.turn);
   const canUndo = useAppSelector(({ review }) => review.lastGrade !== null);
+  const done = useAppSelector(({ review }) => review.tally.correct);
+  const goal = useAppSelector(({ review }) => review.goal);
   const [isTyping, setTyping] = useState(false);
 
   // Not its focus: a look at a word does not end the sitting.
@@ -43,7 +48,9 @@ export function ReviewScreen({ navigation }) {
     />
   );
   const openDeck = () => navigation.navigate('Deck');
-  if (!current) {
+  const left = Math.min(cardsReady(counts), (goal ?? Infinity) - done);
+  const offersPart = goal === null ? counts.due >= BACKLOG : left <= 0 && counts.due > 0;
+  if (!current || offersPart) {
     return (
       <Screen
         title="Review"
@@ -54,20 +61,30 @@ export function ReviewScreen({ navigation }) {
           </>
         }
       >
-        <Summary onOpenLesson={(id) => navigation.navigate('Lesson', { id })} />
+        {offersPart ? (
+          <CatchUp
+            done={goal === null ? 0 : done}
+            onBegin={(size) => dispatch(goalSet(done + size))}
+          />
+        ) : (
+          <Summary
+            onOpenLesson={(id) => navigation.navigate('Lesson', { id })}
+            onListen={() => navigation.navigate('Listen')}
+          />
+        )}
       </Screen>
     );
   }
   return (
     <Flashcard
       key={`${turn} ${current.card.id}`}
-      {...current}
+      shown={current}
       isTyping={isTyping}
       onTyping={setTyping}
       action={
         <>
           <AppText variant="small" color="muted" maxScale={1.5}>
-            {cardsReady(counts)} left
+            {left > 0 ? left : cardsReady(counts)} left
           </AppText>
           {undo}
           <IconButton label="Deck" icon={Library} onPress={openDeck} />

@@ -1,3 +1,4 @@
+import Headphones from 'lucide-react-native/icons/headphones';
 import { AccuracyChart } from './AccuracyChart.js';
 import { Button } from '../../components/ui/Button.js';
 import { Figures } from '../../components/ui/Figures.js';
@@ -16,9 +17,9 @@ import { isDeckEmpty } from '../../core/review/queue.js';
 
 /**
  * What Review shows when there is no card to show.
- * @param {{ onOpenLesson: (lessonId: string) => void }} props
+ * @param {{ onOpenLesson: (lessonId: string) => void, onListen: () => void }} props
  */
-export function Summary({ onOpenLesson }) {
+export function Summary({ onOpenLesson, onListen }) {
   const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const tally = useAppSelector((state) => state.review.tally);
@@ -60,6 +61,9 @@ export function Summary({ onOpenLesson }) {
             ]}
           />
         </Panel>
+      )}
+      {Boolean(days?.at(-1)?.reviews) && (
+        <Button kind="plain" icon={Headphones} label="Listen to today’s cards" onPress={onListen} />
       )}
       {days && !isEmpty && (
         <Section title={`Accuracy, last ${CHART_DAYS} days`}>
