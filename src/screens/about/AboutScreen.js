@@ -10,6 +10,7 @@ import { useContentInfo } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { countOf } from '../../core/text/wording.js';
 import { CREDITS, TUBELEX_NOTICE } from './credits.js';
+import { OPEN_JTALK_NOTICE } from './openJtalkNotice.js';
 
 /** @param {import('../../navigations/routes.js').StackProps<'About'>} props */
 export function AboutScreen({ navigation }) {
@@ -39,6 +40,9 @@ export function AboutScreen({ navigation }) {
         ))}
         <AppText variant="caption" color="muted">
           {TUBELEX_NOTICE}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {OPEN_JTALK_NOTICE}
         </AppText>
       </Page>
     </Screen>

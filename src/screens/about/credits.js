@@ -71,6 +71,11 @@ export const CREDITS = [
     text: 'From TUBELEX, under the licence below.',
     links: [{ label: 'TUBELEX', url: 'https://github.com/naist-nlp/tubelex' }],
   },
+  {
+    title: 'Names and pitch accent',
+    text: 'From the dictionary of Open JTalk, by the Nara Institute of Science and Technology, the UniDic Consortium and the Nagoya Institute of Technology, under the licences below.',
+    links: [{ label: 'Open JTalk', url: 'https://open-jtalk.sourceforge.net' }],
+  },
 ];
 
 /** Its licence asks for these words to go with every copy. */
