@@ -7,9 +7,7 @@ import { tallyAnswer } from './answerTally.js';
  */
 
 const FINISHED = `SELECT id, track, question_count AS count, timed, finished_at AS finishedAt, score,
-  CASE WHEN track = 'JFT' AND NOT EXISTS (SELECT 1 FROM test_answer WHERE attempt_id = test_attempt.id AND type = 'listening')
-    THEN '["Listening"]' END AS leftOut
-  FROM test_attempt WHERE finished_at IS NOT NULL`;
+  left_out AS leftOut FROM test_attempt WHERE finished_at IS NOT NULL`;
 
 /** @param {any} row @returns {Attempt} */
 const toAttempt = (row) => ({ ...row, leftOut: JSON.parse(row.leftOut ?? '[]') });
@@ -58,8 +56,16 @@ export async function finishAttempt(db, id, answers, now) {
   }
   return db.batch([
     [
-      'UPDATE test_attempt SET finished_at = ?, score = ?, passed = ?, question_count = ? WHERE id = ?',
-      [now, score, Number(passed), answers.length, id],
+      `UPDATE test_attempt SET finished_at = ?, score = ?, passed = ?, question_count = ?, left_out = ?
+        WHERE id = ?`,
+      [
+        now,
+        score,
+        Number(passed),
+        answers.length,
+        leftOut.length ? JSON.stringify(leftOut) : null,
+        id,
+      ],
     ],
     ...answers.flatMap(save),
   ]);
