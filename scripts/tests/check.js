@@ -5,7 +5,7 @@ import { TRACKS } from '../../src/core/lessons/tracks.js';
 import { seededRandom } from '../chance/seededRandom.js';
 import { allEntries, openDictionary } from '../search/openDictionary.js';
 import { guessersScores } from './guessers.js';
-import { faultFinder } from './testFaults.js';
+import { faultFinder, hardKanjiFinder } from './testFaults.js';
 
 const TESTS_A_TRACK = 100;
 const COUNT = 40;
@@ -13,6 +13,7 @@ const MOST_PERCENT_BY_GUESSING = 30;
 
 const db = await openDictionary();
 const faultsIn = faultFinder(await allEntries(db));
+const hardKanjiIn = hardKanjiFinder(await db.query('SELECT code, level FROM kanji'));
 
 for (const [seed, track] of TRACKS.entries()) {
   const random = seededRandom(seed);
@@ -23,6 +24,7 @@ for (const [seed, track] of TRACKS.entries()) {
   const scores = Object.entries(guessersScores(tests.flat()));
   const faults = [
     ..._.uniq(tests.flatMap(faultsIn)),
+    ...hardKanjiIn(tests.flat(), track === 'JFT' ? 'N4' : track),
     ...scores.flatMap(([name, percent]) =>
       percent > MOST_PERCENT_BY_GUESSING ? `always choosing the ${name} scores too well` : [],
     ),

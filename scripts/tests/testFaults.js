@@ -1,7 +1,9 @@
 /** @import { Entry } from '../../src/core/dictionary/entry.js' */
 /** @import { Question } from '../../src/core/tests/question.js' */
 import _ from 'lodash';
+import { LEVELS } from '../../src/core/levels.js';
 import { OPTION_COUNT } from '../../src/core/tests/question.js';
+import { kanjiIn } from '../../src/core/text/japanese.js';
 import { toHiragana } from '../../src/core/text/kana.js';
 
 /** @param {Entry} entry */
@@ -69,3 +71,20 @@ export function faultFinder(entries) {
     return [...repeats, ...questions.flatMap(questionFaults)];
   };
 }
+
+/**
+ * Makes a check that the questions on words show no kanji above a level.
+ * @param {{ code: number, level: string | null }[]} kanji
+ * @returns {(questions: Question[], level: (typeof LEVELS)[number]) => string[]}
+ */
+export const hardKanjiFinder = (kanji) => (questions, level) => {
+  const allowed = /** @type {unknown[]} */ (LEVELS.slice(0, LEVELS.indexOf(level) + 1));
+  const known = kanji.filter((one) => allowed.includes(one.level));
+  const shown = questions
+    .filter(({ item }) => item?.kind === 'word')
+    .flatMap(({ prompt, options }) => [prompt.word ?? '', ...options]);
+  return _.difference(
+    kanjiIn(shown.join('')),
+    known.map(({ code }) => String.fromCodePoint(code)),
+  ).map((hard) => `${hard} is above ${level}`);
+};

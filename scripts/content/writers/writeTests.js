@@ -48,19 +48,19 @@ export function writeTests(db, content) {
     pictureFoilChooser(words, rules),
   ]);
   const jftLessons = new Set(course.jftLessonIds);
-  const asked = words
-    .map((word) => ({
-      ...word,
-      sets: _.compact(_.times(SETS_OF_FOILS[kind], () => wordFoils(word))),
-      reads: word.hasHardKanji ? null : readingFoils(word),
-      depicts: jftLessons.has(word.lesson) ? pictureFoils(word) : null,
-    }))
-    .filter(({ sets }) => sets.length);
+  const prepared = words.map((word) => ({
+    ...word,
+    sets: _.compact(_.times(SETS_OF_FOILS[kind], () => wordFoils(word))),
+    reads: word.hasHardKanji ? null : readingFoils(word),
+    depicts: jftLessons.has(word.lesson) ? pictureFoils(word) : null,
+  }));
+  // A word with too few wrong options is never asked, but can still be one.
+  const asked = prepared.filter(({ sets }) => sets.length);
   writeTable(
     db,
     'test_word',
     '(entry_id INTEGER PRIMARY KEY, foils TEXT, readings TEXT, picture_foils TEXT, in_kana INTEGER)',
-    asked.map(({ id, sets, reads, depicts, hasHardKanji }) => [
+    prepared.map(({ id, sets, reads, depicts, hasHardKanji }) => [
       id,
       sets.map(idsOf).join(SET_BREAK),
       reads && reads.join(' '),

@@ -34,7 +34,7 @@ export async function getPools(db, track) {
  */
 export async function getWordMaterial(db, keys) {
   const select = `SELECT entry_id, foils, readings, picture_foils, spoken
-    FROM test_word LEFT JOIN homograph USING (entry_id) WHERE entry_id`;
+    FROM test_word LEFT JOIN homograph USING (entry_id) WHERE foils <> '' AND entry_id`;
   const rows = await selectIn(db, select, keys.map(Number));
   return Object.fromEntries(
     rows.map((row) => [
