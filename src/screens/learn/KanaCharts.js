@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: SPACE.md,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
