@@ -93,6 +93,7 @@ test('a backup made with unreadable settings leaves good ones alone', async ({
   await page.goto(`${site.url}?backup`);
   await learner.sees('a backup may hold only your cards and progress');
   const saved = await download(learner, 'Save a backup');
+  await learner.press('Yes, I have it');
   await learner.sees('Backup saved with your cards and progress only');
 
   await choose(learner, { buffer: FIXTURE });
@@ -198,6 +199,14 @@ test('while it is refused Home says so, until a backup, and again when that is o
 
   await setClock(page, '2031-03-01T12:00');
   await download(learner, 'Save a backup');
+  await learner.sees('Was the backup saved?');
+  await page.reload();
+  await learner.sees(AT_RISK);
+  await download(learner, 'Save a backup');
+  await learner.press('No');
+  await learner.sees(AT_RISK);
+  await download(learner, 'Save a backup');
+  await learner.press('Yes, I have it');
   await learner.sees('Backup saved.');
   await setClock(page, '2031-03-07T12:00');
   await learner.sees('Friday, 7 March');

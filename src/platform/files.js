@@ -12,6 +12,9 @@ import { fromByteArray, toByteArray } from 'base64-js';
 /** A large file in one piece would hold up the screen, and could exhaust Android's memory. */
 const PIECE_BYTES = 512 * 1024;
 
+/** Whether `saveFile` knows that the file was kept. */
+export const seesSaveEnd = /** @type {boolean} */ (true);
+
 /** @param {unknown} error */
 function nullIfCancelled(error) {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

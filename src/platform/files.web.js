@@ -21,6 +21,8 @@ export async function openFile(maxBytes) {
   return { name, size, bytes: size > maxBytes ? null : new Uint8Array(await file.arrayBuffer()) };
 }
 
+export const seesSaveEnd = /** @type {boolean} */ (false);
+
 /**
  * A download. The browser does not tell whether it was kept.
  * @param {{ name: string, type: string, bytes: Uint8Array<ArrayBuffer> }} file

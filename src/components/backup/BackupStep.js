@@ -1,9 +1,12 @@
+import { backupMoved } from '../../context/backup/backupSlice.js';
 import { dismissBackup } from '../../context/backup/openBackup.js';
 import { restoreBackup } from '../../context/backup/restoreActions.js';
+import { confirmBackup } from '../../context/backup/saveBackup.js';
 import { useAppDispatch, useAppSelector } from '../../context/store/storeHooks.js';
 import { dateAndTime, earlierData } from '../../core/backup/wording.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
+import { ButtonRow } from '../ui/ButtonRow.js';
 import { Panel } from '../ui/Panel.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { HoldingsTable } from './HoldingsTable.js';
@@ -50,6 +53,29 @@ function Question({ offer, stored }) {
   );
 }
 
+/** @param {{ savedAt: number }} props */
+function DownloadQuestion({ savedAt }) {
+  const dispatch = useAppDispatch();
+  return (
+    <Panel>
+      <AppText role="heading" aria-level={2} aria-live="polite" variant="heading">
+        Was the backup saved?
+      </AppText>
+      <AppText variant="small" color="muted">
+        The browser does not tell the app. Look for the file among your downloads.
+      </AppText>
+      <ButtonRow>
+        <Button
+          kind="secondary"
+          label="No"
+          onPress={() => dispatch(backupMoved({ step: 'idle' }))}
+        />
+        <Button label="Yes, I have it" onPress={() => dispatch(confirmBackup(savedAt))} />
+      </ButtonRow>
+    </Panel>
+  );
+}
+
 /**
  * Where a save or a restore has got to, if one has begun.
  * @param {{ stored?: StoredData }} props Left out where the learner's file cannot be read.
@@ -58,6 +84,7 @@ export function BackupStep({ stored }) {
   const backup = useAppSelector((state) => state.backup);
   if (backup.step === 'idle') return null;
   if (backup.step === 'asking') return <Question offer={backup.offer} stored={stored} />;
+  if (backup.step === 'downloaded') return <DownloadQuestion savedAt={backup.savedAt} />;
   if (backup.step === 'refused') {
     return (
       <Panel role="alert">

@@ -13,6 +13,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * It is in the store, so that leaving the screen neither loses a step nor lets a second one begin.
  * @typedef {{ step: 'idle' }
  *   | { step: 'saving' | 'reading', progress: number }
+ *   | { step: 'downloaded', savedAt: number }
  *   | { step: 'refused', fileName: string, reason: string }
  *   | { step: 'asking', offer: Offer }} BackupState
  */
@@ -30,4 +31,4 @@ export const { backupMoved } = slice.actions;
 export const backupReducer = slice.reducer;
 
 /** @param {BackupState} state */
-export const isFree = ({ step }) => step === 'idle' || step === 'refused';
+export const isFree = ({ step }) => ['idle', 'refused', 'downloaded'].includes(step);
