@@ -1,8 +1,9 @@
 import { logError } from './log.js';
+import { areFilesForbidden } from './privateWindow.web.js';
 
-/** @type {{ mayBeErased: boolean, install: 'offered' | 'byMenu' | 'done' }} */
+/** @type {import('./lastingStorage.js').StorageState} */
 let state = {
-  mayBeErased: false,
+  risk: null,
   install: matchMedia('(display-mode: standalone)').matches ? 'done' : 'byMenu',
 };
 const changes = new EventTarget();
@@ -19,10 +20,11 @@ function update(change) {
 /** @param {'persisted' | 'persist'} method */
 async function learnFrom(method) {
   try {
-    update({ mayBeErased: !(await navigator.storage[method]()) });
+    if (await areFilesForbidden()) update({ risk: 'privateWindow' });
+    else update({ risk: (await navigator.storage[method]()) ? null : 'eviction' });
   } catch (error) {
     logError('asking about lasting storage', error);
-    update({ mayBeErased: true });
+    update({ risk: 'eviction' });
   }
 }
 

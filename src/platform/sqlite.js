@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import memoize from 'lodash/memoize.js';
 import SQLite from 'react-native-sqlite-storage';
 import manifest from '../../build/content.json';
+import { takeIntoUse } from './cloudBackup.js';
 
 /** @import { DatabaseParams, SQLiteDatabase } from 'react-native-sqlite-storage' */
 /** @import { Database, SqlValue, Statement } from '../data/database.js' */
@@ -45,10 +46,16 @@ export const discardContent = () => discard({ name: CONTENT_FILE });
  * Opens or creates a learner file where the system's backup includes it.
  * @param {string} fileName
  */
-export const openLearner = (fileName) => open({ name: fileName, location: 'Library' });
+export async function openLearner(fileName) {
+  await takeIntoUse(fileName);
+  return open({ name: fileName, location: 'Library' });
+}
 
 /** @param {string} fileName */
-export const discardLearner = (fileName) => discard({ name: fileName, location: 'Library' });
+export async function discardLearner(fileName) {
+  await takeIntoUse(fileName);
+  await discard({ name: fileName, location: 'Library' });
+}
 
 /** Opens, in memory, a copy of the learner file that was last asked for. Only a browser can. */
 export const openLearnerCopy = /** @type {(() => Promise<Database>) | null} */ (null);

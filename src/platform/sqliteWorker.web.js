@@ -1,5 +1,6 @@
 // SQLite runs here because only a worker may hold files in the browser's private file system.
 import initSqlite from '@sqlite.org/sqlite-wasm';
+import { areFilesForbidden } from './privateWindow.web.js';
 import { run } from './sqliteStatements.web.js';
 
 /**
@@ -18,6 +19,9 @@ const SPARE_FILES = 6;
 
 /** @type {Sqlite3Static} */
 let sqlite;
+
+/** In a private window there is no pool, and everything lives in memory for as long as the page. */
+let hasNoFiles = false;
 
 /** @type {Map<string, Connection>} */
 const connections = new Map();
@@ -57,6 +61,12 @@ function connect(pool, file, flags) {
 }
 
 /** @param {string} file */
+function disconnect(file) {
+  connections.get(file)?.close();
+  connections.delete(file);
+}
+
+/** @param {string} file */
 function connectionTo(file) {
   const connection = connections.get(file);
   if (!connection) throw new Error(`${file} is not open.`);
@@ -76,7 +86,7 @@ const unpackAll = async (parts) =>
 /** @param {string} file @param {Uint8Array | undefined} bytes None for an empty database. */
 function connectInMemory(file, bytes) {
   const { oo1, capi, wasm } = sqlite;
-  commands.close({ file });
+  disconnect(file);
   const connection = new oo1.DB();
   connections.set(file, connection);
   if (!bytes?.length) return;
@@ -107,6 +117,7 @@ async function store(file, parts, onProgress) {
 
 /** Where storage is too full for there to be a pool, there are none. */
 async function storedFiles() {
+  if (hasNoFiles) return [];
   try {
     return (await getPool()).getFileNames();
   } catch (error) {
@@ -118,6 +129,7 @@ async function storedFiles() {
 const commands = {
   /** @param {{ parts: Blob[] }} engine */
   async start({ parts }) {
+    hasNoFiles = await areFilesForbidden();
     const module = await WebAssembly.compile(await unpackAll(parts));
     /** @param {WebAssembly.Imports} imports @param {Function} done */
     const instantiateWasm = async (imports, done) =>
@@ -143,6 +155,7 @@ const commands = {
    * @returns {Promise<string | undefined>} Why it could not be stored.
    */
   async openContent({ file, parts }, onProgress) {
+    if (hasNoFiles) return void connectInMemory(file, await unpackAll(parts));
     try {
       await store(file, parts, onProgress);
     } catch (error) {
@@ -165,6 +178,7 @@ const commands = {
 
   /** @param {{ file: string }} args */
   async openLearner({ file }) {
+    if (hasNoFiles) return void (connections.has(file) || connectInMemory(file, undefined));
     const pool = await getPool();
     const setAside = pool
       .getFileNames()
@@ -175,13 +189,14 @@ const commands = {
 
   /** @param {{ file: string }} args */
   close({ file }) {
-    connections.get(file)?.close();
-    connections.delete(file);
+    // A restore closes a learner file and opens it again, and one in memory would be gone.
+    if (!hasNoFiles || !file.startsWith('/learner')) disconnect(file);
   },
 
   /** @param {{ file: string }} args */
   async discard({ file }) {
-    commands.close({ file });
+    disconnect(file);
+    if (hasNoFiles) return;
     const pool = await getPool();
     for (const name of [file, `${file}-journal`]) pool.unlink(name);
   },

@@ -18,7 +18,7 @@ import { useAppDispatch, useAppSelector } from '../context/store/storeHooks.js';
 const PROBLEMS = {
   storage: {
     title: 'The app has nowhere to store its data',
-    text: 'It needs this browser’s storage for the dictionary and your cards.',
+    text: 'It needs this browser’s storage for the dictionary and your cards. Leave any private window, or allow this site to store data.',
   },
   content: {
     title: 'The dictionary could not be set up',

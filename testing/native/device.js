@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, mkdtempSync } from 'node:fs';
+import { copyFileSync, mkdirSync, mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
@@ -37,6 +37,7 @@ export const device = {
     fileDialogs.reset();
     notifications.reset();
     disk = new Disk(mkdtempSync(join(tmpdir(), 'kotoba-device-')));
+    fileDialogs.databases = disk.path('databases');
     speaker = new Speaker([ENGLISH_VOICE, JAPANESE_VOICE]);
     for (const folder of Object.values(device.folders)) mkdirSync(folder, { recursive: true });
     copyFileSync(STARTER, join(device.folders.package, 'content.db'));
@@ -63,6 +64,12 @@ export const device = {
       learner: disk.path(SYSTEMS[Platform.OS].learnerFolder),
     };
   },
+
+  /** A learner file that is no longer in use. Android keeps those out of its backed-up folder. */
+  setAsideFile: (name) =>
+    Platform.OS === 'android'
+      ? fileDialogs.ownFile(name)
+      : readFileSync(join(device.folders.learner, name)),
 
   setStorageFull(full) {
     disk.full = full;

@@ -1,9 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { basename, dirname } from 'node:path';
 import { Platform } from 'react-native';
 import { rejection } from './bridge.js';
 
 const CACHE = '/app data/Caches';
 const DOCUMENTS = '/app data/Documents';
+const DATABASES = '/app data/databases';
 
 /** The modes in which the patched library tries to open the file that it saves to, in their order. */
 const WRITE_MODES = readFileSync('patches/@react-native-documents+picker+12.1.0.patch', 'utf8')
@@ -24,12 +26,17 @@ const fresh = () => ({
   saved: [],
   /** The app's own files and what it was allowed to read, by path or content URI. */
   readable: new Map(),
+  /** The real folder that stands for Android's `databases`, since SQLite needs real files. */
+  databases: '',
 });
 
 /** The learner's part in the system's file dialogs. Text is stored as UTF-8. */
 export const fileDialogs = {
   ...fresh(),
   reset: () => Object.assign(fileDialogs, fresh()),
+
+  /** A file in the app's own folder for documents. */
+  ownFile: (name) => fileDialogs.readable.get(`${DOCUMENTS}/${name}`),
 
   choose(name, contents, { size = Buffer.byteLength(contents) } = {}) {
     fileDialogs.choice = { name, size, bytes: Buffer.from(contents) };
@@ -90,9 +97,33 @@ export const documentPickerModule = {
 
 const write = (path, ...parts) => void fileDialogs.readable.set(path, Buffer.concat(parts));
 
+const onDisk = (path) =>
+  path.startsWith(DATABASES) && path.replace(DATABASES, fileDialogs.databases);
+
+function listFolder(folder) {
+  const real = onDisk(folder);
+  const sizes = real
+    ? readdirSync(real).map((name) => [`${folder}/${name}`, statSync(`${real}/${name}`).size])
+    : [...fileDialogs.readable].map(([path, bytes]) => [path, bytes.length]);
+  return sizes
+    .filter(([path]) => dirname(path) === folder)
+    .map(([path, size]) => ({ path, size, name: basename(path), mtime: 0, type: 0 }));
+}
+
+function moveFile(from, to) {
+  const bytes = onDisk(from) ? readFileSync(onDisk(from)) : read(from);
+  if (onDisk(to)) writeFileSync(onDisk(to), bytes);
+  else write(to, bytes);
+  if (onDisk(from)) rmSync(onDisk(from));
+  else fileDialogs.readable.delete(from);
+}
+
 export const fileSystemModule = {
   getConstants: () => ({ CachesDirectoryPath: CACHE, DocumentDirectoryPath: DOCUMENTS }),
-  exists: async (path) => fileDialogs.readable.has(path),
+  exists: async (path) =>
+    onDisk(path) ? existsSync(onDisk(path)) : path === DOCUMENTS || fileDialogs.readable.has(path),
+  readDir: async (folder) => listFolder(folder),
+  moveFile: async (from, to) => moveFile(from, to),
   readFile: async (path) => read(path).toString('base64'),
   stat: async (path) => ({ size: read(path).length }),
   read: async (path, length, at) => read(path).toString('base64', at, at + length),

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import zipObject from 'lodash/zipObject.js';
 import { asOneTable, dump } from '../../../testing/learnerFile.js';
 import { travelTo } from '../../../testing/localTime.js';
@@ -28,7 +28,12 @@ const everything = async (app) => ({
 });
 
 const learnerFiles = () =>
-  readdirSync(device.folders.learner).filter((name) => /^learner.*db$/.test(name));
+  [
+    ...readdirSync(device.folders.learner),
+    ...[...fileDialogs.readable.keys()].map((path) => basename(path)),
+  ]
+    .filter((name) => /^learner.*db$/.test(name))
+    .sort();
 
 function open(app, contents = FIXTURE, options) {
   fileDialogs.choose('backup.jsonl', contents, options);
@@ -179,7 +184,7 @@ describe.each([
     expect([app.state.launch.phase, app.counts.due]).toEqual(['ready', 2]);
     await restore(app);
     await restore(app);
-    expect(readFileSync(path).equals(damaged)).toBe(true);
+    expect(device.setAsideFile('learner.db').equals(damaged)).toBe(true);
   });
 });
 

@@ -4,7 +4,11 @@ import { writeValue } from '../../platform/storage';
 import { notify } from '../host/notices.js';
 import { launch } from '../launch/launchActions.js';
 import { launchMoved } from '../launch/launchSlice.js';
-import { openLearnerDatabase } from '../launch/learnerDatabase.js';
+import {
+  backUpOnlyCurrentFile,
+  openLearnerDatabase,
+  readPlacesAtHand,
+} from '../launch/learnerDatabase.js';
 import { readPlaces, writePlaces } from '../launch/learnerPlaces.js';
 import { recount } from '../review/recount.js';
 import { sittingRestarted } from '../review/reviewSlice.js';
@@ -28,6 +32,7 @@ const reopen =
       dispatch(launchMoved({ phase: 'failed', problem: 'learnerDamaged', detail: message })),
     );
     await before.close();
+    await backUpOnlyCurrentFile();
     await dispatch(loadSettings());
     dispatch(sittingRestarted(Date.now()));
     await dispatch(recount());
@@ -76,7 +81,7 @@ export const restoreBackup = () =>
 /** Swaps the data in use with what it replaced, so that this can be taken back too. */
 export const bringBackReplaced = () =>
   saveChange(TOPICS, async (dispatch) => {
-    const { replaced } = await readPlaces();
+    const { replaced } = await readPlacesAtHand();
     if (!replaced) return;
     await dispatch(switchTo(replaced));
     notify('Your earlier data is back.');

@@ -14,7 +14,7 @@ export const useStorageState = () => useSyncExternalStore(watchStorageState, get
 export const install = () => installApp().catch((error) => reportError('install the app', error));
 
 /**
- * Whether there is progress that the browser may erase. It asks the browser to keep it when some is
+ * Whether there is progress that could be lost. It asks the browser to keep it when some is
  * made, and never at load: a browser is readier to agree then, and so is a learner.
  */
 export function useIsProgressAtRisk() {
@@ -25,5 +25,5 @@ export function useIsProgressAtRisk() {
   useEffect(() => {
     if (hasGrown) askForLastingStorage();
   }, [hasGrown]);
-  return useStorageState().mayBeErased && (hasCards || lastStudyAt !== null);
+  return useStorageState().risk !== null && (hasCards || lastStudyAt !== null);
 }

@@ -73,7 +73,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await app.dispatch(startWithEmptyDeck());
     await app.finishNextLesson();
     expect((await startApp()).counts.newAvailable).toBe(10);
-    expect(readFileSync(learnerPath()).equals(damaged)).toBe(true);
+    expect(device.setAsideFile('learner.db').equals(damaged)).toBe(true);
   });
 
   test('a learner file from a newer version is refused and left untouched', async () => {

@@ -9,7 +9,7 @@ import { openContentDatabase } from './contentDatabase.js';
 import { bringFullContent } from './downloadActions.js';
 import { downloadMoved } from './downloadSlice.js';
 import { launchMoved } from './launchSlice.js';
-import { setLearnerFileAside } from './learnerDatabase.js';
+import { backUpOnlyCurrentFile, setLearnerFileAside } from './learnerDatabase.js';
 import { openLearnerEvenIfFull } from './learnerWhenFull.js';
 import { api } from '../store/api.js';
 import { notify } from '../host/notices.js';
@@ -62,6 +62,7 @@ const openEverything = () =>
       step = 'learner';
       const learner = await openLearnerEvenIfFull((error) => dispatch(failure('learner', error)));
       databases.learner = learner.db;
+      await backUpOnlyCurrentFile();
       await dispatch(catchUpStudyIfPossible());
 
       step = 'content';

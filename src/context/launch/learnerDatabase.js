@@ -1,5 +1,7 @@
 import { isDamage } from '../../core/faults.js';
 import { migrate } from '../../data/learner/migrations.js';
+import { backUpOnly, wasLeftBehind } from '../../platform/cloudBackup';
+import { logError } from '../../platform/log.js';
 import { discardLearner, openLearner } from '../../platform/sqlite';
 import { findCurrentPlace, nextPlace, readPlaces, writePlaces } from './learnerPlaces.js';
 
@@ -31,6 +33,18 @@ export async function clearNextPlace(places) {
   const place = nextPlace(places);
   await discardFileAt(place);
   return place;
+}
+
+/** Keeps replaced and damaged files from using up the system's backup. Each launch tries again. */
+export const backUpOnlyCurrentFile = () =>
+  findCurrentPlace()
+    .then((place) => backUpOnly(fileAt(place)))
+    .catch((error) => logError('moving an earlier learner file', error));
+
+/** The places, without earlier data that stayed on another phone. @returns {Promise<Places>} */
+export async function readPlacesAtHand() {
+  const { current, replaced } = await readPlaces();
+  return replaced && !(await wasLeftBehind(fileAt(replaced))) ? { current, replaced } : { current };
 }
 
 /** A damaged file is never deleted: the app moves on to the next name, with the same settings. */

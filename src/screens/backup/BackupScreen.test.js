@@ -1,10 +1,18 @@
-import { screen } from '@testing-library/react-native';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DatabaseSync } from '../../../scripts/sqlite/nodeDatabase.js';
 import { keyValueStore } from '../../../testing/native/asyncStorage.js';
 import { device } from '../../../testing/native/device.js';
 import { fileDialogs } from '../../../testing/native/fileDialogs.js';
-import { installApp, openApp, press, sees } from '../../../testing/phoneScreens.js';
+import {
+  installApp,
+  letAppRest,
+  openApp,
+  PATIENT,
+  press,
+  sees,
+} from '../../../testing/phoneScreens.js';
 
 const FIXTURE = readFileSync('testing/formats/backup-2.jsonl');
 
@@ -60,4 +68,54 @@ test('each step says so when a backup lacks the settings', async () => {
   await press('Restore');
   await press('Bring it back');
   await sees(/^Your present progress is set aside/);
+});
+
+describe('Android’s cloud backup', () => {
+  const backedUp = () =>
+    readdirSync(device.folders.learner).filter((name) => /^learner/.test(name));
+  async function reopen() {
+    await letAppRest();
+    await screen.unmount();
+    device.restart();
+    await openApp();
+  }
+  async function openBackupScreen() {
+    await press('Settings');
+    await press('Backup and restore');
+    await sees(/^You have/);
+  }
+
+  beforeEach(async () => {
+    await installApp('android');
+    await openBackupScreen();
+    await choose('backup.jsonl', FIXTURE);
+    await press('Restore');
+    await sees('Earlier data');
+  });
+
+  test('holds only the file in use, and a new phone offers no earlier data', async () => {
+    expect(backedUp()).toEqual(['learner-2.db']);
+    await press('Bring it back');
+    await press('Bring back');
+    await sees(/You have 0 cards/);
+    expect(backedUp()).toEqual(['learner.db']);
+
+    // A new phone gets the databases, and none of the other files.
+    fileDialogs.readable.clear();
+    await reopen();
+    await openBackupScreen();
+    expect(screen.queryByText('Earlier data')).toBeNull();
+  });
+
+  test('is said to have stopped, once that file outgrows it', async () => {
+    await letAppRest();
+    const db = new DatabaseSync(join(device.folders.learner, 'learner-2.db'));
+    db.exec('CREATE TABLE ballast AS SELECT zeroblob(25 * 1024 * 1024); DROP TABLE ballast');
+    db.close();
+    await reopen();
+    await sees(/outgrown Android’s own backup/);
+    await press('Save a backup');
+    await sees(/^Backup saved/);
+    await waitFor(() => expect(screen.queryByText(/outgrown/)).toBeNull(), PATIENT);
+  });
 });

@@ -5,7 +5,7 @@ import { install, useStorageState } from '../../context/backup/useLastingStorage
 
 export function InstallSection() {
   const storage = useStorageState();
-  if (!storage.mayBeErased || storage.install === 'done') return null;
+  if (storage.risk !== 'eviction' || storage.install === 'done') return null;
   return (
     <Section title="Install the app">
       <AppText color="muted">

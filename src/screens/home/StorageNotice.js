@@ -21,8 +21,16 @@ import { needsBackup } from '../../core/backup/storageRisk.js';
 import { dayOf } from '../../core/days.js';
 import { shortDate } from '../../core/text/wording.js';
 
+export const WARNINGS = {
+  eviction: 'This browser may erase your progress.',
+  privateWindow:
+    'This is a private window, where the browser lets the app keep no files. Everything works, but your cards go when the page is closed or reloaded.',
+  cloudQuota: 'Your progress has outgrown Android’s own backup, which stops at 25 MB.',
+};
+
 /**
- * Shows only in a browser that may erase the learner's progress, and while no backup is recent.
+ * Shows where the learner's progress could be lost, while no backup is recent. In a private window it
+ * is sure to be, so there it always shows.
  * @param {{ onHowToInstall: () => void }} props
  */
 export function StorageNotice({ onHowToInstall }) {
@@ -32,18 +40,21 @@ export function StorageNotice({ onHowToInstall }) {
   const { now } = useQueueCounts();
   const storage = useStorageState();
   const isBusy = useAppSelector(({ backup }) => !isFree(backup));
-  const isSaving = useAppSelector(({ backup }) => backup.step === 'saving');
-  if (!useIsProgressAtRisk() || !needsBackup(lastBackupAt, now)) return null;
-  if (isBusy) return isSaving ? <BackupStep /> : null;
+  const isSaving = useAppSelector(({ backup }) => ['saving', 'downloaded'].includes(backup.step));
+  const isAtRisk = useIsProgressAtRisk();
+  const isShown = storage.risk === 'privateWindow' || (isAtRisk && needsBackup(lastBackupAt, now));
+  if (!storage.risk || !isShown) return null;
+  if (isSaving) return <BackupStep />;
+  if (isBusy) return null;
   return (
     <View style={[styles.notice, { backgroundColor: colors.sunken }]}>
       <AppText variant="small" color="muted" centered>
-        This browser may erase your progress.
+        {WARNINGS[storage.risk]}
         {lastBackupAt !== null && ` Your last backup is from ${shortDate(dayOf(lastBackupAt))}.`}
       </AppText>
       <View style={styles.actions}>
         <Button kind="plain" label="Save a backup" onPress={() => dispatch(saveBackup())} />
-        {storage.install !== 'done' && (
+        {storage.risk === 'eviction' && storage.install !== 'done' && (
           <Button
             kind="plain"
             label="Install the app"

@@ -8,10 +8,12 @@ import { Headword } from '../../components/japanese/Headword.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { StudyPlanFields } from '../../components/lessons/StudyPlanFields.js';
+import { useStorageState } from '../../context/backup/useLastingStorage.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { WARNINGS } from './StorageNotice.js';
 
 const PROMISE =
   'Learn words in short lessons, then review each one just before you would forget it.';
@@ -20,6 +22,7 @@ export function Welcome() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { isLow } = useTheme();
+  const isPrivate = useStorageState().risk === 'privateWindow';
   const settings = useSettings();
   /** Each answer is saved at once, since the tabs lead away from here. @param {(stored: typeof settings) => Partial<typeof settings>} change */
   const answer = (change) =>
@@ -35,8 +38,8 @@ export function Welcome() {
       }
     >
       <Page contentContainerStyle={[styles.page, isLow && styles.lowPage]}>
-        {isLow ? (
-          <AppText color="muted">{PROMISE}</AppText>
+        {isLow || isPrivate ? (
+          <AppText color="muted">{isPrivate ? WARNINGS.privateWindow : PROMISE}</AppText>
         ) : (
           <View style={styles.greeting}>
             <Headword text="ようこそ" />
