@@ -174,6 +174,7 @@ describe('a word of the course', () => {
     ['天ぷら|てんぷら|tempura', true],
     ['東京|とうきょう|Tōkyō', true],
     ['富士山|ふじさん|Mount Fuji', true],
+    ['回転寿司|かいてんずし|conveyor-belt sushi', true],
     ['カメラ|カメラ|camera', true],
     ['兄|あに|an older brother', false],
   ])('%s answers itself: %s', (row, expected) => {

@@ -37,16 +37,23 @@ const looseSpelling = (latin) =>
  * @param {{ reading: string, meaning: string }} word
  */
 function namesItself({ reading, meaning }) {
-  const sound = looseSpelling(romanize(reading));
-  return _.words(looseSpelling(meaning)).some(
-    (word) => word === sound || (word.length >= SHORTEST_PART && sound.includes(word)),
+  // In a compound a word may be voiced: the すし of かいてんずし.
+  const unvoiced = reading
+    .normalize('NFD')
+    .replace(/\u3099/g, '')
+    .normalize('NFC');
+  const sounds = [reading, unvoiced].map((kana) => looseSpelling(romanize(kana)));
+  return _.words(looseSpelling(meaning)).some((word) =>
+    sounds.some(
+      (sound) => word === sound || (word.length >= SHORTEST_PART && sound.includes(word)),
+    ),
   );
 }
 
 /**
  * The course's words, each with its lesson and the group within which options are drawn.
  * @param {Pick<Course, 'wordLessons'>} course
- * @param {Map<string, Level>} kanjiLevels With none, as on the starter, no kanji counts as too hard.
+ * @param {Map<string, Level>} kanjiLevels
  */
 export const testWords = ({ wordLessons }, kanjiLevels) =>
   wordLessons.flatMap(({ id: lesson, level, words }) => {
@@ -57,7 +64,7 @@ export const testWords = ({ wordLessons }, kanjiLevels) =>
       const wordClass = broadClass(pos);
       return {
         ...{ id, writing, reading, meaning, level, lesson, wordClass, group: level + wordClass },
-        hasHardKanji: kanjiLevels.size > 0 && kanjiIn(writing).some(isTooHard),
+        hasHardKanji: kanjiIn(writing).some(isTooHard),
         namesItself: namesItself({ reading, meaning }),
       };
     });

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import countBy from 'lodash/countBy.js';
+import { kanjiLevels } from '../../../scripts/content/kanji/kanjiLevels.js';
+import { CONTENT_DIR, readCourse } from '../../../scripts/content/course/readCourse.js';
 import { seededRandom } from '../../../scripts/chance/seededRandom.js';
 import { allEntries } from '../../../scripts/search/openDictionary.js';
 import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
-import { faultFinder } from '../../../scripts/tests/testFaults.js';
+import { faultFinder, hardKanjiFinder } from '../../../scripts/tests/testFaults.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
 import { partName, QUESTION_COUNTS } from '../../core/tests/mockTest.js';
 import { drawMockTest } from './drawMockTest.js';
@@ -36,6 +38,23 @@ test('any test has one right option of four, no item twice, and even shares of p
     { seed: 1, numRuns: 60 },
   );
 });
+
+test.each(['N5', 'N4', 'N3'])(
+  'an %s test shows no harder kanji, and no word that answers itself',
+  async (track) => {
+    const levels = [...kanjiLevels({ course: readCourse(CONTENT_DIR) })];
+    const hardKanjiIn = hardKanjiFinder(
+      levels.map(([kanji, level]) => ({ code: kanji.codePointAt(0), level })),
+    );
+    for (let seed = 0; seed < 25; seed += 1) {
+      const questions = await draw({ track, count: 40 }, seed);
+      expect(hardKanjiIn(questions, track)).toEqual([]);
+      expect(questions.flatMap(({ options }) => options).join()).not.toMatch(
+        /tempura|sushi|Osaka|tofu/,
+      );
+    }
+  },
+);
 
 test('a JLPT prompt has nothing beside its word or meaning, and a seed gives one test', async () => {
   const setup = { track: 'N3', count: 40 };

@@ -2,7 +2,6 @@ import keyBy from 'lodash/keyBy.js';
 import { dayOf } from '../../core/days.js';
 import { gapQuestion, gapRound } from '../../core/grammar/gapQuestions.js';
 import { itemId } from '../../core/item.js';
-import { firstFoils } from '../../core/tests/foils.js';
 import { askedSubject, itemQuestion, withReading } from '../../core/tests/itemQuestions.js';
 import { practiceType, ROUND_SIZE } from '../../core/tests/practice.js';
 import { anyOf, shuffled } from '../../core/tests/question.js';
@@ -10,6 +9,7 @@ import { getLesson } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getLatestCards, getWeakCards } from '../../data/learner/revision.js';
 import { phraseQuestions, wordQuestions } from './courseQuestions.js';
+import { peerFoils } from './peerFoils.js';
 
 /**
  * @import { Face, Item } from '../../core/item.js'
@@ -55,16 +55,16 @@ async function questionsOn(content, entrants, { peers, canListen, random }) {
     ],
     ({ item }) => (item ? itemId(item) : ''),
   );
-  return wanted.flatMap(({ type, asked }) => {
+  const drawn = wanted.map(async ({ type, asked }) => {
     if (itemId(asked) in fromCourse) return { asked, question: fromCourse[itemId(asked)] };
-    const alike = peers.filter((peer) => isKanji(peer) === isKanji(asked));
-    const foils = firstFoils(asked, shuffled(alike, random));
+    const foils = await peerFoils(content, asked, peers, random);
     if (!foils) return [];
     return {
       asked,
       question: itemQuestion(isKanji(asked) ? type : 'meaning', asked, foils, random),
     };
   });
+  return (await Promise.all(drawn)).flat();
 }
 
 /**

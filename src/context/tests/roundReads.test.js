@@ -128,6 +128,16 @@ describe('daily revision', () => {
     );
   });
 
+  test('a card that means "anger" is never offered its synonym', async () => {
+    await change(cards[0], "meaning = 'anger'");
+    await change(cards[1], "meaning = 'irritation'");
+    await grade(cards[0], AGAIN);
+    for (let seed = 0; seed < 30; seed += 1) {
+      const [{ options }] = await readRevision(databases, true, seededRandom(seed));
+      expect(options).not.toContain('irritation');
+    }
+  });
+
   test('an own card, and one for a lesser sense, are asked for what they teach', async () => {
     await grade(cards[0], AGAIN);
     await grade(cards[1], AGAIN);
