@@ -112,7 +112,10 @@ export function readingFoilChooser(words, { entries, areSynonyms, isCautious, ra
   function otherWordsReadings(word) {
     const frame = new RegExp(`^${toHiragana(word.writing).replace(KANJI_RUN, '.+')}$`);
     const fitting = (byKind.get(kindOf(word)) ?? []).filter(
-      ({ reading }) => frame.test(reading) && Math.abs(reading.length - word.reading.length) <= 1,
+      ({ reading }) =>
+        !readingsOf.get(word.writing)?.has(reading) &&
+        frame.test(reading) &&
+        Math.abs(reading.length - word.reading.length) <= 1,
     );
     /** @param {TestWord} model @param {TestWord[]} taken @param {number} count */
     const someLike = (model, taken, count) => {
