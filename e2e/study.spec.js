@@ -174,7 +174,8 @@ test('a new learner’s week', async ({ page, site, learner }) => {
     if (day % 2 || day === 2) await learner.takeNextLesson();
     reviewed.push(await learner.reviewAll());
   }
-  expect(reviewed).toEqual([10, 20, 20, 20, 30, 30, 30]);
+  // The lessons add 14 words, 4 and 5 grammar points, 18 words and 5 points.
+  expect(reviewed).toEqual([10, 18, 13, 5, 20, 26, 18]);
   await learner.openTab('Home');
   await learner.seesFigure('Day streak', 7);
   await setClock(page, '2027-03-09T07:00');
