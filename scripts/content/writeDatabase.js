@@ -3,6 +3,7 @@ import { DatabaseSync } from '../sqlite/nodeDatabase.js';
 import { writeDictionary } from './dictionary/writeDictionary.js';
 import { fingerprint } from './fingerprint.js';
 import { writeGrammar } from './grammar/writeGrammar.js';
+import { writeLookup } from './lookup/writeLookup.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
 import { writeHomographs } from './writers/writeHomographs.js';
@@ -33,6 +34,7 @@ const WRITERS = [
   writeKanaAids,
   writeKanji,
   writeStrokes,
+  writeLookup,
 ];
 
 /**
