@@ -5,6 +5,10 @@ export function findLayoutFaults() {
   const root = document.querySelector('[role="dialog"]') ?? document.body;
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  const scrollerOf = (element, axis) =>
+    !element || getComputedStyle(element)[axis] === 'auto'
+      ? element
+      : scrollerOf(element.parentElement, axis);
 
   const CONTROLS = 'button, input, a, [role=radio], [role=tab], [role=switch], [role=link]';
   for (const control of [...root.querySelectorAll(CONTROLS)].filter(isShown)) {
@@ -22,7 +26,8 @@ export function findLayoutFaults() {
     const own = element.getBoundingClientRect();
     if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
       faults.push(`overflows: ${data}`);
-    if (own.left < 0 || own.right > innerWidth + 0.5) faults.push(`off the side: ${data}`);
+    const row = scrollerOf(element, 'overflowX')?.getBoundingClientRect() ?? own;
+    if (row.left < 0 || row.right > innerWidth + 0.5) faults.push(`off the side: ${data}`);
     for (const { 0: word, index } of data.matchAll(/(?<!\S)[A-Za-z]{2,15}(?![^\s.,:?!])/g)) {
       const range = new Range();
       range.setStart(texts.currentNode, index);
@@ -33,10 +38,8 @@ export function findLayoutFaults() {
     const box = element.closest(CONTROLS)?.getBoundingClientRect();
     if (box && (own.right > box.right + 0.5 || own.bottom > box.bottom + 0.5))
       faults.push(`leaves its control: ${data}`);
-    let scroller = element;
-    while (scroller && getComputedStyle(scroller).overflowY !== 'auto')
-      scroller = scroller.parentElement;
-    if (!scroller && own.bottom > innerHeight + 0.5) faults.push(`out of reach: ${data}`);
+    if (!scrollerOf(element, 'overflowY') && own.bottom > innerHeight + 0.5)
+      faults.push(`out of reach: ${data}`);
   }
   return faults;
 }

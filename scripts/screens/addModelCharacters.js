@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import _ from 'lodash';
 import { CONTENT_DIR, readCourse } from '../content/course/readCourse.js';
+import { writeLookup } from '../content/lookup/writeLookup.js';
 import { mergeEntries } from '../content/mergeEntries.js';
 import { readCharacters } from '../content/sources/readSources.js';
 import { writeKanji } from '../content/writers/writeKanji.js';
@@ -29,6 +30,19 @@ export async function addModelCharacters(path) {
   const db = new DatabaseSync(path);
   db.exec('BEGIN; DROP TABLE kanji; DROP TABLE strokes');
   for (const write of [writeKanji, writeStrokes]) write(db, /** @type {any} */ (content));
+  db.exec('COMMIT');
+  db.close();
+}
+
+/**
+ * Also gives it the tables for drawing and for parts, and lets it pass for the full dictionary.
+ * @param {string} path
+ */
+export async function addModelLookup(path) {
+  await addModelCharacters(path);
+  const db = new DatabaseSync(path);
+  db.exec("BEGIN; UPDATE info SET kind = 'full'");
+  writeLookup(db, { ...(await loadContent()), kind: 'full' });
   db.exec('COMMIT');
   db.close();
 }

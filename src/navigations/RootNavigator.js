@@ -20,6 +20,8 @@ import { KanjiScreen } from '../screens/KanjiScreen.js';
 import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { ListenScreen } from '../screens/listen/ListenScreen.js';
+import { PartScreen } from '../screens/lookup/PartScreen.js';
+import { PartsScreen } from '../screens/lookup/PartsScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
 import { PhraseScreen } from '../screens/PhraseScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
@@ -74,6 +76,8 @@ export function RootNavigator() {
         <Stack.Screen name="Questions" component={QuestionsScreen} />
         <Stack.Screen name="OwnText" component={OwnTextScreen} />
         <Stack.Screen name="Kanji" component={KanjiScreen} />
+        <Stack.Screen name="Parts" component={PartsScreen} />
+        <Stack.Screen name="Part" component={PartScreen} />
         <Stack.Screen name="Kana" component={KanaScreen} />
         <Stack.Screen name="Writing" component={WritingScreen} />
         {/* A swipe across a lesson turns its page, so on iOS only the edge goes back. */}

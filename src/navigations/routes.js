@@ -1,7 +1,7 @@
 /**
  * @typedef {object} TabParams
  * @property {undefined} Home
- * @property {{ q?: string } | undefined} Dictionary
+ * @property {{ q?: string, add?: string } | undefined} Dictionary `add` is put at the end of the query, once.
  * @property {{ level?: string } | undefined} Learn
  * @property {undefined} Review
  * @property {{ shelf?: string } | undefined} News
@@ -16,6 +16,8 @@
  * @property {{ id: string }} Questions
  * @property {undefined} OwnText
  * @property {{ character: string }} Kanji
+ * @property {undefined} Parts
+ * @property {{ shape: string }} Part
  * @property {{ script: string }} Kana
  * @property {{ target: string, alone?: boolean }} Writing Unless `alone`, the rest of its lesson or chart follows.
  * @property {{ id: string }} Lesson
@@ -59,7 +61,7 @@ export const PATHS = {
     Tabs: {
       screens: {
         Home: '',
-        Dictionary: 'dictionary',
+        Dictionary: { path: 'dictionary', parse: { add: leftOut }, stringify: { add: leftOut } },
         Learn: 'learn',
         Review: 'review',
         News: 'news',
@@ -73,6 +75,8 @@ export const PATHS = {
     Questions: 'questions/:id',
     OwnText: 'own-text',
     Kanji: 'kanji/:character',
+    Parts: 'parts',
+    Part: 'part/:shape',
     Kana: 'kana/:script',
     Writing: { path: 'write/:target', parse: { alone: Boolean } },
     Lesson: 'lesson/:id',

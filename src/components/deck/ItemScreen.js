@@ -1,4 +1,5 @@
 import { useItemPage } from '../../context/deck/deckQueries.js';
+import { useNoteLookup } from '../../context/lookup/recentLookups.js';
 import { KINDS } from '../../core/kinds.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { FacePanel } from '../japanese/FacePanel.js';
@@ -21,6 +22,7 @@ import { ItemActions } from './ItemActions.js';
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {
   const page = useItemPage(item);
   const subject = /** @type {SubjectOf<Kind> | null | undefined} */ (page?.subject);
+  useNoteLookup(subject);
   const card = page?.card;
   const newCard = subject ? { ...subject, ...extrasOf?.(subject) } : card;
   return (

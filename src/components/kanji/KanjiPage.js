@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { StyleSheet, View } from 'react-native';
+import { useContentInfo } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { shortMeaning, showReading } from '../../core/kanji/kanji.js';
@@ -15,7 +16,7 @@ import { Panel } from '../ui/Panel.js';
 import { Section } from '../ui/Section.js';
 import { StrokeOrder } from '../writing/StrokeOrder.js';
 import { Aid } from './Aid.js';
-import { LinkRow } from './LinkRow.js';
+import { LinkRow, OnwardRow } from './LinkRow.js';
 
 /** @import { Kanji, KanjiPart, KanjiReading } from '../../core/kanji/kanji.js' */
 
@@ -89,12 +90,14 @@ function Meanings({ kanji }) {
 
 /** @param {{ part: KanjiPart, sound: Kanji['sound'] }} props */
 function PartRow({ part: { shape, name, kanji }, sound }) {
+  const navigation = useNavigation();
+  const hasPartPages = useContentInfo().kind !== 'starter';
   const notes = [
     kanji && kanji !== shape && `A form of ${kanji}.`,
     sound?.shape === shape && `${sound.isExact ? 'Gives' : 'Hints at'} the sound ${sound.reading}.`,
   ].filter(Boolean);
-  return (
-    <LinkRow item={kanji ? { kind: 'kanji', key: kanji } : null}>
+  const words = (
+    <>
       <AppText variant="listWord">{shape}</AppText>
       <View style={styles.fill}>
         <AppText>{name}</AppText>
@@ -104,7 +107,14 @@ function PartRow({ part: { shape, name, kanji }, sound }) {
           </AppText>
         )}
       </View>
-    </LinkRow>
+    </>
+  );
+  return hasPartPages ? (
+    <OnwardRow onPress={() => navigation.dispatch(StackActions.push('Part', { shape }))}>
+      {words}
+    </OnwardRow>
+  ) : (
+    <LinkRow item={kanji ? { kind: 'kanji', key: kanji } : null}>{words}</LinkRow>
   );
 }
 

@@ -8,20 +8,25 @@ import { Badges } from '../dictionary/Badges.js';
 import { AppText } from '../ui/AppText.js';
 import { Tappable } from '../ui/Tappable.js';
 
+/** A row that leads on to another screen. @param {{ onPress: () => void, children: React.ReactNode }} props */
+export function OnwardRow({ onPress, children }) {
+  const { colors } = useTheme();
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      {children}
+      <ChevronRight size={20} color={colors.outline} aria-hidden />
+    </Tappable>
+  );
+}
+
 /**
  * A row that opens a word or a kanji, if it has a page.
  * @param {{ item: import('../../core/item.js').Item | null, children: React.ReactNode }} props
  */
 export function LinkRow({ item, children }) {
   const openItem = useOpenItem();
-  const { colors } = useTheme();
   if (!item) return <View style={styles.row}>{children}</View>;
-  return (
-    <Tappable onPress={() => openItem(item)} style={styles.row}>
-      {children}
-      <ChevronRight size={20} color={colors.outline} aria-hidden />
-    </Tappable>
-  );
+  return <OnwardRow onPress={() => openItem(item)}>{children}</OnwardRow>;
 }
 
 /** @param {{ kanji: import('../../core/kanji/kanji.js').KanjiSummary }} props */

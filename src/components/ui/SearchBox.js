@@ -15,20 +15,28 @@ const MAX_TEXT_LENGTH = 10 * MAX_QUERY_LENGTH;
 
 /**
  * Nothing here rewrites or corrects the text: that would break a Japanese keyboard mid-word.
- * @param {{ label: string, hint: string, text: string, onChange: (text: string) => void }} props
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string} props.hint
+ * @param {string} props.text
+ * @param {(text: string) => void} props.onChange
+ * @param {() => void} [props.onFocus]
+ * @param {React.ReactNode} [props.action] An icon button at the end of the box.
+ * @param {boolean} [props.focusOnClear] False while something other than the keyboard fills the box.
  */
-export function SearchBox({ label, hint, text, onChange }) {
+export function SearchBox({ label, hint, text, onChange, onFocus, action, focusOnClear = true }) {
   const { colors, dark, textZoom } = useTheme();
   const input = useRef(/** @type {React.ComponentRef<typeof TextInput> | null} */ (null));
   function clear() {
     onChange('');
-    input.current?.focus();
+    if (focusOnClear) input.current?.focus();
   }
   const look = {
     color: colors.text,
     backgroundColor: colors.surface,
     borderColor: colors.outline,
     fontSize: TYPE.body.fontSize * textZoom,
+    paddingRight: action && text !== '' ? 2 * TOUCH_TARGET : TOUCH_TARGET,
   };
   return (
     <View style={styles.box}>
@@ -40,6 +48,7 @@ export function SearchBox({ label, hint, text, onChange }) {
         placeholderTextColor={colors.muted}
         value={text}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={MAX_TEXT_LENGTH}
         autoCapitalize="none"
         autoComplete="off"
@@ -52,15 +61,12 @@ export function SearchBox({ label, hint, text, onChange }) {
       <View style={styles.icon}>
         <Search size={20} color={colors.muted} aria-hidden />
       </View>
-      {text !== '' && (
-        <IconButton
-          label="Clear the search"
-          icon={X}
-          color="muted"
-          onPress={clear}
-          style={styles.clear}
-        />
-      )}
+      <View style={styles.buttons}>
+        {text !== '' && (
+          <IconButton label="Clear the search" icon={X} color="muted" onPress={clear} />
+        )}
+        {action}
+      </View>
     </View>
   );
 }
@@ -69,7 +75,7 @@ const styles = StyleSheet.create({
   box: { justifyContent: 'center', marginHorizontal: SPACE.lg, marginVertical: SPACE.xs },
   input: {
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: TOUCH_TARGET,
+    paddingLeft: TOUCH_TARGET,
     paddingVertical: SPACE.sm,
     borderWidth: 1,
     borderRadius: RADIUS.md,
@@ -77,5 +83,5 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
   },
   icon: { position: 'absolute', left: SPACE.lg, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 0 },
+  buttons: { position: 'absolute', right: 0, flexDirection: 'row' },
 });

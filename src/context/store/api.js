@@ -9,6 +9,7 @@ export const TOPICS = /** @type {const} */ ([
   'writing',
   'tests',
   'articles',
+  'lookups',
 ]);
 
 /** @typedef {(typeof TOPICS)[number]} Topic */

@@ -1,7 +1,11 @@
 import debounce from 'lodash/debounce.js';
+import Brush from 'lucide-react-native/icons/brush';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useMemo, useState } from 'react';
 import { StarterNotice } from '../../components/dictionary/StarterNotice.js';
 import { KanjiOffer } from '../../components/kanji/KanjiOffer.js';
+import { DrawingPad } from '../../components/lookup/DrawingPad.js';
+import { IconButton } from '../../components/ui/IconButton.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
@@ -13,7 +17,8 @@ import { withPhrases } from '../../core/search/answer.js';
 import { findPhrases } from '../../core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../core/search/query.js';
 import { AnswerList, KEYBOARD_BEHAVIOUR } from './AnswerList.js';
-import { SampleSearches } from './SampleSearches.js';
+import { IdlePage } from './IdlePage.js';
+import { usePad } from './usePad.js';
 
 /** @param {{ children: React.ReactNode }} props */
 const NoResults = ({ children }) => (
@@ -27,6 +32,7 @@ const NoResults = ({ children }) => (
 export function DictionaryScreen({ navigation, route }) {
   const [text, setText] = useState(String(route.params?.q ?? ''));
   const [query, setQuery] = useState(text);
+  const pad = usePad();
   const answer = useSearch(query);
   const phraseIndex = usePhraseIndex(undefined);
   const grammarIndex = useGrammarIndex(undefined);
@@ -45,6 +51,27 @@ export function DictionaryScreen({ navigation, route }) {
     searchAfterPause(typed);
     if (queryState(typed) !== 'ready') searchAfterPause.flush();
   }
+
+  /** Nothing more is being typed, so there is no pause to wait for. @param {string} next */
+  function searchNow(next) {
+    type(next);
+    searchAfterPause.flush();
+  }
+  const openParts = () => navigation.navigate('Parts');
+
+  // The parts picker comes back with its kanji in the route.
+  const picked = route.params?.add;
+  const [added, setAdded] = useState(/** @type {string | undefined} */ (undefined));
+  if (picked !== added) {
+    setAdded(picked);
+    if (picked) {
+      setText(text + picked);
+      setQuery(text + picked);
+    }
+  }
+  useEffect(() => {
+    if (picked) navigation.setParams({ add: undefined });
+  }, [picked, navigation]);
 
   // The route holds the last search, so that a reload in the browser comes back to it.
   const answered = answer?.text;
@@ -67,7 +94,7 @@ export function DictionaryScreen({ navigation, route }) {
     if (queryState(text) === 'blank' || !answer || queryState(answer.text) !== 'ready') {
       return (
         <NoResults>
-          <SampleSearches onSearch={type} />
+          <IdlePage onSearch={type} onDraw={pad.isOpen ? null : pad.open} onParts={openParts} />
         </NoResults>
       );
     }
@@ -83,12 +110,32 @@ export function DictionaryScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title="Dictionary">
+    <Screen
+      title="Dictionary"
+      footer={
+        pad.isOpen && (
+          <DrawingPad
+            onPick={(character) => searchNow(text + character)}
+            onDelete={text ? () => searchNow([...text].slice(0, -1).join('')) : undefined}
+            onParts={openParts}
+          />
+        )
+      }
+    >
       <SearchBox
         label="Search the dictionary"
         hint="English, Japanese or romaji"
         text={text}
         onChange={type}
+        onFocus={pad.close}
+        focusOnClear={!pad.isOpen}
+        action={
+          <IconButton
+            label={pad.isOpen ? 'Close the drawing pad' : 'Draw a kanji'}
+            icon={pad.isOpen ? ChevronDown : Brush}
+            onPress={pad.isOpen ? pad.close : pad.open}
+          />
+        }
       />
       {body()}
     </Screen>

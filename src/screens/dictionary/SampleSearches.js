@@ -16,31 +16,28 @@ const SAMPLES = [
 ];
 
 /**
- * The idle screen: the ways to search, each one a tap away.
+ * The ways to search, each one a tap away.
  * @param {{ onSearch: (text: string) => void }} props
  */
 export function SampleSearches({ onSearch }) {
   const { entryCount } = useContentInfo();
   return (
-    <View style={styles.samples}>
-      <Section title={`Search ${countOf(entryCount, 'word')}, offline`}>
-        <View>
-          {SAMPLES.map(({ kind, text }) => (
-            <Tappable key={kind} onPress={() => onSearch(text)}>
-              <View style={styles.sample}>
-                <AppText color="muted">{kind}</AppText>
-                <AppText color="primary">{text}</AppText>
-              </View>
-            </Tappable>
-          ))}
-        </View>
-      </Section>
-    </View>
+    <Section title={`Search ${countOf(entryCount, 'word')}, offline`}>
+      <View>
+        {SAMPLES.map(({ kind, text }) => (
+          <Tappable key={kind} onPress={() => onSearch(text)}>
+            <View style={styles.sample}>
+              <AppText color="muted">{kind}</AppText>
+              <AppText color="primary">{text}</AppText>
+            </View>
+          </Tappable>
+        ))}
+      </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  samples: { paddingTop: SPACE.lg },
   sample: {
     flexDirection: 'row',
     flexWrap: 'wrap',
