@@ -15,10 +15,12 @@ test('first launch stores the chosen level and limit', async ({ page, site, lear
   await learner.press('Start learning');
   await learner.sees('Target N4');
   await page.reload();
+  // N4 opens with two lessons of five grammar points.
+  await learner.takeNextLesson();
   await learner.takeNextLesson();
   await learner.seesFigure('New cards', 9);
   await learner.openTab('Learn');
-  await learner.sees(/^1 of \d+ lessons finished/);
+  await learner.sees(/^2 of \d+ lessons finished/);
 });
 
 test('a held stepper runs to the end of its range, and stays there', async ({

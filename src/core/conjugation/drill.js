@@ -18,13 +18,16 @@ const MOST_MISSED = ROUND_SIZE / 2;
 /** 降る has no "let's", so a doer's forms are asked only of verbs that are sure to have one. @param {DrillWord} word */
 const hasDoer = ({ pos }) => pos.some((code) => ['vt', 'vk', 'v5k-s', 'vs-i'].includes(code));
 
+/** Phrases, endings and adverbs have tables too, but many of their forms are never said. @param {DrillWord} word */
+const isPlainWord = (word) => [conjugationClass(word), 'n'].includes(word.pos[0]);
+
 /**
  * All that can be asked of a word.
  * @param {DrillWord} word @param {Set<string>} points The grammar that the learner has met.
  * @returns {Task[]}
  */
 export const tasksOf = (word, points) =>
-  conjugationTable(word)
+  (isPlainWord(word) ? conjugationTable(word) : [])
     .filter(({ point, text }) => points.has(point) && text !== word.headword)
     .filter(({ needsDoer }) => !needsDoer || hasDoer(word))
     .map((cell) => ({ word, cell, key: `${conjugationClass(word)} ${formName(cell)}` }));

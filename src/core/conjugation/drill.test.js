@@ -35,3 +35,7 @@ test('only the forms that the learner has met are asked', () => {
 test('nobody is asked for “let’s rain”, nor to copy the word', () => {
   expect(tasksOf(WORDS[3], new Set(['volitional-form', 'dictionary-form']))).toEqual([]);
 });
+
+test('a phrase is not drilled', () => {
+  expect(tasksOf(word('じゃない', 'じゃない', 'exp adj-i'), new Set(FORM_POINTS))).toEqual([]);
+});

@@ -20,6 +20,12 @@ const WITHOUT_A_DOER = ['v5r-i', 'v5aru', 'v1-s', 'vs-s', 'vz'];
 /** Whether people say this form of this word. @param {ClassedWord} word @param {string} wordClass @param {Form} form */
 function isInUse({ headword, pos }, wordClass, { row, needsDoer }) {
   if (row === 'Ongoing') return wordClass !== 'v5r-i' && !/^(?:[い居要]る)$/.test(headword);
+  const isPhrase = pos.includes('exp');
+  // じゃない and しょうがない are negatives already.
+  if (/negative/i.test(row))
+    return !(headword === 'ない' || (isPhrase && headword.endsWith('ない')));
+  // 気がする has its subject within it.
+  if (needsDoer && isPhrase && headword.includes('が')) return false;
   // 同じ人, with no な.
   if (row === 'Before a noun') return !pos.includes('adj-f');
   if (row === 'Imperative' && ['v5aru', 'v1-s'].includes(wordClass)) return true;

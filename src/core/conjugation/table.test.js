@@ -48,6 +48,8 @@ test.each([
   ['くれる', 'くれる', 'v1-s vt', 'Plain want to'],
   ['くださる', 'くださる', 'v5aru vt', 'Plain passive'],
   ['恋する', 'こいする', 'vs-i vt', 'Plain potential'],
+  ['じゃない', 'じゃない', 'exp adj-i', 'Plain negative'],
+  ['気がする', 'きがする', 'exp vs-i', 'Imperative'],
   ['同じ', 'おなじ', 'adj-f adj-na', 'Before a noun'],
 ])('%s (%s, %s) has no %s', (headword, reading, pos, name) => {
   const cells = cellsOf(headword, reading, pos);
