@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
+import { PACKED_APP_ENDING } from '../scripts/web/packedAppPlugin.js';
 import { testAccess } from './support/access.js';
 import { breakSite, isOfFullDictionary, isPart, MISHAPS } from './support/hosting.js';
 import { expect, FULL_APP, goOffline, STARTER_APP, test } from './support/test.js';
@@ -52,6 +53,25 @@ test('the first lesson takes under 5 MB from a server that compresses nothing', 
   );
   expect(fonts).toContain('loaded');
   expect(served).toBeLessThan(5e6);
+});
+
+for (const mishap of ['cut', 'refused', 'fallbackPage']) {
+  test(`the plain script stands in for a packed one that fails: ${mishap}`, async ({
+    site,
+    learner,
+  }) => {
+    site.folder = STARTER_APP;
+    const host = breakSite(site, (file) => file.endsWith(PACKED_APP_ENDING), MISHAPS[mishap]);
+    await learner.start(site.url);
+    await learner.page.evaluate(() => navigator.serviceWorker.ready);
+    expect(host.broken).toHaveLength(1);
+  });
+}
+
+test('with both copies of the script cut, the page says so', async ({ page, site, learner }) => {
+  breakSite(site, (file) => file.startsWith('assets/app-'), MISHAPS.cut);
+  await page.goto(site.url);
+  await learner.sees('The app did not load');
 });
 
 test('search covers the course and says so, and is taken again when the dictionary arrives', async ({

@@ -1,5 +1,3 @@
-// First, so that it runs before all the rest.
-import './firstVisit.js';
 import { AppRegistry } from 'react-native';
 import { App } from '../src/App.js';
 import { keepAboveKeyboard } from './keyboard.js';

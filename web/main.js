@@ -1,7 +1,11 @@
 // A small script of its own, so that SQLite's worker starts while the app's script is still loading.
+import { logError } from '../src/platform/log.js';
+import { startFirstVisit } from './firstVisit.js';
 import { startSqliteEarly } from './startSqliteEarly.js';
 
-// On a first visit the app's script should have the line to itself, and firstVisit.js follows it.
-if (navigator.serviceWorker?.controller) startSqliteEarly();
+const loadApp = () => import('./app.js').catch((error) => logError('loading the app', error));
+const controller = navigator.serviceWorker?.controller;
 
-import('./app.js');
+if (controller) startSqliteEarly();
+if (controller === null) startFirstVisit(loadApp);
+else loadApp();

@@ -5,6 +5,7 @@ import { newsPlugin } from '../news/newsPlugin.js';
 import { FIRST_VISIT_FOLDER, writeFirstVisitDictionary } from './firstVisitDictionary.js';
 import { fontPlugin } from './fontPlugin.js';
 import { offlinePlugin } from './offlinePlugin.js';
+import { packedAppPlugin } from './packedAppPlugin.js';
 
 /** Where `buildStarter` writes. */
 export const STARTER_FOLDER = 'build/test';
@@ -57,6 +58,7 @@ export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
     plugins: [
       newsPlugin(newsUrl),
       fontPlugin(),
+      packedAppPlugin(),
       offlinePlugin({ contentFolder, starterFolder: FIRST_VISIT_FOLDER }),
     ],
   });

@@ -51,9 +51,9 @@ export function fontPlugin() {
       addFace('font-whole.ttf', whole);
       for (const codes of chooseParts()) {
         const part = await subsetFont(whole, String.fromCodePoint(...codes), {
-          targetFormat: 'woff',
+          targetFormat: 'woff2',
         });
-        addFace('font-part.woff', part, codes.map((code) => `U+${code.toString(16)}`).join());
+        addFace('font-part.woff2', part, codes.map((code) => `U+${code.toString(16)}`).join());
       }
     },
     transformIndexHtml: () => [{ tag: 'style', children: rules.join('\n'), injectTo: 'head' }],

@@ -3,13 +3,15 @@ import { globSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { build } from 'vite';
 import { buildPaths } from '../content/buildFolder.js';
-import { packFile, PARTS_FOLDER, sha256 } from './packFile.js';
+import { PACKED_APP_ENDING } from './packedAppPlugin.js';
+import { packFile, packStarter, PARTS_FOLDER, sha256 } from './packFile.js';
 
 const ENGINE = 'node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm';
 
-/** Every file but the parts, as Workbox lists them. @param {string} folder */
+/** Every file but the packed ones, as Workbox lists them. @param {string} folder */
 function listFiles(folder) {
   const urls = globSync('**/*.*', { cwd: folder, exclude: (name) => name === PARTS_FOLDER })
+    .filter((name) => !name.endsWith(PACKED_APP_ENDING))
     .map((name) => name.replaceAll(sep, '/'))
     .sort();
   return Promise.all(
@@ -35,21 +37,23 @@ function listFiles(folder) {
 export async function offlinePlugin({ contentFolder, starterFolder }) {
   /** @type {Map<string, Buffer>} */
   const files = new Map();
-  /** @param {string} path */
-  const pack = async (path) =>
-    (await packFile(path)).map(({ part, packed }) => {
+  /** @param {ReturnType<typeof packFile>} packing */
+  const add = async (packing) =>
+    (await packing).map(({ part, packed }) => {
       files.set(part.file, packed);
       return part;
     });
   /** @param {string} folder */
   async function packDictionary(folder) {
     const { manifest, database } = buildPaths(folder);
-    return { ...JSON.parse(await readFile(manifest, 'utf8')), parts: await pack(database) };
+    const facts = JSON.parse(await readFile(manifest, 'utf8'));
+    const pack = facts.kind === 'starter' ? packStarter : packFile;
+    return { ...facts, parts: await add(pack(database)) };
   }
 
   const content = await packDictionary(contentFolder);
   const starter = content.kind === 'starter' ? content : await packDictionary(starterFolder);
-  const PACKS = JSON.stringify({ engine: await pack(ENGINE), starter, content });
+  const PACKS = JSON.stringify({ engine: await add(packFile(ENGINE)), starter, content });
 
   return {
     name: 'offline',

@@ -2,10 +2,12 @@ import _ from 'lodash';
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip, zstdCompress } from 'node:zlib';
 
 /** About 1 MB once packed, which is the most that a cut download loses. */
 const PART_BYTES = 2 * 2 ** 20;
+/** Zstandard gains from longer parts, and these still pack to under 2 MB. */
+const STARTER_PART_BYTES = 6 * 2 ** 20;
 
 export const PARTS_FOLDER = 'parts';
 
@@ -16,12 +18,14 @@ export const sha256 = (bytes, encoding) => createHash('sha256').update(bytes).di
  * Cuts a file into gzipped parts, so that its download is small and can resume on a file server
  * that neither compresses nor serves ranges.
  * @param {string} path
+ * @param {number} [partBytes]
+ * @param {(bytes: Buffer) => Promise<Buffer>} [shrink] Is applied to each part before gzip.
  */
-export async function packFile(path) {
+export async function packFile(path, partBytes = PART_BYTES, shrink = async (bytes) => bytes) {
   const whole = await readFile(path);
   return Promise.all(
-    _.range(0, whole.length, PART_BYTES).map(async (start) => {
-      const packed = await promisify(gzip)(whole.subarray(start, start + PART_BYTES));
+    _.range(0, whole.length, partBytes).map(async (start) => {
+      const packed = await promisify(gzip)(await shrink(whole.subarray(start, start + partBytes)));
       const hash = sha256(packed, 'hex');
       // No server takes this ending as a cue to unpack the file on the way.
       const part = { file: `${PARTS_FOLDER}/${hash.slice(0, 16)}.bin`, hash, bytes: packed.length };
@@ -29,3 +33,13 @@ export async function packFile(path) {
     }),
   );
 }
+
+/**
+ * A first visit waits for the starter, which Zstandard makes a quarter smaller than gzip does. The gzip
+ * around it still finds a damaged part: the app's Zstandard reader checks no sum.
+ * @param {string} path
+ */
+export const packStarter = (path) =>
+  packFile(path, STARTER_PART_BYTES, (bytes) =>
+    promisify(zstdCompress)(bytes, { params: { [constants.ZSTD_c_compressionLevel]: 19 } }),
+  );

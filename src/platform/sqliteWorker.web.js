@@ -1,5 +1,6 @@
 // SQLite runs here because only a worker may hold files in the browser's private file system.
 import initSqlite from '@sqlite.org/sqlite-wasm';
+import { decompress } from 'fzstd';
 import { areFilesForbidden } from './privateWindow.web.js';
 import { run } from './sqliteStatements.web.js';
 
@@ -16,6 +17,8 @@ const POOL_ATTEMPTS = 20;
 const POOL_RETRY_MS = 100;
 /** For both dictionaries, a learner file and its journal, and SQLite's temporary files. */
 const SPARE_FILES = 6;
+/** How Zstandard begins, and no page of SQLite's does. */
+const ZSTD_START = [0x28, 0xb5, 0x2f, 0xfd];
 
 /** @type {Sqlite3Static} */
 let sqlite;
@@ -73,10 +76,12 @@ function connectionTo(file) {
   return connection;
 }
 
-/** @param {Blob} part */
+/** Every part is gzipped, and the starter's hold Zstandard inside. @param {Blob} part */
 async function unpack(part) {
   const stream = part.stream().pipeThrough(new DecompressionStream('gzip'));
-  return new Uint8Array(await new Response(stream).arrayBuffer());
+  const bytes = new Uint8Array(await new Response(stream).arrayBuffer());
+  const isZstd = ZSTD_START.every((byte, at) => bytes[at] === byte);
+  return isZstd ? /** @type {typeof bytes} */ (decompress(bytes)) : bytes;
 }
 
 /** @param {Blob[]} parts */
