@@ -31,7 +31,8 @@ export default async function lookup({ page, learner, picture, url }) {
 
   await learner.press('Parts');
   await learner.tap(page.getByRole('checkbox', { name: '氵 water' }));
-  await learner.tap(page.getByRole('checkbox', { name: '木 tree' }));
+  // By name, since the model-written characters give few parts a stroke count.
+  await page.getByRole('searchbox', { name: 'Find a part by name' }).fill('st');
   await picture('parts', /^\d+ kanji$/);
 
   await page.goto(`${url}?part/氵`);
