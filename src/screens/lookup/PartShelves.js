@@ -91,7 +91,7 @@ export function PartShelves({ parts, chosen, possible, onToggle }) {
           />
         )}
         ListHeaderComponent={
-          isNaming ? null : (
+          isNaming ? undefined : (
             <ShelfTabs shelves={shelves} open={open} possible={possible} onOpen={setOpen} />
           )
         }
