@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { PACKED_APP_ENDING } from '../scripts/web/packedAppPlugin.js';
 import { testAccess } from './support/access.js';
 import { breakSite, isOfFullDictionary, isPart, MISHAPS } from './support/hosting.js';
-import { expect, FULL_APP, goOffline, STARTER_APP, test } from './support/test.js';
+import { expect, FULL_APP, goOffline, reloadOffline, STARTER_APP, test } from './support/test.js';
 
 const RARE_WORD = '鸚鵡';
 const ON_ITS_WAY = 'The full dictionary is on its way';
@@ -191,7 +191,7 @@ test('offline before the dictionary has come, the course opens and the download 
   await learner.start(site.url);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
-  await page.reload();
+  await reloadOffline(page);
   await learner.takeNextLesson();
   await learner.openTab('Dictionary');
   await learner.sees('You are offline');

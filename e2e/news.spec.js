@@ -1,7 +1,14 @@
 import { newsItem } from '../testing/feedServer.js';
 import { testAccess } from './support/access.js';
 import { feedTest } from './support/feedApp.js';
-import { expect, goOffline, installVoices, JAPANESE_VOICE, test } from './support/test.js';
+import {
+  expect,
+  goOffline,
+  reloadOffline,
+  installVoices,
+  JAPANESE_VOICE,
+  test,
+} from './support/test.js';
 
 const FAILED = /^Couldn’t update news/;
 
@@ -32,7 +39,7 @@ feedTest(
     await expect(rows(page)).toHaveCount(2);
 
     await goOffline(page, site);
-    await page.reload();
+    await reloadOffline(page);
     await learner.sees('You are offline. Saved articles still open.');
     await expect(rows(page)).toHaveCount(2);
     await learner.press('Update news');

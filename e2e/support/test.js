@@ -69,6 +69,13 @@ export async function goOffline(page, site) {
   await page.context().setOffline(true);
 }
 
+/** Chromium's offline mode outlasts a reload, but the new page's `navigator.onLine` may not know of it. */
+export async function reloadOffline(page) {
+  await page.reload();
+  await page.context().setOffline(false);
+  await page.context().setOffline(true);
+}
+
 /** Stands in for the browser's voices. What is said collects in `window.spoken`. */
 export const installVoices = (page, voices) =>
   page.addInitScript((list) => {
