@@ -27,7 +27,7 @@ const SWAPS = [
 
 /** And these, at the end of a clause. @type {[RegExp, string][]} */
 const FINAL_SWAPS = [
-  [/でしょう$/, 'だろう'],
+  [/(?<!ます|ません)でしょう$/, 'だろう'],
   [/だろう$/, 'でしょう'],
 ];
 
@@ -36,7 +36,9 @@ const withSwaps = (answers, swaps) =>
   swaps.reduce((all, [from, to]) => _.union(all, _.invokeMap(all, 'replace', from, to)), answers);
 
 /** JMdict's classes for a word that the tokenizer found. @param {Token} token */
-function classesOf({ base, inflection = '' }) {
+function classesOf({ base, pos, inflection = '' }) {
+  // The tokenizer takes による for a particle.
+  if (pos.endsWith('連語') && base.endsWith('る')) return ['v5r'];
   if (/^形容詞|・タイ/.test(inflection)) return ['adj-i', 'adj-ix'];
   if (/^[ある有在]+$/.test(base)) return ['v5r-i'];
   if (inflection.startsWith('一段')) return ['v1'];
@@ -50,12 +52,24 @@ function classesOf({ base, inflection = '' }) {
     : ['adj-na', 'v5r-i'];
 }
 
-/** The classes by which a text's last word may conjugate. @param {Token[]} tokens */
-function lastClasses(tokens) {
+/** A text's last word with its endings, and the classes by which it may conjugate. @param {Token[]} tokens */
+function lastWord(tokens) {
   const isEnding = (/** @type {Token} */ { pos, base }) =>
     pos.startsWith('助動詞') && /^(?:ます|ん|です|だ|た|う|ない)$/.test(base);
-  const head = _.findLast(tokens, (token) => !isEnding(token));
-  return head ? [...classesOf(head), ...(/^[な無]い$/.test(head.base) ? ['v5r-i'] : [])] : [];
+  const at = _.findLastIndex(tokens, (token) => !isEnding(token));
+  if (at < 0) return { kana: '', classes: [] };
+  const head = tokens[at];
+  const classes = [...classesOf(head), ...(/^[な無]い$/.test(head.base) ? ['v5r-i'] : [])];
+  // After a noun, it is だ that conjugates.
+  const word = tokens.slice(classes.includes('adj-na') ? at + 1 : at);
+  return { kana: word.map(({ reading, text }) => reading ?? text).join(''), classes };
+}
+
+/** An answer with the kanji of the cue, since よんだ could be 呼んだ too. @param {string} kana @param {string} cue */
+function spelledLike(kana, cue) {
+  const [first] = cue ? segmentsOf(cue) : [];
+  const sound = first ? toHiragana(kanaText([first])) : '';
+  return sound && kana.startsWith(sound) ? plainText([first]) + kana.slice(sound.length) : kana;
 }
 
 /** A clause in kana, with its last word in every style. @param {string} kana @param {string[]} classes */
@@ -64,7 +78,10 @@ function inEveryStyle(kana, classes) {
   return classes.flatMap((wordClass) => {
     // The shortest word first, or たべませんでした would be the past of たべませんでしる.
     const words = _.map(_.filter(guesses, { wordClass }), 'word');
-    const texts = _.sortBy(kana.endsWith('ます') ? words : [kana, ...words], 'length');
+    const texts = _.sortBy(kana.endsWith('ます') ? words : [kana, ...words], 'length').filter(
+      // Only ある is of its class, or だった would be the past of だる.
+      (text) => wordClass !== 'v5r-i' || text.endsWith('ある'),
+    );
     const rows = texts.flatMap((text) =>
       ROWS.map((row) =>
         _.filter(formsOf({ text, wordClass }), { row }).flatMap((form) =>
@@ -80,7 +97,7 @@ function inEveryStyle(kana, classes) {
  * An answer in the other style too, where it ends a clause: ありません for ないです, 行く for 行きます.
  * @param {{ written: string, kana: string }} answer @param {CourseSentence} sentence @param {Tokenize} tokenize
  */
-function restyled({ written, kana }, { words }, tokenize) {
+function restyled({ written, kana }, { words, cue }, tokenize) {
   const segments = words.flat();
   const before = _.takeWhile(segments, ({ marked }) => !marked);
   const after = plainText(_.takeRightWhile(segments, ({ marked }) => !marked));
@@ -89,9 +106,17 @@ function restyled({ written, kana }, { words }, tokenize) {
   const particle = kana.match(LAST_PARTICLE)?.[0] ?? '';
   const bare = (/** @type {string} */ text) => text.slice(0, text.length - particle.length);
   const lead = toHiragana(kanaText(before));
-  const isGuess = FINAL_SWAPS.some(([ending]) => ending.test(bare(kana)));
-  const classes = isGuess ? [] : lastClasses(tokenize(plainText(before) + bare(written)));
-  const found = inEveryStyle(lead + bare(kana), classes);
+  const isGuess = /(?:でしょう|だろう)$/.test(bare(kana));
+  const lastOf = (/** @type {string} */ text) => lastWord(tokenize(plainText(before) + text));
+  const own = lastOf(plainText(gapOf(words)));
+  const asCue = lastOf(spelledLike(bare(written), cue));
+  const last = asCue.kana === bare(kana) ? asCue : lastOf(bare(written));
+  // An answer that ends as the gap does conjugates as it does: もんだ like ものだ, and not like もむ.
+  const isAlike = own.kana.endsWith('だ')
+    ? bare(kana).endsWith(own.kana)
+    : own.kana !== '' && own.kana === last.kana;
+  const { classes } = isAlike ? own : last;
+  const found = isGuess ? [] : inEveryStyle(lead + bare(kana), classes);
   // The tokenizer misreads some words in kana. A fair answer that is refused is the worse fault.
   const isMisread = !found.length && VERB_ENDING.test(bare(kana));
   const clauses = isMisread ? inEveryStyle(lead + bare(kana), VERB_CLASSES) : found;

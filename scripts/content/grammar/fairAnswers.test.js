@@ -29,6 +29,7 @@ test.each([
   ['学生[がくせい] {です} か。', 'だ'],
   ['時間[じかん] が {ありません}。', 'あらない'],
   ['水[みず] を 飲[の]み{ません}。', 'ない'],
+  ['祖母[そぼ] は {元気[げんき] だった} よ。', 'げんきだりました'],
 ])('%s does not take %s', async (markup, answer) => {
   expect((await answersFor(markup)).fair).not.toContain(answer);
 });
@@ -46,3 +47,14 @@ test('a near answer in kana does not bring in the forms of another verb', async 
   const { near } = await answersFor('九時[くじ] に {寝[ね]ます}。', { near: ['ねる'] });
   expect(near).toEqual(['ねる']);
 });
+
+test.each([
+  ['無理[むり] {と いう もの だ}。', '', 'ってもんだ', 'ってもんです'],
+  ['飲[の]む {わけ に は いきません}。', '', 'わけにもいきません', 'わけにもいかない'],
+  ['朝[あさ] まで {読[よ]んで しまった}。', '読[よ]む', 'よんだ', 'よみました'],
+])(
+  'in %s, an answer in kana conjugates as the word that is meant',
+  async (markup, cue, also, twin) => {
+    expect((await answersFor(markup, { cue, also: [also] })).fair).toContain(twin);
+  },
+);
