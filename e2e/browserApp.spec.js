@@ -4,7 +4,7 @@ import { expect } from './support/test.js';
 
 async function openWater(learner) {
   await learner.search('水');
-  await learner.tap(learner.results.first());
+  await learner.tap(learner.results.filter({ hasText: 'みず' }).first());
   await learner.sees('Meanings');
 }
 
