@@ -7,6 +7,7 @@ import _ from 'lodash';
 import { LEVELS } from '../../src/core/levels.js';
 import { unpackSegments } from '../../src/core/text/segments.js';
 import { getContentInfo } from '../../src/data/content/contentInfo.js';
+import { getAccents } from '../../src/data/content/pitch.js';
 import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
 import { buildPaths, readBuildInputs } from './buildFolder.js';
 import { readingJudge } from './checks/course/allowedReadings.js';
@@ -30,7 +31,7 @@ import { readCharacters, readSources } from './sources/readSources.js';
 
 const BUILD_DIR = 'build';
 const MOST_MEGABYTES = { plain: 85, gzipped: 38 };
-const LEAST_PERCENT = { agreement: 99.3, coverage: 95, atLevel: 90 };
+const LEAST_PERCENT = { agreement: 99.3, coverage: 95, atLevel: 90, accents: 94 };
 
 const sourcesDir = chooseSources(process.env.CONTENT_SOURCES).origin?.dir;
 const checksDir = process.env.CONTENT_CHECKS;
@@ -56,6 +57,12 @@ report(
   `course: ${course.words.length} words, ${course.phrases.length} phrases, ${course.pictures.size} pictures`,
   [...checkCourse(course, jmdict.entries), ...checkDepartures(CONTENT_DIR, course, listed)],
 );
+
+const accents = await getAccents(db, _.map(course.words, 'id'));
+const withAccent = (100 * accents.size) / course.words.length;
+report(`pitch: ${withAccent.toFixed(1)}% of the course's words have an accent`, [
+  !(withAccent >= LEAST_PERCENT.accents) && `${LEAST_PERCENT.accents}% must`,
+]);
 
 report(
   'tests: notices, and phrases that are close',

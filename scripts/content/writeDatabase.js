@@ -4,6 +4,7 @@ import { writeDictionary } from './dictionary/writeDictionary.js';
 import { fingerprint } from './fingerprint.js';
 import { writeGrammar } from './grammar/writeGrammar.js';
 import { writeLookup } from './lookup/writeLookup.js';
+import { writePitch } from './pitch/writePitch.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
 import { writeHomographs } from './writers/writeHomographs.js';
@@ -23,6 +24,7 @@ const VERSION_LENGTH = 12;
 const WRITERS = [
   writeExamples,
   writeHomographs,
+  writePitch,
   writeTagNames,
   writeCourseWords,
   writePhrases,

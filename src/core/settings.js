@@ -11,6 +11,7 @@ import { count, instant, numberWithin, wholeBetween } from './schemas.js';
  * @property {import('./lessons/tracks.js').Track} targetLevel
  * @property {number} newPerDay
  * @property {boolean} showRomaji
+ * @property {boolean} showsPitch
  * @property {number} speechRate A multiple of normal speed.
  * @property {boolean} isSettingUp Whether Welcome has been answered in part.
  * @property {boolean} readsKana
@@ -45,6 +46,7 @@ export const DEFAULT_SETTINGS = {
   targetLevel: 'N5',
   newPerDay: 10,
   showRomaji: true,
+  showsPitch: true,
   speechRate: 1,
   isSettingUp: false,
   readsKana: true,
@@ -84,6 +86,7 @@ const FIELDS = {
   targetLevel: v.picklist(TRACKS),
   newPerDay: wholeBetween(NEW_PER_DAY.min, NEW_PER_DAY.max),
   showRomaji: v.boolean(),
+  showsPitch: v.boolean(),
   isSettingUp: v.boolean(),
   readsKana: v.boolean(),
   pictureOnFront: v.boolean(),

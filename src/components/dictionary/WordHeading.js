@@ -23,6 +23,7 @@ export function WordHeading({ word, sense }) {
       face={{ ...face, meaning: sense ?? face.meaning }}
       romaji={romanize(word.reading, word)}
       spoken={word.spoken}
+      accents={word.accents}
     >
       {course?.picture && <Picture svg={course.picture} label={`Picture: ${face.meaning}`} />}
       <View style={styles.facts}>

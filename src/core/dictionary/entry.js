@@ -57,6 +57,7 @@
  * @typedef {object} WordDetails
  * @property {CourseDetails | null} course
  * @property {Example[]} examples Tatoeba's, the best first.
+ * @property {number[]} accents The pitch accents of its reading, the usual one first. None where in doubt.
  * @property {string} spoken What to hand the voice: kanji only where this is their usual reading.
  * @property {{ reading: string, meaning: string }[]} lookalikes Other words with this headword.
  * @property {Record<string, string>} tagNames Plain English for each code in this entry.

@@ -4,6 +4,7 @@ import { tagCodes } from '../../core/dictionary/tagCodes.js';
 import { selectIn } from '../database.js';
 import { getEntries } from './entries.js';
 import { courseExample, tatoebaExample } from './examples.js';
+import { getAccents } from './pitch.js';
 import { getTagNames } from './tags.js';
 
 const EXAMPLES = `SELECT entry_id, position, segments, translation, spoken, tatoeba_id
@@ -28,8 +29,9 @@ const toCourse = (row) => ({
  * @returns {Promise<Word[]>}
  */
 export async function getWords(db, ids) {
-  const [entries, exampleRows, courseRows, homographRows] = await Promise.all([
+  const [entries, accents, exampleRows, courseRows, homographRows] = await Promise.all([
     getEntries(db, ids),
+    getAccents(db, ids),
     ...[EXAMPLES, COURSE_ROWS, HOMOGRAPHS].map((select) => selectIn(db, select, ids)),
   ]);
   const tagNames = await getTagNames(
@@ -47,6 +49,7 @@ export async function getWords(db, ids) {
         .filter(isOfEntry)
         .sort((a, b) => a.position - b.position)
         .map(tatoebaExample),
+      accents: accents.get(entry.id) ?? [],
       spoken: homograph?.spoken ?? entry.headword,
       lookalikes: homograph ? JSON.parse(homograph.lookalikes) : [],
       tagNames: tagNames[at],

@@ -68,6 +68,11 @@ export function SettingsScreen({ navigation }) {
           </SettingRow>
           <SettingSwitch field="showRomaji" label="Show romaji" hint="taberu beside たべる" />
           <SettingSwitch
+            field="showsPitch"
+            label="Show pitch accent"
+            hint="A line over the kana that are said high. Tap a reading to learn more."
+          />
+          <SettingSwitch
             field="furiganaOnFront"
             label="Furigana on a card’s front"
             hint="Over kanji that you have not studied yet."
