@@ -4,6 +4,7 @@ import { writeDictionary } from './dictionary/writeDictionary.js';
 import { fingerprint } from './fingerprint.js';
 import { writeGrammar } from './grammar/writeGrammar.js';
 import { writeLookup } from './lookup/writeLookup.js';
+import { writeNames } from './names/writeNames.js';
 import { writePitch } from './pitch/writePitch.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
@@ -25,6 +26,7 @@ const WRITERS = [
   writeExamples,
   writeHomographs,
   writePitch,
+  writeNames,
   writeTagNames,
   writeCourseWords,
   writePhrases,

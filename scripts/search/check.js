@@ -14,12 +14,13 @@ const MISSES_SHOWN = 25;
 
 /** The share of each check that must pass. */
 const NEEDED = { queries: 0.95, byRomaji: 0.999, all: 1 };
-/** A third of slips.tsv is misspelt, and two other sets are of hard kinds. @type {Record<string, number>} */
+/** A third of slips.tsv is misspelt, and three other sets are of hard kinds. @type {Record<string, number>} */
 const NEEDED_BY_FILE = {
   'learners.tsv': 117 / 120,
   'faults.tsv': 1,
   'slips.tsv': 0.88,
   'feelings.tsv': 0.8,
+  'kinds.tsv': 0.87,
   'particles.tsv': 0.92,
 };
 

@@ -1,12 +1,14 @@
 // Usage: npm run -s search < queries.txt. Prints one line of JSON for each line read.
 import { findPoints, indexPoints } from '../../src/core/grammar/findPoints.js';
 import { patternText } from '../../src/core/grammar/point.js';
+import { readingsOf } from '../../src/core/names/nameList.js';
 import { withPhrases } from '../../src/core/search/answer.js';
 import { findPhrases } from '../../src/core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../src/core/search/query.js';
 import { getEntries } from '../../src/data/content/entries.js';
 import { getAllPoints } from '../../src/data/content/grammar.js';
 import { readPhraseIndex } from '../../src/data/content/phrases.js';
+import { getAccents } from '../../src/data/content/pitch.js';
 import { searchAnything } from '../../src/data/content/searchAnything.js';
 import { answerLines } from './answerLines.js';
 import { openDictionary } from './openDictionary.js';
@@ -22,31 +24,52 @@ async function answer(query) {
       query,
       results: [],
       grammar: [],
+      names: [],
       error: `A query has at most ${MAX_QUERY_LENGTH} characters.`,
     };
   }
   const found = await searchAnything(db, query);
-  const entries = await getEntries(
-    db,
-    found.results.map(({ id }) => id),
-  );
-  const results = withPhrases(query, found, findPhrases(phraseIndex, query)).map((row) => {
-    if ('text' in row) {
-      const { id, text, reading, meaning } = row;
-      const asWord = { headword: text, kanji: [], kana: [reading], level: null, common: false };
-      return { id: null, phrase: id, ...asWord, meaning, form: null };
-    }
-    const { id, headword, level, common, meaning, form } = row;
-    const { spellings, readings } = entries[found.results.indexOf(row)];
-    const [kanji, kana] = [spellings, readings].map((forms) => forms.map(({ text }) => text));
-    return { id, headword, kanji, kana, level, common, meaning, form };
-  });
+  const ids = found.results.map(({ id }) => id);
+  const [entries, accents] = await Promise.all([getEntries(db, ids), getAccents(db, ids)]);
+  const rows = withPhrases(query, found, findPhrases(phraseIndex, query));
+  const results = rows
+    .flatMap((row) => ('names' in row ? [] : [row]))
+    .map((row) => {
+      if ('text' in row) {
+        const { id, text, reading, meaning } = row;
+        const asWord = { headword: text, kanji: [], kana: [reading], level: null, common: false };
+        return { id: null, phrase: id, ...asWord, meaning, form: null, pitch: [] };
+      }
+      const { id, headword, level, common, meaning, form } = row;
+      const { spellings, readings } = entries[found.results.indexOf(row)];
+      const [kanji, kana] = [spellings, readings].map((forms) => forms.map(({ text }) => text));
+      return {
+        id,
+        headword,
+        kanji,
+        kana,
+        level,
+        common,
+        meaning,
+        form,
+        pitch: accents.get(id) ?? [],
+      };
+    });
   const grammar = findPoints(grammarIndex, query).map((point) => ({
     id: point.id,
     pattern: patternText(point),
     level: point.level,
   }));
-  return { query, results, grammar, ...(found.respelled && { respelled: found.respelled }) };
+  const names = found.names.map((name) => ({ text: name.text, readings: readingsOf(name) }));
+  const { respelled, unknown } = found;
+  return {
+    query,
+    results,
+    grammar,
+    names,
+    ...(respelled && { respelled }),
+    ...(unknown.length && { unknown }),
+  };
 }
 
 await answerLines(answer);

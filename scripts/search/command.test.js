@@ -40,6 +40,13 @@ test('names the grammar that a line may be', () => {
   expect(lines[1].grammar).toEqual([]);
 });
 
+test('gives each result its accents, and each line its names', () => {
+  const [line] = search('誕生日\n').lines;
+  expect(line.results[0].pitch).toEqual([3]);
+  // The starter has no names.
+  expect(line.names).toEqual([]);
+});
+
 test('reads a file from Windows, with no last line end, as any other', () => {
   expect(search('\uFEFFdog\r\n猫').lines).toEqual(search('dog\n猫\n').lines);
 });

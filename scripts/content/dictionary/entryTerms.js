@@ -21,6 +21,12 @@ const MARKED_CLASSES = ['prt', 'suf', 'pref', 'n-suf', 'n-pref', 'ctr', 'adj-pn'
 const HELPING_WORDS =
   /^(?:be|get|become|older|elder|younger) (?=\w{4,}$)|(?<=^\w{4,}) (?:for|to|at)$/;
 
+/** An English adjective that Japanese says with a verb: 誇る is "to be proud of". */
+const STATE_WITH_OBJECT = /^(?:be|feel) (\w{4,}) (?:of|about|with|in|at|for|to)$/;
+
+/** A verb with a note on what it takes: "have (an effect)". */
+const VERB_WITH_OBJECT = /^to \w+ \((?!(?:up|out|off|down|on|for|to|in|with|at|of|about)\))/;
+
 /** What a gloss says of a thing of Japan, and a learner does not: "Shinto shrine". */
 const OF_JAPAN = /^(?:shinto|buddhist|japanese(?: style)?) (?=\w{3,}$)/;
 
@@ -48,7 +54,10 @@ function japaneseTerms(entry) {
 }
 
 /** @param {string} gloss */
-const termsOf = (gloss) => englishTerms(fold(gloss));
+const termsOf = (gloss) => ({
+  ...englishTerms(fold(gloss)),
+  isNarrowed: VERB_WITH_OBJECT.test(gloss.trim()),
+});
 
 /** Splits outside parentheses. @param {string | null} meaning @param {string} separators */
 const glossesOf = (meaning, separators) =>
@@ -112,6 +121,7 @@ function statesOf({ glosses }) {
 /** @param {SourceEntry} entry @returns {PlacedTerm[]} */
 function englishGlossTerms(entry) {
   const firstSense = mainSenseOf(entry);
+  const isBeginners = entry.level === 'N5' || entry.level === 'N4';
   /** @param {number} steps */
   const mainLine = (steps) => Math.min(LINE.lead + steps, LINE.main);
   /**
@@ -121,9 +131,11 @@ function englishGlossTerms(entry) {
   const placed = (bare, ...others) => (isEverydayWord(entry) ? [bare, ...others] : [bare]);
 
   return [
-    ...mainGlosses(entry, firstSense).flatMap(({ short, full, steps }) =>
+    ...mainGlosses(entry, firstSense).flatMap(({ short, full, steps, isNarrowed }) =>
       placed(
-        [mainLine(steps), short],
+        // 及ぼす is not what a textbook gives for "have", though 撮る is one of its words for "take".
+        [mainLine(steps + Number(isNarrowed && !isBeginners)), short],
+        [mainLine(steps), STATE_WITH_OBJECT.exec(short)?.[1] ?? ''],
         [mainLine(steps + 1), short.replace(HELPING_WORDS, '')],
         [LINE.main, short.replace(OF_JAPAN, '')],
         [LINE.minor, full],

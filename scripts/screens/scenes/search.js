@@ -4,4 +4,6 @@ export default async function search({ learner, picture }) {
   await picture('search-sentence', 'Word by word');
   await learner.search('where is the toilet');
   await picture('search-phrase', 'Phrase');
+  await learner.search('?曜日');
+  await picture('search-wildcard', 'Monday');
 }

@@ -11,6 +11,7 @@ import { isHiragana } from '../text/kana.js';
 
 const PARTICLE_OR_COUNT =
   /\p{Script=Han}(?:[はがにでともへのか]|から|まで|です.*)$|.を|^\d+[^ -~]/u;
+const NAME_AND_TITLE = /\p{Script=Han}{2}(?:[区市町県駅様]|さん)$/u;
 const ENDS_IN_PARTICLE = /..(?:[はがにでともへの]|から|まで|です.?)$/;
 export const ROMAJI_PARTICLE = / (?:wa|ha|ga|w?o|ni|de|to|mo|h?e|no|ka|kara|made|desu)(?: |$)/;
 
@@ -20,13 +21,17 @@ const LAST_PARTICLE = /(?:..[はをへ]| (?:wa|ga|w?o|ni|de|to|mo|e|no|kara|made
 const TWO_WORDS = /^\S+ \S+$/;
 const WORD_AND_COPULA = /^\S+ desu(?: ka)?$/;
 
+const ENGLISH_SENTENCE = /^(?:i|you|we|they|he|she) [a-z]/;
+const KATAKANA = /^[ァ-ー・]+$/;
+
 /**
  * Whether the entry is the whole query only by chance: "kyou wa" is not 共和, nor "sore wa" the rare
- * それは, "very", nor "nan desu ka" a form of 難.
+ * それは, "very", nor "nan desu ka" a form of 難. アイラブユー only spells "I love you".
  * @param {string} folded
  * @param {SearchResult} result
  */
-function isWholeByChance(folded, { pos, level, common, romaji, form }) {
+function isWholeByChance(folded, { headword, pos, level, common, romaji, form }) {
+  if (ENGLISH_SENTENCE.test(folded) && !common && KATAKANA.test(headword)) return true;
   if (form && WORD_AND_COPULA.test(folded)) return !/^(?:v|adj-i)/.test(pos[0]);
   if (level || !LAST_PARTICLE.test(folded)) return false;
   if (pos[0] === 'n') return romaji || (!common && isHiragana(folded));
@@ -44,6 +49,7 @@ function looksLikeSentence(folded, found) {
   return (
     PARTICLE_OR_COUNT.test(folded) ||
     ROMAJI_PARTICLE.test(folded) ||
+    (NAME_AND_TITLE.test(folded) && !found.some(({ common }) => common)) ||
     (ENDS_IN_PARTICLE.test(folded) && !found.some(({ common }) => common))
   );
 }

@@ -67,6 +67,11 @@ const QUALITIES = /** @type {const} */ ([
   [/^(\w{2,}[^\Wy])$/, '$1ness'],
   [/^(\w{4,})y$/, '$1iness'],
   [/gry$/, 'ger'],
+  [/^(\w{4,}[ae]n)t$/, '$1ce'],
+  [/^(\w{4,})ful$/, '$1'],
+  [/^(\w{4,}[ai]b)le$/, '$1ility'],
+  [/^(\w{4,})ous$/, '$1osity'],
+  [/^(\w{4,}ous)$/, '$1y'],
 ]);
 
 /** British spellings, each with the American one, which every gloss has. */
@@ -106,8 +111,14 @@ export const adjectivesOf = (term) => (/e(?:r|st)$/.test(term) ? rewrite(term, C
 /** "cooking" for "cook", since 料理 has only the noun among its glosses. @param {string} term */
 export const nounsOf = (term) => rewrite(term, NOUN_ENDINGS);
 
+/** Adjectives whose noun no ending explains. */
+const IRREGULAR_QUALITIES = new Map(
+  Object.entries({ proud: 'pride', wise: 'wisdom', ashamed: 'shame', dead: 'death' }),
+);
+
 /** "sickness" for "sick" and "hunger" for "hungry", where Japanese uses a noun. @param {string} term */
-export const qualitiesOf = (term) => rewrite(term, QUALITIES);
+export const qualitiesOf = (term) =>
+  [IRREGULAR_QUALITIES.get(term) ?? rewrite(term, QUALITIES)].flat();
 
 /** @param {string} term */
 export const americanSpellingsOf = (term) => rewrite(term, BRITISH_SPELLINGS);

@@ -66,6 +66,9 @@ export const soundKey = (kana) => `S${kana}`;
 /** The everyday words that have this kanji and another. @param {string} kanji */
 export const kanjiKey = (kanji) => `K${kanji}`;
 
+/** The names with this spelling, or with this sound once long vowels are made short. @param {string} text */
+export const nameKey = (text) => `N${text}`;
+
 /** How many UTF-16 units of a word choose its list. */
 export const WORD_START = 2;
 

@@ -1,4 +1,4 @@
-/** Kanji as they were written before the reform of 1946, each followed by today's form. */
+/** Kanji as they were written before the reform of 1946, or still are in names, each followed by today's form. */
 const PAIRS = `
   亞亜 惡悪 壓圧 圍囲 醫医 爲為 壹壱 隱隠 榮栄 營営 衞衛 驛駅 圓円 鹽塩 緣縁 應応 歐欧 毆殴 櫻桜 奧奥
   橫横 溫温 穩穏 假仮 價価 畫画 會会 繪絵 壞壊 懷懐 擴拡 殼殻 覺覚 學学 嶽岳 樂楽 渴渇 罐缶 卷巻 陷陥
@@ -15,7 +15,8 @@ const PAIRS = `
   髮髪 拔抜 晚晩 蠻蛮 祕秘 濱浜 甁瓶 拂払 佛仏 倂併 竝並 邊辺 變変 辨弁 辯弁 瓣弁 步歩 寶宝 豐豊 沒没
   飜翻 每毎 萬万 滿満 麵麺 默黙 彌弥 譯訳 藥薬 與与 豫予 餘余 譽誉 搖揺 樣様 謠謡 來来 賴頼 亂乱 覽覧
   龍竜 兩両 獵猟 綠緑 淚涙 壘塁 禮礼 勵励 戾戻 靈霊 齡齢 曆暦 歷歴 戀恋 鍊錬 爐炉 勞労 郞郎 樓楼 錄録
-  灣湾 內内 說説 稅税 銳鋭 閱閲 悅悦 脫脱 戶戸 敎教 產産 歲歳 靑青 淸清 飮飲`;
+  灣湾 內内 說説 稅税 銳鋭 閱閲 悅悦 脫脱 戶戸 敎教 產産 歲歳 靑青 淸清 飮飲
+  髙高 﨑崎 邉辺 嶋島`;
 
 const MODERN = new Map(
   PAIRS.trim()
@@ -25,4 +26,4 @@ const MODERN = new Map(
 
 /** 經濟 becomes 経済. @param {string} text */
 export const withModernKanji = (text) =>
-  text.replace(/[一-鿿]/g, (kanji) => MODERN.get(kanji) ?? kanji);
+  text.replace(/[一-鿿﨑]/g, (kanji) => MODERN.get(kanji) ?? kanji);

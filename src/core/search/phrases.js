@@ -11,28 +11,44 @@ import { readRomaji } from './romaji.js';
 import { shortenVowels } from './vowelLength.js';
 
 /**
- * @typedef {{ id: string, text: string, reading: string, romaji: string, meaning: string }} PhraseResult
- * @typedef {{ result: PhraseResult, written: string, sound: string, english: string[] }} IndexedPhrase
+ * @typedef {{ id: string, text: string, reading: string, romaji: string, meaning: string }} PhraseFace
+ * @typedef {PhraseFace & { isWhole: boolean }} PhraseResult `isWhole`: the query is about all of it.
+ * @typedef {{ result: PhraseFace, written: string, sound: string, english: string[] }} IndexedPhrase
  */
 
 const MOST_PHRASES = 3;
+
+/** A query with this share of a phrase is that phrase, short of a か or a ね. */
+const WHOLE_SHARE = 0.8;
 
 /** A shorter piece of kana is in too many phrases by chance. */
 const LEAST_KANA = 4;
 
 /** A request is put with or without these, and means the same. */
-const OPTIONAL_WORDS = new Set('can could would may my your this that there have'.split(' '));
+const OPTIONAL_WORDS = new Set('can could would may my your this that there have ve'.split(' '));
 
-/** Contractions as they are typed in a hurry, with no apostrophe: "im", "dont". */
-const CONTRACTED =
-  /\b(?:(i)(m)|(it|that|what|where|how|there)(s)|(you)(re)|((?:ca|do|does|did|is|are|was)n)(t))\b/g;
+/**
+ * Contractions as they are typed in a hurry, with no apostrophe: "im", "dont". Those that are also
+ * words, as in "my id", count only at the start and before another word.
+ */
+const CONTRACTED = new RegExp(
+  [
+    '\\b(?:i(?=(?:m|ve)\\b)',
+    '(?:it|that|what|where|who|how|when|there|here|he|she)(?=s\\b)',
+    '(?:you|they)(?=(?:re|ve|ll|d)\\b)',
+    '(?:we|could|would|should)(?=ve\\b)',
+    '(?:ca|wo|do|does|did|is|are|was|were|has|have|had|could|would|should)n(?=t\\b))',
+    '^(?:i(?=(?:d|ll) (?!card))|we(?=(?:d|re|ll) ))',
+  ].join('|'),
+  'g',
+);
 
 /** The words that carry the meaning, in the singular. @param {string} text */
 export const keyWordsOf = (text) =>
   (
     fold(text)
-      .replace(CONTRACTED, "$1$3$5$7'$2$4$6$8")
-      .replace(/(?:can)?n?'t\b|\bcannot\b/g, ' not')
+      .replace(CONTRACTED, "$&'")
+      .replace(/(?:can|won)?n?'t\b|\bcannot\b/g, ' not')
       .match(/[a-z0-9]+/g) ?? []
   ).filter((word) => !STOP_WORDS.has(word) && !OPTIONAL_WORDS.has(word));
 
@@ -64,6 +80,7 @@ const shareOf = (piece, text) => (piece && text.includes(piece) ? piece.length /
  * The phrases that hold the query, those that it says most of first.
  * @param {IndexedPhrase[]} index
  * @param {string} query
+ * @returns {PhraseResult[]}
  */
 export function findPhrases(index, query) {
   if (queryState(query) !== 'ready') return [];
@@ -100,5 +117,5 @@ export function findPhrases(index, query) {
     .filter(({ share }) => share > 0)
     .sort((a, b) => b.share - a.share)
     .slice(0, MOST_PHRASES)
-    .map(({ phrase }) => phrase.result);
+    .map(({ phrase, share }) => ({ ...phrase.result, isWhole: share >= WHOLE_SHARE }));
 }

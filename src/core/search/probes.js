@@ -17,6 +17,7 @@ export const BAND = { exact: 0, conjugated: 1, near: 2, prefix: 3, wordStart: 4,
  * Where the index has the entries that may match. By default that is under the grams of `text`.
  * @property {string | null} word Look this up in the word lists.
  * @property {string[] | null} keys Take the entries that are under all of these.
+ * @property {string | null} glob If the index has none of them, scan for terms that fit this.
  *
  * How a match ranks:
  * @property {number} band
@@ -36,6 +37,7 @@ export const probe = (band, text, details) => ({
   accepts: null,
   word: null,
   keys: null,
+  glob: null,
   lesser: false,
   distance: 0,
   rivalsExact: false,

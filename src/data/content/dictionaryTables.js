@@ -24,6 +24,20 @@ export const readRows = (db, freqRanks) => selectIn(db, `${ENTRY_ROWS} WHERE fre
 /** @param {Database} db @param {readonly number[]} ids @returns {Promise<EntryRow[]>} In any order. */
 export const readRowsById = (db, ids) => selectIn(db, `${ENTRY_ROWS} WHERE id`, ids);
 
+/** A browser takes seconds to scan all the entries. */
+const MOST_SCANNED = 50_000;
+
+/**
+ * The next entries whose terms fit a GLOB pattern, the most useful first.
+ * @param {Database} db @param {string} glob @param {number} afterRank @param {number} count
+ * @returns {Promise<EntryRow[]>}
+ */
+export const scanRows = (db, glob, afterRank, count) =>
+  db.query(
+    `${ENTRY_ROWS} WHERE freq_rank > ? AND freq_rank <= ${MOST_SCANNED} AND terms GLOB ? ORDER BY freq_rank LIMIT ${count}`,
+    [afterRank, glob],
+  );
+
 /** More than the dictionary takes. Only the pages that are read count as memory. */
 const MAPPED_BYTES = 96 * 2 ** 20;
 

@@ -5,10 +5,11 @@ import { answerOf } from '../../core/search/answer.js';
 import { doubtAbout } from '../../core/search/doubt.js';
 import { ENGLISH_KEY } from '../../core/search/indexKeys.js';
 import { queryOf } from '../../core/search/query.js';
-import { GUESSING_WAYS, literalProbes } from '../../core/search/ways.js';
+import { GUESSING_WAYS, literalProbes, NAME_WAY } from '../../core/search/ways.js';
 import { readLists } from './dictionaryTables.js';
 import { getEntries } from './entries.js';
-import { lookUp, searchDictionary } from './search.js';
+import { findNames } from './names.js';
+import { lookUp, lookUpWithLists, searchDictionary } from './search.js';
 import { splitText } from './splitText.js';
 
 /** @param {Database} db @returns {Dictionary} */
@@ -17,6 +18,7 @@ const dictionaryIn = (db) => ({
   search: (text) => searchDictionary(db, text),
   split: (segments) => splitText(db, segments),
   entries: (ids) => getEntries(db, ids),
+  names: (texts) => findNames(db, texts),
   englishWords: async () => (await readLists(db, [ENGLISH_KEY])).get(ENGLISH_KEY) ?? '',
 });
 
@@ -29,8 +31,9 @@ const dictionaryIn = (db) => ({
 export async function searchAnything(db, text) {
   const query = queryOf(text);
   if (!query) return answerOf([], []);
-  const matches = await lookUp(db, literalProbes(query));
+  const names = NAME_WAY(query);
+  const { results: matches, lists } = await lookUpWithLists(db, literalProbes(query), names.keys);
   const doubt = doubtAbout(query, matches);
   const guesses = doubt ? GUESSING_WAYS.map((way) => way(query, doubt, dictionaryIn(db))) : [];
-  return answerOf(matches, await Promise.all(guesses));
+  return answerOf(matches, await Promise.all(guesses), names.read(lists));
 }

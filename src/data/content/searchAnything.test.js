@@ -27,6 +27,24 @@ test.each([
   expect((await searchAnything(db, text)).byWord).toBe(true);
 });
 
+test.each([
+  ['I like sushi', ['好き', '寿司']],
+  ['he ate sushi', ['彼', '食べる', '寿司']],
+  ['sushi ga suki', ['寿司', 'が', '好き']],
+])('%s is read in the language of most of its words', async (text, words) => {
+  expect(await headwords(text)).toEqual(words);
+});
+
+test.each([
+  ['彁を食べる', ['彁']],
+  ['iPhoneを買った', ['iPhone']],
+  ['watashi wa smith desu', ['smith']],
+  ['my name is qwzx', ['qwzx']],
+  ['電車が10分遅れています。', []],
+])('of %s, the search says that it does not know %j', async (text, parts) => {
+  expect((await searchAnything(db, text)).unknown).toEqual(parts);
+});
+
 test('a word of a sentence has its form, and a count has its reading', async () => {
   const { results } = await searchAnything(db, '6本飲みました');
   expect(results).toMatchObject([
@@ -195,7 +213,8 @@ describe('phrases', () => {
   test('each is found by its English, its Japanese and its romaji', () => {
     for (const { result } of index) {
       for (const text of [result.meaning, result.text, result.romaji]) {
-        expect([text, findPhrases(index, text)]).toEqual([text, expect.arrayContaining([result])]);
+        const found = findPhrases(index, text).map(({ id }) => id);
+        expect([text, found]).toEqual([text, expect.arrayContaining([result.id])]);
       }
     }
   });

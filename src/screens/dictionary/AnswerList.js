@@ -7,6 +7,7 @@ import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { AnswerNote } from './AnswerNote.js';
 import { GrammarRow } from './GrammarRow.js';
+import { NamesRow } from './NamesRow.js';
 import { PhraseRow } from './PhraseRow.js';
 import { ResultRow } from './ResultRow.js';
 
@@ -54,6 +55,7 @@ function Answers({ answer, rows, navigation }) {
   /** @param {Rows[number]} row */
   function drawRow(row) {
     if ('pattern' in row) return <GrammarRow point={row} onOpen={openPoint} />;
+    if ('names' in row) return <NamesRow names={row.names} showRomaji={showRomaji} />;
     if ('text' in row)
       return <PhraseRow phrase={row} showRomaji={showRomaji} onOpen={openPhrase} />;
     return <ResultRow result={row} showRomaji={showRomaji} onOpen={openWord} />;
@@ -73,7 +75,11 @@ function Answers({ answer, rows, navigation }) {
           <KanjiOffer text={answer.text} />
           <AnswerNote
             respelled={answer.respelled}
-            byWord={answer.byWord && 'headword' in rows[0]}
+            byWord={
+              answer.byWord &&
+              (!('text' in rows[0] || 'pattern' in rows[0]) || answer.unknown.length > 0)
+            }
+            unknown={answer.unknown}
           />
         </>
       }

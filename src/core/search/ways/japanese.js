@@ -16,6 +16,8 @@ export const withoutNotation = (folded) => folded.replace(IN_BRACKETS, '') || fo
 /** In hiragana, a long mark or a small vowel draws out the sound before it. */
 const DRAWN_OUT = /([ぁ-ゖ])(?:[ー〜~]+|[ぁぃぅぇぉ]+)/g;
 const ANY_DRAWN_OUT = /[ぁ-ゖ][ー〜～~ぁぃぅぇぉ]|[ぁ-ゖ]っ[!！]*$/;
+/** Folding takes this for punctuation: 行こ〜. */
+const ENDS_IN_WAVE = /[ぁ-ゖ][〜～~][〜～~!！?？。 ]*$/;
 
 /**
  * すごーい as すごい, せんせー as せんせい, おーきい as おおきい, and さむっ as さむい.
@@ -45,10 +47,13 @@ function plainSpellingsOf({ text, folded }) {
     folded.replace(IN_BRACKETS, '$1'),
     withModernKanji(bare),
     // The text as typed is tested, since the ー of katakana is no drawing out.
-    ...(ANY_DRAWN_OUT.test(text) ? undrawn(bare) : []),
+    ...(ANY_DRAWN_OUT.test(text) ? undrawn(ENDS_IN_WAVE.test(text) ? `${bare}ー` : bare) : []),
   ]);
   return [...spellings].filter((spelling) => spelling && spelling !== bare);
 }
+
+/** The rules can make these, but people hardly do: つんでれ is no potential of 積んでる. */
+const FAR_FETCHED = /(?:progressive|resulting state) .*potential|potential imperative/;
 
 /**
  * A probe for each word that the text may be a form of.
@@ -58,7 +63,7 @@ export const conjugationProbes = (text, details) =>
   deinflect(text)
     .slice(0, MOST_CONJUGATIONS)
     .map(({ word, wordClass, form, distance }) =>
-      wholeTerm(form === BARE_STEM ? BAND.near : BAND.conjugated, word, {
+      wholeTerm(form === BARE_STEM || FAR_FETCHED.test(form) ? BAND.near : BAND.conjugated, word, {
         ...details,
         // The word lists have only Japanese, and so lack the OK of OKする.
         word: hasJapanese(word) ? word : null,
