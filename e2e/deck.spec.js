@@ -31,8 +31,8 @@ test('a file is imported, browsed and changed, and the export imports again', as
   await learner.start(site.url);
   await openDeck(learner);
   await learner.press('Import words');
-  await chooseFile(page, learner, 'excel.csv', [0x8c, 0xa2]);
-  await learner.sees('not UTF-8');
+  await chooseFile(page, learner, 'empty.csv', '');
+  await expect(page.getByRole('alert')).toBeVisible();
   await chooseFile(page, learner, 'words.csv', LIST);
   // On the starter, a word that is not found may well be real.
   await learner.sees('2 cards to add');

@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { CONTENTS } from '../testing/ankiContents.js';
+import { ankiPackage } from '../scripts/import/ankiPackage.js';
+import { testAccess } from './support/access.js';
 import { expect, test } from './support/test.js';
 
 async function paste({ page, site, learner }, list) {
@@ -6,6 +10,12 @@ async function paste({ page, site, learner }, list) {
   await learner.press('Deck');
   await learner.press('Import words');
   await page.getByLabel('Your list').fill(list);
+}
+
+async function chooseFile({ page, learner }, name, bytes) {
+  const chooser = page.waitForEvent('filechooser');
+  await learner.press('Choose a file');
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(bytes) });
 }
 
 test('a pasted list is not lost without a question, and an undone import can be made again', async ({
@@ -18,7 +28,8 @@ test('a pasted list is not lost without a question, and an undone import can be 
   await learner.sees('Discard this list?');
   await learner.press('Cancel');
   await learner.press('Look up these words');
-  await learner.sees('Your list has 2 rows and 1 heading: “Lesson 1”.');
+  await learner.sees('Your list has 2 rows.');
+  await learner.sees('Taken for 1 heading: “Lesson 1”.');
   await learner.press('Add as new');
   await learner.press('Undo the import');
   await learner.sees('2 cards to add');
@@ -33,11 +44,9 @@ test('a large list shows how far it is saved, and goes on if the screen is left'
   learner,
 }) => {
   await paste({ page, site, learner }, '');
-  const chooser = page.waitForEvent('filechooser');
-  await learner.press('Choose a file');
   const rows = Array.from({ length: 30_000 }, (_, at) => `猫${at}号,cat`);
   const buffer = Buffer.from(rows.join('\n'));
-  await (await chooser).setFiles({ name: 'cats.csv', mimeType: 'text/csv', buffer });
+  await chooseFile({ page, learner }, 'cats.csv', buffer);
   await learner.sees('0 cards to add');
   await learner.tap(page.getByRole('switch'));
 
@@ -55,4 +64,55 @@ test('a large list shows how far it is saved, and goes on if the screen is left'
   await learner.press('Add as new');
   await expect(page.getByRole('alert')).toHaveText('30,000 cards added.');
   await expect(learner.button('Import words')).toBeVisible();
+});
+
+testAccess('correcting a list is', async ({ page, site, learner, check }) => {
+  await paste({ page, site, learner }, 'あめ,kẹo,week 1\n病院,bệnh viện,week 1');
+  await learner.press('Look up these words');
+  await check('1 to check');
+  await learner.press('Columns');
+  await check('Use these columns');
+  await learner.tap(page.getByRole('radio', { name: 'Note' }).last());
+  await learner.press('Use these columns');
+  await learner.sees('Read as word, meaning, note.');
+  await learner.press(/^あめ/);
+  await check('Which word is it?');
+  await learner.press(/^飴/);
+  await learner.sees('2 matched');
+  await learner.press('Add as new');
+  await learner.press('Keep them as a list');
+  await page.getByLabel('Name a new list').fill('Tuần 1');
+  await check('Make the list');
+  await learner.press('Make the list');
+  await learner.press('Done');
+  await learner.press('Lists');
+  await check('Tuần 1');
+  await learner.press(/^Tuần 1/);
+  await check('kẹo');
+  await learner.sees('bệnh viện');
+});
+
+test('a package keeps its history, and its deck becomes a list to practise and hand on', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await paste({ page, site, learner }, '');
+  await chooseFile({ page, learner }, 'deck.apkg', ankiPackage({ ...CONTENTS, isModern: true }));
+  await learner.tap(page.getByRole('switch', { name: 'Japanese / Week 2' }));
+  await learner.press('Continue');
+  await learner.sees('The cards keep their schedules and 9 reviews.');
+  await learner.press('Import');
+  await learner.press('Done');
+  await learner.press('Lists');
+  await expect(learner.button(/Week 2/)).toBeHidden();
+  await learner.press(/Week 1/);
+
+  const download = page.waitForEvent('download');
+  await learner.press(/^Export/);
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain(
+    '"食べる","たべる\nto dine"',
+  );
+  await learner.press('Practise');
+  await expect(page.getByRole('group', { name: 'Options' })).toBeVisible();
 });

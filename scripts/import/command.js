@@ -1,12 +1,11 @@
 // Usage: npm run -s import -- FILE. Prints what each row of a word list matches, and stores nothing.
-import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { matchList } from '../../src/context/import/importReads.js';
+import { matchSheets } from '../../src/context/import/importReads.js';
 import { messageOf } from '../../src/core/faults.js';
-import { MAX_BYTES, textOfFile } from '../../src/core/import/listText.js';
 import { getContentInfo } from '../../src/data/content/contentInfo.js';
 import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
+import { readSourceAt } from './readSourceAt.js';
 
 const { positionals, values } = parseArgs({
   allowPositionals: true,
@@ -23,13 +22,21 @@ try {
     console.error('This is the starter dictionary, which lacks most words. Run: npm run content');
   }
   // npm runs a script in the project's root, wherever it was typed.
-  const name = resolve(process.env.INIT_CWD ?? '.', positionals[0]);
-  const bytes = statSync(name).size > MAX_BYTES ? null : readFileSync(name);
-  const { cards } = await matchList(db, textOfFile({ name, bytes }));
-  const lines = cards.map(({ kind, key, headword, reading }) => {
-    const id = kind === 'own' ? null : kind === 'word' ? Number(key) : key;
-    return JSON.stringify({ id, headword, reading });
-  });
+  const { sheets, collection } = await readSourceAt(
+    resolve(process.env.INIT_CWD ?? '.', positionals[0]),
+  );
+  await collection?.close();
+  const lines = (await matchSheets(db, sheets)).map(({ card, note, isDoubtful }) =>
+    JSON.stringify({
+      id: card.kind === 'own' ? null : card.kind === 'word' ? Number(card.key) : card.key,
+      headword: card.spelling ?? card.headword,
+      reading: card.reading,
+      meaning: card.sense ?? card.meaning,
+      intervalDays: note?.cards[0].schedule.intervalDays ?? 0,
+      reviews: note?.cards[0].reviews ?? 0,
+      doubtful: isDoubtful,
+    }),
+  );
   console.log(lines.join('\n'));
 } catch (error) {
   console.error(messageOf(error));

@@ -64,3 +64,15 @@ export const withProgress = (db, onProgress) => ({
   ...db,
   batch: (statements) => db.batch(statements, onProgress),
 });
+
+/**
+ * As few statements as store the rows. A phone sends each statement on its own.
+ * @param {string} table @param {string[]} columns @param {SqlValue[][]} rows
+ * @param {string} verb
+ * @returns {Statement[]}
+ */
+export const insertRows = (table, columns, rows, verb = 'INSERT') =>
+  chunk(rows, Math.floor(MAX_PARAMETERS / columns.length)).map((some) => [
+    `${verb} INTO ${table} (${columns}) VALUES ${some.map(() => `(${marksFor(columns)})`)}`,
+    some.flat(),
+  ]);

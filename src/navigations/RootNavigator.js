@@ -22,6 +22,9 @@ import { LessonScreen } from '../screens/lesson/LessonScreen.js';
 import { ListenScreen } from '../screens/listen/ListenScreen.js';
 import { PartScreen } from '../screens/lookup/PartScreen.js';
 import { PartsScreen } from '../screens/lookup/PartsScreen.js';
+import { ListPracticeScreen } from '../screens/lists/ListPracticeScreen.js';
+import { ListScreen } from '../screens/lists/ListScreen.js';
+import { ListsScreen } from '../screens/lists/ListsScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
 import { PhraseScreen } from '../screens/PhraseScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
@@ -95,6 +98,9 @@ export function RootNavigator() {
         <Stack.Screen name="Retry" component={RetryScreen} />
         <Stack.Screen name="Deck" component={DeckScreen} />
         <Stack.Screen name="Card" component={CardScreen} />
+        <Stack.Screen name="Lists" component={ListsScreen} />
+        <Stack.Screen name="List" component={ListScreen} />
+        <Stack.Screen name="ListPractice" component={ListPracticeScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

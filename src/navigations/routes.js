@@ -22,7 +22,7 @@
  * @property {{ target: string, alone?: boolean }} Writing Unless `alone`, the rest of its lesson or chart follows.
  * @property {{ id: string }} Lesson
  * @property {{ id: string, report?: string }} Practice On the lesson of that id, with what Finish did.
- * @property {{ lesson?: string } | undefined} Listen Today's cards, unless a lesson is named.
+ * @property {{ lesson?: string, list?: number } | undefined} Listen Today's cards, unless either is named.
  * @property {undefined} Revision
  * @property {{ level?: string } | undefined} Tests
  * @property {{ id: number }} Test
@@ -30,6 +30,9 @@
  * @property {{ id: number }} Retry
  * @property {undefined} Deck
  * @property {{ kind: import('../core/item.js').Item['kind'], item: string }} Card
+ * @property {undefined} Lists
+ * @property {{ id: number }} List
+ * @property {{ id: number }} ListPractice
  * @property {undefined} Progress
  * @property {undefined} Import
  * @property {undefined} Settings
@@ -81,7 +84,7 @@ export const PATHS = {
     Writing: { path: 'write/:target', parse: { alone: Boolean } },
     Lesson: 'lesson/:id',
     Practice: { path: 'practice/:id', parse: { report: leftOut }, stringify: { report: leftOut } },
-    Listen: 'listen',
+    Listen: { path: 'listen', parse: { list: Number } },
     Revision: 'revision',
     Tests: 'tests',
     Test: { path: 'test/:id', parse: { id: Number } },
@@ -89,6 +92,9 @@ export const PATHS = {
     Retry: { path: 'retry/:id', parse: { id: Number } },
     Deck: 'deck',
     Card: 'card/:kind',
+    Lists: 'lists',
+    List: { path: 'list/:id', parse: { id: Number } },
+    ListPractice: { path: 'list-practice/:id', parse: { id: Number } },
     Progress: 'progress',
     Import: 'import',
     Settings: 'settings',

@@ -3,10 +3,10 @@ import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-
 import { fromByteArray, toByteArray } from 'base64-js';
 
 /**
- * @typedef {object} OpenedFile
+ * @typedef {object} ChosenFile
  * @property {string} name
  * @property {number} size
- * @property {Uint8Array | null} bytes Null for a file that is larger than was allowed.
+ * @property {(at: number, length: number) => Promise<Uint8Array>} read Gives less at the file's end.
  */
 
 /** A large file in one piece would hold up the screen, and could exhaust Android's memory. */
@@ -21,17 +21,19 @@ function nullIfCancelled(error) {
   throw error;
 }
 
-/** @param {string} path @param {number} size */
-async function readPieces(path, size) {
+/** @param {string} path @param {number} start @param {number} size */
+async function readPieces(path, start, size) {
   const bytes = new Uint8Array(size);
   for (let at = 0; at < size; at += PIECE_BYTES) {
-    bytes.set(toByteArray(await fs.read(path, PIECE_BYTES, at, 'base64')), at);
+    const length = Math.min(PIECE_BYTES, size - at);
+    bytes.set(toByteArray(await fs.read(path, length, start + at, 'base64')), at);
   }
   return bytes;
 }
 
 /** @param {string} path @param {Uint8Array} bytes */
-async function appendPieces(path, bytes) {
+export async function writePieces(path, bytes) {
+  await fs.writeFile(path, '');
   for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
     await fs.appendFile(path, fromByteArray(bytes.subarray(at, at + PIECE_BYTES)), 'base64');
   }
@@ -50,18 +52,21 @@ async function pathOfCopy(uri) {
 
 /**
  * Lets the learner choose a file. Every kind is offered, since apps label the same file differently.
- * @param {number} maxBytes A larger file is not read.
- * @returns {Promise<OpenedFile | null>} Null if the dialog was cancelled.
+ * @template Result
+ * @param {(file: ChosenFile) => Promise<Result>} onChosen It can read the file until it ends.
+ * @returns {Promise<Result | null>} Null if the dialog was cancelled.
  */
-export async function openFile(maxBytes) {
+export async function withChosenFile(onChosen) {
   const [picked] = (await pick().catch(nullIfCancelled)) ?? [];
   if (!picked) return null;
-  const name = picked.name ?? '';
-  if (picked.size && picked.size > maxBytes) return { name, size: picked.size, bytes: null };
   const path = await pathOfCopy(picked.uri);
   try {
-    const { size } = await fs.stat(path);
-    return { name, size, bytes: size > maxBytes ? null : await readPieces(path, size) };
+    const size = Number((await fs.stat(path)).size);
+    return await onChosen({
+      name: picked.name ?? '',
+      size,
+      read: (at, length) => readPieces(path, at, Math.min(length, size - at)),
+    });
   } finally {
     await fs.unlink(path);
   }
@@ -74,9 +79,8 @@ export async function openFile(maxBytes) {
  */
 export async function saveFile({ name, type, bytes }) {
   const path = `${fs.CachesDirectoryPath}/${name}`;
-  await fs.writeFile(path, '');
   try {
-    await appendPieces(path, bytes);
+    await writePieces(path, bytes);
     const sourceUris = [`file://${encodeURI(path)}`];
     const options = { sourceUris, fileName: name, mimeType: type, copy: true };
     const [saved] = (await saveDocuments(options).catch(nullIfCancelled)) ?? [];

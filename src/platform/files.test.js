@@ -1,21 +1,23 @@
 import { device } from '../../testing/native/device.js';
 import { fileDialogs } from '../../testing/native/fileDialogs.js';
-import { openFile, saveFile } from './files';
+import { saveFile, withChosenFile } from './files';
 
 const BYTES = Uint8Array.of(0, 255, 128, 10, 13);
 const FILE = { name: '単語 100%.txt', type: 'text/plain', bytes: BYTES };
+const openFile = () =>
+  withChosenFile(async ({ name, size, read }) => ({ name, size, bytes: await read(0, size) }));
 
 describe.each(['android', 'ios'])('on %s', (os) => {
   beforeEach(() => device.reset(os));
 
   test('a chosen file is read byte for byte, whatever its name', async () => {
     fileDialogs.choose(FILE.name, BYTES);
-    expect(await openFile(5)).toEqual({ name: FILE.name, size: 5, bytes: BYTES });
+    expect(await openFile()).toEqual({ name: FILE.name, size: 5, bytes: BYTES });
   });
 
-  test.each([5, null])('a file over the limit gives no bytes (its size: %s)', async (size) => {
+  test.each([5, null])('a part is read, up to the end (the size told: %s)', async (size) => {
     fileDialogs.choose(FILE.name, BYTES, { size });
-    expect(await openFile(4)).toEqual({ name: FILE.name, size: 5, bytes: null });
+    expect(await withChosenFile(({ read }) => read(3, 10))).toEqual(BYTES.slice(3));
   });
 
   test('a file is saved under its name, and no copy stays behind', async () => {
@@ -28,12 +30,12 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     const bytes = Uint8Array.from({ length }, (_, index) => index % 251);
     await saveFile({ ...FILE, bytes });
     fileDialogs.choose(FILE.name, fileDialogs.saved[0].bytes);
-    expect(Buffer.compare((await openFile(length)).bytes, bytes)).toBe(0);
+    expect(Buffer.compare((await openFile()).bytes, bytes)).toBe(0);
   });
 
   test('a cancelled dialog is no error', async () => {
     fileDialogs.cancelsSave = true;
-    expect(await openFile(5)).toBeNull();
+    expect(await openFile()).toBeNull();
     expect(await saveFile(FILE)).toBe(false);
     expect(fileDialogs.readable.size).toBe(0);
   });

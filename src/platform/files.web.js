@@ -3,10 +3,10 @@ const DOWNLOAD_LASTS_MS = 10 * 60_000;
 
 /**
  * Call it straight from a tap: a browser opens no dialog otherwise.
- * @param {number} maxBytes
- * @returns {Promise<{ name: string, size: number, bytes: Uint8Array | null } | null>}
+ * @template Result
+ * @param {(file: import('./files.js').ChosenFile) => Promise<Result>} onChosen
  */
-export async function openFile(maxBytes) {
+export async function withChosenFile(onChosen) {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
   // Safari sends no events to an input outside the page.
   document.body.append(input);
@@ -18,7 +18,10 @@ export async function openFile(maxBytes) {
   const file = input.files?.[0];
   if (!file) return null;
   const { name, size } = file;
-  return { name, size, bytes: size > maxBytes ? null : new Uint8Array(await file.arrayBuffer()) };
+  /** @param {number} at @param {number} length */
+  const read = async (at, length) =>
+    new Uint8Array(await file.slice(at, at + length).arrayBuffer());
+  return onChosen({ name, size, read });
 }
 
 export const seesSaveEnd = /** @type {boolean} */ (false);

@@ -1,8 +1,10 @@
+import * as fs from '@dr.pogodin/react-native-fs';
 import { Mutex } from 'async-mutex';
 import memoize from 'lodash/memoize.js';
 import SQLite from 'react-native-sqlite-storage';
 import manifest from '../../build/content.json';
 import { takeIntoUse } from './cloudBackup.js';
+import { writePieces } from './files.js';
 
 /** @import { DatabaseParams, SQLiteDatabase } from 'react-native-sqlite-storage' */
 /** @import { Database, SqlValue, Statement } from '../data/database.js' */
@@ -55,6 +57,30 @@ export async function openLearner(fileName) {
 export async function discardLearner(fileName) {
   await takeIntoUse(fileName);
   await discard({ name: fileName, location: 'Library' });
+}
+
+const BORROWED_FILE = 'borrowed.db';
+
+/**
+ * Opens another program's SQLite file for reading. The plugin reads it in place, from the app's own
+ * documents, and closing deletes it.
+ * @param {Uint8Array} bytes
+ * @returns {Promise<Database>}
+ */
+export async function openBytes(bytes) {
+  const path = `${fs.DocumentDirectoryPath}/${BORROWED_FILE}`;
+  try {
+    await writePieces(path, bytes);
+    const db = await open({
+      name: BORROWED_FILE,
+      createFromLocation: BORROWED_FILE,
+      readOnly: true,
+    });
+    return { ...db, close: () => db.close().then(() => fs.unlink(path)) };
+  } catch (error) {
+    await fs.unlink(path);
+    throw error;
+  }
 }
 
 /** Opens, in memory, a copy of the learner file that was last asked for. Only a browser can. */

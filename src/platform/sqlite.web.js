@@ -119,3 +119,10 @@ export const openLearnerCopy = async () => {
   await call('openCopy', { file: lastLearnerFile, copy });
   return databaseFor(copy);
 };
+
+/** @type {typeof import('./sqlite.js').openBytes} */
+export async function openBytes(bytes) {
+  const file = 'borrowed in memory';
+  await call('openBytes', { file, bytes });
+  return databaseFor(file);
+}

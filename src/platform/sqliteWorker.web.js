@@ -171,6 +171,9 @@ const commands = {
     return undefined;
   },
 
+  /** @param {{ file: string, bytes: Uint8Array }} args */
+  openBytes: ({ file, bytes }) => connectInMemory(file, bytes),
+
   /** @param {{ file: string, copy: string }} args */
   async openCopy({ file, copy }) {
     if (!(await commands.isStored({ file }))) return connectInMemory(copy, undefined);

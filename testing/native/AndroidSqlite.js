@@ -14,7 +14,10 @@ export class AndroidSqlite {
   open({ name, assetFilename, readOnly }, success, error) {
     const work = () => {
       if (this.#open.has(name)) return 'database started';
-      const path = this.#disk.path('databases', name);
+      const isOwnFile = readOnly && assetFilename && !assetFilename.startsWith('~');
+      const path = isOwnFile
+        ? this.#disk.placeOf(assetFilename)
+        : this.#disk.path('databases', name);
       try {
         if (assetFilename && !existsSync(path)) this.#copyAsset(assetFilename, path);
         this.#open.set(name, this.#disk.open(path, { readOnly: !!(assetFilename && readOnly) }));

@@ -1,6 +1,7 @@
-import { rmSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { connect } from '../../scripts/sqlite/nodeConnection.js';
+import { fileDialogs } from './fileDialogs.js';
 
 /** A phone's storage: real SQLite files in a folder, which can be made to run out of room. */
 export class Disk {
@@ -27,6 +28,12 @@ export class Disk {
       run: (sql, params) => [...this.#run(connection, sql, params)],
       close: () => this.#close(connection),
     };
+  }
+
+  /** A real path for one of the app's documents, which the fake file system keeps in memory. */
+  placeOf(name) {
+    writeFileSync(this.path(name), fileDialogs.ownFile(name));
+    return this.path(name);
   }
 
   closeAll() {

@@ -17,7 +17,7 @@ export class IosSqlite {
       if (this.#open.has(name)) return 'Database opened';
       const inPlace = readOnly !== undefined && assetFilename !== undefined;
       const path = inPlace
-        ? this.#disk.path('package', assetFilename.slice('~'.length))
+        ? this.#assetPath(assetFilename)
         : this.#disk.path(FOLDERS[dblocation], name);
       try {
         this.#open.set(name, this.#disk.open(path, { readOnly: inPlace }));
@@ -28,6 +28,10 @@ export class IosSqlite {
     };
     answer(work, success, error);
   }
+
+  /** A name with no ~ is in the app's documents. */
+  #assetPath = (name) =>
+    name.startsWith('~') ? this.#disk.path('package', name.slice(1)) : this.#disk.placeOf(name);
 
   close({ path: name }, success, error) {
     const work = () => {

@@ -4,6 +4,7 @@ const LIST = `Word,Reading,Meaning
 予約する,よやくする,to book
 きれい(な),,pretty
 空港,くうこう,airport
+あめ,,for the journey
 青葉荘,あおばそう,the inn in Sendai
 切符,きっぷ,ticket`;
 
@@ -33,4 +34,20 @@ export default async function deck({ page, learner, picture }) {
   await page.getByLabel('Your list').fill(LIST);
   await learner.press('Look up these words');
   await picture('import-preview', 'cards to add');
+  await learner.press('Columns');
+  await picture('import-columns', 'Use these columns');
+  await learner.press('Back');
+  await learner.press(/^あめ/);
+  await picture('import-match', '雨');
+  await learner.press(/^飴/);
+  await learner.press('Add as new');
+  await learner.press('Keep them as a list');
+  await page.getByLabel('Name a new list').fill('Trip to Sendai');
+  await picture('list-picker', 'Make the list');
+  await learner.press('Make the list');
+  await learner.press('Done');
+  await learner.press('Lists');
+  await picture('lists', 'Trip to Sendai');
+  await learner.press(/^Trip to Sendai/);
+  await picture('list', 'Practise');
 }

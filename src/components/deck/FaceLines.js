@@ -9,14 +9,18 @@ import { AppText } from '../ui/AppText.js';
  * @param {string} props.remark
  * @param {boolean} [props.isUrgent]
  */
-export const FaceLines = ({ card: { headword, reading, meaning, sense }, remark, isUrgent }) => (
+export const FaceLines = ({
+  card: { spelling, headword, reading, meaning, sense },
+  remark,
+  isUrgent,
+}) => (
   <View style={styles.lines}>
     <View style={styles.line}>
       <AppText variant="sentence" style={styles.wraps}>
-        {headword}
+        {spelling ?? headword}
       </AppText>
       <AppText variant="inline" color="muted" style={[styles.wraps, styles.grows]}>
-        {reading === headword ? '' : reading}
+        {reading === (spelling ?? headword) ? '' : reading}
       </AppText>
       <AppText variant="small" color={isUrgent ? 'vermilion' : 'muted'} style={styles.wraps}>
         {remark}

@@ -3,6 +3,7 @@ import { useNoteLookup } from '../../context/lookup/recentLookups.js';
 import { KINDS } from '../../core/kinds.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { FacePanel } from '../japanese/FacePanel.js';
+import { ListButton } from '../lists/ListButton.js';
 import { AppText } from '../ui/AppText.js';
 import { Message } from '../ui/Message.js';
 import { Page, Screen } from '../ui/Screen.js';
@@ -29,6 +30,7 @@ export function ItemScreen({ title, item, onBack, extrasOf, children }) {
     <Screen
       title={title}
       onBack={onBack}
+      action={newCard && <ListButton find={async () => ({ cards: [newCard] })} />}
       footer={page && newCard && <ItemActions newCard={newCard} card={page.card} />}
     >
       {subject && <Page key={item.key}>{children(subject)}</Page>}

@@ -14,16 +14,19 @@ const MINOR_CLASSES = ['adj-no', 'n-suf', 'n-pref'];
  * @param {object} props
  * @param {import('../../core/dictionary/entry.js').Word} props.word
  * @param {string | null} [props.sense] A meaning to lead with in place of the main one.
+ * @param {{ face: import('../../core/item.js').Face, course: import('../../core/dictionary/entry.js').CourseDetails | null }} [props.own] What a card
+ *   has in the learner's words, and as much of the course as suits that.
  */
-export function WordHeading({ word, sense }) {
-  const face = wordFace(word);
-  const course = sense ? null : word.course;
+export function WordHeading({ word, sense, own }) {
+  const face = own?.face ?? wordFace(word);
+  const course = own || sense ? own?.course : word.course;
+  const isUsualReading = face.reading === word.reading;
   return (
     <FacePanel
       face={{ ...face, meaning: sense ?? face.meaning }}
-      romaji={romanize(word.reading, word)}
-      spoken={word.spoken}
-      accents={word.accents}
+      romaji={romanize(face.reading, word)}
+      spoken={isUsualReading ? word.spoken : face.reading}
+      accents={isUsualReading ? word.accents : undefined}
     >
       {course?.picture && <Picture svg={course.picture} label={`Picture: ${face.meaning}`} />}
       <View style={styles.facts}>

@@ -1,17 +1,9 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
-import { COLUMN_WIDTH, SPACE } from '../../context/theme/theme.js';
-import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
-import { Panel } from './Panel.js';
-import { isSecondTap } from './secondTap.js';
-
-const FADE_MS = 120;
+import { Dialog } from './Dialog.js';
 
 /**
- * Asks before something that cannot be undone. Back, Escape and a tap outside all cancel.
+ * Asks before something that cannot be undone.
  * @param {object} props
  * @param {boolean} props.isOpen
  * @param {string} props.title
@@ -30,51 +22,18 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }) {
-  const { colors } = useTheme();
-  // Most are never opened, and a closed one takes time to set up.
-  const [hasOpened, setOpened] = useState(false);
-  if (isOpen && !hasOpened) setOpened(true);
-  if (!hasOpened) return null;
-
   function confirm() {
     onClose();
     onConfirm();
   }
   return (
-    <Modal
-      isVisible={isOpen}
-      aria-label={title}
-      animationIn="fadeIn"
-      animationOut="fadeOut"
-      animationInTiming={FADE_MS}
-      animationOutTiming={FADE_MS}
-      backdropTransitionInTiming={FADE_MS}
-      backdropTransitionOutTiming={FADE_MS}
-      backdropColor={colors.scrim}
-      backdropOpacity={0.55}
-      onBackdropPress={(/** @type {any} */ event = undefined) => isSecondTap(event) || onClose()}
-      onBackButtonPress={onClose}
+    <Dialog
+      isOpen={isOpen}
+      title={title}
+      onClose={onClose}
+      answer={<Button kind={confirmKind} label={confirmLabel} onPress={confirm} />}
     >
-      <Panel style={styles.dialog}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          <AppText>{text}</AppText>
-        </ScrollView>
-        <Button kind={confirmKind} label={confirmLabel} onPress={confirm} />
-        <Button kind="secondary" label="Cancel" onPress={onClose} />
-      </Panel>
-    </Modal>
+      <AppText>{text}</AppText>
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: {
-    width: '100%',
-    maxWidth: (2 * COLUMN_WIDTH) / 3,
-    maxHeight: '90%',
-    alignSelf: 'center',
-  },
-  words: { gap: SPACE.sm, paddingBottom: SPACE.xs },
-});

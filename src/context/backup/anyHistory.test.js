@@ -6,6 +6,7 @@ import { device } from '../../../testing/native/device.js';
 import { drive, notices, setClock } from '../../../testing/phoneApp.js';
 import { readBackup } from '../../core/backup/backupFile.js';
 import { WHOLE_DECK } from '../../core/deck/filter.js';
+import { readList } from '../../core/import/readList.js';
 import { CARD_KINDS, KIND_NAMES } from '../../core/kinds.js';
 import { TRACKS } from '../../core/lessons/tracks.js';
 import { readFeed } from '../../core/news/feed.js';
@@ -22,8 +23,9 @@ import {
 import { readDeckIds } from '../deck/deckReads.js';
 import { markKnown, unmarkKnown } from '../deck/knownActions.js';
 import { importCards } from '../import/importActions.js';
-import { matchList } from '../import/importReads.js';
+import { matchSheets } from '../import/importReads.js';
 import { moveInLesson } from '../lessons/lessonActions.js';
+import { addToList } from '../lists/listActions.js';
 import { noteRead, keepOwnText } from '../news/newsActions.js';
 import { undoGrade } from '../review/reviewActions.js';
 import { changeSettings } from '../settings/settingsActions.js';
@@ -65,6 +67,10 @@ const STEPS = [
   action(nothing, undoGrade),
   action(fc.array(card), addToDeck),
   action(fc.array(card), markKnown),
+  action(fc.tuple(text, fc.array(card)), ([name, cards]) => addToList(name, { cards })),
+  action(fc.boolean(), (isOn) =>
+    changeSettings({ asksRecall: isOn, scheduler: isOn ? 'fsrs' : 'sm2' }),
+  ),
   action(track, unmarkKnown),
   action(track, (targetLevel) => changeSettings({ targetLevel })),
   action(fc.tuple(text, fc.nat(50)), (page) => moveInLesson(...page)),
@@ -79,7 +85,9 @@ const STEPS = [
   onFirstItem(nothing, (id) => resetToNew([id])),
   onFirstItem(fc.boolean(), (id, isSuspended) => setSuspended([id], isSuspended)),
   step(fc.constantFrom('new', 'kana:あ', 'word:1', 'own:あ', '__proto__:1'), async (app, item) => {
-    const { cards } = await matchList(content, `#columns:Word,Meaning,Kotoba item\nあ,a,${item}`);
+    const cards = (
+      await matchSheets(content, readList(`#columns:Word,Meaning,Kotoba item\nあ,a,${item}`))
+    ).map((match) => match.card);
     await app.dispatch(importCards(cards, 'known'));
   }),
   step(fc.tuple(track, fc.boolean()), async (app, [level, isAnswered]) => {

@@ -35,8 +35,8 @@ const learnerFiles = () =>
     .filter((name) => /^learner.*db$/.test(name))
     .sort();
 
-function open(app, contents = FIXTURE, options) {
-  fileDialogs.choose('backup.jsonl', contents, options);
+function open(app, contents = FIXTURE) {
+  fileDialogs.choose('backup.jsonl', contents);
   return app.dispatch(openBackup());
 }
 
@@ -216,7 +216,7 @@ describe('nothing changes', () => {
   test('after a cut file, or one that is too large', async () => {
     await open(app, FIXTURE.subarray(0, -200));
     expect(app.state.backup.reason).toContain('cut short');
-    await open(app, FIXTURE, { size: MAX_BACKUP_BYTES + 1 });
+    await open(app, Buffer.alloc(MAX_BACKUP_BYTES + 1));
     expect(app.state.backup.reason).toContain('the limit is 250 MB');
   });
 

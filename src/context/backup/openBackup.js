@@ -2,7 +2,7 @@ import { BackupError } from '../../core/backup/BackupError.js';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MB, readBackup } from '../../core/backup/backupFile.js';
 import { countHoldings, fillFromBackup } from '../../data/learner/backupTables.js';
 import { LEARNER_FORMAT } from '../../data/learner/migrations.js';
-import { openFile } from '../../platform/files';
+import { withChosenFile } from '../../platform/files';
 import { logError } from '../../platform/log.js';
 import { reportError } from '../host/errors.js';
 import { clearNextPlace, discardFileAt, openFileAt } from '../launch/learnerDatabase.js';
@@ -34,11 +34,17 @@ async function prepareOffer(bytes, onProgress) {
   }
 }
 
+/** @param {import('../../platform/files.js').ChosenFile} file */
+const readWhole = async ({ name, size, read }) => ({
+  name,
+  bytes: size > MAX_BACKUP_BYTES ? null : await read(0, size),
+});
+
 /** Has the learner choose a file, and checks all of it. @returns {Thunk} */
 export const openBackup = () => async (dispatch, getState) => {
   /** @param {number} progress */
   const onProgress = (progress) => dispatch(backupMoved({ step: 'reading', progress }));
-  const file = await openFile(MAX_BACKUP_BYTES).catch((error) =>
+  const file = await withChosenFile(readWhole).catch((error) =>
     reportError('open the file', error),
   );
   if (!file || !isFree(getState().backup)) return;

@@ -1,13 +1,17 @@
 import chunk from 'lodash/chunk.js';
-import uniqBy from 'lodash/uniqBy.js';
-import { readList } from '../../core/import/readList.js';
+import sumBy from 'lodash/sumBy.js';
+import { waysOf } from '../../core/anki/cards.js';
+import { cardOfRow } from '../../core/import/cardOfRow.js';
+import { toRow } from '../../core/import/row.js';
 import { itemId } from '../../core/item.js';
+import { getEntries } from '../../data/content/entries.js';
 import { matchRows } from '../../data/content/matchRows.js';
 import { findInDeck } from '../../data/learner/items.js';
 
 /**
+ * @import { Match } from '../../core/import/matches.js'
+ * @import { Sheet } from '../../core/import/readList.js'
  * @import { Databases } from '../store/store.js'
- * @import { NewCard } from '../../core/review/card.js'
  *
  * Called between steps. It may wait, to let a screen draw, or throw, to stop the work.
  * @typedef {(fraction: number) => void | Promise<void>} OnProgress
@@ -17,36 +21,50 @@ import { findInDeck } from '../../data/learner/items.js';
 const ROWS_A_STEP = 500;
 
 /**
- * A card for each row of a list, in order.
- * @param {Databases['content']} content @param {string} text @param {OnProgress} [onProgress]
+ * A card for each row of each sheet, in order.
+ * @param {Databases['content']} content @param {Sheet[]} sheets @param {OnProgress} [onProgress]
  */
-export async function matchList(content, text, onProgress) {
-  const { headings, rows, rowOf } = readList(text);
-  /** @type {NewCard[]} */
-  const cards = [];
-  for (const some of chunk(rows, ROWS_A_STEP)) {
-    await onProgress?.(cards.length / rows.length);
-    cards.push(...(await matchRows(content, some.map(rowOf))));
+export async function matchSheets(content, sheets, onProgress) {
+  const total = sumBy(sheets, 'rows.length');
+  /** @type {Omit<Match, 'isInDeck'>[]} */
+  const matches = [];
+  for (const sheet of sheets) {
+    for (const some of chunk(sheet.rows, ROWS_A_STEP)) {
+      await onProgress?.(matches.length / total);
+      const found = await matchRows(
+        content,
+        some.map((cells) => toRow(cells, sheet)),
+      );
+      found.forEach((match, at) => {
+        const cards = sheet.cardsOf?.get(some[at]);
+        matches.push({ ...match, note: cards && { cards, ways: waysOf(cards, sheet.columns) } });
+      });
+    }
   }
-  return { headings, cards };
+  return matches;
 }
 
-/**
- * What importing a list would do. Each of its rows is in exactly one of the groups.
- * @param {Databases} databases @param {string} text @param {OnProgress} [onProgress]
- */
-export async function readPreview({ content, learner }, text, onProgress) {
-  const { headings, cards } = await matchList(content, text, onProgress);
-  const firsts = new Set(uniqBy(cards, itemId));
-  const deck = await findInDeck(learner, [...firsts]);
-  /** @type {Record<'matched' | 'own' | 'inDeck' | 'repeated', NewCard[]>} */
-  const groups = { matched: [], own: [], inDeck: [], repeated: [] };
-  for (const card of cards) {
-    if (!firsts.has(card)) groups.repeated.push(card);
-    else if (deck.has(itemId(card))) groups.inDeck.push(card);
-    else groups[card.kind === 'own' ? 'own' : 'matched'].push(card);
-  }
-  return { headings, groups, cards: [...firsts] };
+/** @param {Databases} databases @param {Omit<Match, 'isInDeck'>[]} matches @returns {Promise<Match[]>} */
+async function heldAgainstDeck({ learner }, matches) {
+  const deck = await findInDeck(
+    learner,
+    matches.map(({ card }) => card),
+  );
+  return matches.map((match) => ({ ...match, isInDeck: deck.has(itemId(match.card)) }));
 }
 
-/** @typedef {Awaited<ReturnType<typeof readPreview>>} Preview */
+/** What importing would do with each row. @param {Databases} databases @param {Sheet[]} sheets @param {OnProgress} [onProgress] */
+export const readMatches = async (databases, sheets, onProgress) =>
+  heldAgainstDeck(databases, await matchSheets(databases.content, sheets, onProgress));
+
+/** The row with the entry that the learner chose, or with none. @param {Databases} databases @param {Match} match @param {number | null} entryId */
+export async function readCorrected(databases, match, entryId) {
+  const [entry] = await getEntries(databases.content, entryId === null ? [] : [entryId]);
+  const corrected = {
+    ...match,
+    card: cardOfRow(match.row, entry),
+    isDoubtful: false,
+    isLeftOut: false,
+  };
+  return (await heldAgainstDeck(databases, [corrected]))[0];
+}

@@ -2,6 +2,7 @@ import { itemId } from '../../core/item.js';
 import { playlistOf } from '../../core/listen/playlist.js';
 import { plainlyShown } from '../../core/review/cardContent.js';
 import { getSubjects } from '../../data/content/subjects.js';
+import { getListCards, getLists } from '../../data/learner/lists.js';
 import { countQueue, getTodaysCards } from '../../data/learner/queue.js';
 import { readLesson } from '../lessons/lessonReads.js';
 import { defineQuery } from '../store/defineQuery.js';
@@ -18,11 +19,16 @@ async function linesOfCards({ content }, cards) {
 }
 
 /**
- * A lesson's items, or else today's cards.
+ * A lesson's items, a list's, or else today's cards.
  * @param {Databases} databases
- * @param {{ lesson?: string } & Pick<import('../../core/review/queue.js').QueueCounts, 'newPerDay' | 'ways'>} source
+ * @param {{ lesson?: string, list?: number } & Pick<import('../../core/review/queue.js').QueueCounts, 'newPerDay' | 'ways'>} source
  */
-async function readPlaylist(databases, { lesson, newPerDay, ways }) {
+async function readPlaylist(databases, { lesson, list, newPerDay, ways }) {
+  if (list !== undefined) {
+    const found = (await getLists(databases.learner)).find(({ id }) => id === list);
+    const cards = await getListCards(databases.learner, list, { most: MOST_CARDS });
+    return { title: found?.name ?? '', lines: await linesOfCards(databases, cards) };
+  }
   if (lesson === undefined) {
     const counts = await countQueue(databases.learner, Date.now(), newPerDay, { ways });
     const cards = await getTodaysCards(databases.learner, counts, MOST_CARDS);

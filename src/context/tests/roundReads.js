@@ -7,6 +7,7 @@ import { practiceType, ROUND_SIZE } from '../../core/tests/practice.js';
 import { anyOf, shuffled } from '../../core/tests/question.js';
 import { getLesson } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
+import { getListCards } from '../../data/learner/lists.js';
 import { getLatestCards, getWeakCards } from '../../data/learner/revision.js';
 import { phraseQuestions, wordQuestions } from './courseQuestions.js';
 import { peerFoils } from './peerFoils.js';
@@ -93,22 +94,45 @@ export async function readLessonRound({ content }, { lessonId, canListen }, rand
 export const readWeakCards = ({ learner }, today) => getWeakCards(learner, today, ROUND_SIZE);
 
 /**
+ * @param {Databases} databases @param {import('../../data/learner/revision.js').WeakCard[]} cards
+ * @param {boolean} canListen @param {Random} random
+ */
+async function roundOnCards({ content, learner }, cards, canListen, random) {
+  const peers = await getLatestCards(learner, PEERS_FROM_THE_DECK);
+  const subjects = keyBy(await getSubjects(content, cards), itemId);
+  /** @param {(typeof cards)[number]} card */
+  const inOwnWords = (card) => ({
+    ...card,
+    headword: card.spelling ?? card.headword,
+    meaning: card.sense ?? card.meaning,
+  });
+  // A card that has the learner's words, or a lesser sense, is asked for those and not for the course's.
+  const entrants = cards.map((card) =>
+    card.sense || card.spelling
+      ? { face: inOwnWords(card) }
+      : { face: card, subject: subjects[itemId(card)] },
+  );
+  const drawn = await questionsOn(content, entrants, {
+    peers: peers.map(inOwnWords),
+    canListen,
+    random,
+  });
+  return drawn.map(({ question }) => question);
+}
+
+/**
  * A round on the weakest cards.
  * @param {Databases} databases @param {boolean} canListen @param {Random} random
  */
-export async function readRevision(databases, canListen, random = Math.random) {
-  const { content, learner } = databases;
-  const [cards, peers] = await Promise.all([
-    readWeakCards(databases, dayOf(Date.now())),
-    getLatestCards(learner, PEERS_FROM_THE_DECK),
-  ]);
-  const subjects = keyBy(await getSubjects(content, cards), itemId);
-  // A card that teaches a lesser sense is asked for that one, not for the course's.
-  const entrants = cards.map((card) =>
-    card.sense
-      ? { face: { ...card, meaning: card.sense } }
-      : { face: card, subject: subjects[itemId(card)] },
-  );
-  const drawn = await questionsOn(content, entrants, { peers, canListen, random });
-  return drawn.map(({ question }) => question);
+export const readRevision = async (databases, canListen, random = Math.random) =>
+  roundOnCards(databases, await readWeakCards(databases, dayOf(Date.now())), canListen, random);
+
+/** A round on some of a list's cards. @param {Databases} databases @param {{ listId: number, canListen: boolean }} round */
+export async function readListRound(databases, { listId, canListen }) {
+  const cards = await getListCards(databases.learner, listId, {
+    most: ROUND_SIZE,
+    isShuffled: true,
+  });
+  const askable = cards.filter(({ sense, meaning }) => sense ?? meaning);
+  return roundOnCards(databases, askable, canListen, Math.random);
 }

@@ -1,7 +1,7 @@
 import { getAttempts } from '../../data/learner/testAttempts.js';
 import { defineQuery } from '../store/defineQuery.js';
 import { readResult } from './readResult.js';
-import { readLessonRound, readRevision } from './roundReads.js';
+import { readLessonRound, readListRound, readRevision } from './roundReads.js';
 
 export const ATTEMPTS_SHOWN = 20;
 
@@ -17,3 +17,4 @@ export const useResult = defineQuery('testResult', readResult, ['tests']);
 // A round names no topic, since its own answers must not draw it again.
 export const useLessonRound = defineQuery('lessonRound', readLessonRound);
 export const useRevision = defineQuery('revision', readRevision);
+export const useListRound = defineQuery('listRound', readListRound);

@@ -29,6 +29,7 @@ export const STATUSES = /** @type {const} */ ({
  * @property {import('../levels.js').Level | 'all'} level
  * @property {keyof typeof STATUSES} status
  * @property {keyof typeof ORDERS} order
+ * @property {number} [listId]
  * @property {import('../review/ways.js').Way[]} ways Those whose cards can be due.
  */
 

@@ -7,6 +7,9 @@ const textOfHtml = (html) =>
     .map(({ text, reading }) => (reading ? `${text}[${reading}]` : text))
     .join('');
 
+/** A tag that is closed, one that needs no closing, or an entity. "a <b> c" is only text. */
+const MARKUP = /<\/\w+>|<(?:br|hr|img)\b|&#?\w+;/i;
+
 /** As Migaku writes it: 学校[がっこう;h]. */
 const PITCH_IN_FURIGANA = /(\[[ぁ-ヺー]+);[a-z\d,]*\]/g;
 
@@ -23,7 +26,7 @@ export const withoutGuard = (cell) =>
  */
 export function cellText(cell, isHtml) {
   const unguarded = withoutGuard(cell);
-  const shown = isHtml && /[<&]/.test(unguarded) ? textOfHtml(unguarded) : unguarded;
+  const shown = isHtml && MARKUP.test(unguarded) ? textOfHtml(unguarded) : unguarded;
   return shown
     .replace(/\[(?:sound|anki):[^\][]*\]|[\0\u200B\uFEFF]/g, '')
     .replace(PITCH_IN_FURIGANA, '$1]')
@@ -39,7 +42,7 @@ export const isKana = (text) => /^[ぁ-ゖーゝゞ]+$/.test(toHiragana(text));
 
 /** Anki's furigana reach back to a space, which is not shown. Without one, kanji end the reach. */
 const FURIGANA = /(?: ([^\s[\]]{1,30})|([^\s[\]ぁ-ゖァ-ヺー]{1,30}))\[([ぁ-ゖァ-ヺー]+)\]/gu;
-const WHOLE_WORD = /^([^\s[\]]+)\[([ぁ-ゖァ-ヺー]+)\]$/u;
+const WHOLE_WORD = /^([^\s[\]]+)\[([ぁ-ゖァ-ヺー]+(?:[(（][ぁ-ゖ]+[)）])?)\]$/u;
 
 /**
  * Parts 生[い]き 返[かえ]る, or 食べる[たべる], into its writing and its reading.

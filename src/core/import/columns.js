@@ -6,27 +6,46 @@ import { fold } from '../search/fold.js';
 import { readRomaji } from '../search/romaji.js';
 import { hasJapanese } from '../text/japanese.js';
 import { hasKanji } from '../text/markup.js';
-import { cellText, partFurigana } from './cells.js';
+import { cellText, onOneLine, partFurigana } from './cells.js';
+
+/** What a column can be taken for, as the preview names it. */
+export const ROLES = {
+  word: 'Word',
+  reading: 'Reading',
+  meaning: 'Meaning',
+  sentence: 'Example',
+  translation: 'Translation',
+  note: 'Note',
+  romaji: 'Romaji',
+  none: 'Leave out',
+};
 
 /**
- * @typedef {'word' | 'reading' | 'romaji' | 'meaning' | 'note' | 'item'} Role
- * @typedef {Partial<Record<Role, number>>} Columns
+ * @typedef {keyof typeof ROLES | 'item'} Role
+ *
+ * @typedef {object} Column
+ * @property {number} index
+ * @property {string} heading
+ * @property {string} sample
+ * @property {boolean} isJapanese
+ * @property {Role} role
  */
 
 /** The column of an exported deck that says exactly which card a row was. */
 export const ITEM_COLUMN = 'Kotoba item';
 
-/** The first that fits counts, so "Word reading" is a reading. @type {[Role | 'other', RegExp][]} */
+/** The first that fits counts, so "Word reading" is a reading. @type {[Role, RegExp][]} */
 const HEADINGS = [
   ['item', new RegExp(`^${ITEM_COLUMN}$`, 'i')],
-  ['other', /sentence|example|audio|sound|image|\b(tags?|gu?id|id|type|class)\b|^(例文|品詞)/],
+  ['none', /audio|sound|image|picture|\b(tags?|gu?id|id|type|class)\b|^品詞/],
+  ['sentence', /sentence|example|^例文/],
   ['romaji', /romaji|^ろーま字$/],
   [
     'reading',
     /reading|kana|pronunciation|yomi|^(読み方?|よみ(かた)?|ふりがな|ひらがな|かな|仮名)$/,
   ],
   ['meaning', /meaning|english|definition|translation|gloss|^(back|意味|英語|英?訳)$/],
-  ['note', /^(notes?|comments?|memo|めも|備考)$/],
+  ['note', /\b(notes?|comments?|memo|mnemonic)\b|^(めも|備考)$/],
   [
     'word',
     /expression|word|kanji|vocab|japanese|^(front|term|単語|語彙|漢字|表記|言葉|日本語|見出し語?)$/,
@@ -39,6 +58,7 @@ const LONGEST_HEADING = 30;
 const ROWS_ABOVE_HEADER = 10;
 const ROWS_SAMPLED = 300;
 const LONGEST_WORDS = 12;
+const LONGEST_SAMPLE = 80;
 
 /** @param {string} heading */
 function roleOf(heading) {
@@ -71,12 +91,20 @@ export function findTop(rows) {
   if (header >= 0 && rows.slice(0, header).every(isTitle)) {
     return { top: header + 1, header: rows[header] };
   }
-  return { top: Math.max(first, 0), header: first > 0 ? rows[first - 1] : null };
+  // ATM and CD are words, and a header in capitals has nothing else beside it.
+  const acronym = rows.findIndex(
+    ([word, ...others]) => /^[A-Z]{2,5}$/.test(word) && others.some((cell) => /[a-z]/.test(cell)),
+  );
+  const top = acronym >= 0 && acronym < first ? acronym : Math.max(first, 0);
+  return { top, header: rows[top - 1] ?? null };
 }
 
 /** What a column's cells look like, each trait as a share of the filled ones. @param {string[]} cells */
 export function profile(cells) {
-  const filled = cells.filter(Boolean).map((cell) => cell.normalize('NFKC'));
+  // A verb group's Ⅱ would otherwise become letters, and pass for a meaning.
+  const filled = cells
+    .filter(Boolean)
+    .map((cell) => cell.replace(/\p{Nl}/gu, '').normalize('NFKC'));
   /** @param {(cell: string) => unknown} test */
   const share = (test) => (filled.length ? filled.filter(test).length / filled.length : 0);
   /** @param {string} cell */
@@ -87,7 +115,7 @@ export function profile(cells) {
     japanese: share((cell) => hasJapanese(firstLine(cell))),
     kanji: share(hasKanji),
     readable: share((cell) => !hasKanji(partFurigana(cell).reading ?? firstLine(cell))),
-    english: share((cell) => /\p{sc=Latin}{2}|\p{sc=Cyrillic}|\p{sc=Hangul}/u.test(cell)),
+    english: share((cell) => /[^\P{L}\p{sc=Han}ぁ-ヿ]{2}/u.test(cell)),
     isCode: share((cell) => /[\d_]|[a-z][A-Z]/.test(cell)) > 0.6,
     isRomaji:
       share((cell) => cell.length < 30 && readRomaji(fold(firstLine(cell))).whole.length) > 0.9,
@@ -100,39 +128,42 @@ export function profile(cells) {
  * Headings are believed where the cells bear them out: the "Front" of a card may be its English.
  * Any other role goes to the column that looks most like it.
  * @param {import('./table.js').Table} table
- * @returns {{ top: number, header: string[] | null, columns: Columns }} `top` is the first word's row.
+ * @returns {{ top: number, header: string[] | null, columns: Column[] }} `top` is the first word's row.
  */
 export function findColumns({ rows, names, isHtml, ankiColumns }) {
   const { top, header } = names ? { top: 0, header: names } : findTop(rows);
   const step = Math.ceil((rows.length - top) / ROWS_SAMPLED) || 1;
   const sample = range(top, rows.length, step).map((row) => rows[row]);
-  let free = range(Math.min(maxBy(sample, 'length')?.length ?? 0, MOST_COLUMNS))
+  const all = range(Math.min(maxBy(sample, 'length')?.length ?? 0, MOST_COLUMNS))
     .filter((index) => !ankiColumns.includes(index))
-    .map((index) => ({
-      index,
-      role: roleOf(header?.[index] ?? ''),
-      ...profile(sample.map((cells) => cellText(cells[index] ?? '', isHtml))),
-    }));
+    .map((index) => {
+      const cells = sample.map((row) => cellText(row[index] ?? '', isHtml));
+      const heading = header?.[index]?.trim() ?? '';
+      return { index, heading, cells, role: roleOf(heading), ...profile(cells) };
+    });
+  let free = all;
 
-  /** @type {Columns} */
+  /** @type {Partial<Record<Role, number>>} */
   const columns = {};
-  /** @typedef {(typeof free)[number]} Column */
-  /** @param {Role} role @param {(column: Column) => unknown} fits @param {(column: Column) => number} [score] */
+  /** @typedef {(typeof all)[number]} Seen */
+  /** @param {Role} role @param {(column: Seen) => unknown} fits @param {(column: Seen) => number} [score] */
   function give(role, fits, score = () => 0) {
     const column = role in columns ? undefined : maxBy(free.filter(fits), score);
     if (!column) return;
     columns[role] = column.index;
     free = free.filter((other) => other !== column);
   }
-  /** @param {Column} column */
+  /** @param {Seen} column */
   const isJapanese = ({ japanese }) => japanese >= 0.5;
   // Rounded, so that among columns that are much alike the first one wins.
-  /** @param {Column} column */
+  /** @param {Seen} column */
   const fullness = ({ filled, varied }) => Math.round(2 * filled * varied);
 
   give('item', ({ role }) => role === 'item');
   give('note', ({ role }) => role === 'note');
   const isExport = 'item' in columns;
+  /** @param {Seen} column */
+  const isAside = ({ role }) => role === 'none' || role === 'sentence';
   give('word', (column) => column.role === 'word' && (isExport || isJapanese(column)), fullness);
   give(
     'reading',
@@ -140,7 +171,7 @@ export function findColumns({ rows, names, isHtml, ankiColumns }) {
   );
   give(
     'word',
-    (column) => isJapanese(column) && !(column.role === 'other' && 'reading' in columns),
+    (column) => isJapanese(column) && !(isAside(column) && 'reading' in columns),
     ({ isLong, isSentence, english, varied, kanji, filled }) =>
       8 * Number(varied > 0.3) +
       4 * Number(!isLong && !isSentence && english < 0.5) +
@@ -150,14 +181,25 @@ export function findColumns({ rows, names, isHtml, ankiColumns }) {
   give(
     'reading',
     (column) =>
-      isJapanese(column) && column.readable > 0.7 && column.english < 0.5 && column.varied > 0.5,
+      !isAside(column) &&
+      isJapanese(column) &&
+      column.readable > 0.7 &&
+      column.english < 0.5 &&
+      column.varied > 0.5,
     ({ isLong, isSentence }) => Number(!isLong && !isSentence),
   );
+  // Anki's notes may be about anything, and then their first field is the front.
+  if (names && !('reading' in columns)) give('word', () => true);
   give('romaji', ({ role }) => role === 'romaji');
-  give('meaning', ({ role }) => role === 'meaning');
+  // The Back of an exported card repeats its other columns.
   give(
     'meaning',
-    ({ role, filled, english, isCode }) => role !== 'other' && filled && (english > 0.5 || !isCode),
+    ({ role }) => role === 'meaning',
+    ({ heading }) => Number(heading !== 'Back'),
+  );
+  give(
+    'meaning',
+    (column) => !isAside(column) && column.filled && (column.english > 0.5 || !column.isCode),
     (column) =>
       8 * Number(column.english > 0.5 && !column.isCode) +
       4 * Number(!column.isRomaji) +
@@ -165,5 +207,38 @@ export function findColumns({ rows, names, isHtml, ankiColumns }) {
       Number(column.isSentence) / 2,
   );
   give('romaji', ({ isRomaji, english }) => isRomaji && english > 0.5);
-  return { top, header, columns };
+  give(
+    'sentence',
+    (column) =>
+      isJapanese(column) && (column.role === 'sentence' || (!column.role && column.isSentence)),
+    ({ kanji }) => Math.round(kanji),
+  );
+  give(
+    'translation',
+    (column) =>
+      'sentence' in columns &&
+      !isJapanese(column) &&
+      column.english > 0.5 &&
+      (column.role === 'sentence' || column.role === 'meaning' || column.isSentence) &&
+      column.heading !== 'Back',
+  );
+
+  const roles = new Map(Object.entries(columns).map(([role, index]) => [index, role]));
+  const filled = all.filter((column) => column.filled || roles.has(column.index));
+  return {
+    top,
+    header,
+    columns: filled.map((column) => ({
+      index: column.index,
+      heading: column.heading,
+      sample: onOneLine(column.cells.find(Boolean)?.slice(0, LONGEST_SAMPLE) ?? ''),
+      isJapanese: isJapanese(column),
+      role: /** @type {Role} */ (
+        roles.get(column.index) ?? (column.role === 'note' ? 'note' : 'none')
+      ),
+    })),
+  };
 }
+
+/** @param {Column} column */
+export const nameOfColumn = ({ heading, index }) => heading || `Column ${index + 1}`;

@@ -28,3 +28,15 @@ export function importReport(as, { added, marked }, newPerDay) {
       : 'New cards are paused: your daily limit is 0.',
   };
 }
+
+/** @param {{ added: number, updated: number }} counts @param {boolean} turnedRecallOn */
+export const ankiReport = ({ added, updated }, turnedRecallOn) => ({
+  title: added ? `${countOf(added, 'card')} added` : 'No card was added',
+  text: [
+    updated > 0 && `${countOf(updated, 'card')} of your deck took the longer history from Anki.`,
+    'Each deck is now a list.',
+    turnedRecallOn && 'Recall has been switched on in Settings, for your reverse cards.',
+  ]
+    .filter(Boolean)
+    .join(' '),
+});

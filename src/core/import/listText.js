@@ -1,3 +1,5 @@
+import Encoding from 'encoding-japanese';
+
 /** Why a list cannot be read, in words for the learner. */
 export class ListError extends Error {}
 
@@ -14,32 +16,33 @@ export function checkLength(rows) {
   if (rows.length > MAX_ROWS + 1) throw tooLarge();
 }
 
-const FROM_ANKI =
-  'This is an Anki package. In Anki, choose File, Export, “Notes in Plain Text”, and import that file.';
-const FROM_SPREADSHEET =
-  'This is a spreadsheet’s own file. Save it as “CSV UTF-8”, and import that file.';
-const NOT_UTF8 =
-  'This file is not UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”; in a text editor, choose the encoding UTF-8.';
+/** A field of Anki's can hold a page of HTML, but no list has more in a cell. */
+const LONGEST_CELL = 100_000;
 
-const ZIP_START = 'PK\x03\x04';
+/** @param {string[][]} rows @throws {ListError} */
+export function checkCells(rows) {
+  const at = rows.findIndex((cells) => cells.some((cell) => cell.length > LONGEST_CELL));
+  if (at < 0) return;
+  throw new ListError(
+    `Row ${at + 1} has a cell of over ${LONGEST_CELL.toLocaleString('en-US')} characters. Shorten it, and import the list again.`,
+  );
+}
 
-/**
- * @param {{ name: string, bytes: Uint8Array | null }} file Without bytes if it was too large to read.
- * @throws {ListError}
- */
-export function textOfFile({ name, bytes }) {
-  if (/\.(apkg|colpkg|anki2\w*)$/i.test(name)) throw new ListError(FROM_ANKI);
-  if (/\.(xlsx?|ods|numbers)$/i.test(name)) throw new ListError(FROM_SPREADSHEET);
+const UNKNOWN_ENCODING =
+  'This file is not text in UTF-8, UTF-16 or Shift_JIS. Save it as “CSV UTF-8”, and import that file.';
+
+/** @param {string} name @throws {ListError} */
+export function checkName(name) {
+  if (!/\.(xlsx?|ods|numbers)$/i.test(name)) return;
+  throw new ListError('This is a spreadsheet’s own file. Save it as CSV, and import that file.');
+}
+
+/** @param {Uint8Array | null} bytes Null if the file was too large to read. @throws {ListError} */
+export function textOfFile(bytes) {
   if (!bytes) throw tooLarge();
-  const start = String.fromCharCode(...bytes.subarray(0, 200));
-  if (start.startsWith(ZIP_START)) {
-    throw new ListError(/collection\.anki|meta|media/.test(start) ? FROM_ANKI : FROM_SPREADSHEET);
-  }
-  // UTF-16 without a byte-order mark can pass for UTF-8, but for its many zeros.
-  if (start.split('\0').length > 3) throw new ListError(NOT_UTF8);
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new ListError(NOT_UTF8, { cause });
-  }
+  // One stray control character would make the library take UTF-8 for something else.
+  const printable = bytes.filter((byte) => byte >= 0x20 && byte !== 0x7f);
+  const from = Encoding.detect(printable, ['UTF8', 'UTF16', 'SJIS']);
+  if (!from && printable.length) throw new ListError(UNKNOWN_ENCODING);
+  return Encoding.convert(bytes, { from: from || 'UTF8', to: 'UNICODE', type: 'string' });
 }

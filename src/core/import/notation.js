@@ -10,6 +10,7 @@ import { isKana } from './cells.js';
  * @property {string} term What to look up.
  * @property {string[]} forms The entry must have each of these.
  * @property {string[]} readings And one of these, if there are any.
+ * @property {string[]} [twins] Other words, each of which must sound like the entry.
  * @property {string} [wordClass] And this part of speech.
  */
 
@@ -46,6 +47,12 @@ const variantsOf = (text) =>
   [...new Set([text.replace(ASIDE, ''), text.replace(ASIDE, '$1')])].flatMap((variant) =>
     variant.split(ALTERNATIVES),
   );
+
+/** Each text that a cell may mean as a word, as it is written there. @param {string} cell */
+export const spellingsIn = (cell) =>
+  variantsOf(cell.normalize('NFKC'))
+    .flatMap((variant) => [variant, ...variant.split(LOOSE_BREAK)])
+    .map((text) => text.replace(NOTATION, '').trim());
 
 /** @param {string} text Folded. @returns {{ word: string, wordClass: string }[]} */
 const dictionaryForms = (text) => [
@@ -114,6 +121,11 @@ export function readNotation(row) {
       .map((variant) => variant.split(LOOSE_BREAK).map(folded).filter(Boolean))
       .filter((forms) => forms.length > 1)
       .map((forms) => [guess(forms[0], { forms })]),
+    // 残す and 遺す are two entries with one reading, and the first stands for both.
+    ...variants
+      .map((variant) => variant.split(LOOSE_BREAK).map(folded).filter(Boolean))
+      .filter((forms) => forms.length > 1 && forms.every(hasKanji))
+      .map(([term, ...twins]) => [guess(term, { twins })]),
     // 受付け is found by its reading, and held to its kanji.
     ...terms
       .filter(hasKanji)

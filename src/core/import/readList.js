@@ -2,8 +2,20 @@ import partition from 'lodash/partition.js';
 import { findColumns } from './columns.js';
 import { oneWordARow } from './layouts.js';
 import { checkLength, ListError } from './listText.js';
-import { side, toRow } from './row.js';
-import { readTable } from './table.js';
+import { isNumbering, side } from './row.js';
+import { readTables } from './table.js';
+
+/**
+ * Rows that share their columns: a whole list, or one of Anki's note types.
+ * @typedef {object} Sheet
+ * @property {string} name
+ * @property {string[][]} rows
+ * @property {import('./columns.js').Column[]} columns
+ * @property {string[]} headings Rows that are no words.
+ * @property {boolean} isHtml
+ * @property {Map<string[], import('../anki/cards.js').AnkiCard[]>} [cardsOf] Each row's, in a package.
+ * @property {boolean} isNumbered Whether each word has a row number before it.
+ */
 
 const SECTION =
   /^\s*(?:#+ |(?:lesson|chapter|unit|section|part|week|day)\s*\d|第\s*[\d０-９]+\s*[課章週回])/i;
@@ -14,30 +26,39 @@ const filledOf = (cells) => cells.filter((cell) => cell.trim());
 /** Such as "Lesson 3" or "第3課", alone in its row. @param {string[]} cells */
 const isSection = (cells) => filledOf(cells).length === 1 && SECTION.test(filledOf(cells)[0]);
 
-/**
- * Finds the words in a list. Cleaning a row is most of the work, so that waits for `rowOf`.
- * @param {string} text
- * @throws {ListError}
- */
+/** @param {import('./table.js').Table} table @returns {Sheet} */
+export function sheetOf(table) {
+  // Anki has a row for each note, and nothing else.
+  const isAnkis = table.names !== null || table.ankiColumns.length > 0;
+  const [sections, others] = isAnkis ? [[], table.rows] : partition(table.rows, isSection);
+  const all = isAnkis ? others : oneWordARow(others);
+  checkLength(all);
+  const { top, header, columns } = findColumns({ ...table, rows: all });
+  // Lists that were joined end to end have their header again.
+  const isHeader = (/** @type {string[]} */ cells) =>
+    !isAnkis && header?.length === cells.length && header.every((name, at) => name === cells[at]);
+  const rows = all.slice(top).filter((cells) => !isHeader(cells));
+  const word = columns.find(({ role }) => role === 'word');
+  return {
+    name: table.name,
+    rows,
+    columns,
+    headings: [...all.slice(0, top), ...sections].map((cells) => side(filledOf(cells).join(', '))),
+    isHtml: table.isHtml,
+    isNumbered: word !== undefined && isNumbering(rows.map((cells) => cells[word.index] ?? '')),
+  };
+}
+
+/** @param {string} text @throws {ListError} */
 export function readList(text) {
-  const table = readTable(text);
-  const [sections, others] = partition(table.rows, isSection);
-  // Anki's export names its columns, and has a row for each note.
-  const rows = table.names || table.ankiColumns.length ? others : oneWordARow(others);
-  checkLength(rows);
-  const { top, header, columns } = findColumns({ ...table, rows });
-  if (rows.length === top) throw new ListError('This list has no words in it.');
-  if (columns.word === undefined && columns.reading === undefined) {
+  const sheets = readTables(text).map(sheetOf);
+  if (sheets.every(({ rows }) => rows.length === 0)) {
+    throw new ListError('This list has no words in it.');
+  }
+  if (!sheets.some(({ columns }) => columns.some(({ isJapanese }) => isJapanese))) {
     throw new ListError(
       'This list has no column of Japanese words. They must be in kanji or kana.',
     );
   }
-  // Lists that were joined end to end have their header again.
-  const isHeader = (/** @type {string[]} */ cells) =>
-    header?.length === cells.length && header.every((name, at) => name === cells[at]);
-  return {
-    headings: [...rows.slice(0, top), ...sections].map((cells) => side(filledOf(cells).join(', '))),
-    rows: rows.slice(top).filter((cells) => !isHeader(cells)),
-    rowOf: (/** @type {string[]} */ cells) => toRow(cells, columns, table.isHtml),
-  };
+  return sheets;
 }

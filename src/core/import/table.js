@@ -2,10 +2,11 @@ import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 import { hasJapanese } from '../text/japanese.js';
 import { cellText } from './cells.js';
-import { checkLength, ListError, MAX_BYTES, tooLarge } from './listText.js';
+import { checkCells, checkLength, ListError, MAX_BYTES, MAX_ROWS, tooLarge } from './listText.js';
 
 /**
  * @typedef {object} Table
+ * @property {string} name Of its note type, if it has one.
  * @property {string[][]} rows As written, without the empty ones.
  * @property {boolean} isHtml
  * @property {string[] | null} names From Anki's `#columns:` line.
@@ -19,6 +20,20 @@ const SETTING_LINE =
 const NAMED_SEPARATORS = new Map(Object.entries({ pipe: '|', colon: ':', space: ' ' }));
 const SEPARATORS = ['\t', ',', ';', '|', '，'];
 const ROWS_SAMPLED = 200;
+
+/** Cells may have several lines, and rows may have empty lines between them. */
+const MOST_LINES = 5 * MAX_ROWS;
+
+/** Quizlet can end each card with a semicolon, and so put a whole list on one line. */
+const SEMICOLON_ROW_END = /(\t[^\t]*);\s*(?=[^;\t]*\t|$)/g;
+
+/** Counted before anything is parsed, which for millions of rows would freeze the screen. @param {string} text */
+function checkLines(text) {
+  const lineEnds = /\r\n?|\n/g;
+  for (let count = 0; lineEnds.test(text); count += 1) {
+    if (count > MOST_LINES) throw tooLarge();
+  }
+}
 
 /** What stands around a list that was copied from a chat or from notes. */
 const MARKDOWN_FENCE = /^```\w*$/gm;
@@ -69,12 +84,16 @@ function parseRows(text, delimiter) {
 
 /**
  * @param {string} list A file's text, or a paste.
- * @returns {Table}
+ * @returns {Table[]} One for each of Anki's note types, since each has its own columns.
  * @throws {ListError}
  */
-export function readTable(list) {
+export function readTables(list) {
   if (list.length > MAX_BYTES) throw tooLarge();
-  let text = list.replace(/^\uFEFF/, '').replace(/\r+\n|\r/g, '\n');
+  checkLines(list);
+  let text = list.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  if (!text.trim().includes('\n') && text.split('\t', 3).length > 2) {
+    text = text.trim().replace(SEMICOLON_ROW_END, '$1\n');
+  }
   // An export has no fence around it, but one of its notes may have.
   if (!text.startsWith('#separator:')) text = text.replace(MARKDOWN_FENCE, '');
   /** @type {Record<string, string>} */
@@ -90,12 +109,22 @@ export function readTable(list) {
   const delimiter = named ?? findSeparator(text, SEPARATORS);
   const rows = parseRows(passed + text, delimiter).filter(isFilled);
   checkLength(rows);
-  return {
-    rows,
+  checkCells(rows);
+  const noteType = parseInt(settings['notetype column'], 10) - 1;
+  /** @type {Map<string, string[][]>} */
+  const byType = new Map();
+  for (const cells of rows) {
+    const name = cells[noteType] ?? '';
+    if (!byType.has(name)) byType.set(name, []);
+    byType.get(name)?.push(cells);
+  }
+  return [...byType].map(([name, ofType]) => ({
+    name,
+    rows: ofType,
     isHtml: !/^\s*false/i.test(settings.html ?? ''),
     names: settings.columns?.replace(/"/g, '').split(delimiter) ?? null,
     ankiColumns: Object.keys(settings)
       .filter((name) => name.endsWith(' column'))
       .map((name) => parseInt(settings[name], 10) - 1),
-  };
+  }));
 }

@@ -1,4 +1,10 @@
-import { exampleOf, meaningOf, segmentsOfFace, spokenOfCard } from '../review/cardContent.js';
+import {
+  exampleOf,
+  faceOf,
+  meaningOf,
+  segmentsOfFace,
+  spokenOfCard,
+} from '../review/cardContent.js';
 
 /**
  * One thing to hear and say.
@@ -19,7 +25,7 @@ const lineOf = ({ segments, translation, spoken }) => ({ segments, english: tran
 
 /** @param {import('../review/cardContent.js').Shown} shown @returns {Omit<Line, 'item'>[]} */
 function linesOf(shown) {
-  const { card, subject } = shown;
+  const { subject } = shown;
   if (subject?.kind === 'grammar') {
     return subject.point.sentences.slice(0, 2).map(({ example }) => lineOf(example));
   }
@@ -37,7 +43,7 @@ function linesOf(shown) {
   const example = exampleOf(shown);
   return [
     {
-      segments: segmentsOfFace(subject ?? card),
+      segments: segmentsOfFace(subject?.kind === 'phrase' ? subject : faceOf(shown)),
       english: meaningOf(shown),
       spoken: spokenOfCard(shown),
     },

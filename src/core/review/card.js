@@ -6,8 +6,10 @@ import { kanaText, parseMarkup } from '../text/markup.js';
  *
  * What the learner keeps with an item.
  * @typedef {object} CardExtras
+ * @property {string | null} spelling The learner's own, which then goes with the card's `reading`.
  * @property {string | null} sense The meaning that it teaches, if not the word's main one.
  * @property {string | null} sentence Where the learner met it, in the course's markup.
+ * @property {string | null} translation Of that sentence.
  * @property {string | null} note
  *
  * @typedef {Item & Face & Partial<CardExtras>} NewCard What it takes to put an item in the deck.
@@ -22,8 +24,14 @@ export const PRIORITY_OF = { learner: 0, import: 1, lesson: 2, known: 2 };
 
 /** @typedef {keyof typeof PRIORITY_OF} Origin */
 
-/** @param {string} sentence A card's own. @returns {import('../dictionary/entry.js').Example} */
-export function ownExample(sentence) {
+/** @param {string} sentence A card's own. @param {string | null} translation @returns {import('../dictionary/entry.js').Example} */
+export function ownExample(sentence, translation) {
   const segments = parseMarkup(sentence).flat();
-  return { segments, translation: '', words: [], spoken: kanaText(segments), tatoebaId: null };
+  return {
+    segments,
+    translation: translation ?? '',
+    words: [],
+    spoken: kanaText(segments),
+    tatoebaId: null,
+  };
 }

@@ -1,5 +1,7 @@
 // What a card shows and says, whichever way it is asked.
+import intersection from 'lodash/intersection.js';
 import { sentenceFor } from '../grammar/gapCard.js';
+import { englishTerms, fold } from '../search/fold.js';
 import { fitReading } from '../text/fitReading.js';
 import { kanjiIn } from '../text/japanese.js';
 import { toHiragana } from '../text/kana.js';
@@ -11,21 +13,44 @@ import { ownExample } from './card.js';
  * @import { Subject } from '../subject.js'
  * @import { Card } from './card.js'
  *
- * @typedef {{ card: Pick<Card, 'sense' | 'sentence' | 'reps'> & Face, subject: Subject | null }} Shown
+ * @typedef {{ card: Pick<Card, 'spelling' | 'sense' | 'sentence' | 'translation' | 'reps'> & Face, subject: Subject | null }} Shown
  */
 
 /** @param {Shown} shown */
 export const meaningOf = ({ card, subject }) => card.sense ?? (subject ?? card).meaning;
 
+/** The learner's spelling and meaning come first, and the dictionary's where they gave none. @param {Shown} shown @returns {Face} */
+export function faceOf(shown) {
+  const { card, subject } = shown;
+  const { headword, reading } =
+    card.spelling === null ? (subject ?? card) : { ...card, headword: card.spelling };
+  return { headword, reading, meaning: meaningOf(shown) };
+}
+
+/** @param {string} meaning */
+const glossesOf = (meaning) =>
+  meaning.split(/[;,]/).map((gloss) => englishTerms(fold(gloss)).short);
+
 /**
- * The course's sentence shows the course's meaning, and so not a chosen one.
+ * What the course has for a word is of one meaning and one reading. It suits the card unless the
+ * learner's meaning has no gloss of that one.
  * @param {Shown} shown
- * @returns {Example | null}
  */
-export function exampleOf({ card, subject }) {
+export function courseOf({ card, subject }) {
+  if (subject?.kind !== 'word' || (card.spelling !== null && card.reading !== subject.reading))
+    return null;
+  const agrees =
+    card.sense === null ||
+    intersection(glossesOf(card.sense), glossesOf(subject.meaning)).length > 0;
+  return agrees ? subject.word.course : null;
+}
+
+/** The learner's sentence, or else the course's. @param {Shown} shown @returns {Example | null} */
+export function exampleOf(shown) {
+  const { card, subject } = shown;
   if (subject?.kind === 'grammar') return sentenceFor(subject.point, card.reps).example;
-  const course = subject?.kind === 'word' && card.sense === null ? subject.word.course : null;
-  return course?.example ?? (card.sentence === null ? null : ownExample(card.sentence));
+  if (card.sentence !== null) return ownExample(card.sentence, card.translation);
+  return courseOf(shown)?.example ?? null;
 }
 
 /** A kanji has several readings, so it is heard and cued by its commonest word. @param {import('../kanji/kanji.js').Kanji} kanji */
@@ -53,7 +78,7 @@ export function spokenOf(subject) {
 /** @param {Shown} shown */
 export function spokenOfCard({ card, subject }) {
   if (subject?.kind === 'grammar') return sentenceFor(subject.point, card.reps).example.spoken;
-  return subject ? spokenOf(subject) : card.reading || card.headword;
+  return subject && card.spelling === null ? spokenOf(subject) : card.reading || card.headword;
 }
 
 /** The writing with its furigana. @param {Face | Subject} face @returns {Segment[]} */
@@ -76,5 +101,5 @@ export const overUnstudied = (segments, isStudied) =>
 /** An item as its card would be, with nothing of the learner's own. @param {Subject} subject @returns {Shown} */
 export const plainlyShown = (subject) => ({
   subject,
-  card: { ...subject, sense: null, sentence: null, reps: 0 },
+  card: { ...subject, spelling: null, sense: null, sentence: null, translation: null, reps: 0 },
 });

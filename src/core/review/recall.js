@@ -78,7 +78,11 @@ export function isRecalled(typed, shown) {
       : [[{ text: card.headword, reading: card.reading || undefined }]];
   const item =
     subject?.kind === 'word' ? formsOfEntry(subject.word, card.sense) : formsOfText(words);
-  return spells(typed, item) || (gap.length > 0 && spells(typed, formsOfText([gap])));
+  return (
+    typed.trim() === card.spelling ||
+    spells(typed, item) ||
+    (gap.length > 0 && spells(typed, formsOfText([gap])))
+  );
 }
 
 /** @param {string[]} glosses */

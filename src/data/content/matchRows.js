@@ -3,15 +3,15 @@
 /** @import { Item } from '../../core/item.js' */
 /** @import { NewCard } from '../../core/review/card.js' */
 /** @import { Database } from '../database.js' */
-import { chooseEntry, chooseHomophone, kanaInDoubt } from '../../core/import/chooseEntry.js';
+import { cardOfRow, extrasOf } from '../../core/import/cardOfRow.js';
+import { chooseEntry, kanaInDoubt, rankEntries } from '../../core/import/chooseEntry.js';
 import { readNotation } from '../../core/import/notation.js';
-import { ownCard, withReadingApart } from '../../core/import/ownCard.js';
+import { ownCard } from '../../core/import/ownCard.js';
 import { itemId } from '../../core/item.js';
 import { CARD_KINDS } from '../../core/kinds.js';
 import { fold } from '../../core/search/fold.js';
 import { wordListKey } from '../../core/search/indexKeys.js';
 import { ranksOfWord } from '../../core/search/wordList.js';
-import { wordFace } from '../../core/subject.js';
 import { readLists, readRows } from './dictionaryTables.js';
 import { getEntries } from './entries.js';
 import { getFaces } from './faces.js';
@@ -59,37 +59,49 @@ async function namedCards(db, rows) {
   const faces = await getFaces(db, items);
   const byId = new Map(faces.map((face) => [itemId(face), face]));
   return rows.map((row) => {
-    if (row.item.startsWith('own:')) return ownCard(row);
+    if (row.item.startsWith('own:')) return { ...ownCard(row), ...extrasOf(row) };
     const face = byId.get(row.item);
     if (face?.headword !== row.word) return undefined;
     const isOtherSense = face.kind === 'word' && row.meaning && row.meaning !== face.meaning;
-    return isOtherSense ? { ...face, sense: row.meaning } : face;
+    const spelling =
+      face.kind === 'word' && row.reading && row.reading !== face.reading ? row.word : null;
+    const reading = spelling ? row.reading : face.reading;
+    return {
+      ...face,
+      reading,
+      spelling,
+      sense: isOtherSense ? row.meaning : null,
+      ...extrasOf(row),
+    };
   });
 }
 
 /**
  * A card for each row: the dictionary's word, or else one of the learner's own.
  * @param {Database} db @param {ListRow[]} rows
- * @returns {Promise<NewCard[]>}
+ * @returns {Promise<{ row: ListRow, card: NewCard, isDoubtful: boolean }[]>}
  */
 export async function matchRows(db, rows) {
   const named = await namedCards(db, rows);
   const notations = rows.map((row, at) => (named[at] ? null : readNotation(row)));
   const guesses = notations.flatMap((notation) => notation?.guesses.flat() ?? []);
-  const entriesOf = await lookUp(db, [...new Set(guesses.map(({ term }) => term))]);
+  const entriesOf = await lookUp(db, [
+    ...new Set(guesses.flatMap(({ term, twins = [] }) => [term, ...twins])),
+  ]);
 
   /** @param {ListRow} row @param {ReturnType<typeof readNotation>} notation */
   async function match(row, notation) {
-    const listed = chooseEntry(row, notation, entriesOf);
-    const kana = kanaInDoubt(row, notation, listed);
-    const entry = kana ? chooseHomophone(row, listed, await findHomophones(db, kana)) : listed;
-    return entry ? wordFace(entry) : ownCard(withReadingApart(row));
+    const candidates = rankEntries(row, notation, entriesOf);
+    const kana = kanaInDoubt(row, notation, candidates[0]?.entry);
+    const homophones = kana ? await findHomophones(db, kana) : [];
+    const { entry, isDoubtful } = chooseEntry(row, notation, candidates, homophones);
+    return { row, card: cardOfRow(row, entry), isDoubtful };
   }
   return Promise.all(
-    rows.map(async (row, at) => {
+    rows.map((row, at) => {
       const notation = notations[at];
-      const card = /** @type {NewCard} */ (notation ? await match(row, notation) : named[at]);
-      return { ...card, note: row.note || null };
+      if (notation) return match(row, notation);
+      return { row, card: /** @type {NewCard} */ (named[at]), isDoubtful: false };
     }),
   );
 }

@@ -1,5 +1,6 @@
 import { modelDictionary, modelEntry } from '../../../testing/content/modelDictionary.js';
 import { readList } from '../../core/import/readList.js';
+import { toRow } from '../../core/import/row.js';
 import { matchRows } from './matchRows.js';
 
 const RARE = { common: false };
@@ -20,13 +21,14 @@ test.each([
   ['まつかさ,my neighbour', 'own まつかさ '],
   ['こうしょう,arsenal', 'word 工廠 こうしょう'],
   ['こうしょう', 'word 交渉 こうしょう'],
-  ['こうしょう,Verhandlung', 'word 交渉 こうしょう'],
+  ['こうしょう,Verhandlung', 'own こうしょう '],
   ['こうそう,high priest', 'word 高僧 こうそう'],
   ['こうそう,high building', 'word 高層 こうそう'],
   ['角,horn', 'word 角 つの'],
   ['Tシャツ T-shirt', 'word Ｔシャツ ティーシャツ'],
 ])('%s is %s', async (text, card) => {
-  const { rows, rowOf } = readList(text);
-  const [{ kind, headword, reading }] = await matchRows(db, rows.map(rowOf));
+  const [sheet] = readList(text);
+  const [{ card: found }] = await matchRows(db, [toRow(sheet.rows[0], sheet)]);
+  const { kind, headword, reading } = found;
   expect(`${kind} ${headword} ${reading}`).toBe(card);
 });

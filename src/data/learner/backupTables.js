@@ -1,5 +1,4 @@
 // Copies every learner table out and in. Names in SQL come from our own schema, never from a file.
-import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import truncate from 'lodash/truncate.js';
@@ -7,12 +6,12 @@ import { BackupError } from '../../core/backup/BackupError.js';
 import { backupFile, encodeLine } from '../../core/backup/backupFile.js';
 import { ruleFor } from '../../core/backup/valueRules.js';
 import { messageOf } from '../../core/faults.js';
-import { marksFor, MAX_PARAMETERS } from '../database.js';
+import { insertRows } from '../database.js';
 import { LEARNER_FORMAT, migrate } from './migrations.js';
 import { listTables } from './tables.js';
 
 /**
- * @import { Database, SqlValue, Statement } from '../database.js'
+ * @import { Database, SqlValue } from '../database.js'
  * @import { Header, Page } from '../../core/backup/backupFile.js'
  * @typedef {{ name: string, columns: import('../../core/backup/valueRules.js').Column[], key: string[] }} Table
  *
@@ -111,14 +110,7 @@ function insertsFor(tables, page) {
   const lacking = table.columns.find(({ name, isRequired }) => isRequired && !names.includes(name));
   if (lacking) throw new BackupError('damaged', `${table.name} lacks the column ${lacking.name}`);
 
-  const marks = `(${marksFor(names)})`;
-  return chunk(page.rows, Math.floor(MAX_PARAMETERS / names.length)).map(
-    (rows) =>
-      /** @type {Statement} */ ([
-        `INSERT INTO ${table.name} (${names}) VALUES ${rows.map(() => marks)}`,
-        rows.flat(),
-      ]),
-  );
+  return insertRows(table.name, names, page.rows);
 }
 
 /**

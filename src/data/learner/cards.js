@@ -19,7 +19,7 @@ export const scheduleValues = (schedule) => SCHEDULE_FIELDS.map((field) => sched
 export const SET_SCHEDULE = SCHEDULE_COLUMNS.map((column) => `${column} = ?`).join(', ');
 
 export const CARD_COLUMNS = `card.id AS id, item_id AS deckId, kind, key, headword, reading, meaning,
-  sense, sentence, note, way, suspended,
+  spelling, sense, sentence, translation, note, way, suspended,
   ${SCHEDULE_FIELDS.map((field) => `${snakeCase(field)} AS ${field}`).join(', ')}`;
 
 /** An item's first card stands for it in lists and counts. */

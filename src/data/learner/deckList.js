@@ -42,7 +42,7 @@ function orderOf({ order, status }) {
 }
 
 const SEARCHED = `headword || '\t' || reading || '\t' || meaning || '\t' || coalesce(sense, '')
-  || '\t' || coalesce(note, '')`;
+  || '\t' || coalesce(note, '') || '\t' || coalesce(spelling, '')`;
 
 /** @param {string} text */
 const quoted = (text) => `'${text.replace(/'/g, "''")}'`;
@@ -60,7 +60,7 @@ function isAmong(items) {
 }
 
 /** @param {Selection} selection @returns {{ where: string, params: SqlValue[] }} */
-function whereOf({ text, kind, status, levelItems, foundWords, ...studyDay }) {
+function whereOf({ text, kind, status, listId, levelItems, foundWords, ...studyDay }) {
   const { anywhere, inReading } = searchPatterns(text);
   const holdsText = [
     ...anywhere.map(() => `${SEARCHED} LIKE ? ESCAPE '^'`),
@@ -78,6 +78,8 @@ function whereOf({ text, kind, status, levelItems, foundWords, ...studyDay }) {
     }[status],
     // Most cards are words. The plus keeps SQLite from collecting and sorting them all.
     kind !== 'all' && `${kind === 'word' ? '+' : ''}kind = ?`,
+    listId !== undefined &&
+      `item.id IN (SELECT item_id FROM list_item WHERE list_id = ${Number(listId)})`,
     // Levels are the dictionary's, and change with it, so no card stores one.
     levelItems && isAmong(levelItems),
     queryState(text) !== 'blank' && `(${[isAmong(foundWords), ...holdsText].join(' OR ')})`,

@@ -4,7 +4,7 @@ import { itemId } from '../../core/item.js';
 import { PRIORITY_OF } from '../../core/review/card.js';
 import { FIRST_WAY } from '../../core/review/ways.js';
 import { newSchedule } from '../../core/review/scheduler.js';
-import { marksFor, MAX_PARAMETERS } from '../database.js';
+import { insertRows, marksFor } from '../database.js';
 import { SCHEDULE_COLUMNS, scheduleValues } from './cards.js';
 import { selectFor, statementsFor } from './itemKeys.js';
 
@@ -14,33 +14,28 @@ import { selectFor, statementsFor } from './itemKeys.js';
  * @import { Database, Statement } from '../database.js'
  */
 
-const ITEM_COLUMNS = 'kind key headword reading meaning sense sentence note origin created_at';
-const ITEMS_AN_INSERT = Math.floor(MAX_PARAMETERS / ITEM_COLUMNS.split(' ').length);
+const ITEM_COLUMNS =
+  'kind key headword reading meaning spelling sense sentence translation note origin created_at';
 
 /** Each has its whole history to delete, so small steps let a bar show how far a removal is. */
 const ITEMS_A_REMOVAL = 100;
 
 /**
- * Adds items with their first cards, and leaves those that are there already as they are. A phone
- * sends each statement on its own, so one holds as many items as it can.
+ * Adds items with their first cards, and leaves those that are there already as they are.
  * @param {NewCard[]} items @param {Origin} origin @param {number} now
  * @returns {Statement[]}
  */
 export function insertItems(items, origin, now) {
   const rows = items.map((item) => [
     ...[item.kind, item.key, item.headword, item.reading, item.meaning],
-    ...[item.sense ?? null, item.sentence ?? null, item.note ?? null, origin, now],
+    ...[item.spelling, item.sense, item.sentence, item.translation, item.note].map(
+      (text) => text ?? null,
+    ),
+    ...[origin, now],
   ]);
   const card = [FIRST_WAY, PRIORITY_OF[origin], ...scheduleValues(newSchedule(now))];
   return [
-    ...chunk(rows, ITEMS_AN_INSERT).map(
-      (some) =>
-        /** @type {Statement} */ ([
-          `INSERT OR IGNORE INTO item (${ITEM_COLUMNS.split(' ')})
-            VALUES ${some.map((row) => `(${marksFor(row)})`)}`,
-          some.flat(),
-        ]),
-    ),
+    ...insertRows('item', ITEM_COLUMNS.split(' '), rows, 'INSERT OR IGNORE'),
     // A new item is numbered after all the others, so those past the last card's are the new ones.
     [
       `INSERT INTO card (item_id, way, priority, ${SCHEDULE_COLUMNS})

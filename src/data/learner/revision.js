@@ -6,11 +6,11 @@ import { IS_FIRST_CARD } from './cards.js';
  * @import { Database, Statement } from '../database.js'
  * @import { Face, Item } from '../../core/item.js'
  *
- * @typedef {Item & Face & { sense: string | null }} WeakCard
+ * @typedef {Item & Face & { spelling: string | null, sense: string | null }} WeakCard
  * @typedef {{ owed: number, missedAt: number, rightAt: number | null }} Debt
  */
 
-const FACE = 'kind, key, headword, reading, meaning, sense';
+const FACE = 'kind, key, headword, reading, meaning, spelling, sense';
 
 /** An import of bare words makes cards that have no meaning to ask for, or to offer. */
 const HAS_MEANING = "meaning <> ''";

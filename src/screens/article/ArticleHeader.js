@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Badges } from '../../components/dictionary/Badges.js';
+import { ListButton } from '../../components/lists/ListButton.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Choice } from '../../components/ui/Choice.js';
+import { findNewWords } from '../../context/lists/listQueries.js';
 import { useStudiedShare } from '../../context/news/newsQueries.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
@@ -35,6 +37,11 @@ export function ArticleHeader({ article }) {
         <AppText variant="small" color="muted" style={styles.fill}>
           {facts.filter(Boolean).join(' · ')}
         </AppText>
+        <ListButton
+          label="Save its new words as a list"
+          suggestion="New words of a text"
+          find={async () => ({ items: await dispatch(findNewWords({ source, id })) })}
+        />
       </View>
     </View>
   );

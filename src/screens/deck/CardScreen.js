@@ -12,6 +12,7 @@ import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { useQueueCounts } from '../../context/store/storeHooks.js';
 import { cardStatus } from '../../core/deck/cardStatus.js';
 import { KINDS } from '../../core/kinds.js';
+import { faceOf } from '../../core/review/cardContent.js';
 import { WAYS } from '../../core/review/ways.js';
 import { CardActions } from './CardActions.js';
 import { CardHistory } from './CardHistory.js';
@@ -49,7 +50,7 @@ export function CardScreen({ navigation, route: { params } }) {
       }
     >
       <Page>
-        <FacePanel face={{ ...card, meaning: card.sense ?? card.meaning }} />
+        <FacePanel face={faceOf({ card, subject: null })} />
         <Section title="Your note">
           {/* A card that is added again can get the id that it had. */}
           <NoteField key={`${card.deckId} ${card.createdAt}`} card={card} />

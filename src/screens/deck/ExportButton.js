@@ -3,13 +3,22 @@ import { Button } from '../../components/ui/Button.js';
 import { exportDeck } from '../../context/import/importActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 
-export function ExportButton() {
+/** @param {{ list?: { id: number, name: string } }} props Without one, it exports the whole deck. */
+export function ExportButton({ list }) {
   const dispatch = useAppDispatch();
   const [isBusy, setBusy] = useState(false);
   async function save() {
     setBusy(true);
-    await dispatch(exportDeck());
+    await dispatch(exportDeck(list));
     setBusy(false);
   }
-  return <Button kind="secondary" label="Export deck" disabled={isBusy} onPress={save} />;
+  return (
+    <Button
+      kind="secondary"
+      label="Export"
+      aria-label={list ? 'Export list' : 'Export deck'}
+      disabled={isBusy}
+      onPress={save}
+    />
+  );
 }

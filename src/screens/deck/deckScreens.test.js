@@ -14,9 +14,9 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Review', 'tab');
     await press('Deck');
     await press('Import words');
-    fileDialogs.choose('deck.apkg', 'PK');
+    fileDialogs.choose('deck.apkg', 'PK\x03\x04');
     await press('Choose a file');
-    await sees(/This is an Anki package/);
+    await sees(/cut short/);
     fileDialogs.choose('words.csv', '食べる,たべる,to eat\n学校,がっこう,school');
     await press('Choose a file');
     await sees('2 cards to add');
@@ -29,7 +29,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await sees('Marked as known');
     await press('Back');
     await press('Progress');
-    await sees(/^1 of \d+ learnt/);
+    await sees(/^1 of [\d,]+ learnt/);
     await press('Back');
     await press('Select');
     await press('Select all');
@@ -37,7 +37,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Suspend');
     await press('Export deck');
     await sees(/2 cards exported/);
-    expect(fileDialogs.saved[0].bytes.toString()).toMatch(/"学校".*"my note","","suspended"/);
+    expect(fileDialogs.saved[0].bytes.toString()).toMatch(/"学校".*"my note","","","suspended"/s);
     await press('Back');
     await sees(/All your cards are suspended/);
     await press('Home', 'tab');
@@ -161,7 +161,7 @@ describe('with one word in the deck', () => {
     device.setStorageFull(false);
     await press('Remove');
     await press('Remove card');
-    await sees('Import words');
+    await sees('No cards yet');
   });
 
   test('a card that is removed and added again does not show the old note', async () => {

@@ -7,6 +7,7 @@ import { KanjiOffer } from '../../components/kanji/KanjiOffer.js';
 import { DrawingPad } from '../../components/lookup/DrawingPad.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Message } from '../../components/ui/Message.js';
+import { SearchTooLong } from '../../components/ui/SearchTooLong.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
 import { usePhraseIndex, useSearch } from '../../context/dictionary/dictionaryQueries.js';
@@ -15,7 +16,7 @@ import { findPoints } from '../../core/grammar/findPoints.js';
 import { withPoints } from '../../core/grammar/withPoints.js';
 import { withPhrases } from '../../core/search/answer.js';
 import { findPhrases } from '../../core/search/phrases.js';
-import { MAX_QUERY_LENGTH, queryState } from '../../core/search/query.js';
+import { queryState } from '../../core/search/query.js';
 import { AnswerList, KEYBOARD_BEHAVIOUR } from './AnswerList.js';
 import { IdlePage } from './IdlePage.js';
 import { usePad } from './usePad.js';
@@ -84,10 +85,7 @@ export function DictionaryScreen({ navigation, route }) {
     if (queryState(text) === 'tooLong') {
       return (
         <NoResults>
-          <Message
-            title="That search is too long"
-            text={`Use at most ${MAX_QUERY_LENGTH} characters.`}
-          />
+          <SearchTooLong />
         </NoResults>
       );
     }

@@ -1,24 +1,21 @@
-import { useState } from 'react';
-import { Button } from '../../components/ui/Button.js';
+import { useMemo, useState } from 'react';
 import { DiscardGuard } from '../../components/ui/DiscardGuard.js';
+import { useLongJob } from '../../components/ui/LongJob.js';
 import { Message } from '../../components/ui/Message.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { notify } from '../../context/host/notices.js';
-import { importCards, undoImport } from '../../context/import/importActions.js';
+import { importMatches, undoImport } from '../../context/import/importActions.js';
 import { useListPreview } from '../../context/import/useListPreview.js';
-import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
-import { importReport } from '../../core/import/importReport.js';
+import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { countOf } from '../../core/text/wording.js';
+import { ColumnsEditor } from './ColumnsEditor.js';
+import { DeckChooser, deckOf } from './DeckChooser.js';
+import { ImportDone } from './ImportDone.js';
 import { ListPreview } from './ListPreview.js';
 import { ListSource } from './ListSource.js';
 
-/**
- * @import { Receipt } from '../../context/import/importActions.js'
- * @import { OnProgress } from '../../context/import/importReads.js'
- *
- * @typedef {Receipt & { report: ReturnType<typeof importReport> }} Done
- */
+/** @import { Outcome } from '../../context/import/importActions.js' */
 
 const TITLE = 'Import words';
 
@@ -36,63 +33,54 @@ const Working = ({ task, text, percent, onBack }) => (
 /** @param {import('../../navigations/routes.js').StackProps<'Import'>} props */
 export function ImportScreen({ navigation }) {
   const dispatch = useAppDispatch();
-  const { newPerDay } = useSettings();
-  const { source, percent, preview, problem, read, readFile } = useListPreview();
+  const {
+    source,
+    setSource,
+    opening,
+    percent,
+    matches: all,
+    correct,
+    problem,
+    readPaste,
+    readFile,
+  } = useListPreview();
+  const job = useLongJob();
   const [pasted, setPasted] = useState('');
   const [task, setTask] = useState('');
-  const [percentSaved, setPercentSaved] = useState(0);
-  const [done, setDone] = useState(/** @type {Done | null} */ (null));
+  const [isEditingColumns, setEditingColumns] = useState(false);
+  const [skippedDecks, setSkippedDecks] = useState(/** @type {string[] | null} */ (null));
+  const [done, setDone] = useState(/** @type {Outcome | null} */ (null));
+  const matches = useMemo(
+    () => all?.filter((match) => !skippedDecks?.includes(deckOf(match))),
+    [all, skippedDecks],
+  );
+  const leave = navigation.goBack;
 
-  /**
-   * @template Result
-   * @param {string} name @param {(onProgress: OnProgress) => Promise<Result>} write
-   */
-  function save(name, write) {
-    setTask(name);
-    setPercentSaved(0);
-    return write((fraction) => setPercentSaved(Math.floor(100 * fraction)));
-  }
-  /** @param {import('../../core/review/card.js').NewCard[]} cards @param {'new' | 'known'} as */
-  async function add(cards, as) {
-    const receipt = await save(`Saving ${countOf(cards.length, 'card')}`, (onProgress) =>
-      dispatch(importCards(cards, as, onProgress)),
+  /** @param {import('../../core/import/matches.js').Match[][]} chosen @param {'new' | 'known'} as */
+  async function add(chosen, as) {
+    setTask(`Saving ${countOf(chosen.length, 'card')}`);
+    const outcome = await job.run((onProgress) =>
+      dispatch(importMatches(chosen, source?.collection ?? as, onProgress)),
     );
-    setTask('');
-    if (!receipt) return;
-    const counts = { added: receipt.added.length, marked: receipt.marked.length };
-    const report = importReport(as, counts, newPerDay);
-    if (navigation.isFocused()) setDone({ ...receipt, report });
-    else notify(`${report.title}.`);
+    if (!outcome) return;
+    if (navigation.isFocused()) setDone(outcome);
+    else notify(`${outcome.report.title}.`);
   }
-  /** @param {Receipt} receipt */
-  async function undo(receipt) {
-    const isUndone = await save('Undoing the import', (onProgress) =>
-      dispatch(undoImport(receipt, onProgress)),
-    );
-    setTask('');
-    if (!isUndone) return;
-    setDone(null);
-    // If the full dictionary came in between, the preview has counted these cards as in the deck.
-    read(source && { ...source });
+  /** @param {Outcome} outcome */
+  async function undo(outcome) {
+    setTask('Undoing the import');
+    if (await job.run((onProgress) => dispatch(undoImport(outcome.receipt, onProgress))))
+      setDone(null);
+  }
+  function startAgain() {
+    setSource(null);
+    setSkippedDecks(null);
   }
 
   function step() {
-    if (task) return <Working task={task} percent={percentSaved} onBack={navigation.goBack} />;
-    if (done) {
-      return (
-        <Screen
-          title={TITLE}
-          onBack={navigation.goBack}
-          footer={<Button label="Done" onPress={navigation.goBack} />}
-        >
-          <Page>
-            <Message {...done.report}>
-              <Button kind="plain" label="Undo the import" onPress={() => undo(done)} />
-            </Message>
-          </Page>
-        </Screen>
-      );
-    }
+    if (job.percent !== null) return <Working task={task} percent={job.percent} onBack={leave} />;
+    if (opening !== null)
+      return <Working task="Opening the package" percent={opening} onBack={leave} />;
     if (!source) {
       return (
         <ListSource
@@ -100,23 +88,59 @@ export function ImportScreen({ navigation }) {
           problem={problem}
           pasted={pasted}
           onPaste={setPasted}
-          onReadPasted={() => read({ name: 'Your list', text: pasted })}
+          onReadPasted={() => readPaste(pasted)}
           onReadFile={readFile}
-          onBack={navigation.goBack}
+          onBack={leave}
         />
       );
     }
-    const onBack = () => read(null);
-    if (preview)
-      return <ListPreview name={source.name} preview={preview} onAdd={add} onBack={onBack} />;
+    if (done)
+      return (
+        <ImportDone
+          title={TITLE}
+          {...done}
+          fileName={source.name}
+          onUndo={() => undo(done)}
+          onLeave={leave}
+        />
+      );
+    if (!all || !matches)
+      return (
+        <Working
+          task="Looking up your words"
+          text={source.name}
+          percent={percent}
+          onBack={startAgain}
+        />
+      );
+    if (!skippedDecks && all.some((match) => deckOf(match) !== deckOf(all[0]))) {
+      return <DeckChooser matches={all} onDone={setSkippedDecks} onBack={startAgain} />;
+    }
+    if (isEditingColumns) {
+      /** @param {typeof source.sheets} sheets */
+      const apply = (sheets) => {
+        setEditingColumns(false);
+        if (sheets !== source.sheets) setSource({ ...source, sheets });
+      };
+      return (
+        <ColumnsEditor sheets={source.sheets} onDone={apply} onBack={() => apply(source.sheets)} />
+      );
+    }
     return (
-      <Working task="Looking up your words" text={source.name} percent={percent} onBack={onBack} />
+      <ListPreview
+        source={source}
+        matches={matches}
+        onCorrect={correct}
+        onColumns={() => setEditingColumns(true)}
+        onAdd={add}
+        onBack={startAgain}
+      />
     );
   }
   return (
     <>
       {step()}
-      <DiscardGuard isOn={/\S/.test(pasted) && !task && !done} what="list" />
+      <DiscardGuard isOn={/\S/.test(pasted) && job.percent === null && !done} what="list" />
     </>
   );
 }

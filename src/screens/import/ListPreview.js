@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FaceLines } from '../../components/deck/FaceLines.js';
 import { AppText } from '../../components/ui/AppText.js';
@@ -6,70 +6,93 @@ import { Button } from '../../components/ui/Button.js';
 import { ButtonRow } from '../../components/ui/ButtonRow.js';
 import { Choice } from '../../components/ui/Choice.js';
 import { List } from '../../components/ui/List.js';
+import { RuledRow } from '../../components/ui/RuledRow.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Toggle } from '../../components/ui/Toggle.js';
 import { useContentInfo } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { sortMatches } from '../../core/import/matches.js';
+import { previewNotes } from '../../core/import/previewNotes.js';
 import { countOf } from '../../core/text/wording.js';
+import { MatchEditor } from './MatchEditor.js';
 
+/** @import { Group, Match } from '../../core/import/matches.js' */
+
+/** @type {Record<Group, { name: string, text: string }>} */
 const GROUPS = {
-  matched: { name: 'matched', text: 'These were found in the dictionary.' },
-  own: { name: 'not found', text: 'These become cards of your own, as your list has them.' },
-  inDeck: {
-    name: 'in your deck',
-    text: 'These keep their cards. “Add as known” marks those that are still new and not suspended.',
+  doubtful: { name: 'to check', text: 'Another word may be meant. Tap a row to choose.' },
+  matched: {
+    name: 'matched',
+    text: 'These keep your text, beside the dictionary’s entry. Tap a row to change it.',
   },
-  repeated: { name: 'repeated', text: 'These are in the list more than once, and get one card.' },
+  own: { name: 'not found', text: 'These become cards of your own, as your list has them.' },
+  inDeck: { name: 'in your deck', text: 'These keep the text that their cards have.' },
+  repeated: {
+    name: 'repeated',
+    text: 'Each joins the card of its earlier row, with all that it says.',
+  },
+  leftOut: { name: 'left out', text: 'Tap a row to bring it back.' },
 };
 
-const HEADINGS_NAMED = 3;
-
-/** They become no cards, so the learner is told of them. @param {string[]} headings */
-function nameHeadings(headings) {
-  const named = headings.slice(0, HEADINGS_NAMED).map((heading) => `“${heading}”`);
-  const more = headings.length > named.length ? ' and others' : '';
-  return `${countOf(headings.length, 'heading')}: ${named.join(', ')}${more}`;
-}
-
 const OWN_LABEL = 'Add the words that were not found';
+
+/** Says so where the card will not show the word as the list has it. @param {Match} match */
+function remarkOn({ row, card }) {
+  if (row.word !== (card.spelling ?? card.headword)) return `for ${row.word.slice(0, 20)}`;
+  return card.meaning ? '' : 'No meaning given';
+}
 
 /**
  * What a list holds, before anything is stored.
  * @param {object} props
- * @param {string} props.name
- * @param {import('../../context/import/importReads.js').Preview} props.preview
- * @param {(cards: import('../../core/review/card.js').NewCard[], as: 'new' | 'known') => void} props.onAdd
+ * @param {import('../../context/import/readSource.js').ListSource} props.source
+ * @param {Match[]} props.matches
+ * @param {(old: Match, corrected: Match) => void} props.onCorrect
+ * @param {() => void} props.onColumns
+ * @param {(chosen: Match[][], as: 'new' | 'known') => void} props.onAdd
  * @param {() => void} props.onBack
  */
-export function ListPreview({ name, preview: { headings, groups, cards }, onAdd, onBack }) {
-  const { colors } = useTheme();
+export function ListPreview({ source, matches, onCorrect, onColumns, onAdd, onBack }) {
   const isFull = useContentInfo().kind === 'full';
-  const filled = /** @type {(keyof typeof GROUPS)[]} */ (Object.keys(GROUPS)).filter(
-    (group) => groups[group].length,
-  );
-  const [shown, setShown] = useState(filled[0]);
   // The starter lacks most real words, and a card of the learner's own never becomes the word.
   const [addsOwn, setAddsOwn] = useState(isFull);
+  const [wanted, setWanted] = useState(/** @type {Group} */ ('doubtful'));
+  const [editing, setEditing] = useState(/** @type {Match | null} */ (null));
+  const { groups, chosen, newCount } = useMemo(
+    () => sortMatches(matches, addsOwn),
+    [matches, addsOwn],
+  );
+  const notes = useMemo(() => previewNotes(source.sheets, chosen), [source, chosen]);
+  const filled = /** @type {Group[]} */ (Object.keys(GROUPS)).filter(
+    (group) => groups[group].length,
+  );
+  const shown = filled.includes(wanted) ? wanted : filled[0];
 
-  const leftOut = new Set(addsOwn ? [] : groups.own);
-  const chosen = () => cards.filter((card) => !leftOut.has(card));
-  const toAdd = groups.matched.length + groups.own.length - leftOut.size;
-  const rowCount = cards.length + groups.repeated.length;
-
+  if (editing) {
+    /** @param {Match} corrected */
+    const finish = (corrected) => {
+      onCorrect(editing, corrected);
+      setEditing(null);
+    };
+    return <MatchEditor match={editing} onDone={finish} onBack={() => setEditing(null)} />;
+  }
   const header = (
     <View style={styles.header}>
-      <View>
+      <View style={styles.notes}>
         <AppText role="heading" aria-level={2} variant="heading">
-          {countOf(toAdd, 'card')} to add
+          {countOf(newCount, 'card')} to add
         </AppText>
-        <AppText variant="small" color="muted">
-          {name} has {countOf(rowCount, 'row')}
-          {headings.length > 0 && ` and ${nameHeadings(headings)}`}.
-        </AppText>
+        {[
+          `${source.name} has ${countOf(matches.length, source.collection ? 'note' : 'row')}.`,
+          ...notes,
+        ].map((note, at) => (
+          <AppText key={at} variant="small" color="muted">
+            {note}
+          </AppText>
+        ))}
       </View>
-      {groups.own.length > 0 && (
+      {matches.some(({ card }) => card.kind === 'own') && (
         <SettingRow
           label={OWN_LABEL}
           hint={
@@ -85,41 +108,41 @@ export function ListPreview({ name, preview: { headings, groups, cards }, onAdd,
         label="Rows to show"
         options={filled}
         value={shown}
-        onChange={setShown}
+        onChange={setWanted}
         nameOf={(group) => `${groups[group].length.toLocaleString('en-US')} ${GROUPS[group].name}`}
       />
       <AppText variant="small" color="muted">
         {shown === 'own' && !addsOwn ? 'These are left out.' : GROUPS[shown].text}
+        {shown === 'inDeck' && source.collection && ' Each takes the longer history.'}
       </AppText>
     </View>
+  );
+  const footer = source.collection ? (
+    <Button label="Import" disabled={chosen.length === 0} onPress={() => onAdd(chosen, 'new')} />
+  ) : (
+    <ButtonRow>
+      <Button
+        kind="secondary"
+        label="Add as known"
+        disabled={chosen.length === 0}
+        onPress={() => onAdd(chosen, 'known')}
+      />
+      <Button label="Add as new" disabled={newCount === 0} onPress={() => onAdd(chosen, 'new')} />
+    </ButtonRow>
   );
   return (
     <Screen
       title="Preview"
       onBack={onBack}
-      footer={
-        <ButtonRow>
-          <Button
-            kind="secondary"
-            label="Add as known"
-            disabled={toAdd + groups.inDeck.length === 0}
-            onPress={() => onAdd(chosen(), 'known')}
-          />
-          <Button
-            label="Add as new"
-            disabled={toAdd === 0}
-            onPress={() => onAdd(chosen(), 'new')}
-          />
-        </ButtonRow>
-      }
+      action={<Button kind="plain" label="Columns" onPress={onColumns} />}
+      footer={footer}
     >
       <List
-        tabIndex={0}
         data={groups[shown]}
         renderItem={({ item }) => (
-          <View accessible style={[styles.row, { borderColor: colors.hairline }]}>
-            <FaceLines card={item} remark={item.meaning ? '' : 'No meaning given'} />
-          </View>
+          <RuledRow onPress={() => setEditing(item)}>
+            <FaceLines card={item.card} remark={remarkOn(item)} />
+          </RuledRow>
         )}
         keyExtractor={(_, index) => String(index)}
         ListHeaderComponent={header}
@@ -131,5 +154,5 @@ export function ListPreview({ name, preview: { headings, groups, cards }, onAdd,
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
-  row: { marginHorizontal: SPACE.lg, borderTopWidth: 1 },
+  notes: { gap: SPACE.xs },
 });

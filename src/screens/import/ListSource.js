@@ -40,8 +40,8 @@ export function ListSource({ title, problem, pasted, onPaste, onReadPasted, onRe
           </Panel>
         ) : (
           <AppText>
-            Bring a list from Anki (export it as “Notes in Plain Text”), a CSV or TSV file from a
-            spreadsheet, or one word a line. You see the matches before anything is added.
+            Bring an Anki package with its history, a CSV or TSV file from a spreadsheet, or one
+            word a line. You see the matches before anything is added.
           </AppText>
         )}
         <Section title="Paste a list, or choose a file below">

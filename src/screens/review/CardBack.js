@@ -11,6 +11,7 @@ import { useOpenItem } from '../../context/host/useOpenItem.js';
 import { sentenceFor } from '../../core/grammar/gapCard.js';
 import { KINDS } from '../../core/kinds.js';
 import { ownExample } from '../../core/review/card.js';
+import { courseOf, faceOf } from '../../core/review/cardContent.js';
 import { isStubborn, StubbornHelp } from './StubbornHelp.js';
 
 /** @import { ShownCard } from '../../context/review/reviewSlice.js' */
@@ -19,11 +20,15 @@ import { isStubborn, StubbornHelp } from './StubbornHelp.js';
 function Answer({ card, subject }) {
   switch (subject?.kind) {
     case 'word': {
-      // The course's sentence shows the course's meaning, and so not a chosen one.
-      const course = card.sense === null ? subject.word.course : null;
+      const shown = { card, subject };
+      const course = courseOf(shown);
+      const isInOwnWords = card.spelling !== null || (card.sense !== null && !course);
       return (
         <>
-          <WordHeading word={subject.word} sense={card.sense} />
+          <WordHeading word={subject.word} own={{ face: faceOf(shown), course }} />
+          {isInOwnWords && (
+            <AppText color="muted">{`In the dictionary: ${subject.headword}, “${subject.meaning}”`}</AppText>
+          )}
           {course && <ExampleRow example={course.example} />}
           {course?.note && <AppText color="muted">{course.note}</AppText>}
         </>
@@ -41,7 +46,7 @@ function Answer({ card, subject }) {
     case 'phrase':
       return <PhrasePage phrase={subject.phrase} />;
     default:
-      return <FacePanel face={{ ...card, meaning: card.sense ?? card.meaning }} />;
+      return <FacePanel face={faceOf({ card, subject: null })} />;
   }
 }
 
@@ -54,7 +59,7 @@ export function CardBack({ card, subject }) {
       <Answer card={card} subject={subject} />
       {card.sentence !== null && (
         <Section title="Where you met it">
-          <ExampleRow example={ownExample(card.sentence)} />
+          <ExampleRow example={ownExample(card.sentence, card.translation)} />
         </Section>
       )}
       {card.note !== null && (

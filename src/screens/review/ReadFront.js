@@ -9,7 +9,13 @@ import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { lookalikeHint } from '../../core/dictionary/lookalikeHint.js';
 import { sentenceToAskIn } from '../../core/grammar/particles.js';
-import { exampleOf, overUnstudied, segmentsOfFace } from '../../core/review/cardContent.js';
+import {
+  courseOf,
+  exampleOf,
+  faceOf,
+  overUnstudied,
+  segmentsOfFace,
+} from '../../core/review/cardContent.js';
 import { showsFuriganaOnFront } from '../../core/settings.js';
 import { romanize } from '../../core/text/romanize.js';
 import { romanizeSentence } from '../../core/text/romanizeSentence.js';
@@ -36,7 +42,7 @@ function Prompt(shown) {
     );
   }
 
-  const face = subject ?? card;
+  const face = subject?.kind === 'phrase' ? subject : faceOf(shown);
   if (card.kind === 'kanji') return <Headword text={face.headword} isLarge />;
   /** @param {import('../../core/dictionary/entry.js').Segment[]} segments */
   const helped = (segments) =>
@@ -56,7 +62,7 @@ function readingHint(shown) {
   if (card.kind === 'kanji' || card.reading === '') return [];
   const sentence = particleSentenceOf(shown);
   if (sentence) return [romanizeSentence(sentence.words)];
-  const { headword, reading } = subject ?? card;
+  const { headword, reading } = faceOf(shown);
   const romaji =
     subject?.kind === 'phrase'
       ? romanizeSentence(subject.phrase.example.words)
@@ -66,11 +72,11 @@ function readingHint(shown) {
 
 /** The Japanese, whose reading and meaning are to be recalled. @param {ShownCard} shown */
 export function ReadFront(shown) {
-  const { card, subject } = shown;
+  const { subject } = shown;
   const { showRomaji, pictureOnFront } = useSettings();
   const [isHinted, setHinted] = useState(false);
   const word = subject?.kind === 'word' ? subject.word : null;
-  const picture = pictureOnFront && card.sense === null && word?.course?.picture;
+  const picture = pictureOnFront && courseOf(shown)?.picture;
   const hint = showRomaji ? readingHint(shown) : [];
   const lines = [
     word && !particleSentenceOf(shown) ? lookalikeHint(word) : null,

@@ -3,14 +3,14 @@ import { Picture } from '../../components/japanese/Picture.js';
 import { Sentence } from '../../components/japanese/Sentence.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { exampleOf, meaningOf } from '../../core/review/cardContent.js';
+import { courseOf, exampleOf, meaningOf } from '../../core/review/cardContent.js';
 import { withGap } from '../../core/tests/itemQuestions.js';
 
 /** The meaning, and the sentence without its word. @param {import('../../context/review/reviewSlice.js').ShownCard} shown */
 export function RecallFront(shown) {
-  const { card, subject } = shown;
+  const { subject } = shown;
   const example = exampleOf(shown);
-  const picture = subject?.kind === 'word' && card.sense === null && subject.word.course?.picture;
+  const picture = courseOf(shown)?.picture;
   return (
     <>
       {picture && <Picture svg={picture} label="A picture of its meaning" />}

@@ -4,6 +4,7 @@ import { reportError } from '../../context/host/errors.js';
 import { checkRecall } from '../../context/review/reviewQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { furiganaOf, judgeGap, sentenceFor } from '../../core/grammar/gapCard.js';
+import { faceOf } from '../../core/review/cardContent.js';
 import { hasKanji } from '../../core/text/markup.js';
 
 /**
@@ -31,7 +32,7 @@ export function useTypedAttempt(shown) {
       const isTyped = await dispatch(readTyped(text, furiganaOf(subject.point, sentence)));
       return { text, wanted: sentence.fair[0], verdict: judgeGap(sentence, isTyped) };
     }
-    const { headword, reading } = subject ?? card;
+    const { headword, reading } = faceOf(shown);
     const verdict = await dispatch(checkRecall(text, shown));
     const wanted = hasKanji(text) || !reading ? headword : reading;
     return { text, wanted, verdict: verdict === 'synonym' ? 'near' : verdict };
