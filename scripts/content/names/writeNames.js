@@ -1,6 +1,6 @@
 /** @import { Name } from '../../../src/core/names/nameList.js' */
 import _ from 'lodash';
-import { encodeNames, readingsOf, withReadings } from '../../../src/core/names/nameList.js';
+import { encodeNames, readingsOf } from '../../../src/core/names/nameList.js';
 import { fold } from '../../../src/core/search/fold.js';
 import { nameKey } from '../../../src/core/search/indexKeys.js';
 import { shortenVowels } from '../../../src/core/search/vowelLength.js';
@@ -45,9 +45,12 @@ export function nameLists(names) {
     ...[...bySound].map(([sound, all]) => {
       const byReading = [...Map.groupBy(all, ({ reading }) => reading).values()];
       const kept = byReading.flatMap(usualSpellings);
-      const listed = _.intersection(all, kept).flatMap(({ name, reading }) =>
-        withReadings(name, (other) => other === reading),
-      );
+      const listed = _.intersection(all, kept).map(({ name: { text, uses }, reading }) => ({
+        text,
+        uses: uses
+          .filter(({ readings }) => readings.includes(reading))
+          .map(({ kind }) => ({ kind, readings: [reading] })),
+      }));
       return /** @type {[string, Name[]]} */ ([sound, listed]);
     }),
   ];

@@ -19,24 +19,16 @@ export const encodeNames = (names, listedAs) =>
     )
     .join('\n');
 
-/** @param {string | undefined} list @param {string} listedAs @returns {Name[]} */
-export function decodeNames(list, listedAs) {
+/** @param {string[]} lines Of a list. @param {string} listedAs @returns {Name[]} */
+export function decodeNames(lines, listedAs) {
   /** @type {Map<string, NameUse[]>} */
   const uses = new Map();
-  for (const line of list?.split('\n') ?? []) {
+  for (const line of lines) {
     const [spelling, kind, ...readings] = line.split(' ');
     const text = spelling || listedAs;
     uses.set(text, [...(uses.get(text) ?? []), { kind: NAME_KINDS[Number(kind)], readings }]);
   }
   return [...uses].map(([text, list]) => ({ text, uses: list }));
-}
-
-/** The name with only some of its readings, if any is left. @param {Name} name @param {(reading: string) => boolean} keeps @returns {Name[]} */
-export function withReadings({ text, uses }, keeps) {
-  const kept = uses
-    .map(({ kind, readings }) => ({ kind, readings: readings.filter(keeps) }))
-    .filter(({ readings }) => readings.length);
-  return kept.length ? [{ text, uses: kept }] : [];
 }
 
 /** The likeliest first. @param {Name} name */

@@ -1,6 +1,6 @@
 /** @import { Name } from '../../names/nameList.js' */
 import uniqBy from 'lodash/uniqBy.js';
-import { decodeNames, withReadings } from '../../names/nameList.js';
+import { decodeNames } from '../../names/nameList.js';
 import { isHiragana } from '../../text/kana.js';
 import { nameKey } from '../indexKeys.js';
 import { withModernKanji } from '../oldKanji.js';
@@ -23,26 +23,35 @@ function soundsOf({ folded, isJapanese }) {
     .filter(maySound);
 }
 
+/** The lines of a sound's list that have this reading. Each has only one. @param {string} list @param {string} kana @param {boolean} isExact */
+function linesRead(list, kana, isExact) {
+  const lines = list.split('\n');
+  if (isExact) return lines.filter((line) => line.endsWith(` ${kana}`));
+  const anyLength = new RegExp(` ${withAnyLength(kana)}$`);
+  return lines.filter((line) => anyLength.test(line));
+}
+
 /** 佐々木, ささき or "sasaki". Romaji may leave long vowels unmarked. @type {import('../ways.js').ListedWay<Name>} */
 export function asName(query) {
   const { folded, isJapanese } = query;
   if (isJapanese && folded.length > LONGEST.japanese) return { keys: [], read: () => [] };
   const spellings = isJapanese && !isHiragana(folded) ? [folded, withModernKanji(folded)] : [];
-  const sounds = soundsOf(query).map((kana) => ({ kana, short: shortenVowels(kana) }));
+  const sounds = soundsOf(query);
+  const texts = spellings.concat(sounds.map(shortenVowels));
+  const keys = texts.map(nameKey);
 
   /** @param {Map<string, string>} lists */
   function read(lists) {
-    /** @param {string} text */
-    const listed = (text) => decodeNames(lists.get(nameKey(text)), text);
-    const bySound = sounds.flatMap(({ kana, short }) =>
-      listed(short).flatMap((name) =>
-        withReadings(name, (reading) =>
-          isJapanese ? reading === kana : new RegExp(`^${withAnyLength(kana)}$`).test(reading),
-        ),
-      ),
-    );
-    const bySpelling = spellings.flatMap(listed).slice(0, 1);
-    return uniqBy([...bySpelling, ...bySound], 'text').slice(0, MOST_NAMES);
+    /** @type {Name[]} */
+    const names = [];
+    keys.forEach((key, at) => {
+      const list = lists.get(key);
+      if (!list) return;
+      const kana = sounds[at - spellings.length];
+      if (kana) names.push(...decodeNames(linesRead(list, kana, isJapanese), texts[at]));
+      else if (!names.length) names.push(...decodeNames(list.split('\n'), texts[at]));
+    });
+    return names.length > 1 ? uniqBy(names, 'text').slice(0, MOST_NAMES) : names;
   }
-  return { keys: [...spellings, ...sounds.map(({ short }) => short)].map(nameKey), read };
+  return { keys, read };
 }
