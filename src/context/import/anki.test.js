@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 import _ from 'lodash';
+import { zstdCompressSync } from 'node:zlib';
 import { CONTENTS } from '../../../testing/ankiContents.js';
 import { ankiPackage } from '../../../scripts/import/ankiPackage.js';
 import { dump } from '../../../testing/learnerFile.js';
@@ -93,6 +94,15 @@ test.each([
   [/damaged or cut short/, () => ankiPackage(CONTENTS).subarray(0, 1500)],
   [/damaged or cut short/, () => zipSync({ 'collection.anki2': new Uint8Array(5000).fill(7) })],
   [/spreadsheet/, () => zipSync({ 'xl/workbook.xml': new Uint8Array(9) })],
+  [
+    /more than 400 MB/,
+    () =>
+      zipSync({
+        'collection.anki21b': new Uint8Array(
+          Buffer.concat(Array(401).fill(zstdCompressSync(Buffer.alloc(1e6)))),
+        ),
+      }),
+  ],
   [/no notes/, () => ankiPackage({ ...CONTENTS, notes: [] })],
 ])('a zip is refused with %s', async (message, bytes) => {
   await startWithCards('2027-03-01 09:00', 'android');

@@ -29,19 +29,25 @@ const skippingMedia = (Decoder) =>
     }
   };
 
+/** @param {number} size */
+function checkSize(size) {
+  if (size <= MAX_COLLECTION_MB * 1e6) return;
+  throw new ListError(
+    `This package unpacks to more than ${MAX_COLLECTION_MB} MB without its media. Export its decks one at a time.`,
+  );
+}
+
 /** @param {import('fflate').UnzipFile} entry @param {(pieces: Uint8Array[]) => void} onEnd */
 function collect(entry, onEnd) {
+  // A zip may tell no size or a false one, so what comes out is counted too.
+  checkSize(entry.originalSize ?? 0);
   /** @type {Uint8Array[]} */
   const pieces = [];
   let size = 0;
   /** @param {Uint8Array} piece */
   function keep(piece) {
     size += piece.length;
-    if (size > MAX_COLLECTION_MB * 1e6) {
-      throw new ListError(
-        `This package unpacks to more than ${MAX_COLLECTION_MB} MB without its media. Export its decks one at a time.`,
-      );
-    }
+    checkSize(size);
     pieces.push(piece);
   }
   const zstd = entry.name.endsWith('b') ? new Decompress(keep) : null;
