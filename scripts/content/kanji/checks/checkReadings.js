@@ -4,6 +4,7 @@
 /** @import { WrittenKanji, WrittenReading } from '../readKanjiCourse.js' */
 import _ from 'lodash';
 import { isUsualForm } from '../../../../src/core/dictionary/entry.js';
+import { toHiragana } from '../../../../src/core/text/kana.js';
 import { mayShow, readingFinder } from '../readingsIn.js';
 import { isFitWord, wordFinder } from '../words.js';
 
@@ -21,12 +22,21 @@ export function readingChecker(course, entries, kanjidic) {
   const taught = new Set(course.words.map(({ writing, reading }) => `${writing} ${reading}`));
   const findEntry = wordFinder(entries);
 
+  /**
+   * Whether the word adds up with this reading in the kanji's place, as お父さん does with とう.
+   * @param {WrittenReading['word']} word @param {string} character @param {string} text
+   */
+  function provesReading({ writing, reading }, character, text) {
+    const rest = writing.replace(character, toHiragana(text));
+    return rest === reading || readingsIn(rest, reading).length > 0;
+  }
+
   /** @param {string} character @param {WrittenReading} written */
   function readingFault(character, { text, word }) {
     const listed = [...known[character].on, ...known[character].kun];
     const stemOf = (/** @type {string} */ reading) => reading.replace(/\..*/, '.');
     // KANJIDIC2 has な.い for 亡, and learners meet it as な.くなる.
-    if (!listed.map(stemOf).includes(stemOf(text)))
+    if (!listed.map(stemOf).includes(stemOf(text)) && !provesReading(word, character, text))
       return `KANJIDIC2 lacks ${text}: it has ${listed.join(' ')}`;
     if (!word.writing.includes(character)) return `${word.writing} is not written with it`;
     const { writing, reading } = word;
