@@ -88,6 +88,8 @@ export function nameOf(chain) {
   for (const rule of chain) {
     if (rule.base.endsWith('te')) name = name.replace(/ ?te form$/, '');
     if (rule.base === 'ta' && /^[らり]/.test(rule.to)) name = name.replace(/ ?past$/, '');
+    // Nobody is told to be able to wait: 待てよ is 待て and the particle よ.
+    if (rule.name === 'imperative' && rule.to === 'よ') name = name.replace(/ ?potential$/, '');
     if (rule.name) name = name ? `${name} ${rule.name}` : rule.name;
   }
   if (name) return name.replace(/^(.+) polite/, 'polite $1');

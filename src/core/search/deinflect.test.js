@@ -79,3 +79,7 @@ test.each([
 test.each(['させ', 'られ', 'て', 'たく'])('an endless chain of %s gives few guesses', (link) => {
   expect(deinflect(`食べ${link.repeat(48)}ない`).length).toBeLessThan(300);
 });
+
+test('an imperative with よ is no form of the potential', () => {
+  expect(deinflect('待てよ').find(({ word }) => word === '待つ').form).toBe('imperative');
+});
