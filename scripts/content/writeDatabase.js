@@ -6,6 +6,7 @@ import { writeGrammar } from './grammar/writeGrammar.js';
 import { writeLookup } from './lookup/writeLookup.js';
 import { writeNames } from './names/writeNames.js';
 import { writePitch } from './pitch/writePitch.js';
+import { writeSplitter } from './split/writeSplitter.js';
 import { writeCourseWords } from './writers/writeCourseWords.js';
 import { writeExamples } from './writers/writeExamples.js';
 import { writeHomographs } from './writers/writeHomographs.js';
@@ -23,6 +24,8 @@ import { writeTests } from './writers/writeTests.js';
 const VERSION_LENGTH = 12;
 
 const WRITERS = [
+  // The examples' furigana need it.
+  writeSplitter,
   writeExamples,
   writeHomographs,
   writePitch,

@@ -22,11 +22,12 @@ const lacksReadings = ({ segments }) =>
  * Each entry's examples, best first: the short and mild ones in the order of their senses, then the
  * rest.
  * @param {Pick<LoadedContent, 'entries' | 'uses' | 'tokenize'>} content
- * @param {import('../furigana/splitterOf.js').Split} split
+ * @param {import('../split/splitterOf.js').Split} split
+ * @param {Set<string>} [misread] The spellings that the tokenizer often misreads.
  * @returns {Map<number, Example[]>} By entry number. Entries may share an example.
  */
-export function chooseExamples({ entries, uses, tokenize }, split) {
-  const annotate = sentenceAnnotator(entries, tokenize, split);
+export function chooseExamples({ entries, uses, tokenize }, split, misread) {
+  const annotate = sentenceAnnotator(entries, tokenize, split, misread);
   const offensive = new Set(
     entries.flatMap(({ sentences }) =>
       sentences.filter(({ sense }) => isOffensive(sense)).map(({ text }) => text),

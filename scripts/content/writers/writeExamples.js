@@ -1,12 +1,17 @@
 import _ from 'lodash';
 import { packSegments } from '../../../src/core/text/segments.js';
 import { chooseExamples } from '../examples/chooseExamples.js';
-import { splitterOf } from '../furigana/splitterOf.js';
+import { misreadSpellings, ourSentences } from '../split/exercises.js';
+import { splitterOf } from '../split/splitterOf.js';
 import { writeTable } from './writeTable.js';
 
 /** Tatoeba's sentences. @type {import('./writeTable.js').Writer} */
 export function writeExamples(db, content) {
-  const examplesById = chooseExamples(content, splitterOf(db));
+  const examplesById = chooseExamples(
+    content,
+    splitterOf(db),
+    misreadSpellings(ourSentences(content)),
+  );
   // Tatoeba numbers similar sentences alike, so this order compresses best.
   const sentences = _.sortBy(_.uniq([...examplesById.values()].flat()), 'tatoebaId');
   const sentenceIds = new Map(sentences.map((sentence, id) => [sentence, id]));

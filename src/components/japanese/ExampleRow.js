@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { withWordHints } from '../../core/reading/wordHints.js';
 import { romanizeSentence } from '../../core/text/romanizeSentence.js';
 import { TappableText } from '../reading/TappableText.js';
 import { AppText } from '../ui/AppText.js';
@@ -13,12 +14,16 @@ import { SpeakerButton } from './SpeakerButton.js';
  * @param {boolean} [props.isLead] Whether it is what the page is about, as a phrase is.
  */
 export function ExampleRow({ example, isLead }) {
-  const { segments, words, translation, spoken, tatoebaId } = example;
+  const { segments, words, translation, spoken, tatoebaId, entryId } = example;
   const { showRomaji } = useSettings();
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <TappableText segments={segments} variant={isLead ? 'listWord' : 'sentence'} />
+        <TappableText
+          segments={words.length ? withWordHints(words, entryId) : segments}
+          shown={segments}
+          variant={isLead ? 'listWord' : 'sentence'}
+        />
         {showRomaji && words.length > 0 && (
           <AppText variant={isLead ? 'body' : 'small'} color="muted">
             {romanizeSentence(words)}

@@ -1,4 +1,5 @@
 /** @import { ArticleKey } from '../../core/news/article.js' */
+import { mendLines } from '../../data/content/mendLines.js';
 import { addOwnText, markRead, mergeFeed, removeArticle } from '../../data/learner/articles.js';
 import { saveChange } from '../store/saveChange.js';
 
@@ -10,11 +11,19 @@ const changeArticles = (change) =>
 export const keepNews = (articles) => changeArticles((db) => mergeFeed(db, articles, Date.now()));
 
 /** Resolves with its key. @param {{ title: string, body: string }} text */
-export const keepOwnText = ({ title, body }) =>
-  changeArticles(async (db) => {
+export const keepOwnText = ({ title, body: pasted }) =>
+  saveChange(['articles'], async (_dispatch, _getState, { databases }) => {
+    const body = await mendLines(databases.content, pasted);
     const publishedAt = Date.now();
     const id = `${publishedAt}-${Math.random().toString(36).slice(2, 8)}`;
-    await addOwnText(db, { id, title, body, bodyRuby: null, level: null, publishedAt });
+    await addOwnText(databases.learner, {
+      id,
+      title,
+      body,
+      bodyRuby: null,
+      level: null,
+      publishedAt,
+    });
     return /** @type {ArticleKey} */ ({ source: 'own', id });
   });
 

@@ -3,12 +3,12 @@
 import { addFurigana, hasFurigana, hideFurigana, spokenText } from '../../core/reading/furigana.js';
 import { lookupsOf } from '../../core/reading/lookups.js';
 import { plainText } from '../../core/text/markup.js';
-import { splitText } from '../../data/content/splitText.js';
+import { splitWithNames } from '../../data/content/splitText.js';
 import { findStudied } from '../../data/learner/studiedWords.js';
 
 /** @param {Databases} databases @param {Segment[]} segments */
 export const readLookups = async ({ content }, segments) =>
-  lookupsOf(plainText(segments), await splitText(content, segments));
+  lookupsOf(plainText(segments), await splitWithNames(content, segments));
 
 /**
  * A text with its furigana, which are the dictionary's where it came with none; and the same with
@@ -16,7 +16,7 @@ export const readLookups = async ({ content }, segments) =>
  * @param {Databases} databases @param {Segment[]} given
  */
 export async function readFurigana({ content, learner }, given) {
-  const words = await splitText(content, given);
+  const words = await splitWithNames(content, given);
   const all = hasFurigana(given) ? given : addFurigana(plainText(given), words);
   const ids = words.flatMap(({ candidates }) => candidates[0]?.id ?? []);
   const studied = await findStudied(learner, ids);
@@ -28,5 +28,5 @@ export async function readFurigana({ content, learner }, given) {
 export async function readSpoken({ content }, segments) {
   const text = plainText(segments);
   if (!hasFurigana(segments)) return text;
-  return spokenText(segments, addFurigana(text, await splitText(content, [{ text }])));
+  return spokenText(segments, addFurigana(text, await splitWithNames(content, [{ text }])));
 }

@@ -35,12 +35,18 @@
 /**
  * A run of a sentence, with the furigana that stands above it. The word that the sentence teaches
  * is marked.
- * @typedef {{ text: string, reading?: string, marked?: boolean }} Segment
+ * @typedef {{ text: string, reading?: string, marked?: boolean } & WordHints} Segment
+ *
+ * What a text's writer knows of its words. A pin names the entry of the text that stands `at` so far
+ * into the segment, or with null says that it has none.
+ * @typedef {{ at: number, text: string, id: number | null }} Pin
+ * @typedef {{ opensWord?: boolean, pins?: Pin[] }} WordHints
  *
  * @typedef {object} Example
  * @property {Segment[]} segments A word whose reading is in doubt has none.
  * @property {string} translation
  * @property {number | null} tatoebaId Null for a sentence of our own course.
+ * @property {number} [entryId] Of its marked word.
  * @property {Segment[][]} words The segments by word, for the romaji. Only the course's sentences have any.
  * @property {string} spoken What to hand the voice.
  *

@@ -1,9 +1,10 @@
+/** @import { Pin } from '../dictionary/entry.js' */
 /** @import { Level } from '../levels.js' */
 /** @import { Block } from '../reading/blocks.js' */
 import moment from 'moment';
 import { blocksOf } from '../reading/blocks.js';
 import { plainParagraphs, rubyParagraphs } from '../reading/paragraphs.js';
-import { parseMarkup } from '../text/markup.js';
+import { checkedSegments } from '../reading/wordHints.js';
 
 /**
  * @typedef {'feed' | 'practice' | 'own'} ArticleSource The first and last are stored under these names.
@@ -32,7 +33,8 @@ import { parseMarkup } from '../text/markup.js';
  * @property {string} title
  * @property {string} englishTitle
  * @property {Level} level
- * @property {{ markup: string, translation: string }[]} paragraphs
+ * @property {Pin[]} titlePins
+ * @property {{ markup: string, translation: string, pins?: Pin[] }[]} paragraphs
  * @property {{ ask: string, answers: string[] }[]} questions The right answer is the first.
  *
  * @typedef {ArticleKey & Pick<Listing, 'level' | 'publishedAt'> & Pick<PracticeText, 'questions'> & { blocks: Block[] }} Article
@@ -58,12 +60,13 @@ export function storedArticle(key, stored) {
 }
 
 /** @param {ArticleKey} key @param {PracticeText} reading @returns {Article} */
-export function practiceArticle(key, { title, englishTitle, level, paragraphs, questions }) {
-  const segments = parseMarkup(title).flat();
+export function practiceArticle(key, reading) {
+  const { title, titlePins, englishTitle, level, paragraphs, questions } = reading;
+  const segments = checkedSegments(title, titlePins);
   const blocks = [
     { segments, endsParagraph: true, isTitle: true, translation: englishTitle },
-    ...paragraphs.flatMap(({ markup, translation }) =>
-      blocksOf(parseMarkup(markup).flat(), translation),
+    ...paragraphs.flatMap(({ markup, translation, pins }) =>
+      blocksOf(checkedSegments(markup, pins), translation),
     ),
   ];
   return { ...key, level, blocks, questions };

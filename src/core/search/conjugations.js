@@ -1,3 +1,5 @@
+import { contractions } from './contractions.js';
+
 /**
  * A word of class `base` swaps `from` for `to` at its end, and is then of class `becomes`.
  * Classes are JMdict's (v5k, adj-i), or a form that takes endings of its own (te, masu).
@@ -8,6 +10,7 @@
  * @property {string} to
  * @property {string} becomes
  * @property {boolean} [isWhole] Whether `from` must be the whole word.
+ * @property {boolean} [isContracted]
  */
 
 /** The class of a form that takes no further ending. */
@@ -270,6 +273,7 @@ export const conjugationRules = () => [
   ...rules('te', '', [
     ['progressive', 'いる る', 'v1'],
     ['progressive', 'おる', 'v5r'],
+    ['progressive negative', 'ない', 'adj-i'], // 食べてない is seldom a form of 食べてある.
     ['resulting state', 'ある', 'v5r-i'],
     ['"in advance"', 'おく', 'v5k'],
     ['completion', 'しまう', 'v5u'],
@@ -343,6 +347,12 @@ export const conjugationRules = () => [
   ]),
   ...rules('n', '', COPULA_ENDINGS),
   ...rules('cop', 'だ', COPULA_ENDINGS.slice(1)),
+  // Last, so that a standard form is found and made first.
+  ...contractions()
+    .flatMap(([bases, from, ...row]) =>
+      bases.split(' ').flatMap((base) => rules(base, from, [row])),
+    )
+    .map((rule) => ({ ...rule, isContracted: true })),
 ];
 
 export const VERB_CLASSES = [...new Set(VERBS.map(([wordClass]) => wordClass))];

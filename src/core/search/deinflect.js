@@ -138,9 +138,9 @@ const LITERARY_ENDING = /^(?:ずに?|ぬ|へ?ん)$/;
 /** Forms that make a new verb, and so look like other words: つかれる is seldom 着く. */
 const NEW_VERB = /potential|passive|causative|"make"/;
 
-/** 0 for a plain conjugation, 2 for one that makes a new verb, and 1 for the rest. @param {ConjugationRule[]} chain */
+/** 0 for a plain conjugation, 2 for a contraction or one that makes a new verb, and 1 for the rest. @param {ConjugationRule[]} chain */
 function distanceOf(chain) {
-  if (chain.some(({ name }) => NEW_VERB.test(name))) return 2;
+  if (chain.some(({ name, isContracted }) => isContracted || NEW_VERB.test(name))) return 2;
   const isPlain =
     !['n', 'adj-na'].includes(chain[0].base) &&
     chain.every(({ name, to }) => PLAIN_FORM.test(name) && !LITERARY_ENDING.test(to));

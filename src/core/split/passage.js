@@ -7,8 +7,12 @@ import { isHiragana, toHiragana } from '../text/kana.js';
  * @property {string} written With widths and dakuten made regular, and katakana kept.
  * @property {string} folded As the dictionary's terms are.
  * @property {string} scripts A letter for each position: see SCRIPT.
- * @property {number[]} offsets Where each position, and the end, is in the text as given.
+ * @property {number[]} starts Where each position starts in the text as given.
+ * @property {number[]} ends Where each one ends there.
+ * @property {Set<number>} spaces The positions that had a space before them.
  * @property {(string | null | undefined)[]} furigana At the start of its run; null in the rest of it.
+ * @property {Set<number>} wordStarts Where the text's writer says that words start.
+ * @property {{ start: number, end: number, id: number | null }[]} pins The words whose entry is known.
  */
 
 export const SCRIPT = {
@@ -20,44 +24,85 @@ export const SCRIPT = {
   other: ' ',
 };
 
-/** @param {string} character */
-function scriptOf(character) {
+/** @param {string} character @param {string} [before] The script of the one before. */
+function scriptOf(character, before) {
   if (character >= 'ぁ' && character <= 'ゞ') return SCRIPT.hiragana;
+  if (character === 'ー' && before === SCRIPT.hiragana) return before;
   if (/[㐀-鿿々〆〇ヶ\uD840-\uD8BF]/.test(character)) return SCRIPT.kanji;
   if (/[ァ-ヺー]/.test(character)) return SCRIPT.katakana;
   if (/\d/.test(character)) return SCRIPT.digit;
   return /[A-Za-z]/.test(character) ? SCRIPT.latin : SCRIPT.other;
 }
 
-/** A character, then its separate dakuten, then what cannot be seen. */
-const CHARACTER =
-  /([^][\u3099\u309Aﾞﾟ]?)(?:[\uFE00-\uFE0F]|[\u200B-\u200D]|[\u{E0100}-\u{E01EF}])*/gu;
+const LETTER = '[ぁ-ヺー㐀-鿿々]';
+
+/**
+ * A character with its separate dakuten, then what cannot be seen. Between Japanese letters, a gap
+ * goes with the first, and after a kanji so does its reading in brackets: 行（い）きました.
+ */
+const CHARACTER = new RegExp(
+  `(?:([㐀-鿿々])[（(]([ぁ-ゖー]+)[）)]|(${LETTER})([ \u3000]|\r?\n)(?=${LETTER})|([^][\u3099\u309Aﾞﾟ]?))` +
+    '(?:[\uFE00-\uFE0F]|[\u200B-\u200D]|[\u{E0100}-\u{E01EF}])*',
+  'gu',
+);
 
 /** @param {Segment[]} segments @returns {Passage} */
 export function toPassage(segments) {
   let written = '';
   let scripts = '';
   let length = 0;
-  const offsets = [];
-  const furigana = [];
-  for (const { text, reading } of segments) {
+  /** @type {Omit<Passage, 'written' | 'folded' | 'scripts' | 'pins'>} */
+  const marks = { starts: [], ends: [], spaces: new Set(), furigana: [], wordStarts: new Set() };
+  const pins = [];
+  /** @param {number} start @param {string} kana */
+  function putFurigana(start, kana) {
+    for (let at = start; at < written.length; at++) marks.furigana[at] = at === start ? kana : null;
+  }
+
+  for (const { text, reading, opensWord, pins: given = [] } of segments) {
     const start = written.length;
-    for (const { 1: character, index } of text.matchAll(CHARACTER)) {
+    if (opensWord) marks.wordStarts.add(start);
+    for (const pin of given) pins.push({ ...pin, at: length + pin.at });
+    for (const match of text.matchAll(CHARACTER)) {
+      const { 0: whole, 2: bracketed, 4: gap = '', index } = match;
+      const character = match[1] ?? match[3] ?? match[5];
       // ㈱ and ㌔ stay, since a word must not end inside a character.
       const regular = character.normalize('NFKC');
       const kept = regular.length <= character.length ? regular : character;
       written += kept;
-      scripts += scriptOf(kept).repeat(kept.length);
-      for (let unit = 0; unit < kept.length; unit++) offsets.push(length + index + unit);
+      scripts += scriptOf(kept, scripts.at(-1)).repeat(kept.length);
+      for (let unit = 0; unit < kept.length; unit++) {
+        marks.starts.push(length + index + unit);
+        marks.ends.push(length + index + whole.length - gap.length);
+      }
+      // A line may break anywhere, but a space is put between words.
+      if (gap && !gap.endsWith('\n')) marks.spaces.add(written.length);
+      if (!bracketed) continue;
+      let run = written.length - 1;
+      while (scripts[run - 1] === SCRIPT.kanji && marks.furigana[run - 1] === undefined) run--;
+      putFurigana(run, bracketed);
     }
     length += text.length;
     const kana = reading && toHiragana(reading.normalize('NFKC'));
-    if (!kana || !isHiragana(kana)) continue;
-    for (let at = start; at < written.length; at++) furigana[at] = at === start ? kana : null;
+    if (kana && isHiragana(kana)) putFurigana(start, kana);
   }
-  offsets.push(length);
   const folded = toHiragana(written).replace(/[A-Z]/g, (letter) => letter.toLowerCase());
-  return { written, folded, scripts, offsets, furigana };
+  const placed = pins.flatMap(({ at, text, id }) => {
+    const start = marks.starts.indexOf(at);
+    const word = text.normalize('NFKC');
+    // A segment that was cut in two leaves its pins on both halves.
+    return start >= 0 && written.startsWith(word, start)
+      ? { start, end: start + word.length, id }
+      : [];
+  });
+  return { written, folded, scripts, ...marks, pins: placed };
+}
+
+/** Whether any of the positions lies strictly between the two. @param {Set<number>} positions @param {number} start @param {number} end */
+export function crosses(positions, start, end) {
+  if (!positions.size) return false;
+  for (let at = start + 1; at < end; at++) if (positions.has(at)) return true;
+  return false;
 }
 
 /**
@@ -74,4 +119,19 @@ export function readByFurigana({ folded, scripts, furigana }, start, end) {
     else return null;
   }
   return kana;
+}
+
+/**
+ * Whether the furigana let a stretch be read so. It may be only a part of what they stand over.
+ * @param {Passage} passage @param {number} start @param {number} end @param {string | null} kana
+ */
+export function fitsFurigana(passage, start, end, kana) {
+  let [from, to] = [start, end];
+  while (passage.furigana[from] === null) from--;
+  while (passage.furigana[to] === null) to++;
+  const above = readByFurigana(passage, from, to);
+  if (above === null || above === passage.folded.slice(from, to)) return true;
+  if (!kana) return false;
+  if (from === start) return to === end ? above === kana : above.startsWith(kana);
+  return to === end ? above.endsWith(kana) : above.includes(kana);
 }

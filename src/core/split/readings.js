@@ -1,8 +1,7 @@
+/** @import { Passage } from './passage.js' */
 /** @import { Piece } from './pieces.js' */
 import { EDGE } from '../search/terms.js';
-import { isHiragana, toHiragana } from '../text/kana.js';
-
-/** @typedef {NonNullable<Piece['word']>} Word */
+import { isHiragana } from '../text/kana.js';
 
 /** What a conjugation took off the end of the term, and what it put there. @param {string} term @param {string} text */
 function changeOfEnding(term, text) {
@@ -13,8 +12,8 @@ function changeOfEnding(term, text) {
 
 /** The kanji of 来る changes its sound with what follows. @param {string} ending */
 const soundOfKuru = (ending) => {
-  if (/^(?:る|れば)/.test(ending)) return 'く';
-  return /^(?:な(?!さい|がら)|[いよられずぬん]|さ[せす])/.test(ending) ? 'こ' : 'き';
+  if (/^(?:る|れば|ん[だのなで])/.test(ending)) return 'く';
+  return /^(?:な(?!さい|がら)|[いよられずぬんね]|さ[せす])/.test(ending) ? 'こ' : 'き';
 };
 
 /** The kanji that endings are written with. @param {string} ending */
@@ -28,11 +27,13 @@ const readEnding = (ending) =>
     );
 
 /**
- * The word as it stands in the text, given a reading of its dictionary form.
- * @param {Word} word @param {string} text Folded. @param {string} reading In hiragana.
+ * A word as it stands in the text, given a reading of its dictionary form.
+ * @param {Passage} passage @param {Piece} piece @param {string} reading In hiragana.
  */
-function inflect({ term, inflection }, text, reading) {
-  if (!inflection) return reading;
+function inflect({ folded }, { start, end, word, inflection }, reading) {
+  if (!word || !inflection) return reading;
+  const { term } = word;
+  const text = folded.slice(start, end);
   const [dropped, added] = changeOfEnding(term, text);
   if (term.endsWith('来る') && reading.endsWith('くる')) {
     return reading.slice(0, -2) + readEnding(text.slice(term.length - 2));
@@ -42,24 +43,15 @@ function inflect({ term, inflection }, text, reading) {
   return isHiragana(kana) ? kana : null;
 }
 
-/** Whether any reading of the entry fits. @param {Word} word @param {string} text @param {string} kana */
-export function isReadAs(word, text, kana) {
-  const { terms } = word.entry;
-  if (!word.inflection) return terms.includes(EDGE + kana + EDGE);
-  return terms.split(EDGE).some((term) => isHiragana(term) && inflect(word, text, term) === kana);
+/** Whether any reading of its entry fits, however rare. @param {Passage} passage @param {Piece} piece @param {string} kana */
+export function isReadAs(passage, piece, kana) {
+  const terms = piece.word?.entry.terms ?? '';
+  if (!piece.inflection) return terms.includes(EDGE + kana + EDGE);
+  return terms
+    .split(EDGE)
+    .some((term) => isHiragana(term) && inflect(passage, piece, term) === kana);
 }
 
-/**
- * The usual reading of the word, as it is spelt and conjugated in the text.
- * @param {Word} word @param {string} text Folded.
- */
-export function usualReading(word, text) {
-  const { entry, term } = word;
-  if (isHiragana(term)) return inflect(word, text, term);
-  if (toHiragana(entry.headword) === term) return inflect(word, text, toHiragana(entry.reading));
-  const fitting = entry.readings
-    .filter(({ onlyFor }) => onlyFor?.some((form) => toHiragana(form) === term) ?? true)
-    .map(({ text: reading }) => reading);
-  const reading = fitting.includes(entry.reading) ? entry.reading : fitting[0];
-  return reading ? inflect(word, text, toHiragana(reading)) : null;
-}
+/** As it is spelt and conjugated in the text. @param {Passage} passage @param {Piece} piece */
+export const readingOf = (passage, piece) =>
+  piece.word ? inflect(passage, piece, piece.word.reading) : (piece.name?.reading ?? null);

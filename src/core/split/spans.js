@@ -1,11 +1,13 @@
 // Every stretch of a passage that the index says may be a word.
 /** @import { ConjugationRule } from '../search/conjugations.js' */
 /** @import { Passage } from './passage.js' */
+/** @import { Ending } from './traits.js' */
 import { chainsOf, isInEndings, needsStem } from '../search/deinflect.js';
 import { WORD_START, wordListKey } from '../search/indexKeys.js';
 import { ranksOfWord, startsWord } from '../search/wordList.js';
-import { endingCost } from './grammar.js';
+import { nameKeysAt } from './names.js';
 import { SCRIPT } from './passage.js';
+import { endingOf } from './traits.js';
 
 const LONGEST_WORD = 11;
 const LONGEST_LOANWORD = 18;
@@ -13,8 +15,14 @@ const LONGEST_STEM = 6;
 const LONGEST_ENDING = 18;
 
 /**
- * One way in which the text up to `end` is a conjugation.
- * @typedef {{ end: number, wordClass: string, chain: ConjugationRule[], cost: number }} Inflection
+ * One way in which the text from a stem up to `end` is a conjugation.
+ * @typedef {object} Inflection
+ * @property {number} start
+ * @property {number} end
+ * @property {string} wordClass
+ * @property {ConjugationRule[]} chain
+ * @property {Ending} ending
+ * @property {boolean} isAfterNoun Whether the stem is a whole word: 勉強, 静か.
  *
  * What may stand after a stem: each dictionary ending, with the conjugations that the text has of it.
  * @typedef {Map<string, Inflection[]>} Endings
@@ -31,24 +39,28 @@ const LONGEST_ENDING = 18;
 /** Stands for all up to a character that no ending has, since the rules cannot see past it. */
 const STEM = '*';
 
+/** です after a noun, か, and the を of 勉強をする have entries of their own. @param {ConjugationRule} rule */
+const isOwnWord = ({ name, base, to }) => base === 'n' || name === 'question' || to === 'をする';
+
 /** Each conjugation that a tail may end in, with how many of its characters follow the stem. @param {string} tail */
-function undo(tail) {
+export function undo(tail) {
   return chainsOf(tail)
+    .filter(({ chain }) => !chain.some(isOwnWord))
     .map(({ word, wordClass, chain }) => {
       let stem = word.length - chain[0].from.length;
       while (stem && !tail.startsWith(word.slice(0, stem))) stem--;
-      const cost = endingCost(chain);
-      return { length: tail.length - stem, ending: word.slice(stem), wordClass, chain, cost };
-    })
-    .filter(({ cost }) => cost !== Infinity);
+      const form = { wordClass, chain, ending: endingOf(chain), isAfterNoun: !chain[0].from };
+      return { length: tail.length - stem, dictionaryEnd: word.slice(stem), form };
+    });
 }
 
 /**
  * Undoes the conjugations once for each place where a word may end, whatever its start.
  * @param {Passage} passage
+ * @param {typeof undo} [undoTail] For the build, which meets each tail many times.
  * @returns {Endings[]} By where the stem ends.
  */
-export function findEndings({ folded, scripts }) {
+export function findEndings({ folded, scripts }, undoTail = undo) {
   /** @type {Endings[]} */
   const endings = Array.from({ length: folded.length + 1 }, () => new Map());
   let tail = '';
@@ -59,9 +71,10 @@ export function findEndings({ folded, scripts }) {
     if (script !== SCRIPT.hiragana && script !== SCRIPT.kanji) continue;
     // A stem such as 見 has no kana of its own, and is not looked for inside a compound.
     if (script === SCRIPT.kanji && scripts[end] === SCRIPT.kanji) continue;
-    for (const { length, ending, wordClass, chain, cost } of undo(tail)) {
-      const here = endings[end - length];
-      here.set(ending, [...(here.get(ending) ?? []), { end, wordClass, chain, cost }]);
+    for (const { length, dictionaryEnd, form } of undoTail(tail)) {
+      const start = end - length;
+      const here = endings[start];
+      here.set(dictionaryEnd, [...(here.get(dictionaryEnd) ?? []), { start, end, ...form }]);
     }
   }
   return endings;
@@ -71,7 +84,8 @@ export function findEndings({ folded, scripts }) {
 const mayStartWord = ({ folded, scripts }, at) =>
   scripts[at] !== SCRIPT.other && !'ゃゅょぁぃぅぇぉー々'.includes(folded[at]);
 
-const MOST_ENTRIES = 5;
+const MOST_ENTRIES = 7;
+const SHORTEST_RARE_WORD = 3;
 
 /** The last rank that so few kana may stand for, by script and by their number. */
 const LAST_RANK = {
@@ -86,11 +100,14 @@ const LAST_RANK = {
 function likeliest(freqRanks, script, length) {
   const last = LAST_RANK[script]?.[length] ?? Infinity;
   const kept = freqRanks.filter((freqRank) => freqRank <= last);
+  // Slang has no counts, and so the last ranks: あかん, そりゃ.
+  if (!kept.length && length >= SHORTEST_RARE_WORD)
+    return freqRanks.filter(Number.isFinite).slice(0, 2);
   return kept.length <= MOST_ENTRIES ? kept : kept.sort((a, b) => a - b).slice(0, MOST_ENTRIES);
 }
 
 /**
- * The keys of the word lists that `findSpans` will ask for.
+ * The keys of the lists of words and names that may be asked for.
  * @param {Passage} passage
  * @param {Endings[]} endings
  */
@@ -100,6 +117,7 @@ export function keysFor(passage, endings) {
   const keys = new Set();
   for (let start = 0; start < folded.length; start++) {
     if (!mayStartWord(passage, start)) continue;
+    nameKeysAt(passage.written, start).forEach((key) => keys.add(key));
     for (let length = 0; length <= WORD_START; length++) {
       const stem = folded.slice(start, start + length);
       keys.add(wordListKey(stem));
@@ -119,15 +137,18 @@ const isAllEnding = ({ chain }) => !needsStem(chain[0]);
  * @param {Passage} passage
  * @param {Endings[]} endings
  * @param {Map<string, string>} lists
+ * @param {number[]} [pinned] The freqRanks of entries that are wanted however unlikely they are.
  * @returns {Span[]} By their start.
  */
-export function findSpans(passage, endings, lists) {
+export function findSpans(passage, endings, lists, pinned = []) {
   const { folded, scripts } = passage;
   /** @type {Span[]} */
   const spans = [];
   /** @param {number} start @param {number} end @param {string} term @param {Inflection[] | null} inflections */
   function add(start, end, term, inflections) {
-    const freqRanks = likeliest(ranksOfWord(lists, term), scripts[start], term.length);
+    const all = ranksOfWord(lists, term);
+    const likely = likeliest(all, scripts[start], term.length);
+    const freqRanks = all.filter((rank) => likely.includes(rank) || pinned.includes(rank));
     if (freqRanks.length) spans.push({ start, end, term, freqRanks, inflections });
   }
 

@@ -1,111 +1,78 @@
-/** @import { Passage } from './passage.js' */
+/** @import { Weights } from './weights.js' */
 /** @import { IndexedEntry } from './matches.js' */
+/** @import { Passage } from './passage.js' */
 /** @import { Piece } from './pieces.js' */
-/** @import { Span } from './spans.js' */
 import uniqBy from 'lodash/uniqBy.js';
 import { nameOf } from '../search/deinflect.js';
 import { counterReading, readNumeral } from '../text/counts.js';
 import { isHiragana } from '../text/kana.js';
-import { BEST_JOIN, bestPath } from './bestPath.js';
-import { readByContext } from './contextRules.js';
-import { JOIN_COSTS } from './grammar.js';
+import { bestPath, byStart } from './bestPath.js';
+import { DOUBT_MARGIN, inDoubt } from './doubt.js';
+import { costsIn } from './features.js';
+import { costOfHints } from './hints.js';
+import { NAME_KIND } from './names.js';
 import { readByFurigana, SCRIPT } from './passage.js';
-import { findPieces, NUMERAL } from './pieces.js';
-import { isReadAs, usualReading } from './readings.js';
+import { NUMERAL, readAsCounter } from './pieces.js';
+import { isReadAs, readingOf } from './readings.js';
 
 /**
  * @typedef {object} TextWord
  * @property {number} start In UTF-16 units of the text as given.
  * @property {number} end
  * @property {(Pick<IndexedEntry, 'id' | 'level'> & { firstClass: string, form: string | null })[]} candidates
- *   The likeliest first.
+ *   The likeliest first. A name has none.
  * @property {string | null} reading Of the whole word as it stands, in hiragana, where it is sure.
  */
 
 const MOST_CANDIDATES = 5;
 
-/** How much dearer than the best a word may be, and still be offered, or put its reading in doubt. */
-const MARGIN = { offered: 9, doubt: 1.5 };
-
-/** Two kanji side by side are seldom two words, unless one is an affix. */
-const LONE_KANJI = 2;
-const KNOWN_COUNTER = BEST_JOIN;
-/** What follows の is a noun: 魂の叫び. */
-const STEM_AFTER_NO = 4;
+/** How much dearer than the best a word may be, and still be offered. */
+const OFFER_MARGIN = 12;
 
 const NATIVE_COUNT = /^(?:ひと|ふた|ついたち|はたち)|[かつ]$(?<!がつ|さつ)/;
 const COUNT = new RegExp(`^(${NUMERAL}|何)(.*)$`);
 
-/** @param {Passage} passage @param {Piece} piece */
-const readAsCounter = ({ written }, { start, end }) =>
-  counterReading(written.slice(start, end), written.slice(end, end + 2));
-
-/** Whether this is the entry for that reading: にん, and not ひと. @param {Passage} passage @param {Piece} piece */
-function isCounter(passage, piece) {
-  const { start, end, word } = piece;
-  const reading = word && readAsCounter(passage, piece);
-  return reading && isReadAs(word, passage.folded.slice(start, end), reading);
-}
-
-/** @param {Passage} passage @returns {(before: Piece | null, piece: Piece | null) => number} */
-function joinCostIn(passage) {
-  const { scripts } = passage;
-  /** @param {Piece} piece */
-  const isLone = ({ start, end, role, word }) =>
-    role === 'stem'
-      ? end - start === 1
-      : word?.term.length === 1 && (role === 'noun' || role === 'verb');
-  return (before, piece) => {
-    if (!before || !piece) return JOIN_COSTS[piece?.role ?? 'break'][before?.role ?? 'break'];
-    const cost = JOIN_COSTS[piece.role][before.role];
-    if (piece.role === 'stem' && before.word?.term === 'の') return cost + STEM_AFTER_NO;
-    if (before.role === 'number') return isCounter(passage, piece) ? KNOWN_COUNTER : cost;
-    if (scripts[piece.start] !== SCRIPT.kanji || scripts[piece.start - 1] !== SCRIPT.kanji) {
-      return cost;
-    }
-    return cost + (isLone(before) ? LONE_KANJI : 0) + (isLone(piece) ? LONE_KANJI : 0);
-  };
-}
+/** @param {Piece} piece */
+const counts = ({ word, inflection }) => !inflection && Boolean(word?.entry.pos.includes('ctr'));
 
 /**
  * 6本 is ろっぽん. Undefined for what is no count.
  * @param {Passage} passage @param {number} start @param {Piece} last
  */
-function readCount({ written, folded }, start, { end, role, word }) {
+function readCount({ written }, start, last) {
+  const { end, word } = last;
   const [, numeral, text] = COUNT.exec(written.slice(start, end)) ?? [];
   if (!numeral) return undefined;
   const preceding = written.slice(Math.max(0, start - 1), start);
   if (!text) return readNumeral(numeral, null, preceding) ?? undefined;
   const reading =
-    counterReading(text, written.slice(end, end + 2)) ??
-    (role === 'counter' && word && usualReading(word, folded.slice(end - text.length, end)));
+    counterReading(text, written.slice(end, end + 2)) ?? (counts(last) && word?.reading);
   return reading ? readNumeral(numeral, { text, reading }, preceding) : undefined;
 }
 
 /**
  * @param {Passage} passage
  * @param {number} start Before the pieces' own, if a number comes first.
- * @param {Piece[]} likely The best piece, and those that are nearly as good.
+ * @param {Piece} best
+ * @param {boolean} isInDoubt
  */
-function sureReading(passage, start, likely) {
-  const { end } = likely[0];
-  const text = passage.folded.slice(start, end);
+function sureReading(passage, start, best, isInDoubt) {
+  const text = passage.folded.slice(start, best.end);
   if (isHiragana(text)) return text;
-  const given = readByFurigana(passage, start, end) ?? readByContext(passage.written, start, end);
-  if (given !== undefined) return given;
-  const isCount = start < likely[0].start;
-  if (isCount || /^\d|日$/.test(text)) {
-    const counted = readCount(passage, start, likely[0]);
+  const given = readByFurigana(passage, start, best.end);
+  if (given !== null) return given;
+  const isCount = start < best.start;
+  if (isCount || best.isNumber || /^\d|日$/.test(text)) {
+    const counted = readCount(passage, start, best);
     if (counted !== undefined || isCount) return counted ?? null;
   }
-  const readings = likely.map(({ word }) => word && usualReading(word, text));
-  return readings.every((reading) => reading === readings[0]) ? readings[0] : null;
+  return isInDoubt ? null : readingOf(passage, best);
 }
 
 /** Each entry once. @param {Piece[]} pieces @returns {TextWord['candidates']} */
 const toCandidates = (pieces) =>
   uniqBy(
-    pieces.flatMap(({ word }) => word ?? []),
+    pieces.flatMap(({ word, inflection }) => (word ? { entry: word.entry, inflection } : [])),
     ({ entry }) => entry.id,
   )
     .slice(0, MOST_CANDIDATES)
@@ -117,74 +84,78 @@ const toCandidates = (pieces) =>
     }));
 
 /**
- * Chooses the likeliest words of a whole passage. docs/search.md says how.
- * @param {Passage} passage
- * @param {Span[]} spans
- * @param {(freqRank: number) => IndexedEntry | undefined} entryAt
+ * Chooses the likeliest words and names of a whole passage. docs/splitting.md says how.
+ * @param {Passage} passage @param {Piece[]} pieces @param {Weights} weights
  * @returns {TextWord[]}
  */
-export function splitWords(passage, spans, entryAt) {
-  /** @type {Piece[][]} */
-  const startingAt = Array.from({ length: passage.folded.length }, () => []);
-  findPieces(passage, spans, entryAt).forEach((piece) => startingAt[piece.start].push(piece));
-  const join = joinCostIn(passage);
-  const path = bestPath(startingAt, join);
+export function splitWords(passage, pieces, weights) {
+  const { scripts, furigana, pins, starts, ends } = passage;
+  const { ofPiece, ofJoin } = costsIn(passage, weights);
+  for (const piece of pieces) piece.cost = ofPiece(piece) + costOfHints(passage, piece);
+  const startingAt = byStart(pieces, scripts.length);
+  const { path, nearPieces } = bestPath(startingAt, ofJoin);
+  const doubted = inDoubt(passage, path, nearPieces(DOUBT_MARGIN));
 
   /** @param {number} start @param {number} end */
-  const wordsOver = (start, end) =>
-    startingAt[start].filter((piece) => piece.end === end && piece.word);
+  const piecesOver = (start, end) => startingAt[start].filter((piece) => piece.end === end);
   /** Furigana can tie a bare number to a word that is no counter: 八時半 is 八 and 時半. @param {Piece} number @param {Piece} piece */
   const isReadTogether = (number, { start, end }) =>
-    !number.word &&
-    passage.furigana[start] === null &&
-    readByFurigana(passage, number.start, end) !== null;
+    !number.word && furigana[start] === null && readByFurigana(passage, number.start, end) !== null;
   /** @param {Piece | null} number @param {Piece | null} piece */
   const isCount = (number, piece) =>
-    number?.role === 'number' &&
+    (number?.isNumber || number?.word?.entry.pos[0] === 'num') &&
     piece?.word &&
-    (piece.role === 'counter' || readAsCounter(passage, piece) || isReadTogether(number, piece));
+    !pins.some(({ start }) => start === number.start) &&
+    (counts(piece) ||
+      readAsCounter(passage, piece.start, piece.end) ||
+      isReadTogether(number, piece));
 
   /** Set phrases that are made of several words of the path: 腕を組む. */
-  const ends = new Set(path.map(({ end }) => end));
+  const cuts = new Set(path.map(({ end }) => end));
   const idioms = path.flatMap(({ start, end }) =>
     startingAt[start].filter(
-      (piece) => piece.end > end + 1 && ends.has(piece.end) && piece.word?.entry.pos[0] === 'exp',
+      (piece) => piece.end > end + 1 && cuts.has(piece.end) && piece.word?.entry.pos[0] === 'exp',
     ),
   );
 
   return path.flatMap((best, index) => {
     const before = index ? path[index - 1] : null;
     const after = path[index + 1] ?? null;
-    if (!best.word || isCount(best, after)) return [];
+    // What follows may be a counter that changes the sound of its number.
+    const isNumeral =
+      best.isNumber &&
+      scripts[best.start] === SCRIPT.kanji &&
+      (after?.word || scripts[best.end] !== SCRIPT.kanji);
+    if (!(best.word || best.name || isNumeral) || isCount(best, after)) return [];
     const { end } = best;
     const start = before && isCount(before, best) ? before.start : best.start;
 
     /** @param {Piece} piece */
-    const costHere = (piece) => join(before, piece) + piece.cost + join(piece, after);
+    const costHere = (piece) => ofJoin(before, piece) + piece.cost + ofJoin(piece, after);
     const least = costHere(best);
-    const rivals = wordsOver(best.start, end)
+    const rivals = piecesOver(best.start, end)
       .filter((piece) => piece !== best)
       .map((piece) => ({ piece, extra: costHere(piece) - least }))
-      .sort((a, b) => a.extra - b.extra);
-    /** @param {number} margin */
-    const within = (margin) =>
-      rivals.filter(({ extra }) => extra < margin).map(({ piece }) => piece);
-    const reading = sureReading(passage, start, [best].concat(within(MARGIN.doubt)));
+      .filter(({ extra }) => extra < OFFER_MARGIN)
+      .sort((a, b) => a.extra - b.extra)
+      .map(({ piece }) => piece);
+    const reading = sureReading(passage, start, best, doubted.has(best));
+    const place = { start: starts[start], end: ends[end - 1], reading };
 
-    const text = passage.folded.slice(start, end);
-    const counts =
-      start === best.start
-        ? []
-        : wordsOver(start, end).filter(
-            ({ word }) => word && reading && isReadAs(word, text, reading),
-          );
-    // 三月 and 1人 are words of their own, but 3月 is a number and a counter like any other.
-    const isOwnWord = !/^\d/.test(text) || NATIVE_COUNT.test(reading ?? '');
-    const phrases = idioms.filter(
-      (idiom) => best.role !== 'particle' && idiom.start <= start && end <= idiom.end,
+    const whole = piecesOver(start, end).filter(
+      (piece) => (start < best.start || !best.word) && reading && isReadAs(passage, piece, reading),
     );
-    const leading = isOwnWord ? counts.concat(best) : [best].concat(counts);
-    const candidates = toCandidates(leading.concat(phrases, within(MARGIN.offered)));
-    return { start: passage.offsets[start], end: passage.offsets[end], candidates, reading };
+    // 三月 and 1人 are words of their own, but 3月 is a number and a counter like any other.
+    const isOwnWord = scripts[start] !== SCRIPT.digit || NATIVE_COUNT.test(reading ?? '');
+    if (!best.word) {
+      const isEntry = isOwnWord && (best.isNumber || best.name?.kind === NAME_KIND.place);
+      return { ...place, candidates: isEntry ? toCandidates(whole) : [] };
+    }
+    const phrases = idioms.filter(
+      (idiom) => !best.word?.entry.pos.includes('prt') && idiom.start <= start && end <= idiom.end,
+    );
+    const isPinned = pins.some((pin) => pin.start === best.start);
+    const leading = isOwnWord && !isPinned ? [...whole, best] : [best, ...whole];
+    return { ...place, candidates: toCandidates(leading.concat(phrases, rivals)) };
   });
 }

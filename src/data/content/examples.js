@@ -7,10 +7,10 @@ import { unpackSegments } from '../../core/text/segments.js';
 
 /**
  * A sentence of our own, which is stored in the course's markup.
- * @param {{ markup: string, translation: string, spoken: string | null }} row
+ * @param {{ markup: string, translation: string, spoken: string | null, entry_id?: number }} row
  * @returns {Example}
  */
-export function courseExample({ markup, translation, spoken }) {
+export function courseExample({ markup, translation, spoken, entry_id: entryId }) {
   const words = parseMarkup(markup);
   const segments = words.flat();
   return {
@@ -19,6 +19,7 @@ export function courseExample({ markup, translation, spoken }) {
     words,
     spoken: spoken ?? plainText(segments),
     tatoebaId: null,
+    entryId,
   };
 }
 

@@ -11,9 +11,12 @@ export const listReadings = (db) =>
 
 /** @param {Database} db @param {string} id @returns {Promise<PracticeText | null>} */
 export async function getReading(db, id) {
-  const sql = `SELECT level, title, english_title AS englishTitle, paragraphs, questions
+  const sql = `SELECT level, title, title_pins AS titlePins, english_title AS englishTitle, paragraphs, questions
     FROM reading WHERE id = ?`;
   const [row] = await db.query(sql, [id]);
   if (!row) return null;
-  return { ...row, paragraphs: JSON.parse(row.paragraphs), questions: JSON.parse(row.questions) };
+  const [titlePins, paragraphs, questions] = [row.titlePins, row.paragraphs, row.questions].map(
+    (json) => JSON.parse(json),
+  );
+  return { ...row, titlePins, paragraphs, questions };
 }

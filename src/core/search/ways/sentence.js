@@ -56,7 +56,8 @@ function segmentOf({ kana, hasSuffix, followsNi }, found) {
     words.some(({ form, pos, level }) => level && (form || pos.includes('prt'))) ||
     (followsNi && words.some(({ pos }) => /^v[15]/.test(pos[0])));
   const isSure = best && !best.form && !best.matchedAs && (best.reading !== kana || !mayJoin);
-  return isSure ? { text: best.headword, reading: best.reading } : { text: kana, reading: kana };
+  const [text, reading] = isSure ? [best.headword, best.reading] : [kana, kana];
+  return { text, reading, opensWord: true };
 }
 
 /** 電車が遅れています, 6本. @type {GuessingWay} */

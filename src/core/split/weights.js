@@ -1,0 +1,60 @@
+/** The keys of the index that hold the learnt costs, and a hash of them. */
+export const WEIGHTS_KEY = 'COSTS';
+export const WEIGHTS_VERSION_KEY = 'COSTS VERSION';
+
+/** Costs are stored as whole numbers of this. */
+const STEP = 0.25;
+
+/**
+ * The cost of each feature. One that is not there costs nothing. A character takes some hundreds of
+ * look-ups, and with a Map those are half of the work.
+ */
+export class Weights {
+  /** @param {number} most How many features it must hold. */
+  constructor(most) {
+    const size = 2 ** Math.ceil(Math.log2(2 * most + 2));
+    /** Each slot is a feature plus one, so that 0 is a free slot, and then its cost. */
+    this.features = new Int32Array(2 * size);
+    this.costs = new Float32Array(this.features.buffer);
+    this.mask = 2 * size - 1;
+  }
+
+  /** @param {number} feature */
+  slotOf(feature) {
+    const { features, mask } = this;
+    let slot = (feature * 2) & mask;
+    while (features[slot] && features[slot] !== feature + 1) slot = (slot + 2) & mask;
+    return slot;
+  }
+
+  /** @param {number} feature */
+  get(feature) {
+    return this.costs[this.slotOf(feature) + 1];
+  }
+
+  /** @param {number} feature @param {number} cost */
+  add(feature, cost) {
+    const slot = this.slotOf(feature);
+    this.features[slot] = feature + 1;
+    this.costs[slot + 1] += cost;
+  }
+}
+
+/** Two lists of whole numbers: the gaps between the sorted features, and their costs. @param {Map<number, number>} costs */
+export function packWeights(costs) {
+  const sorted = [...costs].sort((a, b) => a[0] - b[0]);
+  return JSON.stringify([
+    sorted.map(([feature], at) => feature - (sorted[at - 1]?.[0] ?? 0)),
+    sorted.map(([, cost]) => Math.round(cost / STEP)),
+  ]);
+}
+
+/** @param {string} [packed] */
+export function unpackWeights(packed = '[[],[]]') {
+  /** @type {number[][]} */
+  const [gaps, steps] = JSON.parse(packed);
+  const weights = new Weights(gaps.length);
+  let feature = 0;
+  gaps.forEach((gap, at) => weights.add((feature += gap), steps[at] * STEP));
+  return weights;
+}
