@@ -25,9 +25,7 @@ async function startAndTakeALesson(learner, site) {
   await learner.press('Start lesson');
   await learner.readToTheEnd();
   await learner.press('Finish');
-  // 0.2.0 goes on to a round of practice.
   await expect(learner.button('Finish')).toBeHidden();
-  await learner.page.goto(site.url);
 }
 
 for (const release of Object.keys(RELEASES)) {
@@ -43,6 +41,8 @@ for (const release of Object.keys(RELEASES)) {
       const old = await openProfile();
       await setClock(old.page, '2027-03-01T09:00');
       await startAndTakeALesson(old.learner, site);
+      // 0.2.0 goes on to a round of practice.
+      await old.page.goto(site.url);
       await old.learner.press('Start lesson');
       await old.learner.press('Next');
       await old.learner.sees(/^2 \/ /);
