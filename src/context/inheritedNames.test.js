@@ -4,11 +4,11 @@ import { readList } from '../core/import/readList.js';
 import { findPhrases } from '../core/search/phrases.js';
 import { parseMarkup } from '../core/text/markup.js';
 import { romanizeSentence } from '../core/text/romanizeSentence.js';
-import { matchRows } from '../data/content/matchRows.js';
 import { readPhraseIndex } from '../data/content/phrases.js';
 import { searchAnything } from '../data/content/searchAnything.js';
 import { splitText } from '../data/content/splitText.js';
 import { getSubjects } from '../data/content/subjects.js';
+import { matchSheets } from './import/importReads.js';
 import { phraseQuestions, wordQuestions } from './tests/courseQuestions.js';
 
 const db = openNodeDatabase('build/test/content.db', { readOnly: true });
@@ -20,7 +20,10 @@ describe.each(['constructor', '__proto__', 'toString', 'hasOwnProperty'])('%s', 
     async (frame) => {
       const text = frame.replace('%', name);
       const { results } = await searchAnything(db, text);
-      expect(results.filter(({ asTyped }) => asTyped && !text.includes(asTyped))).toEqual([]);
+      // The frame's own romaji is read as words beside any unknown one.
+      const beside = await searchAnything(db, frame.replace('%', 'xqzv'));
+      const typed = text + beside.results.map(({ asTyped }) => asTyped).join(' ');
+      expect(results.filter(({ asTyped }) => asTyped && !typed.includes(asTyped))).toEqual([]);
       expect(findPhrases(await readPhraseIndex(db), text)).toEqual([]);
     },
   );
@@ -32,9 +35,8 @@ describe.each(['constructor', '__proto__', 'toString', 'hasOwnProperty'])('%s', 
   });
 
   test('is kept as the meaning of an imported word', async () => {
-    const { rows, rowOf } = readList(`ぬぺぽ,${name}`);
-    const cards = await matchRows(db, rows.map(rowOf));
-    expect(cards).toMatchObject([{ kind: 'own', meaning: name }]);
+    const matches = await matchSheets(db, readList(`ぬぺぽ,${name}`));
+    expect(matches).toMatchObject([{ card: { kind: 'own', meaning: name } }]);
   });
 
   test('names no item', async () => {
