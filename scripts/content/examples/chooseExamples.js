@@ -23,11 +23,10 @@ const lacksReadings = ({ segments }) =>
  * rest.
  * @param {Pick<LoadedContent, 'entries' | 'uses' | 'tokenize'>} content
  * @param {import('../split/splitterOf.js').Split} split
- * @param {Set<string>} [misread] The spellings that the tokenizer often misreads.
  * @returns {Map<number, Example[]>} By entry number. Entries may share an example.
  */
-export function chooseExamples({ entries, uses, tokenize }, split, misread) {
-  const annotate = sentenceAnnotator(entries, tokenize, split, misread);
+export function chooseExamples({ entries, uses, tokenize }, split) {
+  const annotate = sentenceAnnotator(entries, tokenize, split);
   const offensive = new Set(
     entries.flatMap(({ sentences }) =>
       sentences.filter(({ sense }) => isOffensive(sense)).map(({ text }) => text),

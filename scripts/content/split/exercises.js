@@ -68,14 +68,16 @@ export const writtenSources = (content, names) =>
     return { make: () => ({ ...exercise, isHidden }), isWritten: true };
   });
 
-/** 方, 行っ, 何 and their like. @param {ReturnType<typeof ourSentences>} sentences */
+/** Each is a spelling and then the tokenizer's reading of it: 今こん, 日本にっぽん. @param {ReturnType<typeof ourSentences>} sentences */
 export function misreadSpellings(sentences) {
   const verdicts = sentences.flatMap(({ segments, tokens }) => {
     const passage = toPassage(segments);
     let end = 0;
     return tokens.flatMap(({ text, reading }) => {
       const written = readByFurigana(passage, end, (end += text.length));
-      return written && hasKanji(text) ? { text, isWrong: Number(written !== reading) } : [];
+      return written && hasKanji(text)
+        ? { text: text + reading, isWrong: Number(written !== reading) }
+        : [];
     });
   });
   const groups = [...Map.groupBy(verdicts, ({ text }) => text)];
@@ -103,7 +105,9 @@ export function exampleSources({ entries, tokenize }, misread) {
       make() {
         const tokens = tokenize(text);
         const read = correctWithJmdict(readCounts(tokens), lexicon, linked).map((token) =>
-          !token.settled && misread.has(token.text) ? { ...token, reading: null } : token,
+          !token.settled && misread.has(token.text + token.reading)
+            ? { ...token, reading: null }
+            : token,
         );
         const pins = linked
           .filter(({ entry }) => isEverydayWord(entry) || entry.senses[0].pos[0] !== 'exp')

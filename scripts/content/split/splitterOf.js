@@ -40,8 +40,8 @@ export function pieceFinder(db) {
   };
 }
 
-/** The app's splitter, with names. @param {Sqlite} db @returns {Split} */
-export function splitterOf(db) {
+/** The app's splitter, with names. @param {Sqlite} db @param {number} [doubtMargin] @returns {Split} */
+export function splitterOf(db, doubtMargin) {
   const piecesOf = pieceFinder(db);
   const packed = db.prepare('SELECT list FROM posting WHERE key = ?').get(WEIGHTS_KEY)?.list;
   const weights = unpackWeights(/** @type {string | undefined} */ (packed));
@@ -52,6 +52,6 @@ export function splitterOf(db) {
       .flatMap(({ id }) => /** @type {any[]} */ (byId.all(id)))
       .map(unpackIndexedEntry);
     const pieces = piecesOf(passage, _.map(pinned, 'freqRank'));
-    return splitWords(passage, keepToPins(passage, pieces, pinned), weights);
+    return splitWords(passage, keepToPins(passage, pieces, pinned), weights, doubtMargin);
   };
 }

@@ -17,16 +17,16 @@ const fused = (table, vowels) =>
     return ['adj-i', item.slice(0, 2), 'rough', endings, 'plain'];
   });
 
-/** The classes of godan verbs, each with its ending, and that ending's vowel as あ, い and お. */
+/** The classes of godan verbs, each with its ending, and that ending's vowel as あ and お. */
 const GODAN = [
-  ['v5u', 'うわいお'],
-  ['v5k v5k-s', 'くかきこ'],
-  ['v5g', 'ぐがぎご'],
-  ['v5s', 'すさしそ'],
-  ['v5t', 'つたちと'],
-  ['v5b', 'ぶばびぼ'],
-  ['v5m', 'むまみも'],
-  ['v5r', 'るらりろ'],
+  ['v5u', 'うわお'],
+  ['v5k v5k-s', 'くかこ'],
+  ['v5g', 'ぐがご'],
+  ['v5s', 'すさそ'],
+  ['v5t', 'つたと'],
+  ['v5b', 'ぶばぼ'],
+  ['v5m', 'むまも'],
+  ['v5r', 'るらろ'],
 ];
 
 /** The verbs that end in る, which becomes ん before a nasal. @type {[string, string, string][]} */
@@ -43,15 +43,15 @@ export const contractions = () => [
   ...fused(FUSED_TO_I, ['い', 'ぃ', 'ー']),
   ['adj-i', 'い', 'exclamation', 'っ'], // 寒っ
   ...GODAN.flatMap(
-    ([bases, [u, a, i, o]]) =>
+    ([bases, [u, a, o]]) =>
       /** @type {Contraction[]} */ ([
         [bases, u, 'volitional', `${o} ${o}ー ${o}っか`], // 行こっか
         [bases, u, 'rough negative', `${a}ね`], // 知らね
-        [bases, u, 'conditional', `${i}ゃ`], // 行きゃ
       ]),
   ),
   ['v1', 'る', 'volitional', 'よー よっか'],
-  ['v1 v5r-i', 'る', 'conditional', 'りゃ'],
+  ['v1 v5r v5r-i', 'る', 'conditional', 'りゃ'],
+  ['v5k v5k-s', 'く', 'conditional', 'きゃ'], // 行きゃ
   ['vs-i', 'する', 'volitional', 'しよ しよー しよっか'],
   ['vs-i', 'する', 'conditional', 'すりゃ'],
   ['vs-i', 'する', 'negative', 'せん せえへん せーへん'],

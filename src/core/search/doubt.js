@@ -20,6 +20,7 @@ const LAST_PARTICLE = /(?:..[はをへ]| (?:wa|ga|w?o|ni|de|to|mo|e|no|kara|made
 /** A longer text is likelier to be the set phrase that it spells. */
 const TWO_WORDS = /^\S+ \S+$/;
 const WORD_AND_COPULA = /^\S+ desu(?: ka)?$/;
+const TWO_WORDS_AND_COPULA = /^\S+ \S+ desu(?: ka)?$/;
 
 const ENGLISH_SENTENCE = /^(?:i|you|we|they|he|she) [a-z]/;
 const KATAKANA = /^[ァ-ー・]+$/;
@@ -33,6 +34,8 @@ const KATAKANA = /^[ァ-ー・]+$/;
 function isWholeByChance(folded, { headword, pos, level, common, romaji, form }) {
   if (ENGLISH_SENTENCE.test(folded) && !common && KATAKANA.test(headword)) return true;
   if (form && WORD_AND_COPULA.test(folded)) return !/^(?:v|adj-i)/.test(pos[0]);
+  // "hai sou desu" is no form of 這う.
+  if (form && TWO_WORDS_AND_COPULA.test(folded)) return level !== 'N5' && level !== 'N4';
   if (level || !LAST_PARTICLE.test(folded)) return false;
   if (pos[0] === 'n') return romaji || (!common && isHiragana(folded));
   return romaji && !common && TWO_WORDS.test(folded);

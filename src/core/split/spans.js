@@ -85,7 +85,7 @@ const mayStartWord = ({ folded, scripts }, at) =>
   scripts[at] !== SCRIPT.other && !'ゃゅょぁぃぅぇぉー々'.includes(folded[at]);
 
 const MOST_ENTRIES = 7;
-const SHORTEST_RARE_WORD = 3;
+const LAST_RANK_OF_TWO_ALONE = 32_000;
 
 /** The last rank that so few kana may stand for, by script and by their number. */
 const LAST_RANK = {
@@ -100,9 +100,11 @@ const LAST_RANK = {
 function likeliest(freqRanks, script, length) {
   const last = LAST_RANK[script]?.[length] ?? Infinity;
   const kept = freqRanks.filter((freqRank) => freqRank <= last);
-  // Slang has no counts, and so the last ranks: あかん, そりゃ.
-  if (!kept.length && length >= SHORTEST_RARE_WORD)
-    return freqRanks.filter(Number.isFinite).slice(0, 2);
+  // Slang and pieces of grammar have no counts, and so late ranks: あかん, べき.
+  if (!kept.length && length > 1) {
+    const lastAlone = length > 2 ? Infinity : LAST_RANK_OF_TWO_ALONE;
+    return freqRanks.filter((freqRank) => freqRank <= lastAlone).slice(0, 2);
+  }
   return kept.length <= MOST_ENTRIES ? kept : kept.sort((a, b) => a - b).slice(0, MOST_ENTRIES);
 }
 

@@ -22,6 +22,7 @@ import { isReadAs, readingOf } from './readings.js';
  * @property {(Pick<IndexedEntry, 'id' | 'level'> & { firstClass: string, form: string | null })[]} candidates
  *   The likeliest first. A name has none.
  * @property {string | null} reading Of the whole word as it stands, in hiragana, where it is sure.
+ * @property {string | null} [guess] The likeliest, where it is not.
  */
 
 const MOST_CANDIDATES = 5;
@@ -85,16 +86,16 @@ const toCandidates = (pieces) =>
 
 /**
  * Chooses the likeliest words and names of a whole passage. docs/splitting.md says how.
- * @param {Passage} passage @param {Piece[]} pieces @param {Weights} weights
+ * @param {Passage} passage @param {Piece[]} pieces @param {Weights} weights @param {number} [doubtMargin]
  * @returns {TextWord[]}
  */
-export function splitWords(passage, pieces, weights) {
+export function splitWords(passage, pieces, weights, doubtMargin = DOUBT_MARGIN) {
   const { scripts, furigana, pins, starts, ends } = passage;
   const { ofPiece, ofJoin } = costsIn(passage, weights);
   for (const piece of pieces) piece.cost = ofPiece(piece) + costOfHints(passage, piece);
   const startingAt = byStart(pieces, scripts.length);
   const { path, nearPieces } = bestPath(startingAt, ofJoin);
-  const doubted = inDoubt(passage, path, nearPieces(DOUBT_MARGIN));
+  const doubted = inDoubt(passage, path, nearPieces(doubtMargin));
 
   /** @param {number} start @param {number} end */
   const piecesOver = (start, end) => startingAt[start].filter((piece) => piece.end === end);
@@ -140,7 +141,8 @@ export function splitWords(passage, pieces, weights) {
       .sort((a, b) => a.extra - b.extra)
       .map(({ piece }) => piece);
     const reading = sureReading(passage, start, best, doubted.has(best));
-    const place = { start: starts[start], end: ends[end - 1], reading };
+    const guess = !reading && doubted.has(best) && { guess: readingOf(passage, best) };
+    const place = { start: starts[start], end: ends[end - 1], reading, ...guess };
 
     const whole = piecesOver(start, end).filter(
       (piece) => (start < best.start || !best.word) && reading && isReadAs(passage, piece, reading),

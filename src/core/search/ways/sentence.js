@@ -20,6 +20,9 @@ const MOST_FOREIGN_SHARE = 1 / 3;
 /** The "ji" of "nan ji", and the "go" of "nihon go". */
 const isSuffix = (letters = '') => letters.length === 2 && !ROMAJI_PARTICLE.test(` ${letters}`);
 
+/** @param {SearchResult} result */
+const isEasy = ({ level }) => level === 'N5' || level === 'N4' || level === 'N3';
+
 /** Each word with its likeliest kana, or nothing unless nearly all are romaji. @param {string} folded */
 function romajiWords(folded) {
   const words = folded.split(/[ ,.!?]+/).map((letters, at, all) => ({
@@ -53,6 +56,8 @@ function segmentOf({ kana, hasSuffix, followsNi }, found) {
   const [best] = words;
   const mayJoin =
     hasSuffix ||
+    // "sanji" is likelier three o'clock than 惨事.
+    (words.length > 1 && !isEasy(best)) ||
     words.some(({ form, pos, level }) => level && (form || pos.includes('prt'))) ||
     (followsNi && words.some(({ pos }) => /^v[15]/.test(pos[0])));
   const isSure = best && !best.form && !best.matchedAs && (best.reading !== kana || !mayJoin);
