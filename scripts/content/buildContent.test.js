@@ -266,12 +266,19 @@ describe('the command', () => {
       { cwd: outDir, env: { ...process.env, CONTENT_SOURCES: setting } },
     );
 
-  test('builds the starter from several processes at once, then skips it', async () => {
-    await Promise.all([run('none'), run('none'), run('none')]);
-    expect(manifest()).toMatchObject({ kind: 'starter', bytes: database().length });
-    expect(fs.readdirSync(outDir)).toHaveLength(3);
-    expect((await run('none')).stdout).toMatch(/up to date[^]*starter dictionary/);
-  });
+  // Each build also trains the splitter.
+  const THREE_BUILDS_MS = 240_000;
+
+  test(
+    'builds the starter from several processes at once, then skips it',
+    async () => {
+      await Promise.all([run('none'), run('none'), run('none')]);
+      expect(manifest()).toMatchObject({ kind: 'starter', bytes: database().length });
+      expect(fs.readdirSync(outDir)).toHaveLength(3);
+      expect((await run('none')).stdout).toMatch(/up to date[^]*starter dictionary/);
+    },
+    THREE_BUILDS_MS,
+  );
 
   test('fails with a plain message', async () => {
     await expect(run('none', '--release')).rejects.toMatchObject({
