@@ -41,7 +41,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press(/^Hiragana chart/);
     await press(/^あ a/);
     await sees('Draw stroke 1 of 3.');
-    await sees(/easel/);
+    await sees(/a swirl of paint/);
     await sees(/a in “father”/);
     expect(device.spoken.map(({ text }) => text)).toEqual(['ア']);
     await press('Back');

@@ -27,7 +27,7 @@ export function judgeGap({ example: { segments }, fair, near, wrong }, isTyped) 
   if (near.some(isTyped)) return 'near';
   if (wrong.some((option) => isTyped(kanaText(segmentsOf(option))))) return 'wrong';
 
-  // For 食べ（　）, people type 食べながら as readily as ながら.
+  // With a gap after 食べ, people type 食べながら as readily as ながら.
   const marks = segments.map(({ marked }) => Boolean(marked));
   const before = kanaText(segments.slice(0, marks.indexOf(true)));
   const after = kanaText(segments.slice(marks.lastIndexOf(true) + 1));

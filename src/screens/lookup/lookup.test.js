@@ -44,6 +44,8 @@ async function openDictionary(os) {
 
 async function lookUp(text, meaning) {
   await fireEvent.changeText(searchBox(), text);
+  // They stay until the results come, and may hold the same word.
+  await waitFor(() => expect(screen.queryByText('Recent lookups')).toBeNull(), PATIENT);
   await press(meaning);
   await sees('Meanings');
   await press('Back');
