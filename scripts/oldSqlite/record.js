@@ -10,8 +10,11 @@ import { join } from 'node:path';
  * @typedef {{ startingFile: string, steps: Step[] }} Recording
  */
 
+/** Property tests repeat one read thousands of times, which would fill gigabytes. */
+const MOST_OF_ONE_READ = 100;
+
 /**
- * Writes down a connection's starting file and every statement that succeeds, with its rows.
+ * Writes down a connection's starting file and the statements that succeed, with their rows.
  * @param {Connection} connection
  * @param {string} path The connection's file.
  * @param {string} folder
@@ -21,6 +24,17 @@ export function recorded({ db, run }, path, folder) {
   let log = '';
   /** @type {unknown} */
   let seenVersion;
+  /** @type {Map<string, { count: number, mostParams: number }>} */
+  const reads = new Map();
+
+  /** A read with more parameters than before may pass the old limit. @param {string} sql @param {SqlValue[]} params */
+  function isRepeatedRead(sql, params) {
+    if (!sql.startsWith('SELECT')) return false;
+    const shape = sql.replaceAll('?,', '');
+    const { count, mostParams } = reads.get(shape) ?? { count: 0, mostParams: 0 };
+    reads.set(shape, { count: count + 1, mostParams: Math.max(mostParams, params.length) });
+    return count >= MOST_OF_ONE_READ && params.length <= mostParams;
+  }
 
   /** @param {object} line */
   const write = (line) =>
@@ -48,7 +62,7 @@ export function recorded({ db, run }, path, folder) {
       if (!wasInTransaction) beginIfChanged();
       try {
         const rows = run(sql, params);
-        write({ sql, params, rows });
+        if (!isRepeatedRead(sql, params)) write({ sql, params, rows });
         return rows;
       } catch (error) {
         // A failed statement changes nothing, unless it takes its transaction with it.
