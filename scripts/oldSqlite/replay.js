@@ -8,6 +8,8 @@ import { runShell } from './runShell.js';
 /** @import { Outcome } from './runShell.js' */
 
 const MOST_PARAMS = 999;
+/** A shuffle and a file's size in pages are not the same twice. */
+const MAY_DIFFER = /random\(\)|^PRAGMA (page|freelist)_count/;
 
 /** The shell prints a fraction to 15 digits. @param {SqlValue[]} values */
 const printed = (values) =>
@@ -18,7 +20,7 @@ const printed = (values) =>
  * @param {Step} step
  * @param {Outcome} outcome
  */
-export function differenceOf({ params, rows }, outcome) {
+export function differenceOf({ sql, params, rows }, outcome) {
   if (params.length > MOST_PARAMS) return `${params.length} parameters, and ${MOST_PARAMS} fit`;
   if (outcome.error) return outcome.error;
   if (outcome.rows.length !== rows.length) return `${outcome.rows.length} rows, not ${rows.length}`;
@@ -27,6 +29,7 @@ export function differenceOf({ params, rows }, outcome) {
   if (columns.every((name) => /^\w+$/.test(name)) && outcome.columns !== columns.join()) {
     return `columns ${outcome.columns}, not ${columns}`;
   }
+  if (MAY_DIFFER.test(sql)) return null;
   for (const [index, row] of rows.entries()) {
     const [got, wanted] = [outcome.rows[index], Object.values(row)].map(printed);
     if (got !== wanted) return `row ${got}, not ${wanted}`;

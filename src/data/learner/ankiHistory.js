@@ -66,7 +66,7 @@ const insertCards = (arrivals) =>
       return `((SELECT id FROM item WHERE kind = ? AND key = ?), ${values.map(literal)})`;
     });
     return [
-      `INSERT OR REPLACE INTO card (item_id, id, way, priority, suspended, ${SCHEDULE_COLUMNS}) VALUES ${rows}`,
+      `INSERT INTO card (item_id, id, way, priority, suspended, ${SCHEDULE_COLUMNS}) VALUES ${rows}`,
       some.flatMap(({ item }) => [item.kind, item.key]),
     ];
   });
@@ -120,6 +120,9 @@ export async function saveAnkiItems(db, items, reviews, now) {
   await db.batch([
     ...insertItems(added, 'import', now),
     ...writeIn('DELETE FROM review_log WHERE card_id', replacedIds),
+    // On Android's oldest SQLite, REPLACE damages an index on an expression.
+    ['DELETE FROM card WHERE id > ?', [last.card]],
+    ...writeIn('DELETE FROM card WHERE id', replacedIds),
     ...insertCards(arrivals),
     ...(await insertReviews(arrivals, reviews)),
     ...decks.flatMap((deck) =>
