@@ -27,7 +27,7 @@ export function recorded({ db, run }, path, folder) {
   /** @type {Map<string, { count: number, mostParams: number }>} */
   const reads = new Map();
 
-  /** A read with more parameters than before may pass the old limit. @param {string} sql @param {SqlValue[]} params */
+  /** A read with more parameters than before may pass the old limit. @param {string} sql @param {unknown[]} params */
   function isRepeatedRead(sql, params) {
     if (!sql.startsWith('SELECT')) return false;
     const shape = sql.replaceAll('?,', '');
