@@ -9,7 +9,7 @@ import { insertRows, selectIn, writeIn } from '../database.js';
 import { SCHEDULE_COLUMNS, scheduleValues } from './cards.js';
 import { FURTHER_PRIORITY } from './furtherCards.js';
 import { selectFor } from './itemKeys.js';
-import { deleteItems, insertItems, notInDeck } from './items.js';
+import { deleteItems, insertBareItems, notInDeck } from './items.js';
 import { deleteLists, getLists, putInList } from './lists.js';
 
 /**
@@ -105,11 +105,7 @@ export async function saveAnkiItems(db, items, reviews, now) {
   );
   const added = await notInDeck(db, items);
   const winners = await findWinners(db, items);
-  // Each new item first gets a blank card, which Anki's then replaces.
-  const arrivals = winners.map((winner, at) => ({
-    ...winner,
-    id: last.card + added.length + at + 1,
-  }));
+  const arrivals = winners.map((winner, at) => ({ ...winner, id: last.card + at + 1 }));
   const replacedIds = winners.flatMap(({ replacedId }) => replacedId ?? []);
   const replaced = {
     card: await selectIn(db, 'SELECT * FROM card WHERE id', replacedIds),
@@ -118,10 +114,9 @@ export async function saveAnkiItems(db, items, reviews, now) {
   };
   const decks = [...new Set(items.flatMap((item) => item.decks))];
   await db.batch([
-    ...insertItems(added, 'import', now),
+    ...insertBareItems(added, 'import', now),
     ...writeIn('DELETE FROM review_log WHERE card_id', replacedIds),
     // On Android's oldest SQLite, REPLACE damages an index on an expression.
-    ['DELETE FROM card WHERE id > ?', [last.card]],
     ...writeIn('DELETE FROM card WHERE id', replacedIds),
     ...insertCards(arrivals),
     ...(await insertReviews(arrivals, reviews)),

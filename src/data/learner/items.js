@@ -21,11 +21,10 @@ const ITEM_COLUMNS =
 const ITEMS_A_REMOVAL = 100;
 
 /**
- * Adds items with their first cards, and leaves those that are there already as they are.
+ * The caller must give each its first card in the same write.
  * @param {NewCard[]} items @param {Origin} origin @param {number} now
- * @returns {Statement[]}
  */
-export function insertItems(items, origin, now) {
+export function insertBareItems(items, origin, now) {
   const rows = items.map((item) => [
     ...[item.kind, item.key, item.headword, item.reading, item.meaning],
     ...[item.spelling, item.sense, item.sentence, item.translation, item.note].map(
@@ -33,9 +32,18 @@ export function insertItems(items, origin, now) {
     ),
     ...[origin, now],
   ]);
+  return insertRows('item', ITEM_COLUMNS.split(' '), rows, 'INSERT OR IGNORE');
+}
+
+/**
+ * Adds items with their first cards, and leaves those that are there already as they are.
+ * @param {NewCard[]} items @param {Origin} origin @param {number} now
+ * @returns {Statement[]}
+ */
+export function insertItems(items, origin, now) {
   const card = [FIRST_WAY, PRIORITY_OF[origin], ...scheduleValues(newSchedule(now))];
   return [
-    ...insertRows('item', ITEM_COLUMNS.split(' '), rows, 'INSERT OR IGNORE'),
+    ...insertBareItems(items, origin, now),
     // A new item is numbered after all the others, so those past the last card's are the new ones.
     [
       `INSERT INTO card (item_id, way, priority, ${SCHEDULE_COLUMNS})
