@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { testAccess } from './support/access.js';
+import { chooseFile } from './support/chooseFile.js';
 import { expect, FULL_APP, test } from './support/test.js';
 
 const LIST = [
@@ -15,12 +16,6 @@ async function openDeck(learner) {
   await learner.press('Deck');
 }
 
-async function chooseFile(page, learner, name, contents) {
-  const chooser = page.waitForEvent('filechooser');
-  await learner.press('Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) });
-}
-
 const rowsOf = (page) => page.getByTestId('cards').getByRole('button', { name: /[ぁ-龥]/ });
 
 test('a file is imported, browsed and changed, and the export imports again', async ({
@@ -31,9 +26,9 @@ test('a file is imported, browsed and changed, and the export imports again', as
   await learner.start(site.url);
   await openDeck(learner);
   await learner.press('Import words');
-  await chooseFile(page, learner, 'empty.csv', '');
+  await chooseFile(learner, 'empty.csv', '');
   await expect(page.getByRole('alert')).toBeVisible();
-  await chooseFile(page, learner, 'words.csv', LIST);
+  await chooseFile(learner, 'words.csv', LIST);
   // On the starter, a word that is not found may well be real.
   await learner.sees('2 cards to add');
   await learner.sees('Only the starter dictionary is here');
@@ -61,7 +56,7 @@ test('a file is imported, browsed and changed, and the export imports again', as
   const exported = readFileSync(await (await download).path());
   expect(exported.toString()).toContain(`"'=SUM(A1)"`);
   await learner.press('Import words');
-  await chooseFile(page, learner, 'deck.csv', exported);
+  await chooseFile(learner, 'deck.csv', exported);
   await learner.sees('3 in your deck');
   await learner.sees('0 cards to add');
 });

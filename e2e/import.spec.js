@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { CONTENTS } from '../testing/ankiContents.js';
 import { ankiPackage } from '../scripts/import/ankiPackage.js';
 import { testAccess } from './support/access.js';
+import { chooseFile } from './support/chooseFile.js';
 import { expect, test } from './support/test.js';
 
 async function paste({ page, site, learner }, list) {
@@ -10,12 +11,6 @@ async function paste({ page, site, learner }, list) {
   await learner.press('Deck');
   await learner.press('Import words');
   await page.getByLabel('Your list').fill(list);
-}
-
-async function chooseFile({ page, learner }, name, bytes) {
-  const chooser = page.waitForEvent('filechooser');
-  await learner.press('Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(bytes) });
 }
 
 test('a pasted list is not lost without a question, and an undone import can be made again', async ({
@@ -46,7 +41,7 @@ test('a large list shows how far it is saved, and goes on if the screen is left'
   await paste({ page, site, learner }, '');
   const rows = Array.from({ length: 30_000 }, (_, at) => `猫${at}号,cat`);
   const buffer = Buffer.from(rows.join('\n'));
-  await chooseFile({ page, learner }, 'cats.csv', buffer);
+  await chooseFile(learner, 'cats.csv', buffer);
   await learner.sees('0 cards to add');
   await learner.tap(page.getByRole('switch'));
 
@@ -98,7 +93,7 @@ test('a package keeps its history, and its deck becomes a list to practise and h
   learner,
 }) => {
   await paste({ page, site, learner }, '');
-  await chooseFile({ page, learner }, 'deck.apkg', ankiPackage({ ...CONTENTS, isModern: true }));
+  await chooseFile(learner, 'deck.apkg', ankiPackage({ ...CONTENTS, isModern: true }));
   await learner.tap(page.getByRole('switch', { name: 'Japanese / Week 2' }));
   await learner.press('Continue');
   await learner.sees('The cards keep their schedules and 9 reviews.');
