@@ -1,8 +1,8 @@
 import { wordItem } from '../../core/item.js';
 import { getVocabulary } from '../../data/content/vocabulary.js';
 import { getLists } from '../../data/learner/lists.js';
-import { findStudied } from '../../data/learner/studiedWords.js';
 import { readArticle } from '../news/newsReads.js';
+import { findKnownWords } from '../reading/knownWords.js';
 import { defineQuery } from '../store/defineQuery.js';
 
 export const useLists = defineQuery('lists', ({ learner }) => getLists(learner), ['cards']);
@@ -17,6 +17,6 @@ export const findNewWords =
   async (_dispatch, _getState, { databases }) => {
     const blocks = (await readArticle(databases, key))?.blocks ?? [];
     const ids = (await getVocabulary(databases.content, blocks)).map(({ id }) => id);
-    const studied = await findStudied(databases.learner, ids);
+    const studied = await findKnownWords(databases, ids);
     return ids.filter((id) => !studied.has(id)).map(wordItem);
   };

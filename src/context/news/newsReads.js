@@ -8,7 +8,7 @@ import { percentOf } from '../../core/text/wording.js';
 import { getReading, listReadings } from '../../data/content/readings.js';
 import { getVocabulary } from '../../data/content/vocabulary.js';
 import { getArticle, getReadPractice, listArticles } from '../../data/learner/articles.js';
-import { findStudied } from '../../data/learner/studiedWords.js';
+import { findKnownWords } from '../reading/knownWords.js';
 
 /** @param {Databases} databases @param {ArticleSource} source @returns {Promise<Listing[]>} */
 export async function readListings({ content, learner }, source) {
@@ -42,8 +42,8 @@ const CHARACTERS_SAMPLED = 400;
 export async function readStudiedShare(databases, key) {
   const blocks = (await readArticle(databases, key))?.blocks ?? [];
   const words = await getVocabulary(databases.content, sampleOf(blocks, CHARACTERS_SAMPLED));
-  const studied = await findStudied(
-    databases.learner,
+  const studied = await findKnownWords(
+    databases,
     words.map(({ id }) => id),
   );
   const count = sumBy(words, (word) => (studied.has(word.id) ? word.count : 0));

@@ -2,9 +2,10 @@
 /** @import { Thunk } from '../store/store.js' */
 import { getWords } from '../../data/content/words.js';
 import { defineQuery } from '../store/defineQuery.js';
+import { KNOWN_WORDS_TOPICS } from './knownWords.js';
 import { readFurigana, readLookups, readSpoken } from './readingReads.js';
 
-export const useFurigana = defineQuery('furigana', readFurigana, ['cards']);
+export const useFurigana = defineQuery('furigana', readFurigana, KNOWN_WORDS_TOPICS);
 
 /** The entries of a tapped word. The answer says which word it is for, as it outlasts the question. */
 export const useCandidates = defineQuery(

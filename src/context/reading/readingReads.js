@@ -4,7 +4,7 @@ import { addFurigana, hasFurigana, hideFurigana, spokenText } from '../../core/r
 import { lookupsOf } from '../../core/reading/lookups.js';
 import { plainText } from '../../core/text/markup.js';
 import { splitWithNames } from '../../data/content/splitText.js';
-import { findStudied } from '../../data/learner/studiedWords.js';
+import { findKnownWords } from './knownWords.js';
 
 /** @param {Databases} databases @param {Segment[]} segments */
 export const readLookups = async ({ content }, segments) =>
@@ -15,11 +15,11 @@ export const readLookups = async ({ content }, segments) =>
  * only those of words not yet studied.
  * @param {Databases} databases @param {Segment[]} given
  */
-export async function readFurigana({ content, learner }, given) {
-  const words = await splitWithNames(content, given);
+export async function readFurigana(databases, given) {
+  const words = await splitWithNames(databases.content, given);
   const all = hasFurigana(given) ? given : addFurigana(plainText(given), words);
   const ids = words.flatMap(({ candidates }) => candidates[0]?.id ?? []);
-  const studied = await findStudied(learner, ids);
+  const studied = await findKnownWords(databases, ids);
   const studiedWords = words.filter(({ candidates }) => studied.has(candidates[0]?.id));
   return { all, unlearnt: hideFurigana(all, studiedWords) };
 }
