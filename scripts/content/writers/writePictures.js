@@ -3,7 +3,7 @@ import { ContentError } from '../ContentError.js';
 import { writeTable } from './writeTable.js';
 
 /** @param {string} code */
-function readPicture(code) {
+export function readPicture(code) {
   const path = `node_modules/openmoji/color/svg/${code}.svg`;
   if (!existsSync(path)) throw new ContentError(`pictures.tsv: OpenMoji has no picture ${code}.`);
   // Ids would clash where a page shows two pictures.

@@ -1,0 +1,74 @@
+/** @import { ExamSegment } from '../../../src/core/exams/examText.js' */
+/** @import { Course } from '../course/readCourse.js' */
+/** @import { Token, Tokenize } from '../furigana/tokenizer.js' */
+import _ from 'lodash';
+import { parseExamText } from '../../../src/core/exams/examText.js';
+import { overlaps, placed, sliceSegments } from '../../../src/core/reading/ranges.js';
+import { hasKanji, plainText } from '../../../src/core/text/markup.js';
+import { toSegments } from '../furigana/annotate.js';
+import { readCounts } from '../furigana/readCounts.js';
+import { textOf } from '../furigana/tokenizer.js';
+
+const MOST_TOKENS_A_WORD = 3;
+/** 何 is なん before the t, d and n sounds of these endings. */
+const AFTER_NAN = /^(で|だ|と|の|な|て)/;
+
+/** The course's words of several characters that it reads in one way only. @param {Course} course */
+function courseReadings({ words }) {
+  const compounds = words.filter(({ writing }) => writing.length > 1 && hasKanji(writing));
+  return new Map(
+    [...Map.groupBy(compounds, ({ writing }) => writing)]
+      .filter(([, same]) => _.uniqBy(same, 'reading').length === 1)
+      .map(([writing, [{ reading }]]) => [writing, reading]),
+  );
+}
+
+/** @param {Token} token */
+const isNounPart = ({ pos }) => /^(名詞,(?!数)|接頭詞)/.test(pos);
+
+/**
+ * Gives an exam's text its furigana. They depend on kuromoji and the course alone, so that every
+ * build has the readings that were checked.
+ * @param {Course} course @param {Tokenize} tokenize
+ */
+export function furiganaMaker(course, tokenize) {
+  const taught = courseReadings(course);
+
+  /** The tokenizer reads 日本 as にっぽん, and parts 誕生日. @param {Token[]} tokens */
+  function readAsTaught(tokens) {
+    /** @type {Token[]} */
+    const read = [];
+    for (let at = 0, length; at < tokens.length; at += length) {
+      const nouns = _.takeWhile(tokens.slice(at, at + MOST_TOKENS_A_WORD), isNounPart);
+      length = _.range(nouns.length, 0, -1).find((n) => taught.has(textOf(nouns.slice(0, n)))) ?? 1;
+      const text = textOf(tokens.slice(at, at + length));
+      const isNan = text === '何' && AFTER_NAN.test(tokens[at + 1]?.text ?? '');
+      const reading = isNan ? 'なん' : (nouns.length && taught.get(text)) || tokens[at].reading;
+      read.push({ ...tokens[at], text, reading: hasKanji(text) ? reading : null });
+    }
+    return read;
+  }
+
+  /** @param {string} text */
+  const guess = (text) => toSegments(readAsTaught(readCounts(tokenize(text))));
+
+  /**
+   * @param {string} markup Its own furigana are kept.
+   * @param {{ before?: string, after?: string }} [context] The text around it.
+   * @returns {ExamSegment[]}
+   */
+  return (markup, { before = '', after = '' } = {}) => {
+    const written = parseExamText(markup);
+    const guessed = guess(before + plainText(written) + after);
+    const rubies = placed(guessed).filter(({ segment }) => segment.reading);
+    return placed(written).flatMap(({ segment, ...place }) => {
+      if (segment.reading || !hasKanji(segment.text)) return segment;
+      const range = { start: place.start + before.length, end: place.end + before.length };
+      const cutsRuby = rubies.some(
+        (ruby) => overlaps(ruby, range) && (ruby.start < range.start || ruby.end > range.end),
+      );
+      const pieces = cutsRuby ? guess(segment.text) : sliceSegments(guessed, range);
+      return pieces.map((piece) => ({ ...segment, ...piece }));
+    });
+  };
+}
