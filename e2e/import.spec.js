@@ -65,14 +65,15 @@ testAccess('correcting a list is', async ({ page, site, learner, check }) => {
   await paste({ page, site, learner }, 'あめ,kẹo,week 1\n病院,bệnh viện,week 1');
   await learner.press('Look up these words');
   await check('1 to check');
+  await learner.press(/^あめ/);
+  await check('Which word is it?');
+  await learner.press(/^飴/);
+  await learner.sees('2 matched');
   await learner.press('Columns');
   await check('Use these columns');
   await learner.tap(page.getByRole('radio', { name: 'Note' }).last());
   await learner.press('Use these columns');
   await learner.sees('Read as word, meaning, note.');
-  await learner.press(/^あめ/);
-  await check('Which word is it?');
-  await learner.press(/^飴/);
   await learner.sees('2 matched');
   await learner.press('Add as new');
   await learner.press('Keep them as a list');

@@ -11,6 +11,7 @@ import { checkName, MAX_ROWS, textOfFile } from '../../core/import/listText.js';
 import { cardOfMatches, sortMatches } from '../../core/import/matches.js';
 import { previewNotes } from '../../core/import/previewNotes.js';
 import { readList } from '../../core/import/readList.js';
+import { searchDictionary } from '../../data/content/search.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { getFaces } from '../../data/content/faces.js';
 import { getEveryCard } from '../../data/learner/deckList.js';
@@ -378,6 +379,21 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await other.dispatch(importCards(cards, 'new'));
     expect(await kept(other)).toEqual(deck);
   });
+});
+
+test('corrections stay with their rows when a column is changed', async () => {
+  device.reset('android');
+  const app = await startApp();
+  const [sheet] = readList('あめ,kẹo,week 1\n犬,chó,week 1\n猫,mèo,week 2\n水,nước,week 2');
+  const [{ id }] = await searchDictionary(content, '飴');
+  const corrections = new WeakMap(_.zip(sheet.rows.slice(0, 3), [id, 'leftOut', null]));
+  const columns = sheet.columns.map((one) => (one.index === 2 ? { ...one, role: 'note' } : one));
+  expect(await app.dispatch(previewList([{ ...sheet, columns }], undefined, corrections))).toMatchObject([
+    { card: { key: String(id), sense: 'kẹo', note: 'week 1' }, isDoubtful: false },
+    { isLeftOut: true },
+    { card: { kind: 'own', headword: '猫', note: 'week 2' } },
+    { card: { kind: 'word', headword: '水' } },
+  ]);
 });
 
 test('a long list shows progress, and takes a statement for fifty rows or more', async () => {

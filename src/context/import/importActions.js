@@ -26,7 +26,7 @@ import { readSource } from './readSource.js';
  * @import { NewCard } from '../../core/review/card.js'
  * @import { Database } from '../../data/database.js'
  * @import { Thunk } from '../store/store.js'
- * @import { OnProgress } from './importReads.js'
+ * @import { Corrections, OnProgress } from './importReads.js'
  *
  * What an import did, and so what undoing it takes back.
  * @typedef {{ added: NewCard[], marked: NewCard[] } | import('../../data/learner/ankiHistory.js').AnkiReceipt} Receipt
@@ -37,17 +37,24 @@ import { readSource } from './readSource.js';
 export const chooseList = (onProgress) =>
   withChosenFile((file) => readSource(file, openBytes, onProgress));
 
-/** @param {import('../../core/import/readList.js').Sheet[]} sheets @param {OnProgress} [onProgress] @returns {Thunk<Match[]>} */
+/**
+ * @param {import('../../core/import/readList.js').Sheet[]} sheets
+ * @param {OnProgress} [onProgress] @param {Corrections} [corrections]
+ * @returns {Thunk<Match[]>}
+ */
 export const previewList =
-  (sheets, onProgress) =>
+  (sheets, onProgress, corrections) =>
   (_dispatch, _getState, { databases }) =>
-    readMatches(databases, sheets, onProgress);
+    readMatches(databases, sheets, onProgress, corrections);
 
-/** @param {Match} match @param {number | null} entryId @returns {Thunk<Match | void>} */
+/** @param {Match} match @param {Corrections} corrections @returns {Thunk<Match | void>} */
 export const correctMatch =
-  (match, entryId) =>
+  (match, corrections) =>
   (_dispatch, _getState, { databases }) =>
-    readCorrected(databases, match, entryId).catch((error) => reportError('read that word', error));
+    readCorrected(databases, [match], corrections).then(
+      ([corrected]) => corrected,
+      (error) => reportError('read that word', error),
+    );
 
 /**
  * All of the cards, or none.

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import isNumber from 'lodash/isNumber.js';
 import sumBy from 'lodash/sumBy.js';
 import { waysOf } from '../../core/anki/cards.js';
 import { cardOfRow } from '../../core/import/cardOfRow.js';
@@ -9,9 +10,11 @@ import { matchRows } from '../../data/content/matchRows.js';
 import { findInDeck } from '../../data/learner/items.js';
 
 /**
- * @import { Match } from '../../core/import/matches.js'
+ * @import { Correction, Match } from '../../core/import/matches.js'
  * @import { Sheet } from '../../core/import/readList.js'
  * @import { Databases } from '../store/store.js'
+ *
+ * @typedef {WeakMap<Match['cells'], Correction>} Corrections
  *
  * Called between steps. It may wait, to let a screen draw, or throw, to stop the work.
  * @typedef {(fraction: number) => void | Promise<void>} OnProgress
@@ -37,34 +40,36 @@ export async function matchSheets(content, sheets, onProgress) {
       );
       found.forEach((match, at) => {
         const cards = sheet.cardsOf?.get(some[at]);
-        matches.push({ ...match, note: cards && { cards, ways: waysOf(cards, sheet.columns) } });
+        const note = cards && { cards, ways: waysOf(cards, sheet.columns) };
+        matches.push({ ...match, cells: some[at], note });
       });
     }
   }
   return matches;
 }
 
-/** @param {Databases} databases @param {Omit<Match, 'isInDeck'>[]} matches @returns {Promise<Match[]>} */
-async function heldAgainstDeck({ learner }, matches) {
+/**
+ * What importing would do with each row, once the learner's corrections are made.
+ * @param {Databases} databases @param {Omit<Match, 'isInDeck'>[]} matches @param {Corrections} corrections
+ * @returns {Promise<Match[]>}
+ */
+export async function readCorrected({ content, learner }, matches, corrections) {
+  const ids = matches.map(({ cells }) => corrections.get(cells)).filter(isNumber);
+  const entries = new Map((await getEntries(content, ids)).map((entry) => [entry.id, entry]));
+  const corrected = matches.map((match) => {
+    const correction = corrections.get(match.cells);
+    if (correction === undefined) return match;
+    if (correction === 'leftOut') return { ...match, isLeftOut: true };
+    const card = cardOfRow(match.row, correction === null ? undefined : entries.get(correction));
+    return { ...match, card, isDoubtful: false, isLeftOut: false };
+  });
   const deck = await findInDeck(
     learner,
-    matches.map(({ card }) => card),
+    corrected.map(({ card }) => card),
   );
-  return matches.map((match) => ({ ...match, isInDeck: deck.has(itemId(match.card)) }));
+  return corrected.map((match) => ({ ...match, isInDeck: deck.has(itemId(match.card)) }));
 }
 
-/** What importing would do with each row. @param {Databases} databases @param {Sheet[]} sheets @param {OnProgress} [onProgress] */
-export const readMatches = async (databases, sheets, onProgress) =>
-  heldAgainstDeck(databases, await matchSheets(databases.content, sheets, onProgress));
-
-/** The row with the entry that the learner chose, or with none. @param {Databases} databases @param {Match} match @param {number | null} entryId */
-export async function readCorrected(databases, match, entryId) {
-  const [entry] = await getEntries(databases.content, entryId === null ? [] : [entryId]);
-  const corrected = {
-    ...match,
-    card: cardOfRow(match.row, entry),
-    isDoubtful: false,
-    isLeftOut: false,
-  };
-  return (await heldAgainstDeck(databases, [corrected]))[0];
-}
+/** @param {Databases} databases @param {Sheet[]} sheets @param {OnProgress} [onProgress] @param {Corrections} [corrections] */
+export const readMatches = async (databases, sheets, onProgress, corrections = new WeakMap()) =>
+  readCorrected(databases, await matchSheets(databases.content, sheets, onProgress), corrections);

@@ -4,10 +4,10 @@ import { ListError } from '../../core/import/listText.js';
 import { readList } from '../../core/import/readList.js';
 import { logError } from '../../platform/log.js';
 import { useAppDispatch, useContentInfo } from '../store/storeHooks.js';
-import { chooseList, previewList } from './importActions.js';
+import { chooseList, correctMatch, previewList } from './importActions.js';
 
 /**
- * @import { Match } from '../../core/import/matches.js'
+ * @import { Correction, Match } from '../../core/import/matches.js'
  * @import { ListSource } from './readSource.js'
  *
  * @typedef {{ source: ListSource, version: string, percent: number, matches?: Match[] }} Matching
@@ -17,7 +17,7 @@ const letScreenDraw = () => new Promise((resolve) => setTimeout(() => resolve(nu
 
 /**
  * Takes a list from a file or a paste, and matches it. It matches again when a column is changed,
- * and when the full dictionary takes the starter's place.
+ * and when the full dictionary takes the starter's place. A row that was corrected stays so.
  */
 export function useListPreview() {
   const dispatch = useAppDispatch();
@@ -26,6 +26,9 @@ export function useListPreview() {
   const [opening, setOpening] = useState(/** @type {number | null} */ (null));
   const [matching, setMatching] = useState(/** @type {Matching | null} */ (null));
   const [problem, setProblem] = useState('');
+  const [corrections] = useState(
+    /** @returns {import('./importReads.js').Corrections} */ () => new WeakMap(),
+  );
 
   /** @param {unknown} error */
   function refuse(error) {
@@ -49,13 +52,13 @@ export function useListPreview() {
       await letScreenDraw();
     }
     letScreenDraw()
-      .then(() => dispatch(previewList(source.sheets, show)))
+      .then(() => dispatch(previewList(source.sheets, show, corrections)))
       .then(
         (matches) => isWanted && setMatching({ source, version, percent: 100, matches }),
         (error) => isWanted && refuse(error),
       );
     return () => void (isWanted = false);
-  }, [dispatch, source, version]);
+  }, [corrections, dispatch, source, version]);
 
   /** @param {() => Promise<ListSource | null>} read */
   async function open(read) {
@@ -63,6 +66,24 @@ export function useListPreview() {
     await read().then(setSource, refuse);
     setOpening(null);
   }
+
+  /** @param {Match} old @param {Correction} correction */
+  async function correct(old, correction) {
+    corrections.set(old.cells, correction);
+    const corrected = await dispatch(correctMatch(old, corrections));
+    if (!corrected) {
+      corrections.delete(old.cells);
+      return;
+    }
+    setMatching(
+      (now) =>
+        now && {
+          ...now,
+          matches: now.matches?.map((match) => (match === old ? corrected : match)),
+        },
+    );
+  }
+
   const current = matching?.source === source && matching?.version === version ? matching : null;
   return {
     source,
@@ -71,15 +92,7 @@ export function useListPreview() {
     opening,
     percent: current?.percent ?? 0,
     matches: current?.matches,
-    /** @param {Match} old @param {Match} corrected */
-    correct: (old, corrected) =>
-      setMatching(
-        (now) =>
-          now && {
-            ...now,
-            matches: now.matches?.map((match) => (match === old ? corrected : match)),
-          },
-      ),
+    correct,
     problem,
     readPaste: (/** @type {string} */ text) =>
       open(async () => ({ name: 'Your list', sheets: readList(text) })),

@@ -6,12 +6,16 @@ import { mergeCards } from './cardOfRow.js';
  *
  * What a row would become.
  * @typedef {object} Match
+ * @property {string[]} cells Its row in the sheet, which is the same whatever the columns are taken for.
  * @property {import('./row.js').ListRow} row
  * @property {import('../review/card.js').NewCard} card
  * @property {boolean} isDoubtful Whether other words fit the row as well, or none does for sure.
  * @property {boolean} isInDeck
  * @property {{ cards: AnkiCard[], ways: [import('../review/ways.js').Way, AnkiCard][] }} [note] Of a package.
  * @property {boolean} [isLeftOut] By the learner.
+ *
+ * What the learner chose for a row: an entry's id, no entry, or no card.
+ * @typedef {number | null | 'leftOut'} Correction
  *
  * @typedef {'doubtful' | 'matched' | 'own' | 'inDeck' | 'repeated' | 'leftOut'} Group
  */

@@ -49,6 +49,7 @@ export function ImportScreen({ navigation }) {
   const [task, setTask] = useState('');
   const [isEditingColumns, setEditingColumns] = useState(false);
   const [skippedDecks, setSkippedDecks] = useState(/** @type {string[] | null} */ (null));
+  const [wantsOwn, setWantsOwn] = useState(/** @type {boolean | null} */ (null));
   const [done, setDone] = useState(/** @type {Outcome | null} */ (null));
   const matches = useMemo(
     () => all?.filter((match) => !skippedDecks?.includes(deckOf(match))),
@@ -75,6 +76,7 @@ export function ImportScreen({ navigation }) {
   function startAgain() {
     setSource(null);
     setSkippedDecks(null);
+    setWantsOwn(null);
   }
 
   function step() {
@@ -130,6 +132,8 @@ export function ImportScreen({ navigation }) {
       <ListPreview
         source={source}
         matches={matches}
+        wantsOwn={wantsOwn}
+        onWantsOwn={setWantsOwn}
         onCorrect={correct}
         onColumns={() => setEditingColumns(true)}
         onAdd={add}

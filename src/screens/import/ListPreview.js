@@ -17,7 +17,7 @@ import { previewNotes } from '../../core/import/previewNotes.js';
 import { countOf } from '../../core/text/wording.js';
 import { MatchEditor } from './MatchEditor.js';
 
-/** @import { Group, Match } from '../../core/import/matches.js' */
+/** @import { Correction, Group, Match } from '../../core/import/matches.js' */
 
 /** @type {Record<Group, { name: string, text: string }>} */
 const GROUPS = {
@@ -48,15 +48,26 @@ function remarkOn({ row, card }) {
  * @param {object} props
  * @param {import('../../context/import/readSource.js').ListSource} props.source
  * @param {Match[]} props.matches
- * @param {(old: Match, corrected: Match) => void} props.onCorrect
+ * @param {boolean | null} props.wantsOwn Whether words that were not found become cards, if the learner has said.
+ * @param {(wantsOwn: boolean) => void} props.onWantsOwn
+ * @param {(match: Match, correction: Correction) => Promise<void>} props.onCorrect
  * @param {() => void} props.onColumns
  * @param {(chosen: Match[][], as: 'new' | 'known') => void} props.onAdd
  * @param {() => void} props.onBack
  */
-export function ListPreview({ source, matches, onCorrect, onColumns, onAdd, onBack }) {
+export function ListPreview({
+  source,
+  matches,
+  wantsOwn,
+  onWantsOwn,
+  onCorrect,
+  onColumns,
+  onAdd,
+  onBack,
+}) {
   const isFull = useContentInfo().kind === 'full';
   // The starter lacks most real words, and a card of the learner's own never becomes the word.
-  const [addsOwn, setAddsOwn] = useState(isFull);
+  const addsOwn = wantsOwn ?? isFull;
   const [wanted, setWanted] = useState(/** @type {Group} */ ('doubtful'));
   const [editing, setEditing] = useState(/** @type {Match | null} */ (null));
   const { groups, chosen, newCount } = useMemo(
@@ -70,12 +81,12 @@ export function ListPreview({ source, matches, onCorrect, onColumns, onAdd, onBa
   const shown = filled.includes(wanted) ? wanted : filled[0];
 
   if (editing) {
-    /** @param {Match} corrected */
-    const finish = (corrected) => {
-      onCorrect(editing, corrected);
+    /** @param {Correction} correction */
+    const finish = async (correction) => {
+      await onCorrect(editing, correction);
       setEditing(null);
     };
-    return <MatchEditor match={editing} onDone={finish} onBack={() => setEditing(null)} />;
+    return <MatchEditor match={editing} onChoose={finish} onBack={() => setEditing(null)} />;
   }
   const header = (
     <View style={styles.header}>
@@ -101,7 +112,7 @@ export function ListPreview({ source, matches, onCorrect, onColumns, onAdd, onBa
               : 'Only the starter dictionary is here so far, and it lacks most words. Import the list again once you have the full one.'
           }
         >
-          <Toggle label={OWN_LABEL} isOn={addsOwn} onChange={setAddsOwn} />
+          <Toggle label={OWN_LABEL} isOn={addsOwn} onChange={onWantsOwn} />
         </SettingRow>
       )}
       <Choice

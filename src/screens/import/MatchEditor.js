@@ -9,42 +9,31 @@ import { RuledRow } from '../../components/ui/RuledRow.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SearchBox } from '../../components/ui/SearchBox.js';
 import { useSearch } from '../../context/dictionary/dictionaryQueries.js';
-import { correctMatch } from '../../context/import/importActions.js';
-import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { wordItem } from '../../core/item.js';
 
+/** @import { Correction, Match } from '../../core/import/matches.js' */
+
 /**
  * Lets the learner choose a row's entry, or none.
- * @typedef {import('../../core/import/matches.js').Match} Match
- * @param {{ match: Match, onDone: (match: Match) => void, onBack: () => void }} props
+ * @param {{ match: Match, onChoose: (correction: Correction) => void, onBack: () => void }} props
  */
-export function MatchEditor({ match, onDone, onBack }) {
-  const dispatch = useAppDispatch();
+export function MatchEditor({ match, onChoose, onBack }) {
   const { word, reading, meaning } = match.row;
   const [text, setText] = useState(word);
   const results = useSearch(text)?.results;
-  /** @param {number | null} entryId */
-  async function choose(entryId) {
-    const corrected = await dispatch(correctMatch(match, entryId));
-    if (corrected) onDone(corrected);
-  }
   return (
     <Screen
       title="Which word is it?"
       onBack={onBack}
       footer={
         <ButtonRow>
-          <Button
-            kind="secondary"
-            label="Leave it out"
-            onPress={() => onDone({ ...match, isLeftOut: true })}
-          />
+          <Button kind="secondary" label="Leave it out" onPress={() => onChoose('leftOut')} />
           <Button
             kind="secondary"
             label="None of these"
             accessibilityHint="Makes a card of your own"
-            onPress={() => choose(null)}
+            onPress={() => onChoose(null)}
           />
         </ButtonRow>
       }
@@ -66,7 +55,7 @@ export function MatchEditor({ match, onDone, onBack }) {
           </>
         }
         renderItem={({ item }) => (
-          <RuledRow onPress={() => choose(item.id)}>
+          <RuledRow onPress={() => onChoose(item.id)}>
             <FaceLines
               card={{
                 ...wordItem(item.id),
