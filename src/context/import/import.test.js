@@ -388,7 +388,9 @@ test('corrections stay with their rows when a column is changed', async () => {
   const [{ id }] = await searchDictionary(content, '飴');
   const corrections = new WeakMap(_.zip(sheet.rows.slice(0, 3), [id, 'leftOut', null]));
   const columns = sheet.columns.map((one) => (one.index === 2 ? { ...one, role: 'note' } : one));
-  expect(await app.dispatch(previewList([{ ...sheet, columns }], undefined, corrections))).toMatchObject([
+  expect(
+    await app.dispatch(previewList([{ ...sheet, columns }], undefined, corrections)),
+  ).toMatchObject([
     { card: { key: String(id), sense: 'kẹo', note: 'week 1' }, isDoubtful: false },
     { isLeftOut: true },
     { card: { kind: 'own', headword: '猫', note: 'week 2' } },

@@ -87,15 +87,17 @@ export function rankEntries(row, { guesses, affix }, entriesOf) {
           entriesOf(twin).some(({ reading }) => reading === entry.reading),
         ),
     );
-  const group = guesses.find((tried) => tried.some((guess) => entriesFitting(guess).length)) ?? [];
-  const fitting = group.flatMap((guess) =>
-    entriesFitting(guess).map((entry) => ({ entry, guess })),
-  );
-  const wanted = new Set(stemsOf(row.meaning));
+  /** @type {{ entry: Entry, guess: Guess }[]} */
+  let fitting = [];
+  for (const group of guesses) {
+    fitting = group.flatMap((guess) => entriesFitting(guess).map((entry) => ({ entry, guess })));
+    if (fitting.length > 0) break;
+  }
   // Most words have one entry, which needs no evidence unless it is given by its sound alone.
-  if (fitting.length === 1 && !isKana(group[0].term))
+  if (fitting.length === 1 && !isKana(fitting[0].guess.term))
     return [{ entry: fitting[0].entry, proof: 0 }];
 
+  const wanted = new Set(stemsOf(row.meaning));
   const hints = readingHints(row);
   const candidates = fitting.map(({ entry, guess }) => {
     const isHinted = [...entry.readings, ...entry.spellings].some(
@@ -129,6 +131,7 @@ export function rankEntries(row, { guesses, affix }, entriesOf) {
  */
 export function kanaInDoubt(row, notation, entry) {
   const term = kanaOf(notation);
+  if (!term) return null;
   const wanted = new Set(stemsOf(row.meaning));
   return !entry || (wanted.size && shareOfMeaning(entry, wanted) < 1) ? term : null;
 }
@@ -154,7 +157,7 @@ function rareHomophone(row, entry, homophones) {
  */
 export function chooseEntry(row, notation, candidates, homophones) {
   const [best, ...others] = candidates;
-  const rare = rareHomophone(row, best?.entry, homophones);
+  const rare = homophones.length > 0 && rareHomophone(row, best?.entry, homophones);
   if (rare) return { entry: rare, isDoubtful: false };
   if (!best)
     return { entry: row.meaning ? undefined : homophones[0], isDoubtful: homophones.length > 0 };

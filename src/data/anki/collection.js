@@ -128,18 +128,27 @@ export async function readNotes(db, now) {
   return [...notes.values()].filter((note) => note.cards.length > 0);
 }
 
+/** @param {number[]} row @returns {AnkiReview} */
+const reviewOf = ([id, cardId, grade, interval, lastInterval, tookMs, type]) => ({
+  cardId,
+  grade,
+  at: instantOf(id),
+  state: STATE_OF_REVIEW[type] ?? 'review',
+  before: daysOf(lastInterval),
+  after: daysOf(interval),
+  tookMs: wholeIn(tookMs, 0, 1e9),
+});
+
 /** The oldest first. A date that was changed by hand is no review. @param {Database} db @returns {AsyncGenerator<AnkiReview[]>} */
 export async function* readReviews(db) {
-  const select = `SELECT id, cid, ease, ivl, lastIvl, time, type FROM revlog WHERE ${IS_GRADE}`;
-  for await (const rows of pagesOf(db, select)) {
-    yield rows.map((row) => ({
-      cardId: row.cid,
-      grade: wholeIn(row.ease, 1, 4),
-      at: instantOf(row.id),
-      state: STATE_OF_REVIEW[wholeIn(row.type, 0, 9)] ?? 'review',
-      before: daysOf(row.lastIvl),
-      after: daysOf(row.ivl),
-      tookMs: wholeIn(row.time, 0, 1e9),
-    }));
+  // A page comes as one text, since handing over millions of cells takes longer than storing them.
+  const select = `SELECT max(id) AS lastId,
+      group_concat(printf('[%d,%d,%d,%d,%d,%d,%d]', id, cid, ease, ivl, lastIvl, time, type)) AS page
+    FROM (SELECT * FROM revlog WHERE ${IS_GRADE} AND id > ? ORDER BY id LIMIT ${ROWS_A_READ})`;
+  for (let after = Number.MIN_SAFE_INTEGER; ;) {
+    const [{ lastId, page }] = await db.query(select, [after]);
+    if (!page) return;
+    yield JSON.parse(`[${page}]`).map(reviewOf);
+    after = lastId;
   }
 }

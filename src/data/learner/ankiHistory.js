@@ -86,8 +86,9 @@ async function insertReviews(arrivals, reviews) {
         if (at >= dayEnd) [day, dayEnd] = [dayOf(at), startOfDay(dayOf(at), 1)];
         return `(${ids.get(cardId)},${grade},${at},'${day}','${state}',${before},${after},'anki',${tookMs})`;
       });
+      // No row can conflict. OR IGNORE spares SQLite a copy of each page that a statement changes.
       statements.push([
-        `INSERT INTO review_log (card_id, grade, reviewed_at, day, prev_state, prev_interval, new_interval,
+        `INSERT OR IGNORE INTO review_log (card_id, grade, reviewed_at, day, prev_state, prev_interval, new_interval,
           scheduler, took_ms) VALUES ${rows}`,
       ]);
     }

@@ -24,12 +24,14 @@ export const ensureList = (name, now) => [
 
 /**
  * Each addition goes after the last, and within one the items keep the order of the deck.
+ * The position depends on no row, so SQLite works it out once and not for each item.
  * @param {string} isAmong A condition on `item`, whose parameters follow the name.
  */
 const insertInto = (isAmong) =>
   `INSERT OR IGNORE INTO list_item (list_id, item_id, position)
-    SELECT list.id, item.id, (SELECT count(*) FROM list_item WHERE list_id = list.id)
-    FROM list CROSS JOIN item WHERE list.name = ? AND ${isAmong}`;
+    SELECT list.id, item.id, (SELECT coalesce(max(position) + 1, 0) FROM list_item
+        WHERE list_id IN (SELECT id FROM list WHERE name = ?1))
+    FROM list CROSS JOIN item WHERE list.name = ?1 AND ${isAmong}`;
 
 /** @param {string} name @param {Item[]} items Of the deck. @param {number} now @returns {Statement[]} */
 export const putInList = (name, items, now) => [
