@@ -3,6 +3,7 @@ import { testAccess } from './support/access.js';
 import { feedTest } from './support/feedApp.js';
 import {
   expect,
+  FULL_APP,
   goOffline,
   reloadOffline,
   installVoices,
@@ -182,6 +183,30 @@ test('a tapped word becomes a card with its sentence, and loses its furigana onc
   await expect(text).toContainText('ま待');
   await learner.choose('None');
   await expect(text).not.toContainText('ま待');
+});
+
+test.describe('on the full dictionary', () => {
+  test.use({ appFolder: FULL_APP });
+
+  test('a card keeps the chosen meaning, its spelling and its sentence, also from the word’s screen', async ({
+    page,
+    site,
+    learner,
+  }) => {
+    await openNews(learner, site);
+    await paste(learner, '日記をつけました。');
+    await tapText(learner, /^日記/, 'つ');
+    await learner.press(/^Show \d+ more meanings/);
+    await learner.press(/^to keep a diary/);
+    await learner.press('Open the word');
+    await learner.press('Add to flashcards');
+    await learner.sees('In deck');
+    await page.goto(`${site.url}?review`);
+    await learner.press('Show');
+    await learner.sees('to keep a diary; to make an entry');
+    await learner.sees(/^In the dictionary: 付ける/);
+    await expect(paragraph(page, /^日記をつけました/)).toBeVisible();
+  });
 });
 
 test('Speak goes by the sentence, follows its place, and resumes after Stop', async ({

@@ -8,7 +8,7 @@
  *
  * @typedef {object} StackParams
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabParams> | undefined} Tabs
- * @property {{ id: number, sense?: number }} Word
+ * @property {{ id: number, sense?: number, met?: import('../core/reading/metWord.js').Met }} Word
  * @property {{ id: string }} Phrase
  * @property {{ id: string }} Grammar
  * @property {{ point?: string } | undefined} Conjugation
@@ -70,7 +70,11 @@ export const PATHS = {
         News: 'news',
       },
     },
-    Word: { path: 'word/:id', parse: { id: Number, sense: Number } },
+    Word: {
+      path: 'word/:id',
+      parse: { id: Number, sense: Number, met: leftOut },
+      stringify: { met: leftOut },
+    },
     Phrase: 'phrase/:id',
     Grammar: 'grammar/:id',
     Conjugation: 'conjugation',

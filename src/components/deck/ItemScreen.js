@@ -17,7 +17,7 @@ import { ItemActions } from './ItemActions.js';
  * @param {string} props.title
  * @param {{ kind: Kind, key: string }} props.item
  * @param {() => void} props.onBack
- * @param {(subject: SubjectOf<Kind>) => Partial<import('../../core/review/card.js').CardExtras>} [props.extrasOf]
+ * @param {(subject: SubjectOf<Kind>) => Partial<import('../../core/review/card.js').NewCard>} [props.extrasOf]
  * @param {(subject: SubjectOf<Kind>) => React.ReactNode} props.children
  */
 export function ItemScreen({ title, item, onBack, extrasOf, children }) {

@@ -1,9 +1,8 @@
-import difference from 'lodash/difference.js';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
-import { mainMeaning, studySenses, summarizeSense } from '../../core/dictionary/entry.js';
+import { studySenses } from '../../core/dictionary/entry.js';
 import { romanize } from '../../core/text/romanize.js';
 import { WordClasses } from '../conjugation/WordClasses.js';
 import { Badges } from '../dictionary/Badges.js';
@@ -12,29 +11,23 @@ import { AppText } from '../ui/AppText.js';
 import { IconButton } from '../ui/IconButton.js';
 import { WordLine } from './WordLine.js';
 
-/** The word's own screen has the rest. */
-const MOST_SENSES = 4;
-
 /**
  * As much of an entry as a reader needs to go on.
  * @param {object} props
  * @param {import('../../core/dictionary/entry.js').Word} props.word
+ * @param {import('../../core/reading/metWord.js').Meaning} props.meaning
+ * @param {import('../../core/reading/metWord.js').Met} props.met
  * @param {string | null} [props.form]
  * @param {() => void} props.onOpen
  * @param {() => void} props.onLeave Called before a link leads away.
  * @param {React.ReactNode} props.children Goes under the meaning.
  */
-export function SheetEntry({ word, form, onOpen, onLeave, children }) {
+export function SheetEntry({ word, meaning, met, form, onOpen, onLeave, children }) {
   const { showRomaji } = useSettings();
-  const meaning = mainMeaning(word);
-  const senses = studySenses(word);
-  const shown = meaning.split('; ');
-  const others = senses
-    .filter((sense) => summarizeSense(sense) !== meaning)
-    .map((sense) => ({ ...sense, glosses: difference(sense.glosses, shown) }))
-    .filter(({ glosses }) => glosses.length > 0)
-    .map(summarizeSense)
-    .slice(0, MOST_SENSES);
+  const classes =
+    meaning.sense === null
+      ? (word.course ?? studySenses(word)[0]).pos
+      : word.senses[meaning.sense].pos;
   return (
     <>
       <View style={styles.top}>
@@ -56,20 +49,22 @@ export function SheetEntry({ word, form, onOpen, onLeave, children }) {
         <IconButton label="Open the word" icon={BookOpen} onPress={onOpen} />
       </View>
       <AppText variant="lead" aria-live="polite">
-        {meaning}
+        {meaning.text}
       </AppText>
+      {meaning.note && (
+        <AppText variant="small" color="muted">
+          {meaning.note}
+        </AppText>
+      )}
       {children}
       <View style={styles.facts}>
         <Badges level={word.level} common={word.common} />
-        <WordClasses
-          codes={word.course?.pos ?? senses[0].pos}
-          tagNames={word.tagNames}
-          onLeave={onLeave}
-        />
+        <WordClasses codes={classes} tagNames={word.tagNames} onLeave={onLeave} />
       </View>
-      {others.length > 0 && (
+      {met.spelling !== null && (
         <AppText variant="small" color="muted">
-          Also: {others.join(' · ')}
+          {`A card keeps it as it is here: ${met.spelling}`}
+          {met.reading !== word.reading && met.reading !== met.spelling && ` (${met.reading})`}
         </AppText>
       )}
     </>

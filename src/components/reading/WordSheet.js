@@ -11,8 +11,9 @@ import { useCandidates } from '../../context/reading/readingQueries.js';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { inContext, sentenceAround } from '../../core/reading/lookups.js';
+import { meaningsOf, metAs, surroundingsOf } from '../../core/reading/metWord.js';
 import { wordFace } from '../../core/subject.js';
-import { parseMarkup, plainText } from '../../core/text/markup.js';
+import { plainText } from '../../core/text/markup.js';
 import { DeckToggle } from '../deck/DeckToggle.js';
 import { StarterNotice } from '../dictionary/StarterNotice.js';
 import { PatternLink } from '../grammar/PatternLink.js';
@@ -23,23 +24,14 @@ import { Message } from '../ui/Message.js';
 import { Notice } from '../ui/NoticeHost.js';
 import { isSecondTap } from '../ui/secondTap.js';
 import { OtherMatches } from './OtherMatches.js';
+import { OtherMeanings } from './OtherMeanings.js';
 import { SheetEntry } from './SheetEntry.js';
 
-/** @import { Segment, Word } from '../../core/dictionary/entry.js' */
+/** @import { Segment } from '../../core/dictionary/entry.js' */
 
 const SLIDE_MS = 150;
 
-/**
- * A word's card, with the sentence that it was met in unless its back shows that anyway.
- * @param {Word} word @param {string} sentence
- */
-function cardFor(word, sentence) {
-  const taughtWith = plainText(word.course?.example.segments ?? []);
-  const isShownAnyway = plainText(parseMarkup(sentence).flat()) === taughtWith;
-  return { ...wordFace(word), sentence: isShownAnyway ? null : sentence };
-}
-
-/** @param {{ newCard: ReturnType<typeof cardFor> }} props */
+/** @param {{ newCard: import('../../core/review/card.js').NewCard }} props */
 function SheetToggle({ newCard }) {
   const card = useCard({ kind: newCard.kind, key: newCard.key });
   return <DeckToggle newCard={newCard} card={card} />;
@@ -60,10 +52,22 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
   const window = useWindowDimensions();
   const openItem = useOpenItem();
   const { lookup = lookups[place], words } = useCandidates(lookups[place]) ?? {};
-  const [chosen, setChosen] = useState({ start: -1, id: 0 });
-  const word =
-    words?.find(({ id }) => chosen.start === lookup.start && chosen.id === id) ?? words?.[0];
-  const { before, written, after } = inContext(plainText(segments), lookup);
+  const [choices, setChoices] = useState(
+    /** @type {Record<number, { id: number, meaning?: string }>} */ ({}),
+  );
+  const chosen = choices[lookup.start];
+  /** @param {number} id @param {string} [meaning] */
+  const choose = (id, meaning) => setChoices({ ...choices, [lookup.start]: { id, meaning } });
+  const text = plainText(segments);
+  const { before, written, after } = inContext(text, lookup);
+  const word = words?.find(({ id }) => id === chosen?.id) ?? words?.[0];
+  const candidate = lookup.candidates.find(({ id }) => id === word?.id);
+  const meanings = word ? meaningsOf(word, surroundingsOf(text, lookups, lookup)) : [];
+  const meaning = meanings.find((one) => one.text === chosen?.meaning) ?? meanings[0];
+  const met =
+    word &&
+    candidate &&
+    metAs(word, candidate, { written, sentence: sentenceAround(segments, lookup) });
   const look = {
     // One height for every word keeps the arrows under the thumb.
     height: /** @type {`${number}%`} */ (isShort || largeText ? '90%' : '62%'),
@@ -108,31 +112,40 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
         </View>
         <View style={styles.fill}>
           <ScrollView
-            key={`${lookup.start} ${word?.id}`}
+            key={`${lookup.start} ${word?.id} ${meaning?.text}`}
             tabIndex={0}
             contentContainerStyle={styles.body}
           >
-            {words && word && (
+            {words && word && met && (
               <>
                 <SheetEntry
                   word={word}
-                  form={lookup.candidates.find(({ id }) => id === word.id)?.form}
+                  meaning={meaning}
+                  met={met}
+                  form={candidate?.form}
                   onOpen={() => {
                     onClose();
-                    openItem(wordFace(word));
+                    openItem(
+                      wordFace(word),
+                      meaning.sense === null ? { met } : { met, sense: meaning.sense },
+                    );
                   }}
                   onLeave={onClose}
                 >
                   <PatternLink
-                    text={plainText(segments)}
+                    text={text}
                     lookups={lookups}
                     place={lookups.findIndex(({ start }) => start === lookup.start)}
                     onLeave={onClose}
                   />
                 </SheetEntry>
+                <OtherMeanings
+                  meanings={meanings.filter((other) => other !== meaning)}
+                  onChoose={(other) => choose(word.id, other.text)}
+                />
                 <OtherMatches
                   words={words.filter((other) => other !== word)}
-                  onChoose={({ id }) => setChosen({ start: lookup.start, id })}
+                  onChoose={({ id }) => choose(id)}
                 />
               </>
             )}
@@ -148,9 +161,16 @@ export function WordSheet({ segments, lookups, place, onMove, onClose }) {
           </ScrollView>
           <Notice />
         </View>
-        {word && (
+        {word && met && (
           <View style={[styles.footer, { borderColor: colors.hairline }]}>
-            <SheetToggle key={word.id} newCard={cardFor(word, sentenceAround(segments, lookup))} />
+            <SheetToggle
+              key={word.id}
+              newCard={{
+                ...wordFace(word),
+                ...met,
+                sense: meaning.sense === null ? null : meaning.text,
+              }}
+            />
           </View>
         )}
       </View>

@@ -19,8 +19,8 @@ import { isReadAs, readingOf } from './readings.js';
  * @typedef {object} TextWord
  * @property {number} start In UTF-16 units of the text as given.
  * @property {number} end
- * @property {(Pick<IndexedEntry, 'id' | 'level'> & { firstClass: string, form: string | null })[]} candidates
- *   The likeliest first. A name has none.
+ * @property {(Pick<IndexedEntry, 'id' | 'level'> & { firstClass: string, form: string | null, term: string, reading: string })[]} candidates
+ *   The likeliest first, each with its dictionary form as it is spelt, folded, and read. A name has none.
  * @property {string | null} reading Of the whole word as it stands, in hiragana, where it is sure.
  * @property {string | null} [guess] The likeliest, where it is not.
  */
@@ -73,14 +73,16 @@ function sureReading(passage, start, best, isInDoubt) {
 /** Each entry once. @param {Piece[]} pieces @returns {TextWord['candidates']} */
 const toCandidates = (pieces) =>
   uniqBy(
-    pieces.flatMap(({ word, inflection }) => (word ? { entry: word.entry, inflection } : [])),
-    ({ entry }) => entry.id,
+    pieces.flatMap(({ word, inflection }) => (word ? { word, inflection } : [])),
+    ({ word }) => word.entry.id,
   )
     .slice(0, MOST_CANDIDATES)
-    .map(({ entry: { id, level, senses }, inflection }) => ({
-      id,
-      level,
-      firstClass: senses[0].pos[0],
+    .map(({ word: { entry, term, reading }, inflection }) => ({
+      id: entry.id,
+      level: entry.level,
+      firstClass: entry.senses[0].pos[0],
+      term,
+      reading,
       form: inflection && nameOf(inflection.chain),
     }));
 

@@ -121,4 +121,5 @@ test('a failure of the voice ends the reading, and a word’s other matches can 
   await press(other);
   expect(isOffered(other)).toBe(false);
   expect(screen.getByText(other)).toBeOnTheScreen();
+  await sees('A card keeps it as it is here: はし');
 });

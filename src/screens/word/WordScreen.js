@@ -4,7 +4,7 @@ import { WordPage } from './WordPage.js';
 
 /** @param {import('../../navigations/routes.js').StackProps<'Word'>} props */
 export function WordScreen({ navigation, route: { params } }) {
-  /** The sense that the search matched, if a later one. @param {import('../../core/dictionary/entry.js').Word} word */
+  /** The sense that the search matched or a reader chose, if not the main one. @param {import('../../core/dictionary/entry.js').Word} word */
   function chosenSense({ senses }) {
     const sense = senses[params.sense ?? -1];
     return sense ? summarizeSense(sense) : null;
@@ -14,7 +14,7 @@ export function WordScreen({ navigation, route: { params } }) {
       title="Word"
       item={{ kind: 'word', key: String(params.id) }}
       onBack={navigation.goBack}
-      extrasOf={({ word }) => ({ sense: chosenSense(word) })}
+      extrasOf={({ word }) => ({ ...params.met, sense: chosenSense(word) })}
     >
       {({ word }) => <WordPage word={word} sense={chosenSense(word)} />}
     </ItemScreen>
