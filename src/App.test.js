@@ -22,7 +22,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await sees('The voice failed or was interrupted. Try it again.');
     await press('Add to flashcards');
     await sees('In deck');
-    expect(device.spoken).toEqual([{ text: '食べる', language: 'ja-JP', speed: 1 }]);
+    expect(device.spoken).toEqual([{ text: '食べる', language: 'ja-JP', speed: 1, pitch: 1 }]);
 
     await press('Back');
     await press('Review', 'tab');

@@ -1,6 +1,7 @@
 /** @import { LoadedContent } from './loadContent.js' */
 import { DatabaseSync } from '../sqlite/nodeDatabase.js';
 import { writeDictionary } from './dictionary/writeDictionary.js';
+import { writeExams } from './exams/writeExams.js';
 import { fingerprint } from './fingerprint.js';
 import { writeGrammar } from './grammar/writeGrammar.js';
 import { writeLookup } from './lookup/writeLookup.js';
@@ -38,6 +39,7 @@ const WRITERS = [
   writeReadings,
   writeLessons,
   writeTests,
+  writeExams,
   writeKanaAids,
   writeKanji,
   writeStrokes,

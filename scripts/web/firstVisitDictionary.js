@@ -27,8 +27,9 @@ export async function writeFirstVisitDictionary({ starterFolder, contentFolder, 
           `DELETE FROM main.${table}; INSERT INTO main.${table} SELECT * FROM whole.${table}`,
         );
       }
-      // One set of options a word keeps the first visit small.
+      // One set of options a word, and no exams, keep the first visit small.
       db.exec(`DETACH whole;
+        DELETE FROM exam_paper; DELETE FROM exam_word;
         UPDATE test_word SET foils = substr(foils, 1, instr(foils || '${SET_BREAK}', '${SET_BREAK}') - 1);
         DROP TABLE info; VACUUM`);
 

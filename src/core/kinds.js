@@ -63,6 +63,15 @@ export const KINDS = /** @type {const} */ ({
     hasCards: false,
     screenOf: null,
   },
+  // An exam's passage or question, by which practice counts how often it was asked.
+  question: {
+    one: 'question',
+    several: 'questions',
+    heading: 'Questions',
+    lessonType: null,
+    hasCards: false,
+    screenOf: null,
+  },
   own: {
     one: 'card',
     several: 'cards',

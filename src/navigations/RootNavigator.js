@@ -13,6 +13,11 @@ import { ConjugationScreen } from '../screens/conjugation/ConjugationScreen.js';
 import { CardScreen } from '../screens/deck/CardScreen.js';
 import { DeckScreen } from '../screens/deck/DeckScreen.js';
 import { ProgressScreen } from '../screens/deck/ProgressScreen.js';
+import { ExamPracticeScreen } from '../screens/exams/ExamPracticeScreen.js';
+import { ExamResultScreen } from '../screens/exams/ExamResultScreen.js';
+import { ExamReviewScreen } from '../screens/exams/ExamReviewScreen.js';
+import { ExamScreen } from '../screens/exams/ExamScreen.js';
+import { ExamsScreen } from '../screens/exams/ExamsScreen.js';
 import { GrammarScreen } from '../screens/grammar/GrammarScreen.js';
 import { ImportScreen } from '../screens/import/ImportScreen.js';
 import { KanaScreen } from '../screens/kana/KanaScreen.js';
@@ -96,6 +101,11 @@ export function RootNavigator() {
         <Stack.Screen name="Test" component={MockTestScreen} />
         <Stack.Screen name="Result" component={TestResultScreen} />
         <Stack.Screen name="Retry" component={RetryScreen} />
+        <Stack.Screen name="Exams" component={ExamsScreen} />
+        <Stack.Screen name="Exam" component={ExamScreen} />
+        <Stack.Screen name="ExamReview" component={ExamReviewScreen} />
+        <Stack.Screen name="ExamResult" component={ExamResultScreen} />
+        <Stack.Screen name="ExamPractice" component={ExamPracticeScreen} />
         <Stack.Screen name="Deck" component={DeckScreen} />
         <Stack.Screen name="Card" component={CardScreen} />
         <Stack.Screen name="Lists" component={ListsScreen} />

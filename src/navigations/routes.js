@@ -28,6 +28,11 @@
  * @property {{ id: number }} Test
  * @property {{ id: number }} Result
  * @property {{ id: number }} Retry
+ * @property {{ level?: string } | undefined} Exams
+ * @property {{ level: string, paper: number }} Exam
+ * @property {{ id: number }} ExamResult
+ * @property {{ id: number }} ExamReview
+ * @property {{ level: string, type: string }} ExamPractice
  * @property {undefined} Deck
  * @property {{ kind: import('../core/item.js').Item['kind'], item: string }} Card
  * @property {undefined} Lists
@@ -94,6 +99,11 @@ export const PATHS = {
     Test: { path: 'test/:id', parse: { id: Number } },
     Result: { path: 'result/:id', parse: { id: Number } },
     Retry: { path: 'retry/:id', parse: { id: Number } },
+    Exams: 'exams',
+    Exam: { path: 'exam/:level/:paper', parse: { paper: Number } },
+    ExamResult: { path: 'exam-result/:id', parse: { id: Number } },
+    ExamReview: { path: 'exam-review/:id', parse: { id: Number } },
+    ExamPractice: 'exam-practice/:level/:type',
     Deck: 'deck',
     Card: 'card/:kind',
     Lists: 'lists',

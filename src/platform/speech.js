@@ -47,13 +47,14 @@ export async function hasJapaneseVoice() {
  * Stops what is playing and speaks. Resolves when the speech ends: with true if it was all said.
  * @param {string} text
  * @param {number} rate A multiple of normal speed.
+ * @param {number} pitch A multiple of the voice's own, between 0.5 and 2.
  * @returns {Promise<boolean>}
  */
-export function speak(text, rate) {
+export function speak(text, rate, pitch = 1) {
   stopSpeaking();
   return new Promise((end) => {
     current = { end };
-    start(current, text, rate).catch((error) => {
+    start(current, text, rate, pitch).catch((error) => {
       logError('speaking', error);
       end(false);
     });
@@ -77,12 +78,14 @@ async function chooseVoice() {
  * @param {Utterance} utterance
  * @param {string} text
  * @param {number} rate
+ * @param {number} pitch
  */
-async function start(utterance, text, rate) {
+async function start(utterance, text, rate, pitch) {
   await Tts.getInitStatus();
   await Promise.all([
     chooseVoice(),
     Tts.setDefaultRate(Platform.OS === 'ios' ? rate * IOS_NORMAL_RATE : rate, true),
+    Tts.setDefaultPitch(pitch),
     Tts.setIgnoreSilentSwitch('ignore'),
   ]);
   if (utterance !== current) return;

@@ -26,7 +26,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 
   test.each([0.5, 1, 1.5])('rate %d is that multiple of normal speed', async (rate) => {
     await say('ねこ', rate);
-    expect(device.spoken).toEqual([{ text: 'ねこ', language: 'ja-JP', speed: rate }]);
+    expect(device.spoken).toEqual([{ text: 'ねこ', language: 'ja-JP', speed: rate, pitch: 1 }]);
   });
 
   test.each([
@@ -120,5 +120,5 @@ test('on iOS the natural voice speaks, though robotic ones are listed first', as
   const setVoice = jest.spyOn(Tts, 'setDefaultVoice');
   await say('ねこ');
   expect(setVoice.mock.calls).toEqual([[kyoko]]);
-  expect(device.spoken).toEqual([{ text: 'ねこ', language: 'ja-JP', speed: 1 }]);
+  expect(device.spoken).toEqual([{ text: 'ねこ', language: 'ja-JP', speed: 1, pitch: 1 }]);
 });

@@ -47,15 +47,17 @@ export function stopSpeaking() {
 /**
  * Resolves when the speech ends: with true if it was all said.
  * @param {string} text @param {number} rate A multiple of normal speed.
+ * @param {number} pitch A multiple of the voice's own.
  * @returns {Promise<boolean>}
  */
-export async function speak(text, rate) {
+export async function speak(text, rate, pitch = 1) {
   const voice = findVoice();
   if (!synthesis || !voice) return false;
   stopSpeaking();
   const utterance = Object.assign(new SpeechSynthesisUtterance(text), {
     voice,
     rate,
+    pitch,
     lang: 'ja-JP',
   });
   return new Promise((resolve) => {

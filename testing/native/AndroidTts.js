@@ -6,6 +6,7 @@ export class AndroidTts {
   #started = false;
   #language = 'en-US';
   #speed = 1;
+  #pitch = 1;
   #utteranceCount = 0;
 
   constructor(speaker) {
@@ -49,9 +50,16 @@ export class AndroidTts {
     return 'success';
   }
 
+  async setDefaultPitch(pitch) {
+    this.#requireEngine();
+    if (!(pitch > 0)) throw rejection('error', 'Generic error');
+    this.#pitch = pitch;
+    return 'success';
+  }
+
   async speak(text) {
     this.#requireEngine();
-    const utterance = { text, language: this.#language, speed: this.#speed };
+    const utterance = { text, language: this.#language, speed: this.#speed, pitch: this.#pitch };
     return this.#speaker.play(String(++this.#utteranceCount), utterance);
   }
 

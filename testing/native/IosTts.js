@@ -10,6 +10,7 @@ export class IosTts {
   #speaker;
   #language = 'en-US';
   #rate = NORMAL_RATE;
+  #pitch = 1;
   #utteranceCount = 0;
 
   constructor(speaker) {
@@ -41,12 +42,23 @@ export class IosTts {
     return 'success';
   }
 
+  async setDefaultPitch(pitch) {
+    if (!(pitch > 0.5 && pitch < 2)) throw rejection('bad_rate', 'Wrong pitch value');
+    this.#pitch = pitch;
+    return 'success';
+  }
+
   async setIgnoreSilentSwitch() {
     return 'success';
   }
 
   async speak(text) {
-    const utterance = { text, language: this.#language, speed: this.#rate / NORMAL_RATE };
+    const utterance = {
+      text,
+      language: this.#language,
+      speed: this.#rate / NORMAL_RATE,
+      pitch: this.#pitch,
+    };
     return this.#speaker.play(++this.#utteranceCount, utterance);
   }
 

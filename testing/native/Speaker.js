@@ -10,8 +10,8 @@ export class Speaker {
     this.voices = voices;
   }
 
-  play(utteranceId, { text, language, speed }) {
-    this.spoken.push({ text, language, speed });
+  play(utteranceId, { text, language, speed, pitch }) {
+    this.spoken.push({ text, language, speed, pitch });
     this.playing.push({ utteranceId, text });
     this.#emit('tts-start', utteranceId);
     return utteranceId;

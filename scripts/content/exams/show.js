@@ -4,7 +4,7 @@
 import { text as readAll } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 import _ from 'lodash';
-import { parseExamText } from '../../../src/core/exams/examText.js';
+import { underlinedText } from '../../../src/core/exams/examText.js';
 import { plainPassage, questionsIn } from '../../../src/core/exams/paper.js';
 import { QUESTION_TYPES } from '../../../src/core/exams/questionTypes.js';
 import { paperComposer } from './composePaper.js';
@@ -18,13 +18,6 @@ const { values: flags, positionals } = parseArgs({
   allowPositionals: true,
 });
 
-/** Braces stand for the underline. @param {string} markup */
-const underlined = (markup) =>
-  parseExamText(markup)
-    .map(({ text, marked }) => (marked ? `{${text}}` : text))
-    .join('')
-    .replaceAll('}{', '');
-
 /** @param {QuestionSet[]} sets */
 function printQuestions(sets) {
   questionsIn(sets).forEach(({ set, question }, index) => {
@@ -33,8 +26,8 @@ function printQuestions(sets) {
     if (flags['no-texts'] && !needsText) return;
     const passage = !flags['no-texts'] && question === set.questions[0] && plainPassage(set);
     if (passage) console.log(`\n${passage}`);
-    const asked = picture ? `a picture: ${prompt.english}` : underlined(prompt.markup);
-    const choices = options.map((option, place) => `${place + 1} ${underlined(option)}`);
+    const asked = picture ? `a picture: ${prompt.english}` : underlinedText(prompt.markup);
+    const choices = options.map((option, place) => `${place + 1} ${underlinedText(option)}`);
     console.log(`Q${index + 1} (${set.type}) ${asked}\n   ${choices.join('  ')}`);
   });
 }

@@ -1,15 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useKeys } from '../../context/host/useKeys.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { recordAnswer } from '../../context/tests/roundActions.js';
-import { SPACE } from '../../context/theme/theme.js';
 import { answerRound, roundResult, startRound, withoutListening } from '../../core/tests/round.js';
-import { AppText } from '../ui/AppText.js';
-import { Button } from '../ui/Button.js';
 import { QuestionScreen } from './QuestionScreen.js';
 import { QuestionView } from './QuestionView.js';
 import { TypedQuestionView } from './TypedQuestionView.js';
+import { VerdictBar } from './VerdictBar.js';
 import { VoiceFailure } from './VoiceFailure.js';
 
 /** @import { Chosen, Question } from '../../core/tests/question.js' */
@@ -46,7 +42,6 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
     setChosen(undefined);
     setTurn(turn + 1);
   }
-  useKeys(chosen === undefined ? {} : { ' ': goOn });
 
   function leaveListeningOut() {
     const rest = withoutListening(round);
@@ -55,31 +50,14 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
     setSilent(false);
   }
 
-  // The verdict stands beside the button, so that a small phone has room for all the options.
+  const verdict = { isRight, text: isRight ? 'Correct' : 'Not yet. It will come again.' };
   const footer = (
-    <View style={styles.footer}>
-      <AppText
-        role="status"
-        variant="small"
-        bold
-        maxScale={1.4}
-        color={chosen === undefined ? 'muted' : isRight ? 'green' : 'vermilion'}
-        style={styles.verdict}
-      >
-        {chosen === undefined && (isRepeat ? 'One more try' : ' ')}
-        {chosen !== undefined && (isRight ? 'Correct' : 'Not yet. It will come again.')}
-      </AppText>
-      {chosen === undefined ? (
-        <Button
-          kind="plain"
-          label="I don’t know"
-          onPress={() => choose(null)}
-          style={styles.button}
-        />
-      ) : (
-        <Button label="Continue" onPress={goOn} style={styles.button} />
-      )}
-    </View>
+    <VerdictBar
+      verdict={chosen === undefined ? undefined : verdict}
+      hint={isRepeat ? 'One more try' : undefined}
+      onGiveUp={() => choose(null)}
+      onGoOn={goOn}
+    />
   );
   return (
     <QuestionScreen
@@ -111,9 +89,3 @@ export function PracticeRound({ title, questions, onBack, onDone }) {
     </QuestionScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  verdict: { flexGrow: 1, flexBasis: '35%' },
-  button: { flexGrow: 1, minWidth: '50%' },
-});

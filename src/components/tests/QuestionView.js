@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useKeys } from '../../context/host/useKeys.js';
 import { RADIUS, SPACE } from '../../context/theme/theme.js';
@@ -8,13 +6,9 @@ import { AppText } from '../ui/AppText.js';
 import { Panel } from '../ui/Panel.js';
 import { Page } from '../ui/Screen.js';
 import { Tappable } from '../ui/Tappable.js';
+import { AnswerMark, markOf } from './AnswerMark.js';
 import { OptionText } from './OptionText.js';
 import { PromptView } from './PromptView.js';
-
-const MARKS = /** @type {const} */ ({
-  right: { Icon: Check, color: 'green', label: 'The right answer' },
-  wrong: { Icon: X, color: 'vermilion', label: 'Your answer' },
-});
 
 /**
  * A prompt above its options, which the keys 1 to 4 also choose.
@@ -33,9 +27,6 @@ export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
   const choose = (place) => isOpen && onChoose(place);
   useKeys(Object.fromEntries(options.map((_, place) => [place + 1, () => choose(place)])));
 
-  /** @param {number} place */
-  const markOf = (place) =>
-    (!isOpen && place === answer && MARKS.right) || (place === chosen && MARKS.wrong) || null;
   const stack = isLow ? styles.lowStack : styles.stack;
   return (
     <Page contentContainerStyle={[styles.page, isLow && styles.lowPage]}>
@@ -57,7 +48,7 @@ export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
         </Panel>
         <View role="group" aria-label="Options" style={[stack, isShort && styles.half]}>
           {options.map((option, place) => {
-            const mark = markOf(place);
+            const mark = isOpen ? null : markOf(place, { answer, chosen });
             const borderColor = colors[mark?.color ?? (isOpen ? 'outline' : 'hairline')];
             return (
               <Tappable
@@ -68,13 +59,7 @@ export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
                 <View style={styles.words}>
                   <OptionText question={question} place={place} />
                 </View>
-                <View style={styles.mark}>
-                  {mark && (
-                    <View accessible role="img" aria-label={mark.label}>
-                      <mark.Icon size={SPACE.xl} color={borderColor} strokeWidth={3} aria-hidden />
-                    </View>
-                  )}
-                </View>
+                <AnswerMark mark={mark} />
               </Tappable>
             );
           })}
@@ -105,5 +90,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   words: { flex: 1 },
-  mark: { width: SPACE.xl },
 });

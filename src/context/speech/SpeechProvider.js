@@ -17,7 +17,7 @@ import { useAppSelector } from '../store/storeHooks.js';
 /**
  * @typedef {object} Voice
  * @property {boolean} hasVoice
- * @property {(speakerId: string, text: string, pace: number, onSilence?: () => void) => Promise<boolean>} sayFor
+ * @property {(speakerId: string, text: string, manner: { pace: number, pitch: number }, onSilence?: () => void) => Promise<boolean>} sayFor
  * @property {(speakerId: string) => void} stopFor
  */
 
@@ -33,8 +33,11 @@ export function useSpeech(pace = 1) {
   const { hasVoice, sayFor, stopFor } = useContext(SpeechContext);
   const id = useId();
   const say = useCallback(
-    (/** @type {string} */ text, /** @type {(() => void) | undefined} */ onSilence = undefined) =>
-      sayFor(id, text, pace, onSilence),
+    (
+      /** @type {string} */ text,
+      /** @type {(() => void) | undefined} */ onSilence = undefined,
+      pitch = 1,
+    ) => sayFor(id, text, { pace, pitch }, onSilence),
     [id, pace, sayFor],
   );
   const stop = useCallback(() => stopFor(id), [id, stopFor]);
@@ -69,11 +72,11 @@ export function SpeechProvider({ children }) {
 
   const voice = useMemo(() => {
     /** @type {Voice['sayFor']} */
-    async function sayFor(speakerId, text, pace, onSilence) {
+    async function sayFor(speakerId, text, { pace, pitch }, onSilence) {
       const speech = (playing.current = { speakerId });
       const isWanted = () => playing.current === speech;
       const canSpeak = hasVoice || (await lookForVoice());
-      const finished = canSpeak && isWanted() && (await speak(text, rate * pace));
+      const finished = canSpeak && isWanted() && (await speak(text, rate * pace, pitch));
       if (finished || !isWanted()) return finished && isWanted();
       if (onSilence) onSilence();
       else if (canSpeak) notify('The voice failed or was interrupted. Try it again.');

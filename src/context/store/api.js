@@ -8,6 +8,7 @@ export const TOPICS = /** @type {const} */ ([
   'answers',
   'writing',
   'tests',
+  'exams',
   'articles',
   'lookups',
 ]);

@@ -2,6 +2,7 @@
 import memoize from 'lodash/memoize.js';
 import * as v from 'valibot';
 import { isDay } from '../days.js';
+import { PAPERS } from '../exams/blueprints.js';
 import { KIND_NAMES } from '../kinds.js';
 import { TRACKS } from '../lessons/tracks.js';
 import { LEVELS } from '../levels.js';
@@ -85,6 +86,10 @@ const RULES = {
   'review_log.grade': wholeBetween(AGAIN, EASY),
   'test_attempt.left_out': jsonOf(v.array(v.string())),
   'test_answer.question': jsonOf(question),
+  'exam.paper': v.picklist(PAPERS),
+  'exam_answer.correct': flag,
+  flagged: flag,
+  is_left_out: flag,
   'article.source': v.picklist(['feed', 'own']),
   'article.level': v.picklist(LEVELS),
   // A feed may give any date at all.

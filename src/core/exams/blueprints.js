@@ -1,3 +1,4 @@
+import { trackName } from '../lessons/tracks.js';
 import { isHeard } from './questionTypes.js';
 
 /**
@@ -18,7 +19,7 @@ import { isHeard } from './questionTypes.js';
  * @property {Partial<Record<TypeName, number>>} lengths Of one passage or script, in characters.
  * @property {number} pace Of the voice, as a multiple of the learner's own speed.
  * @property {number} plays How often a recording may be heard.
- * @property {boolean} [hasOneClock] Time that a section does not use passes to the next.
+ * @property {boolean} [hasOneClock] The sections share their minutes.
  */
 
 export const PAPERS = [1, 2, 3];
@@ -145,3 +146,6 @@ export const isListening = (section) => typesIn(section).every(isHeard);
 /** @param {Track} track */
 export const minutesOf = (track) =>
   BLUEPRINTS[track].sections.reduce((sum, { minutes }) => sum + minutes, 0);
+
+/** @param {{ track: Track, paper: number }} key */
+export const paperTitle = ({ track, paper }) => `${trackName(track)} paper ${paper}`;

@@ -57,3 +57,7 @@ export const asPrinted = (segments) =>
 
 /** @param {string} markup */
 export const withoutMarkup = (markup) => plainText(parseExamText(markup));
+
+/** For a terminal, where 【】 stand for the underline. @param {string} markup */
+export const underlinedText = (markup) =>
+  withoutMarkup(markup.replaceAll('{', '【').replaceAll('}', '】'));

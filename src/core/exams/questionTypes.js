@@ -1,5 +1,7 @@
+export const SKILLS = /** @type {const} */ (['vocabulary', 'grammar', 'reading', 'listening']);
+
 /**
- * @typedef {'vocabulary' | 'grammar' | 'reading' | 'listening'} Skill
+ * @typedef {(typeof SKILLS)[number]} Skill
  *
  * @typedef {object} QuestionType
  * @property {string} name

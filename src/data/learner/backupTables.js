@@ -156,7 +156,7 @@ export async function countHoldings(db) {
     `SELECT (SELECT count(*) FROM card) AS cards,
       (SELECT coalesce(sum(reviews), 0) FROM day_tally) AS reviews,
       (SELECT count(completed_at) FROM lesson_progress) AS lessons,
-      (SELECT count(finished_at) FROM test_attempt) AS tests`,
+      (SELECT count(finished_at) FROM test_attempt) + (SELECT count(finished_at) FROM exam) AS tests`,
   );
   return holdings;
 }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { ScoreBar } from '../../components/tests/ScoreBar.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Figures } from '../../components/ui/Figures.js';
 import { List } from '../../components/ui/List.js';
 import { Message } from '../../components/ui/Message.js';
 import { Panel } from '../../components/ui/Panel.js';
-import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
 import { addToDeck } from '../../context/deck/deckActions.js';
@@ -57,23 +57,13 @@ function Scores({ attempt, parts, mistakes }) {
         />
         <AppText variant="caption" color="muted" centered>
           {track === 'JFT'
-            ? 'This test is unofficial, and predicts no JFT Basic result.'
+            ? 'This is quick practice, and predicts no JFT Basic result. The real exam’s mark is far higher: 200 of 250.'
             : 'This is vocabulary practice, and predicts no JLPT result.'}
         </AppText>
       </Panel>
       <Section title={track === 'JFT' ? 'By section' : 'By type'}>
         {parts.map((part) => (
-          <View key={part.name} style={styles.part}>
-            <View style={styles.partName}>
-              <AppText variant="small" style={styles.fill}>
-                {part.name}
-              </AppText>
-              <AppText variant="small" bold>
-                {part.score} of {part.count}
-              </AppText>
-            </View>
-            <ProgressBar label={part.name} percent={percentScored(part)} />
-          </View>
+          <ScoreBar key={part.name} {...part} />
         ))}
       </Section>
       {mistakes.length > 0 && <Section title="Wrong answers">{null}</Section>}
@@ -134,7 +124,4 @@ export function TestResultScreen({ navigation, route: { params } }) {
 const styles = StyleSheet.create({
   page: { padding: SPACE.lg, paddingTop: SPACE.xs },
   scores: { gap: SPACE.xl },
-  part: { gap: SPACE.xs },
-  partName: { flexDirection: 'row', gap: SPACE.sm },
-  fill: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useRef, useState } from 'react';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
@@ -41,6 +42,12 @@ export function TestSetupScreen({ navigation, route }) {
       footer={<Button label="Start the test" onPress={begin} />}
     >
       <Page>
+        <Button
+          kind="secondary"
+          icon={GraduationCap}
+          label="Full exams, and practice by type"
+          onPress={() => navigation.navigate('Exams', { level: track })}
+        />
         <SettingRow label="Level" stacked>
           <Choice
             label="Level"

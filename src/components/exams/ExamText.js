@@ -1,0 +1,22 @@
+import { memo } from 'react';
+import { asPrinted, parseExamText } from '../../core/exams/examText.js';
+import { Sentence } from '../japanese/Sentence.js';
+import { TappableText } from '../reading/TappableText.js';
+
+/**
+ * Japanese as the paper prints it, or once it is answered with a tap on each word.
+ * @param {{ markup: string, variant?: 'inline' | 'sentence', isTappable?: boolean }} props
+ */
+const ExamLines = ({ markup, variant = 'inline', isTappable }) =>
+  markup.split('\n').map((line, index) => {
+    const segments = parseExamText(line);
+    const shown = asPrinted(segments);
+    return isTappable ? (
+      <TappableText key={index} segments={segments} shown={shown} variant={variant} />
+    ) : (
+      <Sentence key={index} segments={shown} variant={variant} />
+    );
+  });
+
+/** Each answer draws its screen again, and a passage has many pieces. */
+export const ExamText = memo(ExamLines);
