@@ -17,6 +17,9 @@ import { checkDepartures } from './checks/course/checkDepartures.js';
 import { courseGrader } from './checks/course/gradeWords.js';
 import { measureFurigana } from './checks/measureFurigana.js';
 import { report } from './checks/report.js';
+import { checkExams } from './exams/checkExams.js';
+import { builtSplitter } from './exams/namedPapers.js';
+import { ALL_PAPERS } from './exams/readExams.js';
 import { loadTokenizer } from './furigana/tokenizer.js';
 import { CONTENT_DIR, readCourse } from './course/readCourse.js';
 import { checkKanji } from './kanji/checks/checkKanji.js';
@@ -94,6 +97,11 @@ const order = await checkOrder({ contentDir: CONTENT_DIR, course, grammar, db, t
 report(order.figures, order.faults);
 
 report(...checkReadings(CONTENT_DIR, jmdict.entries, grade));
+
+const content = { contentDir: CONTENT_DIR, course, grammar, tokenize };
+for (const { figures, faults } of checkExams(ALL_PAPERS, content, jmdict.entries, builtSplitter())) {
+  report(figures, faults);
+}
 
 /** @type {{ jp: string, reading: string }[]} */
 const reference = parse(gunzipSync(readFileSync(join(checksDir, 'example-readings.tsv.gz'))), {

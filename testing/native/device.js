@@ -90,7 +90,7 @@ export const device = {
     speaker.engine = engine;
   },
 
-  /** Everything said so far, as `{ text, language, speed }`, where speed 1 is normal. */
+  /** Everything said so far, as `{ text, language, speed, pitch }`, where 1 is normal. */
   get spoken() {
     return speaker.spoken;
   },

@@ -1,3 +1,4 @@
+import { BLUEPRINTS } from '../../core/exams/blueprints.js';
 import { setItem } from '../../core/exams/practice.js';
 import { testedItem } from '../../core/exams/result.js';
 import { openSections, questionsOf, questionsSat } from '../../core/exams/sitting.js';
@@ -59,23 +60,28 @@ function tallyTested(placed, isRight) {
 /**
  * Ends a section, and with the last one the exam. Only then do its answers count towards Daily revision.
  * @param {SectionKey} key @param {QuestionSet[]} sets
- * @param {{ usedMs: number, isLeftOut?: boolean }} ending
+ * @param {{ usedMs: number, isTimeUp?: boolean, isLeftOut?: boolean }} ending
  */
-export const endSection = (key, sets, { usedMs, isLeftOut }) =>
+export const endSection = (key, sets, { usedMs, isTimeUp, isLeftOut }) =>
   saveChange(['exams', 'answers'], async (_dispatch, _getState, { databases: { learner } }) => {
     const exam = await getExam(learner, key.examId);
-    const [section, next] = exam ? openSections(exam) : [];
-    if (!exam || section?.id !== key.section) return;
+    const [section, ...later] = exam ? openSections(exam) : [];
+    if (!exam || section?.id !== key.section) return { isOver: false };
     const now = Date.now();
     const statements = closeSection(key, isLeftOut ? [] : questionsOf(sets, section), usedMs, now);
-    if (!next) {
+    const isOver = later.length === 0 || Boolean(isTimeUp && BLUEPRINTS[exam.track].hasOneClock);
+    if (isOver) {
+      const unreached = later.flatMap((one) =>
+        closeSection({ ...key, section: one.id }, questionsOf(sets, one), 0, now),
+      );
       const tallies = questionsSat(sets, exam).flatMap((placed) => {
         const mark = exam.marks[placed.question.id];
         return mark?.chosen ? tallyTested(placed, mark.isRight) : [];
       });
-      statements.push(closeExam(exam.id, now), ...tallies);
+      statements.push(...unreached, closeExam(exam.id, now), ...tallies);
     }
     await learner.batch(statements);
+    return { isOver };
   });
 
 /** @param {PlacedQuestion & { set: import('../../core/exams/practice.js').PracticeSet }} placed @param {boolean} isRight */

@@ -48,18 +48,18 @@ function Paper({ track, paper, navigation }) {
   if (!sets || !sittings)
     return <Missing {...frame} lacks={sets === null ? 'papers' : undefined} />;
   const { open: exam } = sittings;
-  const [section, ...later] = openSections(exam ?? { track, sections: {} });
+  const [section] = openSections(exam ?? { track, sections: {} });
 
   /** @param {{ usedMs: number, isTimeUp?: boolean, isLeftOut?: boolean }} ending */
   async function end(ending) {
     if (!exam || !sets) return;
-    const isSaved = await dispatch(
+    const saved = await dispatch(
       endSection({ examId: exam.id, section: section.id }, sets, ending),
     );
     pause();
     setSilent(false);
-    if (isSaved && ending.isTimeUp) notify('Time is up. Your answers were handed in.');
-    if (isSaved && later.length === 0) setFinishedId(exam.id);
+    if (saved && ending.isTimeUp) notify('Time is up. Your answers were handed in.');
+    if (saved && saved.isOver) setFinishedId(exam.id);
   }
   const leaveOut = () => end({ usedMs: 0, isLeftOut: true });
   async function begin() {
