@@ -99,7 +99,12 @@ report(order.figures, order.faults);
 report(...checkReadings(CONTENT_DIR, jmdict.entries, grade));
 
 const content = { contentDir: CONTENT_DIR, course, grammar, tokenize };
-for (const { figures, faults } of checkExams(ALL_PAPERS, content, jmdict.entries, builtSplitter())) {
+for (const { figures, faults } of checkExams(
+  ALL_PAPERS,
+  content,
+  jmdict.entries,
+  builtSplitter(),
+)) {
   report(figures, faults);
 }
 

@@ -5,9 +5,11 @@ import _ from 'lodash';
 import { parseExamText } from '../../../src/core/exams/examText.js';
 import { fitReading } from '../../../src/core/text/fitReading.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
-import { hasKanji, plainText } from '../../../src/core/text/markup.js';
+import { hasKanji, KANJI, plainText } from '../../../src/core/text/markup.js';
 import { readingJudge, unvoiced } from '../checks/course/allowedReadings.js';
 import { reads } from '../headword.js';
+
+const RUNS = new RegExp(`[${KANJI}]+`, 'gu');
 
 /** Every text of a set that has furigana. A wrong spelling has no reading. @param {QuestionSet} set */
 export const readTextsOf = ({ type, scene, lines, questions }) =>
@@ -26,19 +28,22 @@ export const readTextsOf = ({ type, scene, lines, questions }) =>
  */
 export function furiganaChecker(entries, tokenize) {
   const isWord = readingJudge(entries);
-  const byFirstKanji = Map.groupBy(
-    entries.flatMap(({ spellings, readings }) => spellings.map(({ text }) => ({ text, readings }))),
-    ({ text }) => text[0],
+  const byRun = Map.groupBy(
+    entries.flatMap(({ spellings, readings }) =>
+      spellings.flatMap(({ text }) =>
+        (text.match(RUNS) ?? []).map((run) => ({ run, text, readings })),
+      ),
+    ),
+    ({ run }) => run,
   );
-  /** Whether some word begins with this run of kanji, so read: 降(ふ) in 降る. @param {string} run @param {string} reading */
+  /** Whether some word has this run of kanji, so read: 降(ふ) in 降る. @param {string} run @param {string} reading */
   const isStem = (run, reading) =>
-    (byFirstKanji.get(run[0]) ?? []).some(
-      ({ text, readings }) =>
-        text.startsWith(run) &&
-        readings.some((kana) => {
-          const [first] = (reads(kana, text) && fitReading(text, toHiragana(kana.text))) || [];
-          return first?.text === run && first.reading === reading;
-        }),
+    (byRun.get(run) ?? []).some(({ text, readings }) =>
+      readings.some(
+        (kana) =>
+          reads(kana, text) &&
+          _.some(fitReading(text, toHiragana(kana.text)), { text: run, reading }),
+      ),
     );
   /** @param {string} run @param {string} reading */
   const isName = (run, reading) =>
