@@ -24,6 +24,8 @@ export class Examinee {
   async guess(count) {
     const { page } = this.learner;
     for (let done = 0; done < count; done += 1) {
+      await page.getByRole('radio', { checked: true }).waitFor({ state: 'hidden' });
+      await this.options.first().waitFor();
       await page.keyboard.press(String(1 + (done % 3)));
       await page.getByRole('radio', { checked: true }).waitFor();
       await page.keyboard.press('ArrowRight');
