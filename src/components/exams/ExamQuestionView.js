@@ -8,6 +8,7 @@ import { isHeard, QUESTION_TYPES } from '../../core/exams/questionTypes.js';
 import { hasNarrator } from '../../core/exams/recording.js';
 import { Picture } from '../japanese/Picture.js';
 import { AppText } from '../ui/AppText.js';
+import { Panel } from '../ui/Panel.js';
 import { Page } from '../ui/Screen.js';
 import { Tappable } from '../ui/Tappable.js';
 import { ExamText } from './ExamText.js';
@@ -29,14 +30,30 @@ const PICTURE_SIZE = 112;
  * @typedef {import('../../core/exams/paper.js').PlacedQuestion & ViewProps} Props
  */
 
+/** @param {Pick<Props, 'set' | 'isTextOpen'>} props */
+const sharesScreen = ({ set, isTextOpen }) =>
+  isHeard(set.type) ? isTextOpen : set.lines.length > 0;
+
+/** It takes the spare room, which leaves the options near the thumb. @param {import('react-native').ViewProps} props */
+const Sheet = ({ style, ...rest }) => <Panel {...rest} style={[style, styles.sheet]} />;
+
 /** @param {Props} props */
-function Prompt({ track, set, question: { prompt, solution, picture }, onChoose }) {
+function Prompt({
+  track,
+  set,
+  question: { prompt, solution, picture },
+  onChoose,
+  isTextOpen,
+  recording,
+}) {
   const { type, scene, lines, questions } = set;
   const isAnswered = !onChoose;
   const isOnlySpoken = isHeard(type) && hasNarrator(track) && questions.length === 1;
   const showsScene = scene && (!scene.markup || (isHeard(type) && !hasNarrator(track)));
+  const Frame = sharesScreen({ set, isTextOpen }) ? View : Sheet;
   return (
-    <View testID="prompt" style={styles.prompt}>
+    <Frame testID="prompt" style={styles.prompt}>
+      {!isTextOpen && recording}
       {!isAnswered && !QUESTION_TYPES[type].hasPassage && (
         <AppText variant="small" color="muted">
           {QUESTION_TYPES[type].instruction}
@@ -52,13 +69,13 @@ function Prompt({ track, set, question: { prompt, solution, picture }, onChoose 
         />
       )}
       {isAnswered && prompt.english !== '' && <AppText color="muted">{prompt.english}</AppText>}
-    </View>
+    </Frame>
   );
 }
 
 /** @param {Props} props */
 const Question = (props) => (
-  <Page key={props.question.id} contentContainerStyle={styles.page}>
+  <Page key={sharesScreen(props) ? props.question.id : null} contentContainerStyle={styles.page}>
     <Prompt {...props} />
     <Options {...props} />
     {!props.onChoose && <Explanation question={props.question} />}
@@ -76,7 +93,7 @@ function TextAndQuestion(props) {
   return (
     <>
       <Passage set={set} isOpen={isTextOpen} header={replay} />
-      <View style={[!isFolded && styles.lowerPart, styles.ruled, { borderColor: colors.outline }]}>
+      <View style={[styles.lowerPart, { borderColor: colors.outline }]}>
         <Tappable
           aria-expanded={!isFolded}
           onPress={() => setFoldedAt(isFolded ? null : question.id)}
@@ -97,23 +114,14 @@ function TextAndQuestion(props) {
  * One question of an exam, with its passage or its recording. Give it a new `key` for each set.
  * @param {Props} props
  */
-export function ExamQuestionView(props) {
-  const { set, isTextOpen, recording } = props;
-  if (isHeard(set.type) ? isTextOpen : set.lines.length > 0) return <TextAndQuestion {...props} />;
-  return (
-    <>
-      {recording && <View style={styles.recording}>{recording}</View>}
-      <Question {...props} />
-    </>
-  );
-}
+export const ExamQuestionView = (props) =>
+  sharesScreen(props) ? <TextAndQuestion {...props} /> : <Question {...props} />;
 
 const styles = StyleSheet.create({
-  page: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  page: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   prompt: { gap: SPACE.xs },
-  recording: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
-  lowerPart: { flex: 1.5 },
-  ruled: { borderTopWidth: 1 },
+  sheet: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.md },
+  lowerPart: { maxHeight: '62%', borderTopWidth: 1 },
   fold: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.lg },
   label: { flexShrink: 1 },
 });

@@ -3,14 +3,14 @@ import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { Tappable } from './Tappable.js';
 
 /**
- * @param {{ label: string, icon: import('lucide-react-native').LucideIcon, color?: import('../../context/theme/theme.js').ColorName }
+ * @param {{ label: string, icon: import('lucide-react-native').LucideIcon, isFilled?: boolean, color?: import('../../context/theme/theme.js').ColorName }
  *   & React.ComponentProps<typeof Tappable>} props
  */
-export function IconButton({ label, icon: Icon, color = 'primary', style, ...rest }) {
+export function IconButton({ label, icon: Icon, isFilled, color = 'primary', style, ...rest }) {
   const { colors } = useTheme();
   return (
     <Tappable aria-label={label} style={[styles.button, style]} {...rest}>
-      <Icon size={24} color={colors[color]} aria-hidden />
+      <Icon size={24} color={colors[color]} fill={isFilled ? colors[color] : 'none'} aria-hidden />
     </Tappable>
   );
 }

@@ -27,7 +27,7 @@ function rulesOf(track, isNextHeard) {
   const clock = hasOneClock
     ? `The sections share ${minutesOf(track)} minutes.`
     : 'Each section has its own clock.';
-  return `${clock} You can rest between sections, and every answer is saved as you go.`;
+  return `This paper is unofficial. ${clock} You can rest between sections, and every answer is saved as you go.`;
 }
 
 /**

@@ -6,6 +6,7 @@ import { Page, Screen } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
 import { useExams } from '../../context/exams/examQueries.js';
 import { useSettings } from '../../context/store/storeHooks.js';
+import { SPACE } from '../../context/theme/theme.js';
 import { minutesOf, PAPERS, typesOf } from '../../core/exams/blueprints.js';
 import { QUESTION_TYPES, SKILLS } from '../../core/exams/questionTypes.js';
 import { summaryText, weakestType } from '../../core/exams/result.js';
@@ -84,4 +85,4 @@ export function ExamsScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, paddingVertical: SPACE.sm } });

@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import FlagOff from 'lucide-react-native/icons/flag-off';
 import { useMemo, useState } from 'react';
 import { ExamQuestionView } from '../../components/exams/ExamQuestionView.js';
 import { Recording } from '../../components/exams/Recording.js';
@@ -62,7 +61,8 @@ export function RunningSection({ exam, section, sets, onEnd, onSilence, onBack }
           {!isHeard && (
             <IconButton
               label={mark?.isFlagged ? 'Remove the flag' : 'Flag this question'}
-              icon={mark?.isFlagged ? FlagOff : Flag}
+              icon={Flag}
+              isFilled={mark?.isFlagged}
               color={mark?.isFlagged ? 'amber' : 'primary'}
               onPress={() => dispatch(flagQuestion(key, placed))}
             />

@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { moveApp } from '../../../testing/native/appState.js';
 import { device, ENGLISH_VOICE } from '../../../testing/native/device.js';
 import { pressSystemBack } from '../../../testing/native/window.js';
 import {
@@ -12,18 +12,7 @@ import {
 } from '../../../testing/phoneScreens.js';
 
 const realNow = Date.now;
-afterEach(() => {
-  Date.now = realNow;
-  AppState.currentState = 'active';
-});
-// Or a change of state would also wake the apps of earlier tests.
-beforeEach(() => AppState.addEventListener.mockClear());
-
-async function moveApp(state) {
-  AppState.currentState = state;
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener(state)));
-}
+afterEach(() => (Date.now = realNow));
 
 async function openPaper(level) {
   await press('Mock test');
@@ -71,7 +60,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await screen.unmount();
     device.restart();
     now += 86_400_000;
-    AppState.currentState = 'active';
+    await moveApp('active');
     await openApp();
     await openPaper('N5');
     await press('Continue the section');

@@ -1,22 +1,12 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { rightPlace, wrongPlace } from '../../../testing/answerKey.js';
+import { moveApp } from '../../../testing/native/appState.js';
 import { device } from '../../../testing/native/device.js';
 import { pressSystemBack } from '../../../testing/native/window.js';
 import { installApp, openApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
 
 const realNow = Date.now;
-afterEach(() => {
-  Date.now = realNow;
-  AppState.currentState = 'active';
-});
-// Or a change of state would also wake the apps of earlier tests.
-beforeEach(() => AppState.addEventListener.mockClear());
-
-async function moveApp(state) {
-  AppState.currentState = state;
-  await act(async () => AppState.addEventListener.mock.lastCall[1](state));
-}
+afterEach(() => (Date.now = realNow));
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
