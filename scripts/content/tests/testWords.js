@@ -75,6 +75,9 @@ export const testWords = ({ wordLessons }, kanjiLevels) =>
 /** Particles and endings are grammar. @param {TestWord} word */
 export const isWorthTesting = ({ wordClass }) => wordClass !== 'particle';
 
+/** A verb such as 取る has many more than the course teaches, and so have adjectives and adverbs. @param {TestWord} word */
+export const hasFewSenses = ({ wordClass }) => ['noun', 'expression', 'number'].includes(wordClass);
+
 /** Whether its sound gives its English away, as a loanword's does. @param {TestWord} word */
 export const answersItself = ({ writing, namesItself }) =>
   namesItself || /^[ァ-ー]+$/.test(writing);

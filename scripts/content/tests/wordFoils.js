@@ -1,6 +1,7 @@
 /** @import { Random } from '../../../src/core/tests/question.js' */
 /** @import { TestWord } from './testWords.js' */
 import _ from 'lodash';
+import { marksOf, touches } from '../../../src/core/tests/fields.js';
 import { FOIL_COUNT, shuffled } from '../../../src/core/tests/question.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 import { hasKanji } from '../../../src/core/text/markup.js';
@@ -29,6 +30,21 @@ const roughSound = (kana) =>
     .normalize('NFD')
     .replace(/[゙゚っー]|(?<=.)[ういゃゅょ]/g, '');
 
+/** Makes a test of whether one word is in another's field, as far as the course alone can tell. @param {TestWord[]} words */
+function fieldJudge(words) {
+  const marks = _.memoize((/** @type {TestWord} */ { writing, meaning }) =>
+    _.uniq(marksOf({ headword: writing, meaning })),
+  );
+  const uses = words.flatMap((word) => marks(word).map((mark) => ({ mark, word })));
+  const byMark = Map.groupBy(uses, ({ mark }) => mark);
+  const fieldOf = _.memoize(
+    (/** @type {TestWord} */ word) =>
+      new Set(marks(word).flatMap((mark) => _.flatMap(byMark.get(mark), (use) => marks(use.word)))),
+  );
+  return (/** @type {TestWord} */ word, /** @type {TestWord} */ other) =>
+    touches(marks(other), fieldOf(word));
+}
+
 /**
  * Makes a chooser of three words that could stand beside a word as wrong options. They come in two
  * pairs: the word and one like it in looks or sound, and a word of its theme and one like that. If
@@ -38,7 +54,7 @@ const roughSound = (kana) =>
  * @param {(a: number, b: number) => boolean} rules.areSynonyms
  * @param {string[]} rules.lookAlikeKanji Groups of characters.
  * @param {string[][]} rules.closeWords Groups of spellings that are near in meaning.
- * @param {boolean} rules.isCautious Keep away from where synonyms gather: a word's theme and its kanji
+ * @param {boolean} rules.isCautious Keep away from where synonyms gather: a word's theme and its field
  *   (重大, 重要).
  * @param {Random} rules.random
  * @returns {(word: TestWord) => TestWord[] | null}
@@ -56,6 +72,7 @@ export function wordFoilChooser(words, rules) {
     words.flatMap((word) => traitsOf(word).map((trait) => ({ trait, word }))),
     ({ trait }) => trait,
   );
+  const isInField = fieldJudge(words);
   const byLook = Map.groupBy(words, lookOf);
   const byTheme = Map.groupBy(words, (word) => lookOf(word) + word.lesson);
 
@@ -69,10 +86,9 @@ export function wordFoilChooser(words, rules) {
     const isThemed = !isCautious && THEMED_CLASSES.includes(word.wordClass);
     const taken = [word];
     const close = closeWords.filter((group) => group.includes(word.writing)).flat();
-    const kanji = [...word.writing].filter(hasKanji);
     /** @param {TestWord} other */
-    const isNear = ({ writing }) =>
-      close.includes(writing) || (isCautious && kanji.some((one) => writing.includes(one)));
+    const isNear = (other) =>
+      close.includes(other.writing) || (isCautious && isInField(word, other));
     /** @param {TestWord} other */
     const fits = (other) =>
       (isThemed || other.lesson !== word.lesson) &&

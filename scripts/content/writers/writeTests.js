@@ -9,7 +9,7 @@ import { pictureFoilChooser } from '../tests/pictureFoils.js';
 import { readingFoilChooser } from '../tests/readingFoils.js';
 import { readTestContent } from '../tests/readTestContent.js';
 import { synonymJudge } from '../tests/synonyms.js';
-import { answersItself, isWorthTesting, testWords } from '../tests/testWords.js';
+import { answersItself, hasFewSenses, isWorthTesting, testWords } from '../tests/testWords.js';
 import { wordFoilChooser } from '../tests/wordFoils.js';
 import { writeTable } from './writeTable.js';
 
@@ -87,11 +87,13 @@ export function writeTests(db, content) {
 
   // Seen alone, 体 is からだ, so only the first word with a spelling is tested.
   const testable = _.uniqBy(asked, 'writing').filter(isWorthTesting);
+  /** @param {TestWord} word */
+  const isSafeByMeaning = (word) => !rules.isCautious || hasFewSenses(word);
   /** @param {string} track @param {(word: TestWord) => boolean} isInTrack */
   function wordPools(track, isInTrack) {
     const pool = testable.filter(isInTrack);
     return [
-      [track, 'word', idsOf(_.reject(pool, answersItself))],
+      [track, 'word', idsOf(_.reject(pool, answersItself).filter(isSafeByMeaning))],
       [track, 'reading', idsOf(_.filter(pool, 'reads'))],
       [track, 'picture', idsOf(_.filter(pool, 'depicts'))],
     ];

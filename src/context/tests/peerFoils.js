@@ -1,14 +1,15 @@
+import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
+import { itemId } from '../../core/item.js';
 import { wordFace } from '../../core/subject.js';
-import { bareGloss, firstFoils } from '../../core/tests/foils.js';
+import { fieldOf, glossesIn, marksOf, touches } from '../../core/tests/fields.js';
+import { firstFoils } from '../../core/tests/foils.js';
 import { shuffled } from '../../core/tests/question.js';
-import { stemsOf } from '../../core/text/englishWords.js';
-import { kanjiIn } from '../../core/text/japanese.js';
 import { getEntries } from '../../data/content/entries.js';
 import { searchDictionary } from '../../data/content/search.js';
 import { getPools } from '../../data/content/testMaterial.js';
 
 /**
- * @import { Entry } from '../../core/dictionary/entry.js'
  * @import { Face, Item } from '../../core/item.js'
  * @import { Random } from '../../core/tests/question.js'
  * @import { Database } from '../../data/database.js'
@@ -17,58 +18,31 @@ import { getPools } from '../../data/content/testMaterial.js';
  */
 
 const GLOSSES_LOOKED_UP = 2;
-const WORDS_A_GLOSS = 12;
-const ROOT_LENGTH = 4;
-const SPARE_WORDS = 20;
-
-/** @param {string} meaning */
-const glossesIn = (meaning) => meaning.split(/[;,]/).map(bareGloss).filter(Boolean);
-
-/** Shorter than stems, so that "amazed" and "amazement" are one. @param {string} meaning */
-const rootsOf = (meaning) => stemsOf(meaning).map((stem) => stem.slice(0, ROOT_LENGTH));
-
-/** @param {Entry} entry */
-const sensesOf = ({ senses }) => senses.map(({ glosses }) => glosses.map(bareGloss));
-
-/** @param {Database} content @param {Peer[]} items @returns {Promise<Map<string, Entry>>} */
-async function entriesOf(content, items) {
-  const ids = items.filter(({ kind }) => kind === 'word').map(({ key }) => Number(key));
-  return new Map((await getEntries(content, ids)).map((entry) => [String(entry.id), entry]));
-}
+const WORDS_A_GLOSS = 25;
+const PEERS_A_ROUND = 16;
+const SPARE_WORDS = 40;
 
 /**
- * The dictionary as a thesaurus: the glosses that stand in one sense with those of a meaning.
- * @param {Database} content @param {string} meaning
+ * An item's field of meaning, with the dictionary as a thesaurus. It is not known where the
+ * dictionary has neither the word nor its meaning.
+ * @param {Database} content @param {Peer} item
  */
-async function synonymsOf(content, meaning) {
-  const glosses = glossesIn(meaning).slice(0, GLOSSES_LOOKED_UP);
-  const found = await Promise.all(glosses.map((gloss) => searchDictionary(content, gloss)));
-  const ids = found.flatMap((results) => results.slice(0, WORDS_A_GLOSS).map(({ id }) => id));
-  const senses = (await getEntries(content, ids)).flatMap(sensesOf);
-  return senses.filter((sense) => sense.some((gloss) => glosses.includes(gloss))).flat();
-}
-
-/**
- * Three of some candidates that cannot be right too. A card shows few of its word's glosses, so
- * 立腹 "anger" and 激昂 "rage" look apart until the dictionary is asked.
- * @param {Database} content @param {Peer} asked @param {Peer[]} candidates
- */
-async function foilsAmong(content, asked, candidates) {
-  const entries = await entriesOf(content, [asked, ...candidates]);
-  /** @param {Peer} item */
-  function allGlosses({ kind, key, meaning }) {
-    const entry = kind === 'word' && entries.get(key);
-    return [...glossesIn(meaning), ...(entry ? sensesOf(entry).flat() : [])];
-  }
-  const near = new Set([...allGlosses(asked), ...(await synonymsOf(content, asked.meaning))]);
-  const roots = new Set([...near].flatMap(rootsOf));
-  const kanji = kanjiIn(asked.headword);
-  /** @param {Peer} other */
-  const isApart = (other) =>
-    !kanji.some((one) => other.headword.includes(one)) &&
-    !rootsOf(other.meaning).some((root) => roots.has(root)) &&
-    !allGlosses(other).some((gloss) => near.has(gloss));
-  return firstFoils(asked, candidates.filter(isApart));
+async function readField(content, item) {
+  const [entry] = await getEntries(content, item.kind === 'word' ? [Number(item.key)] : []);
+  const senses = (entry?.senses ?? []).map(({ glosses }) => ({
+    headword: entry.headword,
+    meaning: glosses.join(';'),
+  }));
+  // The card's meaning may be in any language, so the entry's is looked up too.
+  const glosses = new Set([
+    ...glossesIn(item.meaning).slice(0, GLOSSES_LOOKED_UP),
+    ...glossesIn(senses[0]?.meaning ?? '').slice(0, 1),
+  ]);
+  const found = await Promise.all([...glosses].map((gloss) => searchDictionary(content, gloss)));
+  const alike = found.flatMap((results) =>
+    results.filter(({ whole, romaji }) => whole && !romaji).slice(0, WORDS_A_GLOSS),
+  );
+  return { marks: fieldOf([item, ...senses, ...alike]), isKnown: alike.length > 0 };
 }
 
 /** @param {Database} content @param {Random} random */
@@ -78,18 +52,35 @@ async function someCourseWords(content, random) {
 }
 
 /**
- * Wrong options for an item that the course has none for. Its peers come first, since their meanings are
- * in the learner's own language and style. Words of the course fill up, for anything but a kanji.
- * @param {Database} content @param {Peer} asked @param {Peer[]} peers @param {Random} random
- * @returns {Promise<Peer[] | null>} Null where there are too few.
+ * Makes a round's chooser of wrong options, for items that the course has none for. Peers come
+ * first, since their meanings are in the learner's own language and style. But a deck gathers
+ * near-synonyms, so a peer serves only where both fields are known and lie wholly apart. Words of
+ * the course fill up, or for a kanji the other peers.
+ * @param {Database} content @param {Peer[]} peers @param {Random} random
+ * @returns {(asked: Peer) => Promise<{ foils: Peer[], areFromCourse: boolean } | null>} Null where there are too few.
  */
-export async function peerFoils(content, asked, peers, random) {
-  const isKanji = asked.kind === 'kanji';
-  const alike = shuffled(
-    peers.filter(({ kind }) => (kind === 'kanji') === isKanji),
-    random,
-  );
-  const foils = await foilsAmong(content, asked, alike);
-  if (foils || isKanji) return foils;
-  return foilsAmong(content, asked, [...alike, ...(await someCourseWords(content, random))]);
+export function peerFoilChooser(content, peers, random) {
+  const fieldOfItem = memoize((/** @type {Peer} */ item) => readField(content, item), itemId);
+  const courseWords = once(() => someCourseWords(content, random));
+  const mixed = shuffled(peers, random);
+
+  return async (asked) => {
+    const isKanji = asked.kind === 'kanji';
+    const alike = mixed.filter(({ kind }) => (kind === 'kanji') === isKanji);
+    const field = await fieldOfItem(asked);
+    /** @param {Peer} other */
+    const isOutside = (other) => !touches(marksOf(other), field.marks);
+
+    const apart = [];
+    const tried = field.isKnown ? alike.slice(0, PEERS_A_ROUND).filter(isOutside) : [];
+    for (const peer of shuffled(tried, random)) {
+      const { isKnown, marks } = await fieldOfItem(peer);
+      if (isKnown && !touches(marks, field.marks)) apart.push(peer);
+      const foils = firstFoils(asked, apart);
+      if (foils) return { foils, areFromCourse: false };
+    }
+    const spare = shuffled(isKanji ? alike : await courseWords(), random).filter(isOutside);
+    const foils = firstFoils(asked, [...apart, ...spare]);
+    return foils && { foils, areFromCourse: !isKanji };
+  };
 }

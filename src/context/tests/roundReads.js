@@ -10,7 +10,7 @@ import { getSubjects } from '../../data/content/subjects.js';
 import { getListCards } from '../../data/learner/lists.js';
 import { getLatestCards, getWeakCards } from '../../data/learner/revision.js';
 import { phraseQuestions, wordQuestions } from './courseQuestions.js';
-import { peerFoils } from './peerFoils.js';
+import { peerFoilChooser } from './peerFoils.js';
 
 /**
  * @import { Face, Item } from '../../core/item.js'
@@ -56,13 +56,16 @@ async function questionsOn(content, entrants, { peers, canListen, random }) {
     ],
     ({ item }) => (item ? itemId(item) : ''),
   );
-  const drawn = wanted.map(async ({ type, asked }) => {
+  const chooseFoils = peerFoilChooser(content, peers, random);
+  const drawn = wanted.map(async ({ type, source, asked }) => {
     if (itemId(asked) in fromCourse) return { asked, question: fromCourse[itemId(asked)] };
-    const foils = await peerFoils(content, asked, peers, random);
-    if (!foils) return [];
+    const chosen = await chooseFoils(asked);
+    if (!chosen) return [];
+    // Among the course's meanings the learner's own words would stand out, so the options are Japanese.
+    const wordType = chosen.areFromCourse && !source ? 'word' : 'meaning';
     return {
       asked,
-      question: itemQuestion(isKanji(asked) ? type : 'meaning', asked, foils, random),
+      question: itemQuestion(isKanji(asked) ? type : wordType, asked, chosen.foils, random),
     };
   });
   return (await Promise.all(drawn)).flat();
