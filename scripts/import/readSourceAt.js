@@ -1,8 +1,9 @@
-import { mkdtempSync, openAsBlob, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { readSource } from '../../src/context/import/readSource.js';
 import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
+import { fileAt } from './fileAt.js';
 
 /** @param {Uint8Array} bytes */
 async function openBytes(bytes) {
@@ -13,11 +14,4 @@ async function openBytes(bytes) {
 }
 
 /** Reads a list or a package from the disk, as the app reads one that was chosen. @param {string} path */
-export async function readSourceAt(path) {
-  const { size } = statSync(path);
-  const blob = await openAsBlob(path);
-  /** @param {number} at @param {number} length */
-  const read = async (at, length) =>
-    new Uint8Array(await blob.slice(at, at + length).arrayBuffer());
-  return readSource({ name: basename(path), size, read }, openBytes);
-}
+export const readSourceAt = async (path) => readSource(await fileAt(path), openBytes);

@@ -5,11 +5,12 @@ import { tuneForReading } from '../../src/data/content/dictionaryTables.js';
 import { getEntries } from '../../src/data/content/entries.js';
 import { openNodeDatabase } from '../sqlite/nodeDatabase.js';
 
-/** Opens build/content.db, or the file that `--db` names. */
-export async function openDictionary() {
-  const { values } = parseArgs({
-    options: { db: { type: 'string', default: 'build/content.db' } },
-  });
+export const DB_OPTION = /** @type {const} */ ({
+  db: { type: 'string', default: 'build/content.db' },
+});
+
+/** Opens build/content.db, or the file that `--db` names. @param {{ db: string }} values */
+export async function openDictionary(values = parseArgs({ options: DB_OPTION }).values) {
   if (!existsSync(values.db)) {
     console.error(`There is no dictionary at ${values.db}. Build it with: npm run content`);
     process.exit(1);

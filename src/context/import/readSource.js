@@ -1,4 +1,5 @@
-import { isZip, unpackCollection } from '../../core/anki/collectionFile.js';
+import { unpackCollection } from '../../core/anki/collectionFile.js';
+import { isZip } from '../../core/files/zip.js';
 import {
   checkCells,
   checkLength,

@@ -15,9 +15,6 @@ const PIECES_A_READ = 16;
 /** The best first. Beside a better one, the last is only a note that asks for a newer Anki. */
 const COLLECTIONS = ['collection.anki21b', 'collection.anki21', 'collection.anki2'];
 
-/** @param {Uint8Array} start */
-export const isZip = (start) => start[0] === 0x50 && start[1] === 0x4b && start[2] === 3;
-
 /** fflate holds on to any file that is not started, so media go to a decoder that drops them. @param {typeof UnzipInflate | typeof UnzipPassThrough} Decoder */
 const skippingMedia = (Decoder) =>
   class {

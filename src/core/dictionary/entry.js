@@ -35,7 +35,8 @@
 /**
  * A run of a sentence, with the furigana that stands above it. The word that the sentence teaches
  * is marked.
- * @typedef {{ text: string, reading?: string, marked?: boolean } & WordHints} Segment
+ * @typedef {{ text: string, reading?: string, marked?: boolean, byAuthor?: boolean } & WordHints} Segment
+ *   `byAuthor` marks a book's own ruby, which stands on a few words only.
  *
  * What a text's writer knows of its words. A pin names the entry of the text that stands `at` so far
  * into the segment, or with null says that it has none.

@@ -1,4 +1,4 @@
-import Encoding from 'encoding-japanese';
+import { decodeText } from '../files/decodeText.js';
 
 /** Why a list cannot be read, in words for the learner. */
 export class ListError extends Error {}
@@ -40,9 +40,7 @@ export function checkName(name) {
 /** @param {Uint8Array | null} bytes Null if the file was too large to read. @throws {ListError} */
 export function textOfFile(bytes) {
   if (!bytes) throw tooLarge();
-  // One stray control character would make the library take UTF-8 for something else.
-  const printable = bytes.filter((byte) => byte >= 0x20 && byte !== 0x7f);
-  const from = Encoding.detect(printable, ['UTF8', 'UTF16', 'SJIS']);
-  if (!from && printable.length) throw new ListError(UNKNOWN_ENCODING);
-  return Encoding.convert(bytes, { from: from || 'UTF8', to: 'UNICODE', type: 'string' });
+  const text = decodeText(bytes);
+  if (text === null) throw new ListError(UNKNOWN_ENCODING);
+  return text;
 }

@@ -2,8 +2,8 @@
 /** @import { Range } from './ranges.js' */
 import { fitReading } from '../text/fitReading.js';
 import { toKatakana } from '../text/kana.js';
-import { hasKanji } from '../text/markup.js';
-import { overlaps, placed } from './ranges.js';
+import { hasKanji, plainText } from '../text/markup.js';
+import { overlaps, placed, sliceSegments } from './ranges.js';
 
 /** @param {Segment[]} segments */
 export const hasFurigana = (segments) => segments.some(({ reading }) => reading);
@@ -28,7 +28,25 @@ export function addFurigana(text, words) {
 }
 
 /**
- * Takes away the furigana that stand wholly over these words.
+ * The furigana that the reader draws. A book's author gives a few, and the dictionary adds the rest.
+ * Any other text that comes with furigana has left out only those that are in doubt.
+ * @param {Segment[]} given @param {Parameters<typeof addFurigana>[1]} words
+ * @returns {Segment[]}
+ */
+export function completeFurigana(given, words) {
+  if (given.some(({ reading, byAuthor }) => reading && !byAuthor)) return given;
+  const authors = placed(given).filter(({ segment }) => segment.reading);
+  const added = placed(addFurigana(plainText(given), words)).map(({ segment, ...place }) =>
+    authors.some((ruby) => overlaps(ruby, place)) ? { text: segment.text } : segment,
+  );
+  return placed(given).flatMap(({ segment, ...place }) =>
+    segment.reading ? segment : sliceSegments(added, place),
+  );
+}
+
+/**
+ * Takes away the furigana that stand wholly over these words. An author's stay: 本気《マジ》 says
+ * what no dictionary does.
  * @param {Segment[]} segments @param {Range[]} words In order.
  * @returns {Segment[]}
  */
@@ -37,7 +55,7 @@ export const hideFurigana = (segments, words) =>
     const covered = words
       .filter((word) => overlaps(word, place))
       .reduce((upTo, { start, end }) => (start <= upTo ? end : upTo), place.start);
-    return covered >= place.end ? { text: segment.text } : segment;
+    return covered >= place.end && !segment.byAuthor ? { text: segment.text } : segment;
   });
 
 /**

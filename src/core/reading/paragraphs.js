@@ -3,7 +3,7 @@ import { plainText } from '../text/markup.js';
 import { parseRuby } from '../text/ruby.js';
 
 /** Furigana stand over a word. Over more, they could not be wrapped. */
-const LONGEST_RUBY = 40;
+export const LONGEST_RUBY = 40;
 
 /**
  * Makes line ends, spaces and separate dakuten regular, and drops what SQLite or a font cannot hold.
