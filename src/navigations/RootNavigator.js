@@ -6,7 +6,9 @@ import { useAppSelector } from '../context/store/storeHooks.js';
 import { useTheme } from '../context/theme/ThemeProvider.js';
 import { AboutScreen } from '../screens/about/AboutScreen.js';
 import { ArticleScreen } from '../screens/article/ArticleScreen.js';
+import { ChaptersScreen } from '../screens/article/ChaptersScreen.js';
 import { QuestionsScreen } from '../screens/article/QuestionsScreen.js';
+import { UnknownWordsScreen } from '../screens/article/UnknownWordsScreen.js';
 import { FirstVisitScreen } from '../screens/FirstVisitScreen.js';
 import { BackupScreen } from '../screens/backup/BackupScreen.js';
 import { ConjugationScreen } from '../screens/conjugation/ConjugationScreen.js';
@@ -81,6 +83,8 @@ export function RootNavigator() {
         <Stack.Screen name="Grammar" component={GrammarScreen} />
         <Stack.Screen name="Conjugation" component={ConjugationScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="Chapters" component={ChaptersScreen} />
+        <Stack.Screen name="UnknownWords" component={UnknownWordsScreen} />
         <Stack.Screen name="Questions" component={QuestionsScreen} />
         <Stack.Screen name="OwnText" component={OwnTextScreen} />
         <Stack.Screen name="Kanji" component={KanjiScreen} />

@@ -13,6 +13,8 @@
  * @property {{ id: string }} Grammar
  * @property {{ point?: string } | undefined} Conjugation
  * @property {import('../core/news/article.js').ArticleKey} Article
+ * @property {import('../core/news/article.js').ArticleKey} UnknownWords
+ * @property {{ id: string }} Chapters
  * @property {{ id: string }} Questions
  * @property {undefined} OwnText
  * @property {{ character: string }} Kanji
@@ -83,7 +85,9 @@ export const PATHS = {
     Phrase: 'phrase/:id',
     Grammar: 'grammar/:id',
     Conjugation: 'conjugation',
-    Article: 'read/:source',
+    Article: { path: 'read/:source', parse: { section: Number } },
+    UnknownWords: { path: 'unknown-words/:source', parse: { section: Number } },
+    Chapters: 'chapters/:id',
     Questions: 'questions/:id',
     OwnText: 'own-text',
     Kanji: 'kanji/:character',

@@ -1,3 +1,17 @@
+import { CONTENT_DIR } from '../../content/course/readCourse.js';
+import { readReadings } from '../../content/readings/readReadings.js';
+import { parseMarkup, plainText } from '../../../src/core/text/markup.js';
+
+/** A story in parts among the practice texts, as Aozora Bunko would give it. */
+function story() {
+  const parts = readReadings(CONTENT_DIR).filter(({ id }) => id.includes('the-night-bus'));
+  const chapters = parts.flatMap(({ paragraphs }, at) => [
+    `［＃中見出し］第${'一二三'[at]}章［＃中見出し終わり］`,
+    ...paragraphs.map(({ markup }) => plainText(parseMarkup(markup).flat())),
+  ]);
+  return Buffer.from(['夜行バス', '', ...chapters].join('\n'));
+}
+
 /** @type {import('../capture.js').Scene} */
 export default async function news({ page, learner, picture }) {
   await learner.openTab('News');
@@ -13,7 +27,20 @@ export default async function news({ page, learner, picture }) {
   await learner.press('Back');
 
   await learner.choose('Your texts');
-  await learner.press('Read your own text');
+  const chooser = page.waitForEvent('filechooser');
+  await learner.press('Choose a file');
+  await (await chooser).setFiles({ name: 'story.txt', mimeType: 'text/plain', buffer: story() });
+  await picture('book', /%\sknown/);
+  await learner.press('Unknown words');
+  await learner.tap(page.getByRole('checkbox').nth(1));
+  await picture('unknown-words', 'I know these');
+  await learner.press('Back');
+  await learner.press('Chapters');
+  await picture('chapters', 'You are here');
+  await learner.press('Back');
+  await learner.press('Back');
+  await picture('your-texts', /%\sknown/);
+  await learner.press('Paste a text');
   await page
     .getByRole('textbox')
     .fill('ただいま、強風の影響で電車が遅れています。\nお急ぎのところ、ご迷惑をおかけします。');

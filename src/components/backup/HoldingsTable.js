@@ -10,6 +10,7 @@ const ROWS = /** @type {const} */ ([
   ['reviews', 'Reviews'],
   ['lessons', 'Lessons'],
   ['tests', 'Tests'],
+  ['texts', 'Your texts'],
 ]);
 
 /** @param {number} count */

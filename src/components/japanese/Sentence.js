@@ -15,10 +15,13 @@ const UNDERLINE = 2;
 /** A wash of indigo, behind the word or sentence in hand. @param {{ primary: string }} colors */
 export const highlightOf = ({ primary }) => `${primary}2E`;
 
-/** The runs that a line may break between, with each piece's place in the text. @param {Segment[]} segments */
-function placedRuns(segments) {
+/**
+ * The runs that a line may break between, with each piece's place in the text.
+ * @param {Segment[]} segments @param {Range[]} [words]
+ */
+function placedRuns(segments, words) {
   let end = 0;
-  return unbreakableRuns(segments).map((run) =>
+  return unbreakableRuns(segments, words).map((run) =>
     run.map((piece) => ({ ...piece, start: end, end: (end += piece.text.length) })),
   );
 }
@@ -29,10 +32,18 @@ function placedRuns(segments) {
  * @param {Segment[]} props.segments
  * @param {'inline' | 'sentence' | 'listWord' | 'longHeadword'} [props.variant]
  * @param {boolean} [props.isSpaced] Every line has room for furigana, whether it has any or not.
+ * @param {Range[]} [props.words] Where they are given, a line breaks only between them.
  * @param {Range} [props.highlight]
  * @param {(piece: Range) => void} [props.onPressAt] A keyboard or a screen reader presses it all.
  */
-export function Sentence({ segments, variant = 'sentence', isSpaced, highlight, onPressAt }) {
+export function Sentence({
+  segments,
+  variant = 'sentence',
+  isSpaced,
+  words,
+  highlight,
+  onPressAt,
+}) {
   const { colors, textZoom } = useTheme();
   const sentence = plainText(segments);
   const hasLayers = segments.some(({ reading, marked }) => reading || marked);
@@ -79,26 +90,27 @@ export function Sentence({ segments, variant = 'sentence', isSpaced, highlight, 
     );
   }
 
-  const runs = placedRuns(segments);
-  const drawn = hasLayers ? (
-    runs.map((run) =>
-      run.length === 1 && !isSpaced ? (
-        drawPiece(run[0])
-      ) : (
-        <View key={run[0].start} style={[styles.run, isSpaced && { minHeight: spacedLine }]}>
-          {run.map(drawPiece)}
-        </View>
-      ),
-    )
-  ) : (
-    <AppText variant={variant} style={[styles.bare, isSpaced && { lineHeight: spacedLine }]}>
-      {runs.flat().map((piece) => (
-        <Text key={piece.start} {...pieceProps(piece)}>
-          {piece.text}
-        </Text>
-      ))}
-    </AppText>
-  );
+  const runs = placedRuns(segments, words);
+  const drawn =
+    hasLayers || words ? (
+      runs.map((run) =>
+        run.length === 1 && !isSpaced ? (
+          drawPiece(run[0])
+        ) : (
+          <View key={run[0].start} style={[styles.run, isSpaced && { minHeight: spacedLine }]}>
+            {run.map(drawPiece)}
+          </View>
+        ),
+      )
+    ) : (
+      <AppText variant={variant} style={[styles.bare, isSpaced && { lineHeight: spacedLine }]}>
+        {runs.flat().map((piece) => (
+          <Text key={piece.start} {...pieceProps(piece)}>
+            {piece.text}
+          </Text>
+        ))}
+      </AppText>
+    );
   const whole = /** @type {const} */ ({
     accessible: true,
     role: 'img',
@@ -123,7 +135,14 @@ export function Sentence({ segments, variant = 'sentence', isSpaced, highlight, 
 
 const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
-  run: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  // A word that is wider than the screen breaks after all.
+  run: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    alignContent: 'flex-end',
+    maxWidth: '100%',
+  },
   layers: {
     flexShrink: 1,
     maxWidth: '100%',

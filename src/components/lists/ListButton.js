@@ -7,13 +7,8 @@ import { ListPicker } from './ListPicker.js';
 
 /** @import { Listed } from '../../context/lists/listActions.js' */
 
-/**
- * @param {object} props
- * @param {string} [props.label]
- * @param {string} [props.suggestion] A name for a new list.
- * @param {() => Promise<Listed>} props.find Called at the tap, so that nothing is read before.
- */
-export function ListButton({ label = 'Add to a list', suggestion, find }) {
+/** @param {{ find: () => Promise<Listed> }} props `find` is called at the tap, so that nothing is read before. */
+export function ListButton({ find }) {
   const [listed, setListed] = useState(/** @type {Listed | null} */ (null));
   /** @param {Listed} found */
   const offer = (found) =>
@@ -21,11 +16,11 @@ export function ListButton({ label = 'Add to a list', suggestion, find }) {
   return (
     <>
       <IconButton
-        label={label}
+        label="Add to a list"
         icon={ListPlus}
         onPress={() => find().then(offer, (error) => reportError('find the words', error))}
       />
-      <ListPicker listed={listed} suggestion={suggestion} onClose={() => setListed(null)} />
+      <ListPicker listed={listed} onClose={() => setListed(null)} />
     </>
   );
 }

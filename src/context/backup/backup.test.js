@@ -201,7 +201,13 @@ describe('nothing changes', () => {
 
   test('while the learner is asked, nor after a no', async () => {
     await open(app);
-    expect(app.state.backup.offer.holdings).toEqual({ cards: 6, reviews: 8, lessons: 1, tests: 1 });
+    expect(app.state.backup.offer.holdings).toEqual({
+      cards: 6,
+      reviews: 8,
+      lessons: 1,
+      tests: 1,
+      texts: 0,
+    });
     await app.dispatch(dismissBackup());
     await app.dispatch(restoreBackup());
   });

@@ -9,7 +9,8 @@ import { getEntries } from '../../data/content/entries.js';
 import { addToDeck } from '../deck/deckActions.js';
 import { readFurigana, readLookups } from '../reading/readingReads.js';
 import { deleteArticle, keepNews, keepOwnText, noteRead } from './newsActions.js';
-import { readArticle, readStudiedShare, readListings } from './newsReads.js';
+import { readArticle, readListings } from './newsReads.js';
+import { readKnownShare } from './shareReads.js';
 
 const items = (from, to, fields) =>
   readFeed(
@@ -63,10 +64,10 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     const [train] = await readLookups(app.databases, [{ text: body }]);
     const entries = await getEntries(app.databases.content, [train.candidates[0].id]);
     await app.dispatch(addToDeck(entries.map(wordFace)));
-    expect(await readStudiedShare(app.databases, key)).toBe(0);
+    expect(await readKnownShare(app.databases, key)).toBe(0);
 
     await app.grade(GOOD);
-    expect(await readStudiedShare(app.databases, key)).toBe(75);
+    expect(await readKnownShare(app.databases, key)).toBe(75);
     const { unlearnt } = await readFurigana(app.databases, [{ text: body }]);
     expect(unlearnt.filter(({ reading }) => reading)).toEqual([
       { text: '友達', reading: 'ともだち' },
@@ -74,6 +75,6 @@ describe.each(['android', 'ios'])('on %s', (os) => {
 
     const long = ['電車です。'.repeat(2500), '友達です。'.repeat(7500)].join('\n');
     const longKey = await app.dispatch(keepOwnText({ title: '電車', body: long }));
-    expect(await readStudiedShare(app.databases, longKey)).toBe(25);
+    expect(await readKnownShare(app.databases, longKey)).toBe(25);
   });
 });

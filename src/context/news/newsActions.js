@@ -1,6 +1,8 @@
 /** @import { ArticleKey } from '../../core/news/article.js' */
 import { mendLines } from '../../data/content/mendLines.js';
 import { addOwnText, markRead, mergeFeed, removeArticle } from '../../data/learner/articles.js';
+import { removeDocument } from '../../data/learner/documents.js';
+import { savePlace } from '../../data/learner/readingPlaces.js';
 import { saveChange } from '../store/saveChange.js';
 
 /** @template Result @param {(learner: import('../../data/database.js').Database) => Promise<Result>} change */
@@ -28,7 +30,14 @@ export const keepOwnText = ({ title, body: pasted }) =>
   });
 
 /** @param {ArticleKey} key */
-export const deleteArticle = (key) => changeArticles((db) => removeArticle(db, key));
+export const deleteArticle = (key) =>
+  changeArticles((db) =>
+    key.source === 'document' ? removeDocument(db, key.id) : removeArticle(db, key),
+  );
+
+/** @param {ArticleKey} key @param {number} position */
+export const keepPlace = (key, position) =>
+  changeArticles((db) => savePlace(db, key, position, Date.now()));
 
 /** @param {ArticleKey} key */
 export const noteRead = (key) => changeArticles((db) => markRead(db, key, Date.now()));

@@ -1,10 +1,23 @@
 import { KNOWN_WORDS_TOPICS } from '../reading/knownWords.js';
 import { defineQuery } from '../store/defineQuery.js';
-import { readArticle, readStudiedShare, readListings } from './newsReads.js';
+import { readChapters, readListings, reopenArticle } from './newsReads.js';
+import { readKnownShare, readKnownShares, readPracticeShares } from './shareReads.js';
 
 export const useListings = defineQuery('listings', readListings, ['articles']);
 
 /** An update must not change the text under the learner's eyes, so this names no topic. */
-export const useArticle = defineQuery('article', readArticle);
+export const useArticle = defineQuery('article', reopenArticle);
 
-export const useStudiedShare = defineQuery('studiedShare', readStudiedShare, KNOWN_WORDS_TOPICS);
+export const useChapters = defineQuery('chapters', readChapters, ['articles']);
+
+export const useKnownShare = defineQuery('knownShare', readKnownShare, KNOWN_WORDS_TOPICS);
+
+export const useKnownShares = defineQuery('knownShares', readKnownShares, KNOWN_WORDS_TOPICS, {
+  showsLast: true,
+});
+
+export const usePracticeShares = defineQuery(
+  'practiceShares',
+  readPracticeShares,
+  KNOWN_WORDS_TOPICS,
+);

@@ -1,6 +1,12 @@
 /** @import { Segment } from '../../core/dictionary/entry.js' */
 /** @import { Databases } from '../store/store.js' */
-import { addFurigana, hasFurigana, hideFurigana, spokenText } from '../../core/reading/furigana.js';
+import {
+  addFurigana,
+  completeFurigana,
+  hasFurigana,
+  hideFurigana,
+  spokenText,
+} from '../../core/reading/furigana.js';
 import { lookupsOf } from '../../core/reading/lookups.js';
 import { plainText } from '../../core/text/markup.js';
 import { splitWithNames } from '../../data/content/splitText.js';
@@ -11,17 +17,20 @@ export const readLookups = async ({ content }, segments) =>
   lookupsOf(plainText(segments), await splitWithNames(content, segments));
 
 /**
- * A text with its furigana, which are the dictionary's where it came with none; and the same with
- * only those of words not yet studied.
+ * A text with all its furigana; the same with only those of unknown words; and where its words are.
  * @param {Databases} databases @param {Segment[]} given
  */
 export async function readFurigana(databases, given) {
   const words = await splitWithNames(databases.content, given);
-  const all = hasFurigana(given) ? given : addFurigana(plainText(given), words);
+  const all = completeFurigana(given, words);
   const ids = words.flatMap(({ candidates }) => candidates[0]?.id ?? []);
   const studied = await findKnownWords(databases, ids);
   const studiedWords = words.filter(({ candidates }) => studied.has(candidates[0]?.id));
-  return { all, unlearnt: hideFurigana(all, studiedWords) };
+  return {
+    all,
+    unlearnt: hideFurigana(all, studiedWords),
+    words: words.map(({ start, end }) => ({ start, end })),
+  };
 }
 
 /** What to hand the voice. @param {Databases} databases @param {Segment[]} segments */

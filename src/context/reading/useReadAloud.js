@@ -56,5 +56,10 @@ export function useReadAloud(blocks) {
     speak: () => speakFrom(place ?? 0),
     restart: () => speakFrom(0),
     stop,
+    /** For when the blocks change. */
+    forget() {
+      stop();
+      setPlace(null);
+    },
   };
 }

@@ -7,8 +7,13 @@ import { plainParagraphs, rubyParagraphs } from '../reading/paragraphs.js';
 import { checkedSegments } from '../reading/wordHints.js';
 
 /**
- * @typedef {'feed' | 'practice' | 'own'} ArticleSource The first and last are stored under these names.
- * @typedef {{ source: ArticleSource, id: string }} ArticleKey
+ * @typedef {'feed' | 'practice' | 'own'} ShelfName
+ * @typedef {ShelfName | 'document'} ArticleSource They are stored under these names.
+ * @typedef {{ source: ArticleSource, id: string, section?: number }} ArticleKey
+ *   Only a document has sections. With none named, the one last read is meant.
+ *
+ * Where a text was left: a section, and the characters before the place in it.
+ * @typedef {{ section: number, position: number }} Place
  *
  * What a list shows.
  * @typedef {object} ListingDetails
@@ -17,6 +22,8 @@ import { checkedSegments } from '../reading/wordHints.js';
  * @property {Level | null} level
  * @property {number} [publishedAt]
  * @property {boolean} read
+ * @property {string | null} [author]
+ * @property {number} [percentRead] Of a document.
  * @typedef {ArticleKey & ListingDetails} Listing
  *
  * An item of the feed, or a text that the learner pasted.
@@ -37,7 +44,8 @@ import { checkedSegments } from '../reading/wordHints.js';
  * @property {{ markup: string, translation: string, pins?: Pin[] }[]} paragraphs
  * @property {{ ask: string, answers: string[] }[]} questions The right answer is the first.
  *
- * @typedef {ArticleKey & Pick<Listing, 'level' | 'publishedAt'> & Pick<PracticeText, 'questions'> & { blocks: Block[] }} Article
+ * @typedef {ArticleKey & Pick<Listing, 'level' | 'publishedAt'> & Pick<PracticeText, 'questions'> & ArticleText} Article
+ * @typedef {{ blocks: Block[], document?: import('../documents/document.js').Document }} ArticleText
  */
 
 /** In characters. A long newspaper article has about 5,000. */

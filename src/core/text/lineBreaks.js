@@ -1,4 +1,5 @@
 /** @import { Segment } from '../dictionary/entry.js' */
+import range from 'lodash/range.js';
 
 const CANNOT_START_A_LINE =
   /^[、。，．・：；？！?!,.…‥」』）)】〉》”’ー〜ぁぃぅぇぉっゃゅょァィゥェォッャュョ\s]/;
@@ -15,9 +16,12 @@ const UNIT = new RegExp(
  * Groups a sentence into the pieces that a line may break between. Text under furigana stays
  * whole, and punctuation stays with its word.
  * @param {Segment[]} segments
+ * @param {import('../reading/ranges.js').Range[]} [words] They stay whole too.
  * @returns {Segment[][]}
  */
-export function unbreakableRuns(segments) {
+export function unbreakableRuns(segments, words = []) {
+  const insideWords = new Set(words.flatMap(({ start, end }) => range(start + 1, end, 1)));
+  let at = 0;
   const units = segments.flatMap((segment) =>
     segment.reading
       ? [segment]
@@ -28,9 +32,12 @@ export function unbreakableRuns(segments) {
   units.forEach((unit, index) => {
     const joins =
       index > 0 &&
-      (CANNOT_START_A_LINE.test(unit.text) || CANNOT_END_A_LINE.test(units[index - 1].text));
+      (insideWords.has(at) ||
+        CANNOT_START_A_LINE.test(unit.text) ||
+        CANNOT_END_A_LINE.test(units[index - 1].text));
     if (joins) runs[runs.length - 1].push(unit);
     else runs.push([unit]);
+    at += unit.text.length;
   });
   return runs;
 }

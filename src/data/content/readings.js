@@ -20,3 +20,15 @@ export async function getReading(db, id) {
   );
   return { ...row, titlePins, paragraphs, questions };
 }
+
+/**
+ * The words of each practice text of a level. They are counted by the build, since splitting a shelf takes seconds.
+ * @param {Database} db @param {import('../../core/levels.js').Level} level
+ * @returns {Promise<Map<string, { id: number, count: number }[]>>}
+ */
+export async function getReadingWords(db, level) {
+  const rows = await db.query('SELECT id, words FROM reading WHERE level = ?', [level]);
+  /** @param {[number, number]} pair */
+  const toWord = ([id, count]) => ({ id, count });
+  return new Map(rows.map(({ id, words }) => [id, JSON.parse(words).map(toWord)]));
+}

@@ -1,6 +1,7 @@
 /** @import { ArticleKey, Listing, StoredArticle } from '../../core/news/article.js' */
 /** @import { Database, Statement } from '../database.js' */
 import { MOST_ARTICLES } from '../../core/news/feed.js';
+import { forgetPlace } from './readingPlaces.js';
 
 const NEWEST_FIRST = 'ORDER BY published_at DESC, id';
 
@@ -23,6 +24,10 @@ export const mergeFeed = (db, articles, now) =>
       `DELETE FROM article WHERE source = 'feed' AND id NOT IN
         (SELECT id FROM article WHERE source = 'feed' ${NEWEST_FIRST} LIMIT ${MOST_ARTICLES})`,
     ],
+    [
+      `DELETE FROM reading_place WHERE source = 'feed'
+        AND id NOT IN (SELECT id FROM article WHERE source = 'feed')`,
+    ],
   ]);
 
 /** @param {Database} db @param {StoredArticle} text */
@@ -30,7 +35,10 @@ export const addOwnText = (db, text) => db.batch([putArticle('own', text, text.p
 
 /** @param {Database} db @param {ArticleKey} key */
 export const removeArticle = (db, { source, id }) =>
-  db.batch([['DELETE FROM article WHERE source = ? AND id = ?', [source, id]]]);
+  db.batch([
+    ['DELETE FROM article WHERE source = ? AND id = ?', [source, id]],
+    forgetPlace({ source, id }),
+  ]);
 
 /** @param {Database} db @param {ArticleKey['source']} source @returns {Promise<Listing[]>} */
 export async function listArticles(db, source) {

@@ -16,7 +16,7 @@ import { listTables } from './tables.js';
  * @typedef {{ name: string, columns: import('../../core/backup/valueRules.js').Column[], key: string[] }} Table
  *
  * What a learner file holds, in a learner's terms.
- * @typedef {{ cards: number, reviews: number, lessons: number, tests: number }} Holdings
+ * @typedef {{ cards: number, reviews: number, lessons: number, tests: number, texts: number }} Holdings
  */
 
 const PAGE_ROWS = 2000;
@@ -156,7 +156,8 @@ export async function countHoldings(db) {
     `SELECT (SELECT count(*) FROM card) AS cards,
       (SELECT coalesce(sum(reviews), 0) FROM day_tally) AS reviews,
       (SELECT count(completed_at) FROM lesson_progress) AS lessons,
-      (SELECT count(finished_at) FROM test_attempt) + (SELECT count(finished_at) FROM exam) AS tests`,
+      (SELECT count(finished_at) FROM test_attempt) + (SELECT count(finished_at) FROM exam) AS tests,
+      (SELECT count(*) FROM document) + (SELECT count(*) FROM article WHERE source = 'own') AS texts`,
   );
   return holdings;
 }

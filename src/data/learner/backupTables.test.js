@@ -34,7 +34,13 @@ test('every table comes back the same, with its indexes and triggers', async () 
   const restored = await restore(text);
   expect(await dump(restored)).toEqual(before);
   expect(await schemaOf(restored)).toEqual(await schemaOf(seeded));
-  expect(await countHoldings(restored)).toEqual({ cards: 6, reviews: 8, lessons: 1, tests: 1 });
+  expect(await countHoldings(restored)).toEqual({
+    cards: 6,
+    reviews: 8,
+    lessons: 1,
+    tests: 1,
+    texts: 1,
+  });
 });
 
 test('an empty learner comes back empty', async () => {

@@ -1,28 +1,42 @@
 import { StyleSheet, View } from 'react-native';
 import { Badges } from '../../components/dictionary/Badges.js';
-import { ListButton } from '../../components/lists/ListButton.js';
+import { AfterFirstPaint } from '../../components/ui/AfterFirstPaint.js';
 import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
-import { findNewWords } from '../../context/lists/listQueries.js';
-import { useStudiedShare } from '../../context/news/newsQueries.js';
+import { useKnownShare } from '../../context/news/newsQueries.js';
 import { changeSettings } from '../../context/settings/settingsActions.js';
 import { useAppDispatch, useSettings } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
+import { sectionName } from '../../core/documents/document.js';
 import { dateOf } from '../../core/news/article.js';
 import { FURIGANA } from '../../core/settings.js';
 
+/** @import { Article } from '../../core/news/article.js' */
+
 const FURIGANA_NAMES = { on: 'Furigana', unlearnt: 'New words only', off: 'None' };
 
-/** @param {{ article: import('../../core/news/article.js').Article }} props */
-export function ArticleHeader({ article }) {
+/** @param {Article} article */
+function whereOrWhen({ source, document, section = 0, publishedAt }) {
+  if (document) return document.sections.length > 1 && sectionName(document, section);
+  return source !== 'practice' && dateOf({ publishedAt });
+}
+
+/** @param {{ article: Article }} props */
+function Facts({ article }) {
+  const { source, id, section } = article;
+  const share = useKnownShare({ source, id, section });
+  return (
+    <AppText variant="small" color="muted" numberOfLines={2}>
+      {[share && `About ${share}% known`, whereOrWhen(article)].filter(Boolean).join(' · ')}
+    </AppText>
+  );
+}
+
+/** @param {{ article: Article, onUnknownWords: () => void }} props */
+export function ArticleHeader({ article, onUnknownWords }) {
   const dispatch = useAppDispatch();
   const { furigana } = useSettings();
-  const { source, id, level } = article;
-  const share = useStudiedShare({ source, id });
-  const facts = [
-    source !== 'practice' && dateOf(article),
-    share && `Words studied: about ${share}%`,
-  ];
   return (
     <View style={styles.header}>
       <Choice
@@ -33,22 +47,21 @@ export function ArticleHeader({ article }) {
         onChange={(value) => dispatch(changeSettings({ furigana: value }))}
       />
       <View style={styles.facts}>
-        <Badges level={level} />
-        <AppText variant="small" color="muted" style={styles.fill}>
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
-        <ListButton
-          label="Save its new words as a list"
-          suggestion="New words of a text"
-          find={async () => ({ items: await dispatch(findNewWords({ source, id })) })}
-        />
+        <Badges level={article.level} />
+        <View style={styles.fill}>
+          <AfterFirstPaint>
+            <Facts article={article} />
+          </AfterFirstPaint>
+        </View>
+        <Button kind="plain" label="Unknown words" onPress={onUnknownWords} style={styles.link} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, paddingVertical: SPACE.xs },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  fill: { flex: 1 },
+  header: { gap: SPACE.xs, paddingTop: SPACE.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  link: { paddingHorizontal: 0 },
 });

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate.js';
 import { useEffect } from 'react';
 import { noteRead } from '../../context/news/newsActions.js';
 import { useArticle } from '../../context/news/newsQueries.js';
@@ -5,33 +6,34 @@ import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { NoArticle } from './NoArticle.js';
 import { Reader } from './Reader.js';
 
-const TITLES = { feed: 'Article', practice: 'Practice text', own: 'Your text' };
+const TITLES = {
+  feed: 'Article',
+  practice: 'Practice text',
+  own: 'Your text',
+  document: 'Your text',
+};
+/** What fits on a line of a small phone's title. */
+const LONGEST_TITLE = 13;
 
 /** @param {import('../../navigations/routes.js').StackProps<'Article'>} props */
 export function ArticleScreen({ navigation, route: { params } }) {
   const dispatch = useAppDispatch();
-  const { source, id = '' } = params;
-  const article = useArticle({ source, id });
-  const isThere = Boolean(article);
+  const { source, id = '', section } = params;
+  const article = useArticle({ source, id, ...(section !== undefined && { section }) });
+  const isUnmarked = Boolean(article) && source !== 'document';
   useEffect(() => {
-    if (isThere) dispatch(noteRead({ source, id }));
-  }, [dispatch, id, isThere, source]);
+    if (isUnmarked) dispatch(noteRead({ source, id }));
+  }, [dispatch, id, isUnmarked, source]);
 
+  const title = TITLES[source] ?? TITLES.feed;
   if (!article)
-    return (
-      <NoArticle
-        title={TITLES[source] ?? TITLES.feed}
-        onBack={navigation.goBack}
-        isGone={article === null}
-      />
-    );
+    return <NoArticle title={title} onBack={navigation.goBack} isGone={article === null} />;
   return (
     <Reader
-      key={`${article.source} ${article.id}`}
-      title={TITLES[source]}
+      key={`${article.source} ${article.id} ${article.section}`}
+      title={truncate(article.document?.title ?? title, { length: LONGEST_TITLE, omission: '…' })}
       article={article}
-      onBack={navigation.goBack}
-      onQuestions={() => navigation.navigate('Questions', { id })}
+      navigation={navigation}
     />
   );
 }

@@ -11,23 +11,27 @@ import { plainText } from '../../core/text/markup.js';
  * @param {object} props
  * @param {import('../../core/reading/blocks.js').Block} props.block
  * @param {number} props.index
- * @param {Map<number, number>} props.heights Where it notes the height of its Japanese.
+ * @param {(index: number, part: 'text' | 'whole', height: number) => void} props.onHeight
  * @param {boolean} props.isTranslated
  * @param {import('../../core/reading/ranges.js').Range} [props.spoken]
  * @param {() => void} props.onLookUp
  */
-function Row({ block, index, heights, isTranslated, spoken, onLookUp }) {
+function Row({ block, index, onHeight, isTranslated, spoken, onLookUp }) {
   const { furigana } = useSettings();
   const bare = [{ text: plainText(block.segments) }];
-  const { all = block.segments, unlearnt = bare } = useFurigana(block.segments) ?? {};
+  const { all = block.segments, unlearnt = bare, words } = useFurigana(block.segments) ?? {};
   return (
-    <View style={block.endsParagraph && styles.paragraphEnd}>
-      <View onLayout={({ nativeEvent }) => heights.set(index, nativeEvent.layout.height)}>
+    <View
+      style={block.endsParagraph && styles.paragraphEnd}
+      onLayout={({ nativeEvent }) => onHeight(index, 'whole', nativeEvent.layout.height)}
+    >
+      <View onLayout={({ nativeEvent }) => onHeight(index, 'text', nativeEvent.layout.height)}>
         <TappableText
           segments={all}
           shown={{ on: all, unlearnt, off: bare }[furigana]}
           variant={block.isTitle ? 'listWord' : 'sentence'}
           isSpaced
+          words={words}
           highlight={spoken}
           onOpen={onLookUp}
         />

@@ -5,8 +5,8 @@ import { IconButton } from '../../components/ui/IconButton.js';
 import { deleteArticle } from '../../context/news/newsActions.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 
-/** @param {{ id: string, onDeleted: () => void }} props */
-export function DeleteText({ id, onDeleted }) {
+/** @param {{ text: import('../../core/news/article.js').ArticleKey, onDeleted: () => void }} props */
+export function DeleteText({ text, onDeleted }) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
   return (
@@ -17,9 +17,7 @@ export function DeleteText({ id, onDeleted }) {
         title="Delete this text?"
         text="The cards that you made from it stay."
         confirmLabel="Delete text"
-        onConfirm={async () =>
-          (await dispatch(deleteArticle({ source: 'own', id }))) && onDeleted()
-        }
+        onConfirm={async () => (await dispatch(deleteArticle(text))) && onDeleted()}
         onClose={() => setAsking(false)}
       />
     </>

@@ -1,105 +1,93 @@
 import Languages from 'lucide-react-native/icons/languages';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import TableOfContents from 'lucide-react-native/icons/table-of-contents';
+import { useState } from 'react';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
-import { List } from '../../components/ui/List.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { usePlace } from '../../context/reading/usePlace.js';
 import { useReadAloud } from '../../context/reading/useReadAloud.js';
-import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
-import { plainText } from '../../core/text/markup.js';
+import { sectionName } from '../../core/documents/document.js';
 import { countOf } from '../../core/text/wording.js';
 import { ArticleHeader } from './ArticleHeader.js';
-import { BlockRow } from './BlockRow.js';
+import { BlockList } from './BlockList.js';
 import { DeleteText } from './DeleteText.js';
+import { EarlierText } from './EarlierText.js';
 import { SpeakControls } from './SpeakControls.js';
-
-/** @import { Block } from '../../core/reading/blocks.js' */
-
-/** What stays in sight above the sentence being spoken. */
-const LEAD_IN = 96;
 
 /**
  * @param {object} props
  * @param {string} props.title
- * @param {import('../../core/news/article.js').Article} props.article
- * @param {() => void} props.onBack
- * @param {() => void} props.onQuestions
+ * @param {Parameters<typeof usePlace>[0]} props.article
+ * @param {import('../../navigations/routes.js').StackProps<'Article'>['navigation']} props.navigation
  */
-export function Reader({ title, article, onBack, onQuestions }) {
+export function Reader({ title, article, navigation }) {
   const { largeText } = useTheme();
-  const { source, id, questions } = article;
-  // The article is read again on each return to it, and its rows need not be drawn again for that.
-  const [blocks] = useState(article.blocks);
+  const { source, id, section, document, questions } = article;
+  const { start, blocks, showFrom, notePosition } = usePlace(article);
   const [isTranslated, setTranslated] = useState(false);
   const aloud = useReadAloud(blocks);
-  const { sentence, isSpeaking } = aloud;
-  const list = useRef(/** @type {import('react-native').FlatList<Block> | null} */ (null));
-  const [heights] = useState(() => new Map());
 
-  useEffect(() => {
-    if (!isSpeaking || !sentence) return;
-    const { block, start } = sentence;
-    const depth = ((heights.get(block) ?? 0) * start) / plainText(blocks[block].segments).length;
-    list.current?.scrollToIndex({ index: block, viewOffset: LEAD_IN - depth });
-  }, [blocks, heights, isSpeaking, sentence]);
+  function action() {
+    if (source === 'feed') return null;
+    if (source === 'practice') {
+      const label = isTranslated ? 'Hide English' : 'Show English';
+      const onPress = () => setTranslated(!isTranslated);
+      if (largeText) return <IconButton icon={Languages} label={label} onPress={onPress} />;
+      return <Button kind="plain" label={label} onPress={onPress} />;
+    }
+    if (document && document.sections.length > 1) {
+      const onPress = () => navigation.navigate('Chapters', { id });
+      return <IconButton icon={TableOfContents} label="Chapters" onPress={onPress} />;
+    }
+    return <DeleteText text={{ source, id }} onDeleted={navigation.goBack} />;
+  }
 
-  const translate = {
-    label: isTranslated ? 'Hide English' : 'Show English',
-    onPress: () => setTranslated(!isTranslated),
-  };
-  const actions = {
-    feed: null,
-    own: <DeleteText id={id} onDeleted={onBack} />,
-    practice: largeText ? (
-      <IconButton icon={Languages} {...translate} />
-    ) : (
-      <Button kind="plain" {...translate} />
-    ),
-  };
+  function whatFollows() {
+    const next = (section ?? 0) + 1;
+    if (document?.sections[next]) {
+      const label = `Next: ${sectionName(document, next)}`;
+      const onPress = () => navigation.setParams({ section: next });
+      return <Button kind="secondary" label={label} onPress={onPress} />;
+    }
+    if (questions.length === 0) return undefined;
+    const label = `Answer ${countOf(questions.length, 'question')}`;
+    const onPress = () => navigation.navigate('Questions', { id });
+    return <Button kind="secondary" label={label} onPress={onPress} />;
+  }
+
   return (
     <Screen
       title={title}
-      onBack={onBack}
-      action={actions[source]}
+      onBack={navigation.goBack}
+      action={action()}
       footer={<SpeakControls aloud={aloud} />}
     >
-      <List
-        ref={list}
-        data={blocks}
-        renderItem={({ item, index }) => (
-          <BlockRow
-            block={item}
-            index={index}
-            heights={heights}
-            isTranslated={isTranslated}
-            spoken={sentence?.block === index ? sentence : undefined}
-            onLookUp={aloud.stop}
-          />
-        )}
-        initialNumToRender={3}
-        maxToRenderPerBatch={2}
-        windowSize={5}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          list.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
-        contentContainerStyle={styles.text}
-        ListHeaderComponent={<ArticleHeader article={article} />}
-        ListFooterComponent={
-          questions.length > 0 ? (
-            <Button
-              kind="secondary"
-              label={`Answer ${countOf(questions.length, 'question')}`}
-              onPress={onQuestions}
+      <BlockList
+        key={start}
+        blocks={blocks}
+        aloud={aloud}
+        isTranslated={isTranslated}
+        onPosition={notePosition}
+        header={
+          <>
+            <ArticleHeader
+              article={article}
+              onUnknownWords={() => navigation.navigate('UnknownWords', { source, id, section })}
             />
-          ) : undefined
+            {start > 0 && (
+              <EarlierText
+                start={start}
+                onShowFrom={(position) => {
+                  aloud.forget();
+                  showFrom(position);
+                }}
+              />
+            )}
+          </>
         }
+        footer={whatFollows()}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-});

@@ -1,10 +1,8 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FaceLines } from '../../components/deck/FaceLines.js';
 import { RuledRow } from '../../components/ui/RuledRow.js';
-import { useTheme } from '../../context/theme/ThemeProvider.js';
+import { TickBox } from '../../components/ui/TickBox.js';
 import { cardStatus } from '../../core/deck/cardStatus.js';
 import { OFTEN_MISSED } from '../../core/deck/filter.js';
 
@@ -19,9 +17,7 @@ import { OFTEN_MISSED } from '../../core/deck/filter.js';
  * @param {(card: Card) => void} props.onLongPress
  */
 function Row({ card, now, isChosen, onPress, onLongPress }) {
-  const { colors } = useTheme();
   const { text, isDue } = cardStatus(card, now);
-  const Box = isChosen ? SquareCheck : Square;
   const isSelecting = isChosen !== undefined;
   return (
     <RuledRow
@@ -31,14 +27,7 @@ function Row({ card, now, isChosen, onPress, onLongPress }) {
       onLongPress={() => onLongPress(card)}
       style={styles.row}
     >
-      {isSelecting && (
-        <Box
-          size={24}
-          color={isChosen ? colors.primary : colors.outline}
-          aria-hidden
-          style={styles.box}
-        />
-      )}
+      {isSelecting && <TickBox isTicked={isChosen} />}
       <FaceLines
         card={card}
         remark={card.lapses >= OFTEN_MISSED ? `Missed ${card.lapses}× · ${text}` : text}
@@ -52,5 +41,4 @@ export const CardRow = memo(Row);
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderBottomWidth: 0 },
-  box: { flexShrink: 0 },
 });

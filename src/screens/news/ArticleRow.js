@@ -7,23 +7,37 @@ import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { dateOf } from '../../core/news/article.js';
 
-/** @param {{ listing: import('../../core/news/article.js').Listing, onOpen: () => void }} props */
-export function ArticleRow({ listing, onOpen }) {
+/**
+ * @param {object} props
+ * @param {import('../../core/news/article.js').Listing} props.listing
+ * @param {number} [props.share] The percentage of its words that are known.
+ * @param {boolean} props.isNext
+ * @param {() => void} props.onOpen
+ */
+export function ArticleRow({ listing, share, isNext, onOpen }) {
   const { colors } = useTheme();
-  const { source, title, englishTitle, level } = listing;
-  // A pasted text is opened as it is added, so the mark would say nothing.
-  const isRead = listing.read && source !== 'own';
+  const { source, title, englishTitle, author, level, read, percentRead } = listing;
+  const facts = [
+    englishTitle ?? author ?? dateOf(listing),
+    !read && percentRead && `${percentRead}%\u00A0read`,
+    share && `${share}%\u00A0known`,
+  ];
   return (
     <Tappable onPress={onOpen} style={[styles.row, { borderColor: colors.hairline }]}>
-      <AppText variant="sentence" color={isRead ? 'muted' : 'text'}>
+      <AppText variant="sentence" color={read ? 'muted' : 'text'}>
         {title}
       </AppText>
       <View style={styles.facts}>
-        <Badges level={level} />
+        {source === 'feed' && <Badges level={level} />}
         <AppText variant="small" color="muted" style={styles.fill}>
-          {englishTitle ?? dateOf(listing)}
+          {facts.filter(Boolean).join(' · ')}
         </AppText>
-        {isRead && (
+        {isNext && (
+          <AppText variant="small" color="primary" bold maxScale={1.4}>
+            Read next
+          </AppText>
+        )}
+        {read && (
           <View style={styles.read}>
             <Check size={16} color={colors.green} aria-hidden />
             <AppText variant="small" color="green" maxScale={1.4}>

@@ -16,7 +16,7 @@ export function FeedShelf() {
   const online = isUpdating ? 'Updating…' : 'Levels are estimates.';
   return (
     <Shelf
-      source="feed"
+      name="feed"
       refreshControl={
         <RefreshControl refreshing={isUpdating} onRefresh={update} tintColor={colors.muted} />
       }

@@ -43,7 +43,7 @@ export function OwnTextScreen({ navigation }) {
   };
   return (
     <Screen
-      title="Read your own text"
+      title="Paste a text"
       onBack={navigation.goBack}
       footer={<Button label="Save and read" disabled={isSaving} onPress={save} />}
     >

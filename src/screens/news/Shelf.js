@@ -1,44 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { List } from '../../components/ui/List.js';
-import { useListings } from '../../context/news/newsQueries.js';
-import { SPACE } from '../../context/theme/theme.js';
-import { ArticleRow } from './ArticleRow.js';
+import { useKnownShares, useListings } from '../../context/news/newsQueries.js';
+import { suggestNext } from '../../core/news/suggestion.js';
+import { ListingList } from './ListingList.js';
 
-/** @import { Listing, ArticleSource } from '../../core/news/article.js' */
+/** Each has to be split, so only the newest are weighed. */
+const MOST_WEIGHED = 8;
 
 /**
- * The articles of one source.
- * @param {object} props
- * @param {ArticleSource} props.source
- * @param {(listings: Listing[]) => Listing[]} [props.arrange]
- * @param {React.ReactElement} [props.header]
- * @param {React.ReactElement} [props.empty]
- * @param {React.ReactElement<any>} [props.refreshControl]
+ * The feed's articles, or the learner's own texts, newest first.
+ * @param {{ name: 'feed' | 'own' } & Pick<React.ComponentProps<typeof ListingList>, 'header' | 'empty' | 'refreshControl'>} props
  */
-export function Shelf({ source, arrange, header, empty, refreshControl }) {
-  /** @type {import('../../navigations/routes.js').TabProps<'News'>['navigation']} */
-  const navigation = useNavigation();
-  const listings = useListings(source);
-  if (!listings) return null;
-  return (
-    <List
-      data={arrange?.(listings) ?? listings}
-      renderItem={({ item }) => (
-        <ArticleRow
-          listing={item}
-          onOpen={() => navigation.navigate('Article', { source, id: item.id })}
-        />
-      )}
-      windowSize={7}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      refreshControl={refreshControl}
-    />
+export function Shelf({ name, ...rest }) {
+  // A pasted text is opened as it is added, so its mark says nothing.
+  const listings = useListings(name)?.map((listing) =>
+    listing.source === 'own' ? { ...listing, read: false } : listing,
   );
+  const weighed = listings?.filter(({ read }) => !read).slice(0, MOST_WEIGHED) ?? [];
+  const shares = useKnownShares(weighed.map(({ source, id }) => ({ source, id })));
+  if (!listings) return null;
+  const isChoice = weighed.length > 1 && shares && Object.values(shares).some(Boolean);
+  const next = isChoice ? suggestNext(weighed, shares) : undefined;
+  return <ListingList listings={listings} shares={shares} next={next} {...rest} />;
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-});

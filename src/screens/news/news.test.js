@@ -3,7 +3,14 @@ import { hideMessage } from 'react-native-flash-message';
 import { newsItem, startFeedServer } from '../../../testing/feedServer.js';
 import { device } from '../../../testing/native/device.js';
 import { installNetworking, setConnected } from '../../../testing/native/network.js';
-import { installApp, openApp, PATIENT, press, sees } from '../../../testing/phoneScreens.js';
+import {
+  installApp,
+  letAppRest,
+  openApp,
+  PATIENT,
+  press,
+  sees,
+} from '../../../testing/phoneScreens.js';
 
 let feed;
 beforeEach(async () => {
@@ -32,6 +39,7 @@ async function openNews(os) {
   await installApp(os);
   await press('News', 'tab');
   await sees('ニュース2番');
+  await letAppRest();
 }
 
 describe.each(['android', 'ios'])('on %s', (os) => {

@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { earlierData } from '../../core/backup/wording.js';
 
 const WHAT_GOES =
-  'This deletes all your cards, notes and reviews, your lesson, writing and reading progress, your test and practice results, your own texts and the saved news. It cannot be undone. Your settings, streak and backups stay.';
+  'This deletes all your cards, notes and reviews, your lesson, writing and reading progress, your test and practice results, your own texts and books, and the saved news. It cannot be undone. Your settings, streak and backups stay.';
 
 export function ResetProgress() {
   const dispatch = useAppDispatch();
