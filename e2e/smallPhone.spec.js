@@ -21,7 +21,7 @@ test('Welcome shows every level without scrolling', async ({ page, site, learner
     await expect(option).toBeInViewport(WHOLE);
 });
 
-for (const lesson of ['n5-greetings', 'n1-tackling-a-problem']) {
+for (const lesson of ['n5-greetings', 'phrases-hotels']) {
   test(`practice on ${lesson} shows all four options, before and after the answer`, async ({
     page,
     site,

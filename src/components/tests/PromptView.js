@@ -16,8 +16,12 @@ const PICTURE_SIZE = 112;
 /** English any longer is a sentence, and too much for the largest type. */
 const LONGEST_TITLE = 40;
 
-/** @param {string} english */
-const aloneVariant = (english) => (english.length > LONGEST_TITLE ? 'heading' : 'title');
+/** @param {string} english @param {boolean} isBesideJapanese @param {boolean} [isTight] */
+function englishVariant(english, isBesideJapanese, isTight) {
+  if (isBesideJapanese) return isTight ? 'small' : 'lead';
+  if (isTight) return 'body';
+  return english.length > LONGEST_TITLE ? 'heading' : 'title';
+}
 
 /** On a phone's side the prompt has half the width, too little for practice squares. @param {{ text: string }} props */
 const Word = ({ text }) =>
@@ -52,9 +56,10 @@ function Listen({ text, onSilence }) {
 /**
  * @param {object} props
  * @param {import('../../core/tests/question.js').Prompt} props.prompt
+ * @param {boolean} [props.isTight] In smaller type.
  * @param {() => void} [props.onSilence] Called if it is only spoken, and could not be heard.
  */
-export function PromptView({ prompt, onSilence }) {
+export function PromptView({ prompt, isTight, onSilence }) {
   const { picture, word, reading, lines, english, note, speech } = prompt;
   if (speech && isSpokenOnly(prompt)) return <Listen text={speech} onSilence={onSilence} />;
   return (
@@ -70,14 +75,14 @@ export function PromptView({ prompt, onSilence }) {
               </AppText>
             )}
             {lines?.map((segments, index) => (
-              <Sentence key={index} segments={segments} />
+              <Sentence key={index} segments={segments} variant={isTight ? 'inline' : 'sentence'} />
             ))}
           </View>
           {speech && <SpeakerButton text={speech} label="Speak it" />}
         </View>
       )}
       {english && (
-        <AppText variant={word || lines ? 'lead' : aloneVariant(english)} centered>
+        <AppText variant={englishVariant(english, Boolean(word || lines), isTight)} centered>
           {english}
         </AppText>
       )}

@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeys } from '../../context/host/useKeys.js';
 import { RADIUS, SPACE } from '../../context/theme/theme.js';
@@ -10,8 +11,26 @@ import { AnswerMark, markOf } from './AnswerMark.js';
 import { OptionText } from './OptionText.js';
 import { PromptView } from './PromptView.js';
 
+/** Whether a page has proved too long for its screen, and the props by which it tells. */
+function useOverflow() {
+  const [overflows, setOverflows] = useState(false);
+  const heights = useRef({ screen: Infinity, page: 0 });
+  /** @param {Partial<typeof heights.current>} measured */
+  function note(measured) {
+    const { screen, page } = Object.assign(heights.current, measured);
+    if (screen > 0 && page > screen + 1) setOverflows(true);
+  }
+  /** @type {import('react-native').ScrollViewProps} */
+  const measuring = {
+    onLayout: ({ nativeEvent }) => note({ screen: nativeEvent.layout.height }),
+    onContentSizeChange: (_, page) => note({ page }),
+  };
+  return { overflows, measuring };
+}
+
 /**
- * A prompt above its options, which the keys 1 to 4 also choose.
+ * A prompt above its options, which the keys 1 to 4 also choose. Where they do not all fit, the
+ * type is made smaller, unless the learner has asked for large text.
  * @param {object} props
  * @param {import('../../core/tests/question.js').Question} props.question
  * @param {string} [props.lead] A line above the question, such as the name of its section.
@@ -20,7 +39,9 @@ import { PromptView } from './PromptView.js';
  * @param {import('../../core/tests/question.js').Chosen} [props.chosen] Once given, the answer shows.
  */
 export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
-  const { colors, isShort, isLow } = useTheme();
+  const { colors, isShort, isLow, largeText } = useTheme();
+  const { overflows, measuring } = useOverflow();
+  const isTight = overflows && !largeText;
   const { ask, prompt, solution = prompt, options, answer } = question;
   const isOpen = chosen === undefined;
   /** @param {number} place */
@@ -29,7 +50,7 @@ export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
 
   const stack = isLow ? styles.lowStack : styles.stack;
   return (
-    <Page contentContainerStyle={[styles.page, isLow && styles.lowPage]}>
+    <Page contentContainerStyle={[styles.page, isLow && styles.lowPage]} {...measuring}>
       {lead && (
         <AppText role="status" variant="small" color="muted" bold centered>
           {lead}
@@ -43,7 +64,11 @@ export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
             </AppText>
           )}
           <View testID="prompt" style={stack}>
-            <PromptView prompt={isOpen ? prompt : solution} onSilence={onSilence} />
+            <PromptView
+              prompt={isOpen ? prompt : solution}
+              isTight={isTight}
+              onSilence={onSilence}
+            />
           </View>
         </Panel>
         <View role="group" aria-label="Options" style={[stack, isShort && styles.half]}>
@@ -54,10 +79,14 @@ export function QuestionView({ question, lead, onChoose, onSilence, chosen }) {
               <Tappable
                 key={option}
                 onPress={() => choose(place)}
-                style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+                style={[
+                  styles.option,
+                  isTight && styles.tightOption,
+                  { backgroundColor: colors.surface, borderColor },
+                ]}
               >
                 <View style={styles.words}>
-                  <OptionText question={question} place={place} />
+                  <OptionText question={question} place={place} isTight={isTight} />
                 </View>
                 <AnswerMark mark={mark} />
               </Tappable>
@@ -89,5 +118,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.md,
   },
+  tightOption: { paddingLeft: SPACE.sm, paddingRight: SPACE.xs, paddingVertical: 0 },
   words: { flex: 1 },
 });
