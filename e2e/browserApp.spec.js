@@ -23,7 +23,7 @@ test.describe('once started', () => {
     await page.goBack();
     await expect(learner.searchBox).toHaveValue('水');
     await page.goBack();
-    await learner.sees('Day streak');
+    await learner.sees('No cards yet');
   });
 
   test('after a reload, the app’s own Back button also returns to the search', async ({
@@ -71,7 +71,7 @@ test.describe('once started', () => {
       await expect(learner.tab('Home')).toBeVisible();
     }
     await page.goto(`${site.url}?utm_source=%`);
-    await learner.sees('Day streak');
+    await learner.sees('No cards yet');
   });
 
   test('an address opens its screen after another site has added to it', async ({
@@ -82,7 +82,7 @@ test.describe('once started', () => {
     for (const [query, text] of [
       ['word/1358280&fbclid=x', 'Meanings'],
       ['word%2F1358280=&fbclid=x', 'Meanings'],
-      ['fbclid=x', 'Day streak'],
+      ['fbclid=x', 'No cards yet'],
     ]) {
       await page.goto(`${site.url}?${query}`);
       await learner.sees(text);

@@ -84,6 +84,7 @@ test('“I know this” on a word and a lesson skips the new cards, and is undon
   await learner.press('Back');
   await learner.openTab('Home');
   await learner.seesFigure('New cards', 0);
+  await learner.openTab('Review');
   await learner.sees(/Your next review is in \d+ days/);
 });
 
@@ -148,7 +149,7 @@ testAccess('the deck’s screens are', async ({ page, site, learner, check }) =>
   await learner.press('Back');
   await learner.press('Back');
   await learner.press('Progress');
-  await check('Levels');
+  await check('Reviews to come');
   await learner.press('Back');
   await learner.press('Select');
   await learner.press('Select all');

@@ -19,6 +19,8 @@ test('a grammar lesson follows the first words, and ends in a round and cards', 
 }) => {
   await learner.start(site.url);
   await learner.takeNextLesson();
+  await learner.openTab('Learn');
+  await learner.press(/^Lesson 2:/);
   await learner.press('Start lesson');
   await learner.sees('How it is made');
   await learner.readToTheEnd();

@@ -39,6 +39,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
   test('a lesson, Settings and About are drawn', async () => {
     await press('Learn', 'tab');
     await press(/^Lesson \d+: Greetings/);
+    await press('Start lesson');
     await press('Next');
     await sees(/^2 \/ /);
     await press('Back');

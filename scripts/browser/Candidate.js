@@ -34,6 +34,19 @@ export class Candidate {
     await expect(this.place.filter({ hasText: new RegExp(`^${before}$`) })).toBeHidden();
   }
 
+  /** Answers the placement test until its result shows. @param {() => Promise<void>} answer */
+  async sitPlacement(answer) {
+    const { page, button } = this.learner;
+    const bar = page.getByRole('progressbar', { name: 'Questions answered' });
+    /** @returns {Promise<string | null>} Null once the questions are over. */
+    const share = () => bar.evaluateAll(([shown]) => shown?.getAttribute('aria-valuenow') ?? null);
+    for (let before = await share(); before !== null; before = await share()) {
+      await answer();
+      await expect.poll(share, { intervals: [20] }).not.toBe(before);
+    }
+    await expect(button('Start here')).toBeVisible();
+  }
+
   /** Gives up on a round's question, and goes on. @returns The right option's text. */
   async giveUp() {
     await this.learner.press('I don’t know');

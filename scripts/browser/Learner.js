@@ -93,6 +93,14 @@ export class Learner {
     await expect(this.page).toHaveURL((url) => url.search === '');
   }
 
+  /** One that Home does not offer today, by way of Learn. It ends on Home. @param {number} number */
+  async takeLesson(number) {
+    await this.openTab('Learn');
+    await this.press(new RegExp(`^Lesson ${number}:`));
+    await this.sees(new RegExp(`^Lesson ${number} · `));
+    await this.takeNextLesson();
+  }
+
   /** Shows the card in front and grades it. @param {string} name */
   async grade(name) {
     await this.press('Show');

@@ -43,3 +43,10 @@ export function startOfDay(day, later = 0) {
 
 /** @param {number} time */
 export const startOfTomorrow = (time) => startOfDay(dayOf(time), 1);
+
+/** From 0 for Monday. @param {string} day */
+export const weekdayOf = (day) => atUtc(day).isoWeekday() - 1;
+
+/** The first day of a day's month, or of one so many months on. @param {string} day */
+export const startOfMonth = (day, later = 0) =>
+  atUtc(day).startOf('month').add(later, 'months').format(DAY_FORMAT);

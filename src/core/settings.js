@@ -125,6 +125,25 @@ export function checkSettings(stored) {
 export const preferencesOf = (settings) =>
   /** @type {Preferences} */ (omit(settings, Object.keys(streakOf(settings))));
 
+/** @param {Preferences['targetLevel']} target */
+const isElementary = (target) => ['N5', 'N4', 'JFT'].includes(target);
+
 /** Half of the first words have kanji that come much later. @param {Preferences} settings */
 export const showsFuriganaOnFront = ({ furiganaOnFront, targetLevel }) =>
-  furiganaOnFront ?? ['N5', 'N4', 'JFT'].includes(targetLevel);
+  furiganaOnFront ?? isElementary(targetLevel);
+
+/** @param {Pick<Preferences, 'targetLevel' | 'readsKana'>} learner */
+const needsRomaji = ({ targetLevel, readsKana }) => !readsKana || isElementary(targetLevel);
+
+/**
+ * Romaji goes with a new target, unless the learner had set it against the old one.
+ * @param {Pick<Preferences, 'targetLevel' | 'readsKana' | 'showRomaji'>} settings
+ * @param {Preferences['targetLevel']} targetLevel
+ */
+export const withTarget = (settings, targetLevel) => ({
+  targetLevel,
+  showRomaji:
+    settings.showRomaji === needsRomaji(settings)
+      ? needsRomaji({ ...settings, targetLevel })
+      : settings.showRomaji,
+});

@@ -14,7 +14,6 @@ import { BackupScreen } from '../screens/backup/BackupScreen.js';
 import { ConjugationScreen } from '../screens/conjugation/ConjugationScreen.js';
 import { CardScreen } from '../screens/deck/CardScreen.js';
 import { DeckScreen } from '../screens/deck/DeckScreen.js';
-import { ProgressScreen } from '../screens/deck/ProgressScreen.js';
 import { ExamPracticeScreen } from '../screens/exams/ExamPracticeScreen.js';
 import { ExamResultScreen } from '../screens/exams/ExamResultScreen.js';
 import { ExamReviewScreen } from '../screens/exams/ExamReviewScreen.js';
@@ -34,6 +33,9 @@ import { ListScreen } from '../screens/lists/ListScreen.js';
 import { ListsScreen } from '../screens/lists/ListsScreen.js';
 import { OwnTextScreen } from '../screens/news/OwnTextScreen.js';
 import { PhraseScreen } from '../screens/PhraseScreen.js';
+import { PlacementScreen } from '../screens/placement/PlacementScreen.js';
+import { PlanScreen } from '../screens/plan/PlanScreen.js';
+import { ProgressScreen } from '../screens/progress/ProgressScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { VoiceScreen } from '../screens/settings/VoiceScreen.js';
 import { MockTestScreen } from '../screens/tests/MockTestScreen.js';
@@ -116,6 +118,8 @@ export function RootNavigator() {
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="ListPractice" component={ListPracticeScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Placement" component={PlacementScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Voice" component={VoiceScreen} />

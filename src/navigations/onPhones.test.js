@@ -28,6 +28,7 @@ async function openWord() {
 async function openLesson() {
   await press('Learn', 'tab');
   await press(/^Lesson \d+: Greetings/);
+  await press('Start lesson');
 }
 
 async function speakWord() {

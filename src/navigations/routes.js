@@ -22,7 +22,7 @@
  * @property {{ shape: string }} Part
  * @property {{ script: string }} Kana
  * @property {{ target: string, alone?: boolean }} Writing Unless `alone`, the rest of its lesson or chart follows.
- * @property {{ id: string }} Lesson
+ * @property {{ id: string, items?: boolean }} Lesson With `items`, their list shows in place of a page.
  * @property {{ id: string, report?: string }} Practice On the lesson of that id, with what Finish did.
  * @property {{ lesson?: string, list?: number } | undefined} Listen Today's cards, unless either is named.
  * @property {undefined} Revision
@@ -41,6 +41,8 @@
  * @property {{ id: number }} List
  * @property {{ id: number }} ListPractice
  * @property {undefined} Progress
+ * @property {undefined} Placement
+ * @property {undefined} Plan
  * @property {undefined} Import
  * @property {undefined} Settings
  * @property {undefined} Voice
@@ -95,7 +97,7 @@ export const PATHS = {
     Part: 'part/:shape',
     Kana: 'kana/:script',
     Writing: { path: 'write/:target', parse: { alone: Boolean } },
-    Lesson: 'lesson/:id',
+    Lesson: { path: 'lesson/:id', parse: { items: Boolean } },
     Practice: { path: 'practice/:id', parse: { report: leftOut }, stringify: { report: leftOut } },
     Listen: { path: 'listen', parse: { list: Number } },
     Revision: 'revision',
@@ -114,6 +116,8 @@ export const PATHS = {
     List: { path: 'list/:id', parse: { id: Number } },
     ListPractice: { path: 'list-practice/:id', parse: { id: Number } },
     Progress: 'progress',
+    Placement: 'find-my-level',
+    Plan: 'exam-date',
     Import: 'import',
     Settings: 'settings',
     Voice: 'voice',

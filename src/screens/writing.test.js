@@ -76,7 +76,7 @@ test('a learner who cannot read kana sees, writes and drills them, and resumes a
   await press('Not yet', 'radio');
   await press('Start learning');
   await sees('Hiragana: the five vowels');
-  await sees('Cards come with words, after the kana.');
+  await sees(/Cards come with words, after the kana/);
   await press('Start lesson');
   for (const page of [1, 2, 3, 4]) {
     await sees(`${page} / 5`);

@@ -25,9 +25,6 @@ export default async function deck({ page, learner, picture }) {
   );
   await picture('card', 'History');
   await learner.press('Back');
-  await learner.press('Progress');
-  await picture('progress', 'Levels');
-  await learner.press('Back');
 
   await learner.press('Import words');
   await picture('import', 'Paste a list');

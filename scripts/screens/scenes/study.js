@@ -1,6 +1,6 @@
 /** @type {import('../capture.js').Scene} */
 export default async function study({ page, learner, picture, url }) {
-  await picture('home', 'Continue lesson');
+  await picture('home', 'First verbs');
   await learner.press('Continue lesson');
   await picture('lesson', 'Example');
   await learner.press('Back');

@@ -12,6 +12,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog.js';
  * @typedef {object} Props
  * @property {import('../../core/review/card.js').NewCard[] | import('../../core/lessons/tracks.js').Track} scope
  * @property {string} [label]
+ * @property {'plain' | 'secondary'} [kind]
  * @property {import('react-native').ViewProps['style']} [style]
  *
  * @typedef {Pick<NonNullable<ReturnType<typeof useItemCounts>>, 'size' | 'markable' | 'undoable'>} Counts
@@ -39,7 +40,13 @@ export const CardKnownButton = ({ card, ...props }) => (
 );
 
 /** For a screen that has read the counts with the rest, so that nothing moves for the button. @param {Props & { counts: Counts }} props */
-export function CountedKnownButton({ scope, counts, label = 'I know this', style }) {
+export function CountedKnownButton({
+  scope,
+  counts,
+  label = 'I know this',
+  kind = 'plain',
+  style,
+}) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
   const [isBusy, setBusy] = useState(false);
@@ -83,7 +90,7 @@ export function CountedKnownButton({ scope, counts, label = 'I know this', style
   return (
     <>
       <Button
-        kind="plain"
+        kind={kind}
         label={isUndo ? `${counts.size > 1 ? `${cards} known` : 'Known'} · Undo` : label}
         disabled={isBusy}
         onPress={asksFirst ? () => setAsking(true) : act}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
+import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { wordFace } from '../../core/subject.js';
 import { romanize } from '../../core/text/romanize.js';
 import { WordClasses } from '../conjugation/WordClasses.js';
@@ -10,6 +11,9 @@ import { Badges } from './Badges.js';
 /** After a word's main class, these tell a learner little. */
 const MINOR_CLASSES = ['adj-no', 'n-suf', 'n-pref'];
 
+/** On a small phone the picture stands beside the facts, so that the example stays in view. */
+const SMALL_PICTURE = 44;
+
 /**
  * @param {object} props
  * @param {import('../../core/dictionary/entry.js').Word} props.word
@@ -18,6 +22,7 @@ const MINOR_CLASSES = ['adj-no', 'n-suf', 'n-pref'];
  *   has in the learner's words, and as much of the course as suits that.
  */
 export function WordHeading({ word, sense, own }) {
+  const { isLow, largeText } = useTheme();
   const face = own?.face ?? wordFace(word);
   const course = own || sense ? own?.course : word.course;
   const isUsualReading = face.reading === word.reading;
@@ -28,22 +33,33 @@ export function WordHeading({ word, sense, own }) {
       spoken={isUsualReading ? word.spoken : face.reading}
       accents={isUsualReading ? word.accents : undefined}
     >
-      {course?.picture && <Picture svg={course.picture} label={`Picture: ${face.meaning}`} />}
-      <View style={styles.facts}>
-        {course && (
-          <WordClasses
-            codes={course.pos.filter((code, at) => at === 0 || !MINOR_CLASSES.includes(code))}
-            tagNames={word.tagNames}
+      <View style={[styles.foot, isLow && !largeText && styles.sideBySide]}>
+        {course?.picture && (
+          <Picture
+            svg={course.picture}
+            label={`Picture: ${face.meaning}`}
+            size={isLow ? SMALL_PICTURE : undefined}
           />
         )}
-        <Badges level={word.level} common={word.common} />
+        <View style={styles.facts}>
+          {course && (
+            <WordClasses
+              codes={course.pos.filter((code, at) => at === 0 || !MINOR_CLASSES.includes(code))}
+              tagNames={word.tagNames}
+            />
+          )}
+          <Badges level={word.level} common={word.common} />
+        </View>
       </View>
     </FacePanel>
   );
 }
 
 const styles = StyleSheet.create({
+  foot: { gap: SPACE.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   facts: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

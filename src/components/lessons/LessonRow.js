@@ -10,27 +10,36 @@ import { RuledRow } from '../ui/RuledRow.js';
 
 const NUMBER_SQUARE = 40;
 
-/** @param {{ lesson: import('../../context/lessons/lessonStatus.js').LessonStatus, onOpen: (lessonId: string) => void }} props */
-function Row({ lesson: { id, type, number, title, preview, percent, size: count }, onOpen }) {
+/**
+ * @param {object} props
+ * @param {import('../../context/lessons/lessonStatus.js').LessonStatus} props.lesson
+ * @param {boolean} [props.isNext]
+ * @param {boolean} [props.showsTrack] For a list that mixes them.
+ * @param {(lessonId: string) => void} props.onOpen
+ */
+function Row({ lesson, isNext, showsTrack, onOpen }) {
+  const { id, type, track, number, title, preview, percent, size: count, isSkipped } = lesson;
   const { colors, largeText } = useTheme();
   const isDone = percent === 100;
   const size = countOfItems(count, type);
+  const standing = isSkipped ? 'Skipped' : `${percent}%`;
+  const ink = isDone ? colors.green : isNext ? colors.primary : colors.hairline;
   return (
     <RuledRow
-      aria-label={`Lesson ${number}: ${title}, ${size}, ${percent}%`}
+      aria-label={`${showsTrack ? `${track} lesson` : 'Lesson'} ${number}: ${title}, ${size}, ${standing}`}
       onPress={() => onOpen(id)}
       style={styles.row}
     >
       <View
         style={[
           styles.number,
-          { backgroundColor: colors.surface, borderColor: isDone ? colors.green : colors.hairline },
+          { backgroundColor: isNext ? colors.primary : colors.surface, borderColor: ink },
         ]}
       >
         {isDone ? (
           <Check size={20} color={colors.green} aria-hidden />
         ) : (
-          <AppText variant="small" color="muted" maxScale={1.4} bold>
+          <AppText variant="small" color={isNext ? 'onPrimary' : 'muted'} maxScale={1.4} bold>
             {number}
           </AppText>
         )}
@@ -46,10 +55,10 @@ function Row({ lesson: { id, type, number, title, preview, percent, size: count 
             bold={percent > 0}
             color={isDone ? 'green' : percent ? 'primary' : 'muted'}
           >
-            {percent}%
+            {standing}
           </AppText>
           <AppText variant="caption" color="muted">
-            {size}
+            {showsTrack ? `${track} · ${size}` : size}
           </AppText>
         </View>
       </View>

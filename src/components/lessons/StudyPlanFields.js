@@ -1,10 +1,11 @@
 import { TRACKS } from '../../core/lessons/tracks.js';
-import { NEW_PER_DAY } from '../../core/settings.js';
+import { usualMinutes } from '../../core/plan/examPlan.js';
+import { NEW_PER_DAY, withTarget } from '../../core/settings.js';
 import { Choice } from '../ui/Choice.js';
 import { SettingRow } from '../ui/SettingRow.js';
 import { Stepper } from '../ui/Stepper.js';
 
-/** @typedef {Pick<import('../../core/settings.js').Settings, 'targetLevel' | 'newPerDay'>} StudyPlan */
+/** @typedef {Pick<import('../../core/settings.js').Settings, 'targetLevel' | 'newPerDay' | 'readsKana' | 'showRomaji'>} StudyPlan */
 
 /**
  * The two choices that first launch asks for and Settings can change.
@@ -22,12 +23,16 @@ export function StudyPlanFields({ plan, onChange }) {
           label="Target level"
           options={TRACKS}
           value={plan.targetLevel}
-          onChange={(targetLevel) => onChange(() => ({ targetLevel }))}
+          onChange={(targetLevel) => onChange((stored) => withTarget(stored, targetLevel))}
         />
       </SettingRow>
       <SettingRow
         label="New cards a day"
-        hint={plan.newPerDay === 0 ? 'Reviews only.' : '10 is a steady pace.'}
+        hint={
+          plan.newPerDay === 0
+            ? 'Reviews only.'
+            : `About ${usualMinutes(plan.newPerDay)} minutes a day.`
+        }
       >
         <Stepper
           label="New cards a day"

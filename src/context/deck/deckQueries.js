@@ -8,7 +8,6 @@ import {
   readDeckPage,
   readForecast,
   readItemPage,
-  readProgress,
   readItemCounts,
 } from './deckReads.js';
 
@@ -33,8 +32,6 @@ export const useDeckCount = defineQuery('deckCount', readDeckCount, ['cards'], {
 export const useItemCounts = defineQuery('itemCounts', readItemCounts, ['cards']);
 
 export const useForecast = defineQuery('forecast', readForecast, ['cards']);
-
-export const useProgress = defineQuery('progress', readProgress, ['cards']);
 
 /**
  * Every card that the filter lets through. It resolves with null after a failure.

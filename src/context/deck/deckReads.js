@@ -1,6 +1,5 @@
 import { dayOf } from '../../core/days.js';
 import { wordItem } from '../../core/item.js';
-import { TRACKS } from '../../core/lessons/tracks.js';
 import { getLessons } from '../../data/content/lessons.js';
 import { searchAnything } from '../../data/content/searchAnything.js';
 import { getSubjects } from '../../data/content/subjects.js';
@@ -79,15 +78,3 @@ export async function readItemPage({ content, learner }, item) {
 /** @param {Databases} databases @param {StudyDay} studyDay */
 export const readForecast = ({ learner }, { day, ways }) =>
   getForecast(learner, day, FORECAST_DAYS, ways);
-
-/** @param {Databases} databases @param {StudyDay} studyDay */
-export async function readProgress(databases, studyDay) {
-  const levels = TRACKS.map(async (level) => ({
-    level,
-    ...(await readItemCounts(databases, level)),
-  }));
-  return {
-    levels: await Promise.all(levels),
-    forecast: await readForecast(databases, studyDay),
-  };
-}

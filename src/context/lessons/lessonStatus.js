@@ -9,7 +9,7 @@ import { getLessonVisits } from '../../data/learner/progress.js';
  *
  * By the lessons' ids, the latest visit first.
  * @typedef {Map<string, import('../../data/learner/progress.js').LessonVisit>} CourseProgress
- * @typedef {Omit<Lesson, 'items'> & { size: number, percent: number, isStarted: boolean }} LessonStatus
+ * @typedef {Omit<Lesson, 'items'> & { size: number, percent: number, isStarted: boolean, isSkipped?: boolean }} LessonStatus
  */
 
 /** @param {Database} learner @returns {Promise<CourseProgress>} */
@@ -18,9 +18,10 @@ export const readCourseProgress = async (learner) =>
 
 /**
  * @param {Database} learner @param {Lesson[]} lessons @param {CourseProgress} progress
+ * @param {Set<string>} [skipped] By placement. One that has been begun all the same does not count.
  * @returns {Promise<LessonStatus[]>}
  */
-export async function withStatus(learner, lessons, progress) {
+export async function withStatus(learner, lessons, progress, skipped) {
   const unfinished = lessons.filter(({ id }) => !progress.get(id)?.isFinished);
   const deck = await findInDeck(
     learner,
@@ -32,6 +33,7 @@ export async function withStatus(learner, lessons, progress) {
     if (isFinished) return { ...heading, size, percent: 100, isStarted: true };
     const inDeck = items.filter((item) => deck.has(itemId(item))).length;
     const percent = percentDone({ size, furthest, inDeck });
-    return { ...heading, size, percent, isStarted: furthest > 0 };
+    const isSkipped = skipped?.has(heading.id) && furthest === 0 && percent < 100;
+    return { ...heading, size, percent, isStarted: furthest > 0, isSkipped };
   });
 }

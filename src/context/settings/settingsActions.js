@@ -1,3 +1,4 @@
+import { promiseAgain } from '../plan/promiseAgain.js';
 import { recount } from '../review/recount.js';
 import { saveChange } from '../store/saveChange.js';
 import { settingsRead } from './settingsSlice.js';
@@ -28,5 +29,8 @@ export const changeSettings = (change) =>
     const before = getState().settings.values;
     await dispatch(changeStoredSettings(typeof change === 'function' ? change : () => change));
     const { values } = getState().settings;
-    if (SHAPE_THE_QUEUE.some((field) => values[field] !== before[field])) await dispatch(recount());
+    if (SHAPE_THE_QUEUE.some((field) => values[field] !== before[field])) {
+      await dispatch(recount());
+      await dispatch(promiseAgain());
+    }
   });

@@ -11,6 +11,7 @@ export const TOPICS = /** @type {const} */ ([
   'exams',
   'articles',
   'lookups',
+  'plan',
 ]);
 
 /** @typedef {(typeof TOPICS)[number]} Topic */

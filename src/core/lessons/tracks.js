@@ -18,3 +18,14 @@ export function tracksFrom(target) {
   const index = LEVELS.indexOf(target);
   return [...LEVELS.slice(index), ...LEVELS.slice(0, index).reverse(), 'JFT'];
 }
+
+/**
+ * The target, after any easier levels from the easiest of those given.
+ * @param {Track} target @param {import('../levels.js').Level[]} starts
+ * @returns {Track[]}
+ */
+export function tracksUpTo(target, starts) {
+  if (target === 'JFT') return ['JFT'];
+  const places = [target, ...starts].map((level) => LEVELS.indexOf(level));
+  return LEVELS.slice(Math.min(...places), places[0] + 1);
+}

@@ -19,3 +19,9 @@ export function percentOf(part, whole) {
   const percent = Math.round((100 * part) / whole);
   return part > 0 && part < whole ? Math.min(Math.max(percent, 1), 99) : percent;
 }
+
+/** @param {string} day */
+export const fullDate = (day) => moment(startOfDay(day)).format('D MMM YYYY');
+
+/** @param {string} day */
+export const monthName = (day) => moment(startOfDay(day)).format('MMMM YYYY');

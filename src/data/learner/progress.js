@@ -1,3 +1,4 @@
+import { countStep } from './daySteps.js';
 import { creditToLesson, insertItems } from './items.js';
 
 /**
@@ -61,4 +62,5 @@ export const saveFinishedLesson = (db, visit, cards) =>
     ],
     ...insertItems(cards, 'lesson', visit.now),
     ...creditToLesson(cards),
+    countStep('lesson', visit.now),
   ]);

@@ -29,7 +29,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await sees('Marked as known');
     await press('Back');
     await press('Progress');
-    await sees(/^1 of [\d,]+ learnt/);
+    await sees('1 learnt');
     await press('Back');
     await press('Select');
     await press('Select all');

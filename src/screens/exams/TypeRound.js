@@ -10,6 +10,7 @@ import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
 import { recordPractice } from '../../context/exams/examActions.js';
+import { useStepDone } from '../../context/plan/useStepDone.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { questionsIn } from '../../core/exams/paper.js';
 import { isHeard } from '../../core/exams/questionTypes.js';
@@ -31,6 +32,7 @@ export function TypeRound({ track, sets, onAgain, ...frame }) {
   const [position, setPosition] = useState(0);
   const [choices, setChoices] = useState(/** @type {(number | null)[]} */ ([]));
   const [isSilent, setSilent] = useState(false);
+  useStepDone('practice', position === questions.length);
 
   if (position === questions.length) {
     const missed = questions.filter(({ question }, at) => choices[at] !== question.answer);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Choice } from '../../components/ui/Choice.js';
+import { HeaderButton } from '../../components/ui/HeaderButton.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Headword } from '../../components/japanese/Headword.js';
 import { Message } from '../../components/ui/Message.js';
@@ -30,6 +31,12 @@ export function Welcome() {
   return (
     <Screen
       title="Welcome"
+      action={
+        <HeaderButton
+          label="Find my level"
+          onPress={() => navigation.dispatch(StackActions.push('Placement'))}
+        />
+      }
       footer={
         <Button
           label="Start learning"
@@ -55,7 +62,11 @@ export function Welcome() {
             label="Can you read hiragana and katakana?"
             options={['Yes', 'Not yet']}
             value={settings.readsKana ? 'Yes' : 'Not yet'}
-            onChange={(choice) => answer(() => ({ readsKana: choice === 'Yes' }))}
+            onChange={(choice) =>
+              answer(() =>
+                choice === 'Yes' ? { readsKana: true } : { readsKana: false, showRomaji: true },
+              )
+            }
           />
         </SettingRow>
         <StudyPlanFields plan={settings} onChange={answer} />

@@ -4,22 +4,18 @@ import { GrammarPage } from '../../components/grammar/GrammarPage.js';
 import { KanaPage } from '../../components/kana/KanaPage.js';
 import { KanjiPage } from '../../components/kanji/KanjiPage.js';
 import { PhrasePage } from '../../components/lessons/PhrasePage.js';
-import { Button } from '../../components/ui/Button.js';
-import { useOpenItem } from '../../context/host/useOpenItem.js';
 
 /**
  * The body of a lesson's page, for each kind of item.
  * @param {{ subject: import('../../core/subject.js').Subject }} props
  */
 export function LessonPage({ subject }) {
-  const openItem = useOpenItem();
   switch (subject.kind) {
     case 'word':
       return (
         <>
           <WordHeading word={subject.word} />
           {subject.word.course && <CourseUsage course={subject.word.course} />}
-          <Button kind="plain" label="Open in the dictionary" onPress={() => openItem(subject)} />
         </>
       );
     case 'kanji':

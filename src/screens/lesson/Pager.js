@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Headphones from 'lucide-react-native/icons/headphones';
+import List from 'lucide-react-native/icons/list';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
@@ -8,6 +9,7 @@ import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
+import { Tappable } from '../../components/ui/Tappable.js';
 import { useKeys } from '../../context/host/useKeys.js';
 import { moveInLesson } from '../../context/lessons/lessonActions.js';
 import { useAutoSpeech } from '../../context/speech/useAutoSpeech.js';
@@ -15,8 +17,9 @@ import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { RADIUS, SPACE, SWIPEABLE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { spokenOf } from '../../core/review/cardContent.js';
-import { KnownButtons } from './KnownButtons.js';
+import { LessonItems } from './LessonItems.js';
 import { LessonPage } from './LessonPage.js';
+import { PageActions } from './PageActions.js';
 import { Swipeable } from './Swipeable.js';
 
 /**
@@ -33,24 +36,34 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
   const dispatch = useAppDispatch();
   /** @type {import('../../navigations/routes.js').StackProps<'Lesson'>['navigation']} */
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  /** @type {import('../../navigations/routes.js').StackProps<'Lesson'>['route']} */
+  const { params } = useRoute();
+  const { colors, isLow } = useTheme();
   const [position, setPosition] = useState(resumeAt);
   // Runs ahead of `position` while a page is being saved, so that quick keys and swipes all count.
   const heading = useRef(position);
 
   const turn = useCallback(
-    async (/** @type {1 | -1} */ direction) => {
-      const next = heading.current + direction;
+    async (/** @type {number} */ pages) => {
+      const next = heading.current + pages;
       if (next < 0 || next >= subjects.length) return;
       heading.current = next;
       if (await dispatch(moveInLesson(lesson.id, next))) setPosition(next);
-      else heading.current -= direction;
+      else heading.current -= pages;
     },
     [dispatch, lesson.id, subjects.length],
   );
-  useKeys({ ArrowLeft: () => turn(-1), ArrowRight: () => turn(1) });
+  useKeys(params.items ? {} : { ArrowLeft: () => turn(-1), ArrowRight: () => turn(1) });
 
-  useAutoSpeech(spokenOf(subjects[position]));
+  useAutoSpeech(params.items ? '' : spokenOf(subjects[position]));
+
+  /** @param {number} page */
+  async function open(page) {
+    if (page !== heading.current) await turn(page - heading.current);
+    navigation.setParams({ items: undefined });
+  }
+  if (params.items)
+    return <LessonItems {...{ lesson, subjects, position, onBack }} onOpen={open} />;
 
   const isLast = position === subjects.length - 1;
   return (
@@ -64,15 +77,16 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
             icon={Headphones}
             onPress={() => navigation.navigate('Listen', { lesson: lesson.id })}
           />
-          <AppText
-            variant="small"
-            color="muted"
-            maxScale={1.5}
-            aria-live="polite"
+          <Tappable
+            aria-label={`Page ${position + 1} of ${subjects.length}. List them all`}
+            onPress={() => navigation.setParams({ items: true })}
             style={styles.count}
           >
-            {position + 1} / {subjects.length}
-          </AppText>
+            <List size={20} color={colors.primary} aria-hidden />
+            <AppText variant="small" color="primary" maxScale={1.5} aria-live="polite">
+              {position + 1} / {subjects.length}
+            </AppText>
+          </Tappable>
         </>
       }
       footer={
@@ -101,9 +115,13 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
         style={styles.progress}
       />
       <Swipeable onSwipe={turn}>
-        <Page key={position} style={SWIPEABLE}>
+        <Page
+          key={position}
+          style={SWIPEABLE}
+          {...(isLow && { contentContainerStyle: styles.lowPage })}
+        >
           <LessonPage subject={subjects[position]} />
-          {lesson.type !== 'kana' && <KnownButtons subjects={subjects} position={position} />}
+          {lesson.type !== 'kana' && <PageActions subject={subjects[position]} />}
         </Page>
       </Swipeable>
     </Screen>
@@ -111,7 +129,8 @@ export function Pager({ lesson, subjects, resumeAt, finishLabel = 'Finish', onBa
 }
 
 const styles = StyleSheet.create({
-  count: { paddingRight: SPACE.md },
+  count: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingRight: SPACE.md },
+  lowPage: { gap: SPACE.md, padding: SPACE.lg, paddingTop: 0 },
   progress: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   previous: { paddingHorizontal: SPACE.xl, borderWidth: 1, borderRadius: RADIUS.md },

@@ -12,6 +12,7 @@ import { Panel } from '../../components/ui/Panel.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { useKeys } from '../../context/host/useKeys.js';
 import { isPlaying, usePlayer } from '../../context/listen/usePlayer.js';
+import { useStepDone } from '../../context/plan/useStepDone.js';
 import { RADIUS, SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
 import { PlayerOptions } from './PlayerOptions.js';
@@ -35,6 +36,7 @@ export function Player({ title, lines, onBack }) {
   const { item } = lines[at];
   const count = lines[lines.length - 1].item + 1;
   const playing = isPlaying(phase);
+  useStepDone('listen', at === lines.length - 1 && phase === 'yourTurn');
 
   const footer = (
     <>

@@ -1,9 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
-import Library from 'lucide-react-native/icons/library';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState } from 'react';
 import { AppText } from '../../components/ui/AppText.js';
-import { Button } from '../../components/ui/Button.js';
+import { HeaderButton } from '../../components/ui/HeaderButton.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Screen } from '../../components/ui/Screen.js';
 import {
@@ -47,7 +46,7 @@ export function ReviewScreen({ navigation }) {
       onPress={() => dispatch(undoGrade())}
     />
   );
-  const openDeck = () => navigation.navigate('Deck');
+  const deck = <HeaderButton label="Deck" onPress={() => navigation.navigate('Deck')} />;
   const left = Math.min(cardsReady(counts), (goal ?? Infinity) - done);
   const offersPart = goal === null ? counts.due >= BACKLOG : left <= 0 && counts.due > 0;
   if (!current || offersPart) {
@@ -57,7 +56,7 @@ export function ReviewScreen({ navigation }) {
         action={
           <>
             {canUndo && undo}
-            <Button kind="plain" icon={Library} label="Deck" onPress={openDeck} />
+            {deck}
           </>
         }
       >
@@ -87,7 +86,7 @@ export function ReviewScreen({ navigation }) {
             {left > 0 ? left : cardsReady(counts)} left
           </AppText>
           {undo}
-          <IconButton label="Deck" icon={Library} onPress={openDeck} />
+          {deck}
         </>
       }
       onGrade={(grade) => dispatch(gradeCard(grade, { turn, cardId: current.card.id }))}

@@ -6,7 +6,7 @@ import { Message } from '../../components/ui/Message.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { Page } from '../../components/ui/Screen.js';
 import { Section } from '../../components/ui/Section.js';
-import { useHome } from '../../context/home/homeQueries.js';
+import { useNextLesson } from '../../context/home/homeQueries.js';
 import { openReview } from '../../context/review/reviewActions.js';
 import { useAccuracy } from '../../context/review/reviewQueries.js';
 import { useAppDispatch, useAppSelector, useQueueCounts } from '../../context/store/storeHooks.js';
@@ -23,7 +23,7 @@ export function Summary({ onOpenLesson, onListen }) {
   const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const tally = useAppSelector((state) => state.review.tally);
-  const lesson = useHome()?.lesson;
+  const lesson = useNextLesson();
   const days = useAccuracy(dayOf(counts.now));
   const isEmpty = isDeckEmpty(counts);
   const givesCards = !counts.newWaiting && lesson?.type !== 'kana';

@@ -33,6 +33,7 @@ export function SettingsScreen({ navigation }) {
       <Page>
         <Section title="Study">
           <StudyPlanFields plan={settings} onChange={change} />
+          <Button kind="secondary" label="Exam date" onPress={() => navigation.navigate('Plan')} />
         </Section>
         <Section title="More ways to be asked">
           <AppText variant="small" color="muted">

@@ -8,6 +8,7 @@ export const RevisionScreen = ({ navigation }) => (
     title="Daily revision"
     questions={useRevision(useListening())}
     whenEmpty="Cards that you forget in Review or miss in a test come here, once your deck has enough for a choice of four answers."
+    step="revision"
     onLeave={navigation.goBack}
   />
 );

@@ -4,6 +4,7 @@ import { RoundSummary } from '../../components/tests/RoundSummary.js';
 import { Button } from '../../components/ui/Button.js';
 import { Message } from '../../components/ui/Message.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
+import { useStepDone } from '../../context/plan/useStepDone.js';
 
 /** @import { RoundResult } from '../../core/tests/round.js' */
 
@@ -14,12 +15,14 @@ import { Page, Screen } from '../../components/ui/Screen.js';
  * @param {import('../../core/tests/question.js').Question[] | undefined} props.questions The first to
  *   arrive are kept, so that a later read cannot change a round under way.
  * @param {string} props.whenEmpty What to say if there are none.
+ * @param {Parameters<typeof useStepDone>[0]} [props.step] Of Today, which the round's end ticks.
  * @param {() => void} props.onLeave
  */
-export function RoundFlow({ title, questions, whenEmpty, onLeave }) {
+export function RoundFlow({ title, questions, whenEmpty, step, onLeave }) {
   const [kept, keep] = useState(questions);
   const [result, setResult] = useState(/** @type {RoundResult | null} */ (null));
   if (questions && !kept) keep(questions);
+  useStepDone(step, result !== null || kept?.length === 0);
 
   if (result) return <RoundSummary title={title} result={result} onBack={onLeave} />;
   if (kept?.length) {
