@@ -63,7 +63,7 @@ test('a recording is heard once with its text hidden, and the result opens it', 
   await expect(learner.button('Previous question')).toBeDisabled();
   await examinee.handIn();
 
-  await learner.sees('The real exam’s mark is 90 of 180');
+  await learner.sees('The real exam’s pass mark is 90 of 180');
   await expect(page.getByText(/passed/i)).toHaveCount(0);
   await learner.press(/^Add \d+ missed to flashcards$/);
   await learner.sees(/cards added to your flashcards/);

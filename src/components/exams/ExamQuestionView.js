@@ -55,7 +55,7 @@ function Prompt({
     <Frame testID="prompt" style={styles.prompt}>
       {!isTextOpen && recording}
       {!isAnswered && !QUESTION_TYPES[type].hasPassage && (
-        <AppText variant="small" color="muted">
+        <AppText variant="small" color="muted" centered={isHeard(type)}>
           {QUESTION_TYPES[type].instruction}
         </AppText>
       )}

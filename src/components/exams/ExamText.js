@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { asPrinted, parseExamText } from '../../core/exams/examText.js';
+import { asPrinted, parseExamText, phrasesIn } from '../../core/exams/examText.js';
 import { Sentence } from '../japanese/Sentence.js';
 import { TappableText } from '../reading/TappableText.js';
 
@@ -11,10 +11,11 @@ const ExamLines = ({ markup, variant = 'inline', isTappable }) =>
   markup.split('\n').map((line, index) => {
     const segments = parseExamText(line);
     const shown = asPrinted(segments);
+    const look = { variant, words: phrasesIn(segments) };
     return isTappable ? (
-      <TappableText key={index} segments={segments} shown={shown} variant={variant} />
+      <TappableText key={index} segments={segments} shown={shown} {...look} />
     ) : (
-      <Sentence key={index} segments={shown} variant={variant} />
+      <Sentence key={index} segments={shown} {...look} />
     );
   });
 

@@ -9,6 +9,7 @@ import { ExamText } from './ExamText.js';
 
 /** Their wrong options are not words, so a tap would open something else. */
 const MADE_UP = ['reading', 'spelling', 'formation'];
+const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 /** As on an answer sheet. @param {{ place: number, isFilled: boolean }} props */
 function Bubble({ place, isFilled }) {
@@ -41,7 +42,9 @@ export function Options({ set, question, chosen, onChoose }) {
       <>
         <Bubble place={place} isFilled={isChosen} />
         <View style={styles.words}>
-          {!(spokenOptions && onChoose) && (
+          {spokenOptions && onChoose ? (
+            <AppText color="muted">The {ORDINALS[place]} that you hear</AppText>
+          ) : (
             <ExamText markup={markup} isTappable={!onChoose && !MADE_UP.includes(set.type)} />
           )}
         </View>

@@ -9,6 +9,8 @@ import { KANJI, plainText } from '../text/markup.js';
 export const GAP = '（　　）';
 export const CELL_BREAK = '|';
 
+/** A longer phrase may not fit a line of large text. */
+const LONGEST_UNBROKEN = 7;
 const READ_RUN = `[${KANJI}0-9０-９]+`;
 const IS_READ_RUN = new RegExp(`^${READ_RUN}$`, 'u');
 const ENDS_IN_READ_RUN = new RegExp(`${READ_RUN}$`, 'u');
@@ -61,3 +63,12 @@ export const withoutMarkup = (markup) => plainText(parseExamText(markup));
 /** For a terminal, where 【】 stand for the underline. @param {string} markup */
 export const underlinedText = (markup) =>
   withoutMarkup(markup.replaceAll('{', '【').replaceAll('}', '】'));
+
+/** A beginner's text parts its phrases by spaces, and a line should break at those. @param {ExamSegment[]} segments */
+export function phrasesIn(segments) {
+  const text = plainText(segments);
+  const phrases = text.includes(' ') ? [...text.matchAll(/[^ 、。]+/g)] : [];
+  return phrases
+    .map(({ 0: phrase, index }) => ({ start: index, end: index + phrase.length }))
+    .filter(({ start, end }) => end - start <= LONGEST_UNBROKEN);
+}

@@ -3,7 +3,7 @@ import _ from 'lodash';
 import { seededRandom } from '../../../scripts/chance/seededRandom.js';
 import { TRACKS } from '../lessons/tracks.js';
 import { BLUEPRINTS, minutesOf, typesOf } from './blueprints.js';
-import { asPrinted, examMarkup, parseExamText } from './examText.js';
+import { asPrinted, examMarkup, parseExamText, phrasesIn } from './examText.js';
 import { drawPractice } from './practice.js';
 import { recordingOf } from './recording.js';
 import { scoresBySection, weakestType } from './result.js';
@@ -54,6 +54,14 @@ test('furigana with a hyphen are kept, and not printed', () => {
   const segments = parseExamText('{駅[-えき]}の 前[まえ]');
   expect(_.map(segments, 'reading')).toEqual(['えき', undefined, 'まえ']);
   expect(_.map(asPrinted(segments), 'reading')).toEqual([undefined, undefined, 'まえ']);
+});
+
+test('a line breaks between a beginner’s phrases, and anywhere in a text with no spaces', () => {
+  expect(phrasesIn(parseExamText('駅[えき]の となりです。'))).toEqual([
+    { start: 0, end: 2 },
+    { start: 3, end: 8 },
+  ]);
+  expect(phrasesIn(parseExamText('駅の隣です。'))).toEqual([]);
 });
 
 test('a JLPT section keeps its minutes, and those of JFT Basic share an hour', () => {

@@ -30,14 +30,14 @@ function Total({ exam, scores }) {
         figures={[
           { label: 'Right', value: `${score}/${count}` },
           { label: 'Percent', value: `${percentOf(score, count)}%` },
-          { label: 'Minutes', value: Math.ceil(sumBy(sections, 'usedMs') / MINUTE_MS) },
+          { label: 'Minutes used', value: Math.ceil(sumBy(sections, 'usedMs') / MINUTE_MS) },
         ]}
       />
       {sections.some(({ isLeftOut }) => isLeftOut) && (
         <AppText bold>Listening was left out, since no Japanese voice could be played.</AppText>
       )}
       <AppText variant="small" color="muted">
-        The real exam’s mark is {passMark} of {outOf}. Its scores are scaled, so no raw score
+        The real exam’s pass mark is {passMark} of {outOf}. Its scores are scaled, so no raw score
         converts to them, and this unofficial paper promises no result.
       </AppText>
     </Panel>
