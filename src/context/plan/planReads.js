@@ -17,6 +17,9 @@ import { readPath } from '../lessons/nextLesson.js';
  *   & { today: string, ways: import('../../core/review/ways.js').Way[] }} Student
  */
 
+/** A forecast holds only each card's next review, so its later weeks look emptier than they will be. */
+const DAYS_OF_LOAD = 7;
+
 /**
  * @param {Databases} databases @param {import('../lessons/nextLesson.js').Path} path @param {Student['ways']} ways
  * @returns {Promise<WorkLeft>}
@@ -47,7 +50,7 @@ export async function readPlanning(databases, { targetLevel, readsKana, today, w
     readWorkLeft(databases, path, ways),
     readForecast(databases, { day: today, ways }),
   ]);
-  return { plan, work, dailyReviews: mean(forecast) };
+  return { plan, work, dailyReviews: mean(forecast.slice(0, DAYS_OF_LOAD)) };
 }
 
 /**

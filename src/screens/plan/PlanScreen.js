@@ -28,7 +28,11 @@ function PlanForm({ planning, today, onLeave }) {
   const atLimit = dates && offerOf(planning, dates, { today, newPerDay: limit });
   const suggested = atLimit && atLimit.share < 1 && atLimit.isPaceAllowed ? atLimit.pace : limit;
   const newPerDay = chosen ?? suggested;
-  const offer = dates && offerOf(planning, dates, { today, newPerDay });
+  const isAsSaved = plan && examDay === plan.examDay && newPerDay === limit;
+  const offer = dates && {
+    ...offerOf(planning, dates, { today, newPerDay }),
+    ...(isAsSaved && { minutes: plan.minutes }),
+  };
 
   async function save() {
     if (!dates || !offer) return;
