@@ -9,7 +9,7 @@ import { getCourse } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getPools } from '../../data/content/testMaterial.js';
 import { wordQuestions } from '../tests/courseQuestions.js';
-import { peerFoils } from '../tests/peerFoils.js';
+import { peerFoilChooser } from '../tests/peerFoils.js';
 
 /**
  * @import { PlacementAnswer } from '../../core/placement/ability.js'
@@ -37,8 +37,8 @@ const ASK = {
   },
   async kanji(content, { items }, random) {
     const [asked, ...peers] = await getFaces(content, shuffled(items, random, KANJI_COMPARED));
-    const foils = await peerFoils(content, asked, peers, random);
-    return foils && itemQuestion('meaning', asked, foils, random);
+    const chosen = await peerFoilChooser(content, peers, random)(asked);
+    return chosen && itemQuestion('meaning', asked, chosen.foils, random);
   },
   async grammar(content, { items }, random) {
     const [subject] = await getSubjects(content, [anyOf(items, random)]);
