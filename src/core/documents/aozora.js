@@ -6,9 +6,9 @@ import { HEADING, markRuby } from './markedText.js';
 /** The printer's sign for a character that cannot be set. */
 export const MISSING = '〓';
 
-const LEGEND = /^-{10,}\n+[^\n]*テキスト中に現れる記号について[^]*?\n-{10,}$/m;
+const LEGEND = /^-{10,}\s+[^\n]{0,20}(?:記号について|表記について|《》)[^]{0,10000}?\n-{10,}/m;
 /** With no other note inside it. */
-const INNER_NOTE = /(※?)［＃([^［］\n]*)］/g;
+const INNER_NOTE = /(※?)［＃((?:[^［］\n]|［(?!＃)[^［］\n]*］){0,1000})］/g;
 const DEEPEST_NOTE = 4;
 const HEADING_NOTE = /［＃(?:「.{1,200}」は)?[大中小]見出し］/;
 const HEADING_BLOCK = /［＃ここから[大中小]見出し］([^]{0,500}?)［＃ここで[大中小]見出し終わり］/g;

@@ -30,6 +30,7 @@ describe('Aozora’s notation', () => {
     ['あのパイプ《煙管》と Paris《パリ》', 'あの[パイプ:煙管]と [Paris:パリ]'],
     ['その※［＃「目＋匡」、第3水準1-88-81］《まぶた》', 'その[眶:まぶた]'],
     ['※［＃「口＋七」、U+20B9F、12-3］った', '𠮟った'],
+    ['その雨［＃「雨」は底本では「［雨］《あめ》」］', 'その雨'],
     ['※［＃「木＋何か」、135-7］の実', '〓の実'],
     ['の※［＃始め二重山括弧、1-1-52］本※［＃終わり二重山括弧、1-1-53］', 'の《本》'],
     [
@@ -56,6 +57,8 @@ describe('Aozora’s notation', () => {
     ['EUC-JP', encoded(WORK, 'EUCJP')],
     ['ISO-2022-JP', encoded(WORK, 'JIS')],
     ['UTF-8 with its mark', `\uFEFF${WORK}`],
+    ['UTF-8 with spaces at line ends', WORK.replaceAll('\r', ' \r')],
+    ['UTF-8 with a stray escape', `${WORK}\x1B`],
     ['UTF-16', Buffer.from(`\uFEFF${WORK}`, 'utf16le')],
     ['UTF-16 without its mark', Buffer.from(WORK, 'utf16le')],
     ['a zip', zipOf({ 'ame.txt': Uint8Array.from(encoded(WORK, 'SJIS')), 'fig.png': 'x' })],
@@ -122,8 +125,8 @@ NOTE\nもう一つ\n\n二番\n00:03.000 --> 00:04.000\n&lt;心の声&gt;<00:03.5
   });
 
   test('ASS is put in order, without drawings, comments or layers', async () => {
-    const line = (second, text, kind = 'Dialogue') =>
-      `${kind}: 0,0:00:0${second}.00,0:00:0${second}.90,Default,太郎,0,0,0,,${text}`;
+    const line = (second, text, kind = 'Dialogue', effect = '') =>
+      `${kind}: 0,0:00:0${second}.00,0:00:0${second}.90,Default,太郎,0,0,0,${effect},${text}`;
     const file = [
       '[Script Info]\nTitle: 題\n[V4+ Styles]\nStyle: Default,ＭＳ ゴシック\n[Events]',
       line(5, '{\\pos(1,2)}はい'),
@@ -133,12 +136,15 @@ NOTE\nもう一つ\n\n二番\n00:03.000 --> 00:04.000\n&lt;心の声&gt;<00:03.5
       line(3, '{\\an7\\p4}m 0 0 l 9 9'),
       line(4, 'メモ', 'Comment'),
       line(7, 'はい'),
+      line(8, '{\\k9}そ{\\k9}ら', 'Comment', 'karaoke'),
+      line(8, 'そ', 'Dialogue', 'fx'),
     ];
     expect(linesIn(await read(file.join('\n'), 'a.srt'))).toEqual([
       '雨だ, 雪だ <心の声>',
       '看板',
       'はい',
       'はい',
+      'そら',
     ]);
   });
 

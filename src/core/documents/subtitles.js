@@ -2,6 +2,7 @@
 /** @import { Work } from './chapters.js' */
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
+import zipObject from 'lodash/zipObject.js';
 import { parseRuby } from '../text/ruby.js';
 import { linesOf, markRuby } from './markedText.js';
 
@@ -18,9 +19,9 @@ const STYLE_CODE = /\{(?:\\|[a-z]:)[^{}]*\}/gi;
 /** A text with more than this before its first timing only quotes one. */
 const LONGEST_PREAMBLE = 500;
 
-const ASS_EVENTS = /^\s*\[Events\]/im;
-/** Its text is the last of ten fields. */
-const ASS_DIALOGUE = /^ *Dialogue *:[^,\n]*,([^,\n]*),([^,\n]*),(?:[^,\n]*,){6}(.*)$/gim;
+const ASS_EVENTS = /^ *\[Events\]\s+(?:Format *:(.*))?/im;
+const ASS_EVENT = /^ *(Dialogue|Comment) *:(.*)$/gim;
+const ASS_FORMAT = 'Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text';
 
 /** @param {string} time */
 const secondsOf = (time) =>
@@ -48,7 +49,7 @@ const srtText = (body, isLast = false) =>
 
 /** In VTT it may be a note, a style, or any name. @param {string} body @param {boolean} isLast */
 function vttText(body, isLast) {
-  const blocks = (isLast ? `${body}\n\n` : body).split('\n\n');
+  const blocks = (isLast ? `${body}\n\n` : body).split(/\n *\n/);
   if (blocks.length === 1) return srtText(body);
   return blocks
     .slice(0, -1)
@@ -80,16 +81,24 @@ function spokenPart(text) {
   return parts.join('');
 }
 
+/** @param {string} text @returns {Cue[]} */
+function assEvents(text) {
+  const names = (ASS_EVENTS.exec(text)?.[1] ?? ASS_FORMAT).toLowerCase().match(/\w+/g) ?? [];
+  return [...text.matchAll(ASS_EVENT)].flatMap(([, kind, event]) => {
+    const fields = event.split(',');
+    const { start = '', end = '', effect } = zipObject(names, fields);
+    // Karaoke is drawn by the syllable, as "fx", from a line that stays as a comment.
+    if (/^c/i.test(kind) ? effect !== 'karaoke' : effect === 'fx') return [];
+    const said = spokenPart(fields.slice(names.length - 1).join(','));
+    return { start: secondsOf(start), end: secondsOf(end), lines: linesOfCue(said) };
+  });
+}
+
 /** An ASS file is in no order, and draws one line several times over for an outline or a move. @param {string} text */
 function assCues(text) {
-  const cues = [...text.matchAll(ASS_DIALOGUE)].map(([, start, end, said]) => ({
-    start: secondsOf(start),
-    end: secondsOf(end),
-    lines: linesOfCue(spokenPart(said)),
-  }));
   /** @type {Map<string, number>} */
   const shownUntil = new Map();
-  return sortBy(cues, 'start').filter(({ start, end, lines }) => {
+  return sortBy(assEvents(text), 'start').filter(({ start, end, lines }) => {
     const until = shownUntil.get(lines.join()) ?? -1;
     shownUntil.set(lines.join(), Math.max(end, until));
     return start > until;
@@ -118,7 +127,7 @@ export function readSubtitles(text) {
     const rolls = /<[\d:.]+><c[.>]/.test(text);
     return work('vtt', rolls ? withoutRolling(cues) : cues);
   }
-  if (/^\s*\[/.test(text) && ASS_EVENTS.test(text)) return work('ass', assCues(text));
+  if (ASS_EVENTS.test(text) && /^ *Dialogue *:/im.test(text)) return work('ass', assCues(text));
   const firstTiming = text.search(TIMING);
   if (firstTiming < 0 || firstTiming > LONGEST_PREAMBLE) return null;
   const preamble = { start: 0, end: 0, lines: linesOfCue(srtText(text.slice(0, firstTiming))) };

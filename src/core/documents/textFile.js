@@ -11,6 +11,8 @@ const CHAPTER_LINE = new RegExp(
   `^[【■◆●]?(?:第${NUMBER}[章話部幕回夜編]|${NUMBER}[章話]|[序終]章|プロローグ|エピローグ|あとがき|まえがき)(?:$|[\\s】:：「『].*)|^${NUMBER}$`,
 );
 const LONGEST_HEADING = 50;
+/** More are the numbers of a list. */
+const MOST_CHAPTERS = 2000;
 const LONGEST_TITLE_BLOCK = 5;
 
 /** Lines this short that are all of one length are verse. */
@@ -48,8 +50,11 @@ const markedLines = (text, isStrict) =>
   );
 
 /** Where no heading is marked, lines such as 第一章 are taken for them. @param {string[]} lines */
-const chaptersOf = (lines) =>
-  chaptersByHeadings(lines.some(isHeading) ? lines : lines.map(markHeading));
+function chaptersOf(lines) {
+  const marked = lines.some(isHeading) ? lines : lines.map(markHeading);
+  const chapters = chaptersByHeadings(marked);
+  return chapters.length > MOST_CHAPTERS ? [{ title: null, lines }] : chapters;
+}
 
 /** @param {string} text @returns {Work} */
 export function readTextFile(text) {
@@ -67,6 +72,7 @@ export function readTextFile(text) {
     chapters[1].lines = [...chapters[0].lines, ...chapters[1].lines];
     chapters.shift();
   }
+  if (chapters.length === 1) chapters[0].title ??= title ?? null;
   return {
     format: 'aozora',
     title,

@@ -10,18 +10,20 @@ export function rubyCollector() {
   /** @type {Segment[]} */
   const segments = [];
   let [text, reading, unseen, isInReading, rubyStart] = ['', '', 0, false, 0];
+  // Asking a long text for its last character would copy all of it, at every paragraph.
+  let endsLine = false;
   function endSegment() {
     const last = segments.length > rubyStart ? segments.at(-1) : undefined;
     // <rb>漢<rb>字<rt>かん<rt>じ gives all its kanji first.
     if (last?.reading && reading && !text.trim()) last.reading += reading;
     else if (text) segments.push(reading ? { text, reading } : { text });
-    [text, reading] = ['', ''];
+    [text, reading, endsLine] = ['', '', false];
   }
   return {
     /** @param {string} name @param {boolean} opens */
     meetTag(name, opens) {
       if (UNSEEN_TAGS.includes(name)) unseen += opens ? 1 : -1;
-      else if (BREAKING_TAGS.test(name) && !text.endsWith('\n')) text += '\n';
+      else if (BREAKING_TAGS.test(name) && !endsLine) [text, endsLine] = [`${text}\n`, true];
       else if (name === 'rt') isInReading = opens;
       // Space before </ruby> only lays out the markup.
       if (name === 'ruby' && !opens) text = text.trim();
@@ -32,7 +34,7 @@ export function rubyCollector() {
     meetText(piece) {
       if (unseen > 0) return;
       if (isInReading) reading += piece;
-      else text += piece;
+      else if (piece) [text, endsLine] = [text + piece, piece.endsWith('\n')];
     },
     /** What has been gathered since the last call. */
     take() {

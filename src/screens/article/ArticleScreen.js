@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { noteRead } from '../../context/news/newsActions.js';
 import { useArticle } from '../../context/news/newsQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
+import { hasJapanese } from '../../core/text/japanese.js';
 import { NoArticle } from './NoArticle.js';
 import { Reader } from './Reader.js';
 
@@ -13,7 +14,14 @@ const TITLES = {
   document: 'Your text',
 };
 /** What fits on a line of a small phone's title. */
-const LONGEST_TITLE = 13;
+const LONGEST_TITLE = { japanese: 13, latin: 24 };
+
+/** @param {string} title */
+const shortened = (title) =>
+  truncate(title, {
+    length: LONGEST_TITLE[hasJapanese(title) ? 'japanese' : 'latin'],
+    omission: '…',
+  });
 
 /** @param {import('../../navigations/routes.js').StackProps<'Article'>} props */
 export function ArticleScreen({ navigation, route: { params } }) {
@@ -31,7 +39,7 @@ export function ArticleScreen({ navigation, route: { params } }) {
   return (
     <Reader
       key={`${article.source} ${article.id} ${article.section}`}
-      title={truncate(article.document?.title ?? title, { length: LONGEST_TITLE, omission: '…' })}
+      title={shortened(article.document?.title ?? title)}
       article={article}
       navigation={navigation}
     />

@@ -27,6 +27,7 @@ export function BlockList({ blocks, aloud, isTranslated, onPosition, header, foo
   const list = useRef(/** @type {import('react-native').FlatList<Block> | null} */ (null));
   const headerHeight = useRef(0);
   const [heights] = useState(() => /** @type {Map<number, typeof UNMEASURED>} */ (new Map()));
+  const heightsOf = useCallback((/** @type {number} */ index) => heights.get(index), [heights]);
   const noteHeight = useCallback(
     /** @param {number} index @param {keyof typeof UNMEASURED} part @param {number} height */
     (index, part, height) => {
@@ -53,6 +54,7 @@ export function BlockList({ blocks, aloud, isTranslated, onPosition, header, foo
           block={item}
           index={index}
           onHeight={noteHeight}
+          heightsOf={heightsOf}
           isTranslated={isTranslated}
           spoken={sentence?.block === index ? sentence : undefined}
           onLookUp={aloud.stop}
@@ -63,7 +65,7 @@ export function BlockList({ blocks, aloud, isTranslated, onPosition, header, foo
       windowSize={5}
       onScroll={({ nativeEvent }) => {
         const depth = nativeEvent.contentOffset.y - headerHeight.current;
-        onPosition(positionAt(blocks, depth, (index) => heights.get(index)));
+        onPosition(positionAt(blocks, depth, heightsOf));
       }}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         list.current?.scrollToOffset({ offset: index * averageItemLength })

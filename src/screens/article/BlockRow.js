@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TappableText } from '../../components/reading/TappableText.js';
 import { AppText } from '../../components/ui/AppText.js';
@@ -12,20 +12,26 @@ import { plainText } from '../../core/text/markup.js';
  * @param {import('../../core/reading/blocks.js').Block} props.block
  * @param {number} props.index
  * @param {(index: number, part: 'text' | 'whole', height: number) => void} props.onHeight
+ * @param {(index: number) => { text: number } | undefined} props.heightsOf
  * @param {boolean} props.isTranslated
  * @param {import('../../core/reading/ranges.js').Range} [props.spoken]
  * @param {() => void} props.onLookUp
  */
-function Row({ block, index, onHeight, isTranslated, spoken, onLookUp }) {
+function Row({ block, index, onHeight, heightsOf, isTranslated, spoken, onLookUp }) {
   const { furigana } = useSettings();
   const bare = [{ text: plainText(block.segments) }];
   const { all = block.segments, unlearnt = bare, words } = useFurigana(block.segments) ?? {};
+  // A row that scrolls back in is shorter until its furigana are read, which would move the page.
+  const [minHeight] = useState(() => heightsOf(index)?.text);
   return (
     <View
       style={block.endsParagraph && styles.paragraphEnd}
       onLayout={({ nativeEvent }) => onHeight(index, 'whole', nativeEvent.layout.height)}
     >
-      <View onLayout={({ nativeEvent }) => onHeight(index, 'text', nativeEvent.layout.height)}>
+      <View
+        style={!words && { minHeight }}
+        onLayout={({ nativeEvent }) => onHeight(index, 'text', nativeEvent.layout.height)}
+      >
         <TappableText
           segments={all}
           shown={{ on: all, unlearnt, off: bare }[furigana]}

@@ -64,7 +64,11 @@ export function UnknownWordsScreen({ navigation, route: { params } }) {
   }
   const undo = async () => (await dispatch(unmarkKnown(marked))) && setMarked([]);
   const undoButton = marked.length > 0 && (
-    <Button kind="secondary" label={`${marked.length} known · Undo`} onPress={undo} />
+    <Button
+      kind="secondary"
+      label={`${countOf(marked.length, 'word')} known · Undo`}
+      onPress={undo}
+    />
   );
 
   if (words.length === 0) {

@@ -21,7 +21,7 @@ test.each(['android', 'ios'])(
     await press('Unknown words');
     await press(/^電車/, 'checkbox');
     await press('I know these');
-    await sees('1 known · Undo');
+    await sees('1 word known · Undo');
     expect(screen.queryByRole('checkbox', { name: /^電車/ })).toBeNull();
     await press('Back');
 
