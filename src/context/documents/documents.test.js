@@ -8,7 +8,7 @@ import { plainText } from '../../core/text/markup.js';
 import { markKnown } from '../deck/knownActions.js';
 import { deleteArticle, keepOwnText, keepPlace, noteRead } from '../news/newsActions.js';
 import { readListings, reopenArticle } from '../news/newsReads.js';
-import { readKnownShares, readPracticeShares } from '../news/shareReads.js';
+import { readPracticeShares, readTypicalShare } from '../news/shareReads.js';
 import { countTextWords } from '../news/unknownWords.js';
 import { readFurigana } from '../reading/readingReads.js';
 import { chooseDocument, keepDocument } from './documentActions.js';
@@ -81,7 +81,8 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     const words = await app.dispatch(countTextWords(trains));
     expect(words.map(({ card, count }) => `${card.headword}${count}`)).toEqual(['電車3', '友達1']);
     await app.dispatch(markKnown([words[0].card]));
-    expect(Object.values(await readKnownShares(app.databases, [trains, rain]))).toEqual([75, 0]);
+    expect(await readTypicalShare(app.databases, trains)).toBe(75);
+    expect(await readTypicalShare(app.databases, rain)).toBe(0);
   });
 
   test('the shelf suggests the unread text that is best known, and a story’s parts in order', async () => {

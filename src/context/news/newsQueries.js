@@ -1,7 +1,7 @@
 import { KNOWN_WORDS_TOPICS } from '../reading/knownWords.js';
 import { defineQuery } from '../store/defineQuery.js';
 import { readChapters, readListings, reopenArticle } from './newsReads.js';
-import { readKnownShare, readKnownShares, readPracticeShares } from './shareReads.js';
+import { readKnownShare, readPracticeShares } from './shareReads.js';
 
 export const useListings = defineQuery('listings', readListings, ['articles']);
 
@@ -11,10 +11,6 @@ export const useArticle = defineQuery('article', reopenArticle);
 export const useChapters = defineQuery('chapters', readChapters, ['articles']);
 
 export const useKnownShare = defineQuery('knownShare', readKnownShare, KNOWN_WORDS_TOPICS);
-
-export const useKnownShares = defineQuery('knownShares', readKnownShares, KNOWN_WORDS_TOPICS, {
-  showsLast: true,
-});
 
 export const usePracticeShares = defineQuery(
   'practiceShares',

@@ -53,23 +53,18 @@ export async function readKnownShare(databases, key) {
   return text;
 }
 
-/** A book's longest chapter stands for it, since its first may be a title page. @param {Databases} databases @param {ArticleKey} key */
-async function typicalPart({ learner }, key) {
-  if (key.source !== 'document') return key;
-  const { sections = [] } = (await getDocument(learner, key.id)) ?? {};
-  return { ...key, section: maxBy([...sections.keys()], (at) => sections[at].characters) };
+/**
+ * The same for a whole book, for which its longest chapter stands: its first may be a title page.
+ * @param {Databases} databases @param {ArticleKey} key
+ */
+export async function readTypicalShare(databases, key) {
+  const document = key.source === 'document' ? await getDocument(databases.learner, key.id) : null;
+  const sections = document?.sections ?? [];
+  const section = maxBy([...sections.keys()], (at) => sections[at].characters);
+  return readKnownShare(databases, { ...key, section });
 }
 
-/** The same for several, by `listingId`. @param {Databases} databases @param {ArticleKey[]} keys */
-export async function readKnownShares(databases, keys) {
-  const texts = new Map();
-  for (const key of keys) {
-    texts.set(listingId(key), await sampleWords(databases, await typicalPart(databases, key)));
-  }
-  return sharesOf(databases, texts);
-}
-
-/** The same for a level's practice texts. @param {Databases} databases @param {import('../../core/levels.js').Level} level */
+/** The same for a level's practice texts, by `listingId`. @param {Databases} databases @param {import('../../core/levels.js').Level} level */
 export async function readPracticeShares(databases, level) {
   const texts = [...(await getReadingWords(databases.content, level))];
   return sharesOf(

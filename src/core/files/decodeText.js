@@ -15,5 +15,7 @@ const isNoStray = (byte, at, bytes) => byte !== ESCAPE || [0x24, 0x28].includes(
 export function decodeText(bytes) {
   if (bytes.length === 0) return '';
   const from = Encoding.detect(bytes.includes(ESCAPE) ? bytes.filter(isNoStray) : bytes, ENCODINGS);
+  // The engine's own is many times as fast, but on a phone knows only UTF-8.
+  if (from === 'UTF8') return new TextDecoder().decode(bytes);
   return from ? Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }) : null;
 }

@@ -1,4 +1,5 @@
-import { useKnownShares, useListings } from '../../context/news/newsQueries.js';
+import { useListings } from '../../context/news/newsQueries.js';
+import { useShelfShares } from '../../context/news/useShelfShares.js';
 import { suggestNext } from '../../core/news/suggestion.js';
 import { ListingList } from './ListingList.js';
 
@@ -15,9 +16,9 @@ export function Shelf({ name, ...rest }) {
     listing.source === 'own' ? { ...listing, read: false } : listing,
   );
   const weighed = listings?.filter(({ read }) => !read).slice(0, MOST_WEIGHED) ?? [];
-  const shares = useKnownShares(weighed.map(({ source, id }) => ({ source, id })));
+  const shares = useShelfShares(weighed);
   if (!listings) return null;
-  const isChoice = weighed.length > 1 && shares && Object.values(shares).some(Boolean);
+  const isChoice = weighed.length > 1 && Object.values(shares).some(Boolean);
   const next = isChoice ? suggestNext(weighed, shares) : undefined;
   return <ListingList listings={listings} shares={shares} next={next} {...rest} />;
 }
