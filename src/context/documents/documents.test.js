@@ -75,6 +75,12 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     );
   });
 
+  test('ruby that is printed without small kana splits no word', async () => {
+    const key = await open('a.txt', '実《じつ》際《さい》に決《けつ》心《しん》した。');
+    const words = await app.dispatch(countTextWords(key));
+    expect(words.map(({ card }) => card.headword)).toEqual(['実際に', '決心']);
+  });
+
   test('words are listed by frequency, and knowing them raises the share of their text', async () => {
     const trains = await open('a.txt', '友達と電車と電車と電車');
     const rain = await open('b.txt', '雨と友達');

@@ -11,6 +11,7 @@ import { isHiragana, toHiragana } from '../text/kana.js';
  * @property {number[]} ends Where each one ends there.
  * @property {Set<number>} spaces The positions that had a space before them.
  * @property {(string | null | undefined)[]} furigana At the start of its run; null in the rest of it.
+ * @property {boolean} isBook Its furigana are an author's, which publishers print without small kana.
  * @property {Set<number>} wordStarts Where the text's writer says that words start.
  * @property {{ start: number, end: number, id: number | null }[]} pins The words whose entry is known.
  */
@@ -51,7 +52,7 @@ export function toPassage(segments) {
   let written = '';
   let scripts = '';
   let length = 0;
-  /** @type {Omit<Passage, 'written' | 'folded' | 'scripts' | 'pins'>} */
+  /** @type {Omit<Passage, 'written' | 'folded' | 'scripts' | 'pins' | 'isBook'>} */
   const marks = { starts: [], ends: [], spaces: new Set(), furigana: [], wordStarts: new Set() };
   const pins = [];
   /** @param {number} start @param {string} kana */
@@ -95,7 +96,8 @@ export function toPassage(segments) {
       ? { start, end: start + word.length, id }
       : [];
   });
-  return { written, folded, scripts, ...marks, pins: placed };
+  const isBook = segments.some(({ byAuthor }) => byAuthor);
+  return { written, folded, scripts, ...marks, pins: placed, isBook };
 }
 
 /** Whether any of the positions lies strictly between the two. @param {Set<number>} positions @param {number} start @param {number} end */
@@ -121,6 +123,10 @@ export function readByFurigana({ folded, scripts, furigana }, start, end) {
   return kana;
 }
 
+/** 学校 is がつこう in a book. Each small kana stands just before its large one. @param {string} kana */
+const inLargeKana = (kana) =>
+  kana.replace(/[っゃゅょ]/g, (small) => String.fromCharCode(small.charCodeAt(0) + 1));
+
 /**
  * Whether the furigana let a stretch be read so. It may be only a part of what they stand over.
  * @param {Passage} passage @param {number} start @param {number} end @param {string | null} kana
@@ -132,6 +138,7 @@ export function fitsFurigana(passage, start, end, kana) {
   const above = readByFurigana(passage, from, to);
   if (above === null || above === passage.folded.slice(from, to)) return true;
   if (!kana) return false;
-  if (from === start) return to === end ? above === kana : above.startsWith(kana);
-  return to === end ? above.endsWith(kana) : above.includes(kana);
+  const [printed, read] = passage.isBook ? [above, kana].map(inLargeKana) : [above, kana];
+  if (from === start) return to === end ? printed === read : printed.startsWith(read);
+  return to === end ? printed.endsWith(read) : printed.includes(read);
 }
