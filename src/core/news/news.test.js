@@ -54,6 +54,14 @@ test.each(['id', 'title', 'body', 'publishedAt'])(
   },
 );
 
+test.each(['<b>', '<div>', '<ruby>', '<b></i>'])(
+  'a body that is all unclosed %s keeps its text',
+  (tag) => {
+    const bodyRuby = `雨${tag.repeat(490_000 / tag.length)}<script>x</script>です`;
+    expect(read(newsItem(1, { body: '', bodyRuby }))[0].body).toMatch(/^雨\n?です$/);
+  },
+);
+
 test('a million accents on one letter are cut short', () => {
   const [{ title }] = read(newsItem(1, { title: `雨${'\u0301\u0316'.repeat(500_000)}` }));
   expect(title).toHaveLength(31);

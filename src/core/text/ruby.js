@@ -1,5 +1,5 @@
 /** @import { Segment } from '../dictionary/entry.js' */
-import { Parser } from 'htmlparser2';
+import { ShallowParser } from './ShallowParser.js';
 
 const UNSEEN_TAGS = ['script', 'style', 'rp', 'rtc', 'template', 'noscript', 'iframe', 'title'];
 const BREAKING_TAGS =
@@ -51,7 +51,7 @@ export function rubyCollector() {
  */
 export function parseRuby(html) {
   const { meetTag, meetText, take } = rubyCollector();
-  new Parser({
+  new ShallowParser({
     onopentagname: (name) => meetTag(name, true),
     onclosetag: (name) => meetTag(name, false),
     ontext: meetText,
