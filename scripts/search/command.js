@@ -1,21 +1,16 @@
 // Usage: npm run -s search < queries.txt. Prints one line of JSON for each line read.
-import { findPoints, indexPoints } from '../../src/core/grammar/findPoints.js';
 import { patternText } from '../../src/core/grammar/point.js';
 import { readingsOf } from '../../src/core/names/nameList.js';
-import { withPhrases } from '../../src/core/search/answer.js';
-import { findPhrases } from '../../src/core/search/phrases.js';
 import { MAX_QUERY_LENGTH, queryState } from '../../src/core/search/query.js';
+import { rowsOf } from '../../src/core/search/rows.js';
 import { getEntries } from '../../src/data/content/entries.js';
-import { getAllPoints } from '../../src/data/content/grammar.js';
-import { readPhraseIndex } from '../../src/data/content/phrases.js';
 import { getAccents } from '../../src/data/content/pitch.js';
-import { searchAnything } from '../../src/data/content/searchAnything.js';
+import { readCourseIndex, searchAnything } from '../../src/data/content/searchAnything.js';
 import { answerLines } from './answerLines.js';
 import { openDictionary } from './openDictionary.js';
 
 const db = await openDictionary();
-const phraseIndex = await readPhraseIndex(db);
-const grammarIndex = indexPoints(await getAllPoints(db));
+const index = await readCourseIndex(db);
 
 /** @param {string} query */
 async function answer(query) {
@@ -31,9 +26,9 @@ async function answer(query) {
   const found = await searchAnything(db, query);
   const ids = found.results.map(({ id }) => id);
   const [entries, accents] = await Promise.all([getEntries(db, ids), getAccents(db, ids)]);
-  const rows = withPhrases(query, found, findPhrases(phraseIndex, query));
+  const rows = rowsOf(query, found, index);
   const results = rows
-    .flatMap((row) => ('names' in row ? [] : [row]))
+    .flatMap((row) => ('names' in row || 'pattern' in row ? [] : [row]))
     .map((row) => {
       if ('text' in row) {
         const { id, text, reading, meaning } = row;
@@ -55,11 +50,13 @@ async function answer(query) {
         pitch: accents.get(id) ?? [],
       };
     });
-  const grammar = findPoints(grammarIndex, query).map((point) => ({
-    id: point.id,
-    pattern: patternText(point),
-    level: point.level,
-  }));
+  const grammar = rows
+    .filter((row) => 'pattern' in row)
+    .map((point) => ({
+      id: point.id,
+      pattern: patternText(point),
+      level: point.level,
+    }));
   const names = found.names.map((name) => ({ text: name.text, readings: readingsOf(name) }));
   const { respelled, unknown } = found;
   return {

@@ -1,5 +1,6 @@
-import { readPhraseIndex } from '../../data/content/phrases.js';
-import { searchAnything } from '../../data/content/searchAnything.js';
+import { useMemo } from 'react';
+import { rowsOf } from '../../core/search/rows.js';
+import { readCourseIndex, searchAnything } from '../../data/content/searchAnything.js';
 import { defineQuery } from '../store/defineQuery.js';
 
 export const useSearch = defineQuery(
@@ -12,5 +13,15 @@ export const useSearch = defineQuery(
   { showsLast: true },
 );
 
-/** Read when the tab opens, so that finding phrases costs a search no statement. */
-export const usePhraseIndex = defineQuery('phraseIndex', ({ content }) => readPhraseIndex(content));
+/** Read when the tab opens, so that finding phrases and grammar costs a search no statement. */
+const useCourseIndex = defineQuery('courseIndex', ({ content }) => readCourseIndex(content));
+
+/** The answer, with all that the Dictionary lists for it. @param {string} text */
+export function useAnswer(text) {
+  const answer = useSearch(text);
+  const index = useCourseIndex(undefined);
+  return useMemo(
+    () => answer && { ...answer, rows: rowsOf(answer.text, answer, index) },
+    [answer, index],
+  );
+}

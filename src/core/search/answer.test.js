@@ -1,4 +1,5 @@
-import { answerOf, LIKELIHOOD, withPhrases } from './answer.js';
+import { answerOf, LIKELIHOOD } from './answer.js';
+import { layOut } from './rows.js';
 
 const rows = (...ids) => ids.map((id) => ({ id }));
 
@@ -29,7 +30,7 @@ describe('names', () => {
   const name = { text: '佐藤', uses: [{ kind: 'surname', readings: ['さとう'] }] };
   const word = (id, details) => ({ id, common: false, level: null, whole: false, ...details });
   const listed = (matches) =>
-    withPhrases('sato', answerOf(matches, [], [name]), []).map((row) => row.id ?? 'names');
+    layOut('sato', answerOf(matches, [], [name]), [], []).map((row) => row.id ?? 'names');
 
   test('stand below the everyday words and above the rare ones', () => {
     const matches = [word(1, { common: true, whole: true }), word(2, { level: 'N1' }), word(3)];
@@ -51,5 +52,5 @@ test('the phrase that a sentence is goes before its words, and any other after t
     { id: 'same', isWhole: true },
     { id: 'longer', isWhole: false },
   ];
-  expect(withPhrases('文', answer, phrases).map(({ id }) => id)).toEqual(['same', 1, 2, 'longer']);
+  expect(layOut('文', answer, phrases, []).map(({ id }) => id)).toEqual(['same', 1, 2, 'longer']);
 });

@@ -1,6 +1,7 @@
 // The order of the matches. docs/search.md gives the reasons for it.
 /** @import { Probe } from './probes.js' */
 /** @import { Searchable } from './terms.js' */
+import minBy from 'lodash/minBy.js';
 import { RANK_LIMIT } from './postings.js';
 import { BAND } from './probes.js';
 import { hasClass, LINE, lineAt, STANDING } from './terms.js';
@@ -98,30 +99,31 @@ export function matchEntry(entry, probes) {
 /** @param {Match} a @param {Match} b */
 export const byPlace = (a, b) => a.place - b.place || a.entry.freqRank - b.entry.freqRank;
 
-/**
- * The matches that take the first places, so that a learner sees them without scrolling.
- * @template {Searchable} T
- * @param {Match<T>[]} sorted
- */
-function leadersOf(sorted) {
-  const exact = sorted.filter(({ probe }) => probe.band === BAND.exact);
-  // The best exact match leads if it is a beginner's word: "obasan" is おばさん before おばあさん.
-  const isBeginners = exact[0]?.entry.standing === STANDING.beginner && exact[0].line === LINE.lead;
-  const firstTwo = isBeginners ? [exact[0], sorted[0]] : sorted.slice(0, 2);
-  // Letters may be English or romaji, and the many verbs for "take" must leave room for 竹.
-  const otherSide = exact.find(
-    ({ probe, entry }) =>
-      probe.romaji !== firstTwo[0].probe.romaji && entry.standing === STANDING.common,
-  );
-  return otherSide ? [...firstTwo, otherSide] : firstTwo;
-}
+/** The first place after those of the common words that a query is. */
+export const AFTER_FIRST_TIER = GROUPS_IN_A_TIER * PLACES_IN_A_GROUP;
+
+/** @param {Match[]} matches @param {(match: Match) => boolean} test */
+const bestOf = (matches, test) => minBy(matches.filter(test), 'place');
 
 /**
- * The best 50 matches in order.
+ * The best 50 matches, in one sort: by whether a match heads its way of reading the query, and then
+ * by its place. A way is headed by its best common word, so the many verbs for "take" leave room
+ * for 竹. Where no common word is exact, a beginner's heads all: "obasan" is おばさん before おばあさん.
  * @template {Searchable} T
  * @param {Match<T>[]} matches
  */
 export function rank(matches) {
-  const best = [...matches].sort(byPlace).slice(0, MAX_RESULTS);
-  return [...new Set([...leadersOf(best), ...best])];
+  const exact = bestOf(matches, ({ probe }) => probe.band === BAND.exact);
+  const isBeginners = exact?.entry.standing === STANDING.beginner && exact.line === LINE.lead;
+  const [asWritten, asRomaji] = [false, true].map((romaji) =>
+    bestOf(matches, ({ probe, place }) => probe.romaji === romaji && place < AFTER_FIRST_TIER),
+  );
+  /** @param {Match} match */
+  function precedence(match) {
+    if (isBeginners && match === exact) return 0;
+    return match === asWritten || match === asRomaji ? 1 : 2;
+  }
+  return [...matches]
+    .sort((a, b) => precedence(a) - precedence(b) || byPlace(a, b))
+    .slice(0, MAX_RESULTS);
 }

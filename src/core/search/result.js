@@ -22,6 +22,8 @@ import { LINE, termAt } from './terms.js';
  * @property {boolean} romaji Whether Latin letters were read as Japanese.
  * @property {boolean} whole Whether the query is all of a term, and not just a part of one.
  * @property {string | null} matchedAs The other spelling or reading that matched.
+ *
+ * @typedef {Pick<SearchResult, 'id' | 'headword' | 'reading' | 'meaning' | 'pos' | 'level' | 'common'>} Lead
  */
 
 /** @param {Match} match */
@@ -58,19 +60,21 @@ function otherSenseMatched({ courseMeaning, senses }, match) {
   return isTaught ? null : index;
 }
 
-/** Whether the match's row shows no other sense or spelling, as most do not. @param {Match} match */
-export const showsOnlyLead = ({ line, probe }) => line === LINE.lead && probe.band >= BAND.prefix;
+/** Whether the match's row can show no other sense or spelling, as most cannot. @param {Match} match */
+export function showsOnlyLead(match) {
+  const { line, probe } = match;
+  if (line === LINE.lead && probe.band >= BAND.prefix) return true;
+  if (line >= LINE.senses) return false;
+  return hasJapanese(termOf(match)) ? line === LINE.lead : probe.band >= BAND.prefix;
+}
 
 /**
- * @param {Entry} entry
+ * @param {Lead} lead
  * @param {Partial<Pick<SearchResult, 'sense' | 'form' | 'romaji' | 'whole' | 'matchedAs'>>} how
  * @returns {SearchResult}
  */
-export function entryResult(entry, how) {
-  const { id, headword, reading, level, common, senses } = entry;
+function resultOf({ id, headword, reading, meaning, pos, level, common }, how) {
   const { sense = null, form = null, romaji = false, whole = true, matchedAs = null } = how;
-  const meaning = sense === null ? mainMeaning(entry) : summarizeSense(senses[sense]);
-  const { pos } = senses[0];
   return {
     id,
     headword,
@@ -87,12 +91,28 @@ export function entryResult(entry, how) {
   };
 }
 
-/** The row of an entry that a probe matched. @param {Entry} entry @param {Match} match */
+/** @param {Entry} entry @param {Parameters<typeof resultOf>[1]} how */
+export function entryResult(entry, how) {
+  const { id, headword, reading, level, common, senses } = entry;
+  const sense = senses[how.sense ?? -1];
+  const meaning = sense ? summarizeSense(sense) : mainMeaning(entry);
+  return resultOf({ id, headword, reading, meaning, pos: senses[0].pos, level, common }, how);
+}
+
+/** @param {Match} match */
+const howMatched = ({ probe: { form, romaji, band } }) => ({
+  form,
+  romaji,
+  whole: band < BAND.prefix,
+});
+
+/** The row of a match that `showsOnlyLead`. @param {Lead} lead @param {Match} match */
+export const leadResult = (lead, match) => resultOf(lead, howMatched(match));
+
+/** The row of any match. @param {Entry} entry @param {Match} match */
 export const toResult = (entry, match) =>
   entryResult(entry, {
     sense: otherSenseMatched(entry, match),
-    form: match.probe.form,
-    romaji: match.probe.romaji,
-    whole: match.probe.band < BAND.prefix,
     matchedAs: otherFormMatched(entry, match),
+    ...howMatched(match),
   });

@@ -46,6 +46,16 @@ export function joinTerms(placed) {
 /** @param {string} terms */
 export const splitTerms = (terms) => terms.split(/[\t\n]+/).slice(1, -1);
 
+/** One of `splitTerms`, found without cutting up the others. @param {string} terms @param {number} index */
+export function nthTerm(terms, index) {
+  let edge = terms.indexOf(EDGE);
+  for (let passed = 0; passed < index; passed++) {
+    edge = terms.indexOf(EDGE, edge + 1);
+    if (terms[edge + 1] === LINE_BREAK) edge = terms.indexOf(EDGE, edge + 1);
+  }
+  return terms.slice(edge + 1, terms.indexOf(EDGE, edge + 1));
+}
+
 /** @param {Pick<Searchable, 'classes'>} entry @param {string} code */
 export const hasClass = ({ classes }, code) => classes.split(' ').includes(code);
 

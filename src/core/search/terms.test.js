@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { EDGE, joinTerms, lineAt, splitTerms, termAt } from './terms.js';
+import { EDGE, joinTerms, lineAt, nthTerm, splitTerms, termAt } from './terms.js';
 
 test('each term is kept once, on the first of its lines', () => {
   const onLine = fc.tuple(fc.nat(8), fc.stringMatching(/^[a-cあ ]{1,4}$/));
@@ -18,4 +18,21 @@ test('each term is kept once, on the first of its lines', () => {
     }
   });
   fc.assert(property, { seed: 2 });
+});
+
+test('nthTerm counts as splitTerms does, also over empty lines', () => {
+  const terms = joinTerms([
+    [0, '脂'],
+    [0, 'あぶら'],
+    [1, 'tallow'],
+    [4, 'fat of meat'],
+    [7, 'x'],
+  ]);
+  expect(splitTerms(terms).map((_, at) => nthTerm(terms, at))).toEqual([
+    '脂',
+    'あぶら',
+    'tallow',
+    'fat of meat',
+    'x',
+  ]);
 });

@@ -18,8 +18,31 @@ export async function readLists(db, keys) {
 export const ENTRY_ROWS =
   'SELECT freq_rank AS freqRank, id, standing, classes, terms, packed FROM entry';
 
+/** No column holds this character, which is `char(30)` in SQL. */
+const ROW_BREAK = '\x1e';
+const COLUMNS = ['freq_rank', 'id', 'standing', 'classes', 'terms', 'packed'];
+/** Each column comes as one text, since handing over a cell costs more than finding its row. */
+const ENTRY_COLUMNS = `SELECT ${COLUMNS.map((name) => `group_concat(${name}, char(30)) AS ${name}`)} FROM entry`;
+
+/** @param {Record<string, string | null>} columns @returns {EntryRow[]} */
+function rowsIn(columns) {
+  if (!columns.id) return [];
+  const [ranks, ids, standings, classes, terms, packed] = COLUMNS.map((name) =>
+    (columns[name] ?? '').split(ROW_BREAK),
+  );
+  return ranks.map((freqRank, at) => ({
+    freqRank: Number(freqRank),
+    id: Number(ids[at]),
+    standing: Number(standings[at]),
+    classes: classes[at],
+    terms: terms[at],
+    packed: packed[at],
+  }));
+}
+
 /** @param {Database} db @param {readonly number[]} freqRanks @returns {Promise<EntryRow[]>} In any order. */
-export const readRows = (db, freqRanks) => selectIn(db, `${ENTRY_ROWS} WHERE freq_rank`, freqRanks);
+export const readRows = async (db, freqRanks) =>
+  (await selectIn(db, `${ENTRY_COLUMNS} WHERE freq_rank`, freqRanks)).flatMap(rowsIn);
 
 /** @param {Database} db @param {readonly number[]} ids @returns {Promise<EntryRow[]>} In any order. */
 export const readRowsById = (db, ids) => selectIn(db, `${ENTRY_ROWS} WHERE id`, ids);

@@ -6,7 +6,8 @@
 /** @import { EntryRow } from './dictionaryTables.js' */
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import isEqual from 'lodash/isEqual.js';
-import { splitTerms, STANDING } from '../../core/search/terms.js';
+import { summarizeSense } from '../../core/dictionary/entry.js';
+import { nthTerm, splitTerms, STANDING } from '../../core/search/terms.js';
 import { toKatakana } from '../../core/text/kana.js';
 
 /** @typedef {string | number} PackedText */
@@ -72,17 +73,39 @@ export function packEntry(entry, terms, mainSense) {
 /** @param {string | 0 | undefined} codes */
 const unpackCodes = (codes) => (codes ? codes.split(' ') : []);
 
-/** @param {EntryRow} row @param {boolean} leadOnly */
-function unpackRow({ id, freqRank, standing, terms, packed }, leadOnly) {
+/** @param {PackedText} text @param {(index: number) => string} termAt */
+function unpackText(text, termAt) {
+  if (typeof text === 'string') return text;
+  return text < 0 ? toKatakana(termAt(-1 - text)) : termAt(text);
+}
+
+/** What a row of the results shows of an entry. @param {EntryRow} row @returns {import('../../core/search/result.js').Lead} */
+export function unpackLead({ id, standing, terms, packed }) {
+  const [senses, reading = 0, headword = 0, level, course] = JSON.parse(packed.split('\n', 1)[0]);
+  const termAt = (/** @type {number} */ index) => nthTerm(terms, index);
+  const unpack = (/** @type {PackedText} */ text) => unpackText(text, termAt);
+  const [glosses, , tags] = senses[senses.length - 1];
+  return {
+    id,
+    headword: unpack(headword),
+    reading: unpack(reading),
+    meaning: course
+      ? course.map(unpack).join(GLOSS_BREAK)
+      : summarizeSense({ glosses: glosses.map(unpack), tags: unpackCodes(tags) }),
+    pos: unpackCodes(senses[0][1]),
+    level: level || null,
+    common: standing === STANDING.common,
+  };
+}
+
+/** @param {EntryRow} row */
+function unpackRow({ id, freqRank, standing, terms, packed }) {
   const [lead, rest] = packed.split('\n');
   const [leading, reading = 0, headword = 0, level, course] = JSON.parse(lead);
-  const [readings, spellings, further, list] = leadOnly || !rest ? [] : JSON.parse(rest);
+  const [readings, spellings, further, list] = rest ? JSON.parse(rest) : [];
   const texts = splitTerms(terms);
-  /** @param {PackedText} text */
-  function unpack(text) {
-    if (typeof text === 'string') return text;
-    return text < 0 ? toKatakana(texts[-1 - text]) : texts[text];
-  }
+  const termAt = (/** @type {number} */ index) => texts[index];
+  const unpack = (/** @type {PackedText} */ text) => unpackText(text, termAt);
   /** @param {any} form @returns {Spelling} */
   const unpackSpelling = (form) =>
     Array.isArray(form)
@@ -119,15 +142,11 @@ function unpackRow({ id, freqRank, standing, terms, packed }, leadOnly) {
   return { entry, mainSense: entry.senses[leading.length - 1] };
 }
 
-/**
- * @param {EntryRow} row
- * @param {{ leadOnly?: boolean }} [options] Leaves out the other spellings and readings, and the
- *   senses after the main one. Unpacking those for 50 results would make a search a fifth slower.
- */
-export const unpackEntry = (row, { leadOnly = false } = {}) => unpackRow(row, leadOnly).entry;
+/** @param {EntryRow} row */
+export const unpackEntry = (row) => unpackRow(row).entry;
 
 /** An entry as the splitter reads it. @param {EntryRow} row @returns {IndexedEntry} */
 export function unpackIndexedEntry(row) {
-  const { entry, mainSense } = unpackRow(row, false);
+  const { entry, mainSense } = unpackRow(row);
   return Object.assign(entry, { terms: row.terms, classes: row.classes, pos: mainSense.pos });
 }

@@ -5,11 +5,17 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { findCandidates, keysOf } from '../../core/search/candidates.js';
 import { queryOf } from '../../core/search/query.js';
-import { byPlace, matchEntry, MAX_RESULTS, rank } from '../../core/search/rank.js';
-import { showsOnlyLead, toResult } from '../../core/search/result.js';
+import {
+  AFTER_FIRST_TIER,
+  byPlace,
+  matchEntry,
+  MAX_RESULTS,
+  rank,
+} from '../../core/search/rank.js';
+import { leadResult, showsOnlyLead, toResult } from '../../core/search/result.js';
 import { literalProbes } from '../../core/search/ways.js';
 import { readLists, readRows, scanRows } from './dictionaryTables.js';
-import { unpackEntry } from './packedEntry.js';
+import { unpackEntry, unpackLead } from './packedEntry.js';
 
 /** A few more than are shown, since some candidates turn out not to match. */
 const READ_FIRST = MAX_RESULTS + 5;
@@ -53,7 +59,10 @@ export async function lookUpWithLists(db, probes, otherKeys) {
 
   const likeliest = await match(db, candidates.slice(0, READ_FIRST));
   // Of the rest, only those that could still displace a result are read.
-  const lastPlace = likeliest.sort(byPlace)[MAX_RESULTS - 1]?.place ?? Infinity;
+  const lastPlace = Math.max(
+    likeliest.sort(byPlace)[MAX_RESULTS - 1]?.place ?? Infinity,
+    AFTER_FIRST_TIER,
+  );
   const rest = await match(
     db,
     candidates.slice(READ_FIRST).filter(({ bestPlace }) => bestPlace <= lastPlace),
@@ -64,7 +73,9 @@ export async function lookUpWithLists(db, probes, otherKeys) {
     matches = uniqBy([...matches, ...(await scan(db, unlisted))].sort(byPlace), 'entry.id');
   }
   const results = rank(matches).map((found) =>
-    toResult(unpackEntry(found.entry, { leadOnly: showsOnlyLead(found) }), found),
+    showsOnlyLead(found)
+      ? leadResult(unpackLead(found.entry), found)
+      : toResult(unpackEntry(found.entry), found),
   );
   return { results, lists };
 }

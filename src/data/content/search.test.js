@@ -176,7 +176,7 @@ describe('order', () => {
   test('a word that is both English and romaji shows both sides', async () => {
     const verbs = ['とる', 'もつ', 'かかる', 'もらう', 'うける'].map((verb) => [verb, 'to take']);
     const db = dictionaryOf(...verbs, ['竹 たけ', 'bamboo']);
-    expect((await headwords(db, 'take')).slice(0, 4)).toEqual(['とる', 'もつ', '竹', 'かかる']);
+    expect((await headwords(db, 'take')).slice(0, 4)).toEqual(['とる', '竹', 'もつ', 'かかる']);
   });
 });
 

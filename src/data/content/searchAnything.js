@@ -1,6 +1,7 @@
 /** @import { Answer } from '../../core/search/answer.js' */
 /** @import { Dictionary } from '../../core/search/ways.js' */
 /** @import { Database } from '../database.js' */
+import { indexPoints } from '../../core/grammar/findPoints.js';
 import { answerOf } from '../../core/search/answer.js';
 import { doubtAbout } from '../../core/search/doubt.js';
 import { ENGLISH_KEY } from '../../core/search/indexKeys.js';
@@ -8,7 +9,9 @@ import { queryOf } from '../../core/search/query.js';
 import { GUESSING_WAYS, literalProbes, NAME_WAY } from '../../core/search/ways.js';
 import { readLists } from './dictionaryTables.js';
 import { getEntries } from './entries.js';
+import { getAllPoints } from './grammar.js';
 import { findNames } from './names.js';
+import { readPhraseIndex } from './phrases.js';
 import { lookUp, lookUpWithLists, searchDictionary } from './search.js';
 import { splitText } from './splitText.js';
 
@@ -36,4 +39,10 @@ export async function searchAnything(db, text) {
   const doubt = doubtAbout(query, matches);
   const guesses = doubt ? GUESSING_WAYS.map((way) => way(query, doubt, dictionaryIn(db))) : [];
   return answerOf(matches, await Promise.all(guesses), names.read(lists));
+}
+
+/** @param {Database} db @returns {Promise<import('../../core/search/rows.js').CourseIndex>} */
+export async function readCourseIndex(db) {
+  const [phrases, points] = await Promise.all([readPhraseIndex(db), getAllPoints(db)]);
+  return { phrases, points: indexPoints(points) };
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { openNodeDatabase } from '../../../scripts/sqlite/nodeDatabase.js';
 import { modelDictionary, modelEntry } from '../../../testing/content/modelDictionary.js';
-import { withPhrases } from '../../core/search/answer.js';
 import { findPhrases } from '../../core/search/phrases.js';
+import { rowsOf } from '../../core/search/rows.js';
 import { readPhraseIndex } from './phrases.js';
 import { searchDictionary } from './search.js';
 import { searchAnything } from './searchAnything.js';
@@ -208,7 +208,7 @@ describe('phrases', () => {
   let index;
   beforeAll(async () => (index = await readPhraseIndex(db)));
   const rowsFor = async (text) =>
-    withPhrases(text, await searchAnything(db, text), findPhrases(index, text));
+    rowsOf(text, await searchAnything(db, text), { phrases: index, points: [] });
 
   test('each is found by its English, its Japanese and its romaji', () => {
     for (const { result } of index) {

@@ -12,9 +12,8 @@ import { PhraseRow } from './PhraseRow.js';
 import { ResultRow } from './ResultRow.js';
 
 /**
- * @typedef {import('../../core/search/answer.js').Answer & { text: string }} Answer
- * @typedef {import('../../core/grammar/findPoints.js').PointResult} PointResult
- * @typedef {(ReturnType<typeof import('../../core/search/answer.js').withPhrases>[number] | PointResult)[]} Rows
+ * @typedef {import('../../core/search/rows.js').AnswerRow[]} Rows
+ * @typedef {import('../../core/search/answer.js').Answer & { text: string, rows: Rows }} Answer
  * @typedef {import('../../navigations/routes.js').TabProps<'Dictionary'>['navigation']} Navigation
  */
 
@@ -23,8 +22,9 @@ const ROWS_ON_A_TALL_PHONE = 10;
 // Not keyboardDismissMode: in a browser that takes the focus away on any scroll, even the app's own.
 export const KEYBOARD_BEHAVIOUR = { onScrollBeginDrag: Keyboard.dismiss };
 
-/** @param {{ answer: Answer, rows: Rows, navigation: Navigation }} props */
-function Answers({ answer, rows, navigation }) {
+/** @param {{ answer: Answer, navigation: Navigation }} props */
+function Answers({ answer, navigation }) {
+  const { rows } = answer;
   const { showRomaji } = useSettings();
   const list = useRef(/** @type {import('react-native').FlatList<Rows[number]> | null} */ (null));
   useEffect(() => {

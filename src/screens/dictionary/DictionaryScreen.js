@@ -10,12 +10,7 @@ import { Message } from '../../components/ui/Message.js';
 import { SearchTooLong } from '../../components/ui/SearchTooLong.js';
 import { Page, Screen } from '../../components/ui/Screen.js';
 import { SearchBox, TYPING_PAUSE_MS } from '../../components/ui/SearchBox.js';
-import { usePhraseIndex, useSearch } from '../../context/dictionary/dictionaryQueries.js';
-import { useGrammarIndex } from '../../context/grammar/grammarQueries.js';
-import { findPoints } from '../../core/grammar/findPoints.js';
-import { withPoints } from '../../core/grammar/withPoints.js';
-import { withPhrases } from '../../core/search/answer.js';
-import { findPhrases } from '../../core/search/phrases.js';
+import { useAnswer } from '../../context/dictionary/dictionaryQueries.js';
 import { queryState } from '../../core/search/query.js';
 import { AnswerList, KEYBOARD_BEHAVIOUR } from './AnswerList.js';
 import { IdlePage } from './IdlePage.js';
@@ -34,14 +29,7 @@ export function DictionaryScreen({ navigation, route }) {
   const [text, setText] = useState(String(route.params?.q ?? ''));
   const [query, setQuery] = useState(text);
   const pad = usePad();
-  const answer = useSearch(query);
-  const phraseIndex = usePhraseIndex(undefined);
-  const grammarIndex = useGrammarIndex(undefined);
-  const rows = useMemo(() => {
-    if (!answer) return [];
-    const others = withPhrases(answer.text, answer, findPhrases(phraseIndex ?? [], answer.text));
-    return withPoints(answer.text, others, findPoints(grammarIndex ?? [], answer.text));
-  }, [answer, phraseIndex, grammarIndex]);
+  const answer = useAnswer(query);
 
   const searchAfterPause = useMemo(() => debounce(setQuery, TYPING_PAUSE_MS), []);
   useEffect(() => searchAfterPause.cancel, [searchAfterPause]);
@@ -96,7 +84,7 @@ export function DictionaryScreen({ navigation, route }) {
         </NoResults>
       );
     }
-    if (rows.length === 0) {
+    if (answer.rows.length === 0) {
       return (
         <NoResults>
           <KanjiOffer text={answer.text} inPage />
@@ -104,7 +92,7 @@ export function DictionaryScreen({ navigation, route }) {
         </NoResults>
       );
     }
-    return <AnswerList answer={answer} rows={rows} navigation={navigation} />;
+    return <AnswerList answer={answer} navigation={navigation} />;
   }
 
   return (
