@@ -25,6 +25,7 @@ import { CONTENT_DIR, readCourse } from './course/readCourse.js';
 import { checkKanji } from './kanji/checks/checkKanji.js';
 import { checkGrammar } from './grammar/checkGrammar.js';
 import { checkOrder } from './grammar/checkOrder.js';
+import { styleFinder } from './grammar/lastWord.js';
 import { readGrammar } from './grammar/readGrammar.js';
 import { checkReadings } from './readings/checkReadings.js';
 import { SOURCES } from './sources/catalogue.js';
@@ -92,7 +93,8 @@ for (const level of LEVELS) {
 
 const grammar = readGrammar(CONTENT_DIR);
 const isAllowed = readingJudge(jmdict.entries);
-for (const level of LEVELS) report(...checkGrammar(grammar, level, { isAllowed, grade, tokenize }));
+const judges = { isAllowed, grade, findStyles: styleFinder(course.words, tokenize) };
+for (const level of LEVELS) report(...checkGrammar(grammar, level, judges));
 const order = await checkOrder({ contentDir: CONTENT_DIR, course, grammar, db, tokenize });
 report(order.figures, order.faults);
 

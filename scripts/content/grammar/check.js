@@ -13,6 +13,7 @@ import { JMDICT_FILE } from '../sources/catalogue.js';
 import { chooseSources } from '../sources/chooseSources.js';
 import { readJmdict } from '../sources/readJmdict.js';
 import { checkGrammar, gradeSentences } from './checkGrammar.js';
+import { styleFinder } from './lastWord.js';
 import { readGrammar } from './readGrammar.js';
 
 const { values: flags, positionals } = parseArgs({
@@ -30,10 +31,12 @@ try {
   const grammar = readGrammar(CONTENT_DIR);
   const { entries } = await readJmdict(join(sourcesDir, JMDICT_FILE));
   const tokenize = await loadTokenizer();
-  const grade = courseGrader(readCourse(CONTENT_DIR), entries, tokenize);
+  const course = readCourse(CONTENT_DIR);
+  const grade = courseGrader(course, entries, tokenize);
+  const findStyles = styleFinder(course.words, tokenize);
   const isAllowed = readingJudge(entries);
   for (const level of levels) {
-    report(...checkGrammar(grammar, level, { isAllowed, grade, tokenize }));
+    report(...checkGrammar(grammar, level, { isAllowed, grade, findStyles }));
     if (!flags.words) continue;
     for (const { place, unknown } of gradeSentences(_.filter(grammar.points, { level }), grade)) {
       if (unknown.length) console.log(`     ${place}: above ${level}: ${unknown.join(' ')}`);

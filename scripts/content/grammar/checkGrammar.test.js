@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { scratchFolder } from '../../../testing/content/scratchFolder.js';
 import { loadTokenizer } from '../furigana/tokenizer.js';
 import { checkGrammar } from './checkGrammar.js';
+import { styleFinder } from './lastWord.js';
 import { withGrammar } from './placeGrammar.js';
 import { readGrammar } from './readGrammar.js';
 import { tokenPattern } from './tokenPatterns.js';
@@ -25,7 +26,7 @@ async function faultsOf(rows) {
   const judges = {
     isAllowed: (text, reading) => !text.includes('猫') || reading.includes('ねこ'),
     grade: () => ({ known: ['猫'], unknown: [] }),
-    tokenize: await loadTokenizer(),
+    findStyles: styleFinder([], await loadTokenizer()),
   };
   return checkGrammar(read(rows), 'N5', judges)[1].join('\n');
 }

@@ -1,6 +1,6 @@
 /** @import { CoursePoint, CourseSentence } from './readGrammar.js' */
 /** @typedef {(text: string, reading: string) => boolean} ReadingJudge */
-/** @typedef {{ isAllowed: ReadingJudge, tokenize: import('../furigana/tokenizer.js').Tokenize }} Judges */
+/** @typedef {{ isAllowed: ReadingJudge, findStyles: import('./lastWord.js').FindStyles }} Judges */
 import _ from 'lodash';
 import { gapOf } from '../../../src/core/grammar/point.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
@@ -49,9 +49,9 @@ function looseFuriganaFaults(markup, isAllowed, vouchedFor = '') {
 const kana = (text) => ({ text });
 
 /** @param {CourseSentence} row @param {CoursePoint} point @param {Judges} judges */
-function gapFaults(row, { level, pattern }, { isAllowed, tokenize }) {
+function gapFaults(row, { level, pattern }, { isAllowed, findStyles }) {
   const { sentence, words, cue, also, near, wrong } = row;
-  const { fair } = fairAnswers(row, tokenize);
+  const { fair } = fairAnswers(row, findStyles);
   const right = [toHiragana(kanaText(gapOf(words))), ...also.map(toHiragana)];
   const options = wrong.map(saidAs);
   return [

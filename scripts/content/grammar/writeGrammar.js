@@ -1,11 +1,14 @@
 /** @import { LoadedContent } from '../loadContent.js' */
+/** @import { FindStyles } from './lastWord.js' */
 /** @import { CoursePoint } from './readGrammar.js' */
 import _ from 'lodash';
+import { packAnswers } from '../../../src/core/grammar/storedAnswers.js';
 import { writeTable } from '../writers/writeTable.js';
 import { fairAnswers } from './fairAnswers.js';
+import { styleFinder } from './lastWord.js';
 
-/** @param {CoursePoint} point @param {Set<string>} ids @param {LoadedContent} content */
-const pageOf = ({ attaches, explanation, confused, sentences }, ids, { speech, tokenize }) => ({
+/** @param {CoursePoint} point @param {Set<string>} ids @param {LoadedContent['speech']} speech @param {FindStyles} findStyles */
+const pageOf = ({ attaches, explanation, confused, sentences }, ids, speech, findStyles) => ({
   attaches,
   explanation,
   confused: confused.flatMap(({ id, difference }) => (ids.has(id) ? { id, difference } : [])),
@@ -14,7 +17,7 @@ const pageOf = ({ attaches, explanation, confused, sentences }, ids, { speech, t
     translation: row.translation,
     spoken: speech.sentence(row.words.flat()) ?? undefined,
     cue: row.cue,
-    ...fairAnswers(row, tokenize),
+    ...packAnswers(fairAnswers(row, findStyles)),
     wrong: row.wrong,
   })),
 });
@@ -26,6 +29,7 @@ const pageOf = ({ attaches, explanation, confused, sentences }, ids, { speech, t
 export function writeGrammar(db, content) {
   const points = _.uniqBy(content.grammar.points, 'id');
   const ids = new Set(_.map(points, 'id'));
+  const findStyles = styleFinder(content.course.words, content.tokenize);
   writeTable(
     db,
     'grammar_point',
@@ -38,6 +42,9 @@ export function writeGrammar(db, content) {
     db,
     'grammar_page',
     '(number INTEGER PRIMARY KEY, page TEXT)',
-    points.map((point, number) => [number, JSON.stringify(pageOf(point, ids, content))]),
+    points.map((point, number) => [
+      number,
+      JSON.stringify(pageOf(point, ids, content.speech, findStyles)),
+    ]),
   );
 }

@@ -10,7 +10,7 @@ import { logError } from '../../platform/log.js';
  * Resolves with a test of whether some kana are what was typed. A Japanese keyboard offers kanji
  * that the card does not have, such as 下さい, so the dictionary helps to read them.
  * @param {string} typed @param {Segment[]} furigana
- * @returns {Thunk<(kana: string) => boolean>}
+ * @returns {Thunk<import('../../core/text/typedAnswer.js').IsTyped>}
  */
 export const readTyped =
   (typed, furigana) =>

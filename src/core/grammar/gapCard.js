@@ -1,12 +1,15 @@
 /** @import { GapSentence, Point } from './point.js' */
 import range from 'lodash/range.js';
-import { kanaText } from '../text/markup.js';
-import { segmentsOf } from './point.js';
+import { answersOf } from './answerVariants.js';
+import { kanaAround, segmentsOf } from './point.js';
 
 /**
  * How a typed answer fares. `near` is good Japanese, but with another pattern.
  * @typedef {'right' | 'near' | 'wrong'} Verdict
  */
+
+/** A letter or two are in the sentence with any answer, and trying them all would take seconds. */
+const MOST_IN_CONTEXT = 20;
 
 /** Each review takes the next sentence. @param {Point} point @param {number} reps */
 export const sentenceFor = ({ sentences }, reps) => sentences[reps % sentences.length];
@@ -18,26 +21,24 @@ export const furiganaOf = ({ pattern }, { example, cue }) => [
 ];
 
 /**
- * @param {GapSentence} sentence
- * @param {(kana: string) => boolean} isTyped Whether these kana are what the learner typed.
+ * @param {import('./answerVariants.js').Gap} sentence
+ * @param {import('../text/typedAnswer.js').IsTyped} isTyped
  * @returns {Verdict}
  */
-export function judgeGap({ example: { segments }, fair, near, wrong }, isTyped) {
-  if (fair.some(isTyped)) return 'right';
-  if (near.some(isTyped)) return 'near';
-  if (wrong.some((option) => isTyped(kanaText(segmentsOf(option))))) return 'wrong';
+export function judgeGap(sentence, isTyped) {
+  const { before, after } = kanaAround(sentence.example.segments);
+  const answers = answersOf(sentence).filter(({ kana }) => isTyped.isIn(before + kana + after));
 
   // With a gap after 食べ, people type 食べながら as readily as ながら.
-  const marks = segments.map(({ marked }) => Boolean(marked));
-  const before = kanaText(segments.slice(0, marks.indexOf(true)));
-  const after = kanaText(segments.slice(marks.lastIndexOf(true) + 1));
-  /** @param {string} answer */
-  const isTypedInContext = (answer) =>
+  /** @param {{ kana: string }} answer */
+  const isTypedInContext = ({ kana }) =>
     range(before.length + 1).some((from) =>
-      range(after.length + 1).some((to) =>
-        isTyped(before.slice(from) + answer + after.slice(0, to)),
-      ),
+      range(after.length + 1).some((to) => isTyped(before.slice(from) + kana + after.slice(0, to))),
     );
-  if (fair.some(isTypedInContext)) return 'right';
-  return near.some(isTypedInContext) ? 'near' : 'wrong';
+  const inContext = () =>
+    answers
+      .filter(({ verdict }) => verdict !== 'wrong')
+      .slice(0, MOST_IN_CONTEXT)
+      .find(isTypedInContext);
+  return (answers.find(({ kana }) => isTyped(kana)) ?? inContext())?.verdict ?? 'wrong';
 }

@@ -15,6 +15,9 @@ const SLOT_IN_LATIN =
 const SLOT_IN_JAPANESE =
   /[いなイナ]?形容詞|動詞|名詞|(?:辞書|普通|連用|意向|ます)形|(?<=[てたば]|ない)形/g;
 
+/** Vる + and イAい + name a form, and させる + て is させて. */
+const FORM_BEFORE_PLUS = /[イナ]?[VA]-?(?:る|ます|い|な)(?= *\+)|る(?= *\+ *て)/g;
+
 /** Whether it is written as a pattern is, and so is hardly a word. @param {string} text */
 export const looksLikePattern = (text) => /[~〜～+＋]/.test(text);
 
@@ -33,7 +36,7 @@ function withoutBrackets(text) {
 
 /** @param {string} text */
 function withoutSlots(text) {
-  const folded = fold(text.replace(JOINTS, ' '));
+  const folded = fold(text.replace(FORM_BEFORE_PLUS, '').replace(JOINTS, ' '));
   if (!hasJapanese(folded)) {
     return folded
       .replace(SLOT_IN_LATIN, ' ')

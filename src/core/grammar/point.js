@@ -1,5 +1,7 @@
 /** @import { Example, Segment } from '../dictionary/entry.js' */
 /** @import { Level } from '../levels.js' */
+import mapValues from 'lodash/mapValues.js';
+import { toHiragana } from '../text/kana.js';
 import { kanaText, parseMarkup, plainText } from '../text/markup.js';
 
 /**
@@ -9,7 +11,7 @@ import { kanaText, parseMarkup, plainText } from '../text/markup.js';
  * @typedef {object} GapSentence
  * @property {Example} example Its marked part is the gap.
  * @property {string} cue The dictionary form of a word in the gap, or empty.
- * @property {string[]} fair Every right answer, in kana.
+ * @property {string[]} fair The right answers, in kana, without the variants that `answersOf` makes.
  * @property {string[]} near Other patterns that would also do, in kana.
  * @property {string[]} wrong The wrong options of a round.
  *
@@ -44,6 +46,19 @@ export const SIGN_FORMS = /** @type {const} */ ([
 
 /** The part of a sentence that a card hides. @param {Segment[][]} words */
 export const gapOf = (words) => words.flat().filter(({ marked }) => marked);
+
+/** What stands on either side of the gap. @param {Segment[]} segments */
+export function around(segments) {
+  const marks = segments.map(({ marked }) => Boolean(marked));
+  return {
+    before: segments.slice(0, marks.indexOf(true)),
+    after: segments.slice(marks.lastIndexOf(true) + 1),
+  };
+}
+
+/** The same, in hiragana. @param {Segment[]} segments */
+export const kanaAround = (segments) =>
+  mapValues(around(segments), (side) => toHiragana(kanaText(side)));
 
 /** @param {string} markup */
 export const segmentsOf = (markup) => parseMarkup(markup).flat();

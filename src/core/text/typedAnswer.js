@@ -22,20 +22,31 @@ export const asHeard = (kana) =>
   kana.replace(/[はへをづぢ]/g, (letter) => 'わえおずじ'['はへをづぢ'.indexOf(letter)]);
 
 /**
+ * Whether some kana are what was typed. Its `isIn` tells whether they hold what was typed.
+ * @typedef {((kana: string) => boolean) & { isIn: (kana: string) => boolean }} IsTyped
+ */
+
+/**
  * Makes a test of whether some kana are what was typed: as kana, with kanji, or in romaji.
  * @param {string} typed @param {Segment[]} furigana
- * @returns {(kana: string) => boolean}
+ * @returns {IsTyped}
  */
 export function typedAs(typed, furigana) {
   const text = bare(typed);
   if (/[a-z]/.test(text)) {
-    const heard = readRomaji(text).whole.map(({ kana }) => asHeard(kana));
-    return (kana) => heard.includes(asHeard(bare(kana)));
+    const heard = readRomaji(text).whole.map(({ kana }) => escapeRegExp(asHeard(kana)));
+    return matching(heard.join('|') || '(?!)', (kana) => asHeard(bare(kana)));
   }
   const source = escapeRegExp(text.replace(/ /g, '')).replace(KANJI_RUN, (run) => {
     const readings = furigana.flatMap(({ text, reading }) => (text === run && reading) || []);
     return `(?:${[run, ...readings.map(bare)].join('|')})`;
   });
-  const pattern = new RegExp(`^${source}$`);
-  return (kana) => pattern.test(bare(kana));
+  return matching(source, bare);
+}
+
+/** @param {string} source Of a pattern. @param {(kana: string) => string} prepare @returns {IsTyped} */
+function matching(source, prepare) {
+  const testOf = (/** @type {RegExp} */ pattern) => (/** @type {string} */ kana) =>
+    pattern.test(prepare(kana));
+  return Object.assign(testOf(new RegExp(`^(?:${source})$`)), { isIn: testOf(new RegExp(source)) });
 }

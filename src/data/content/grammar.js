@@ -1,6 +1,7 @@
 /** @import { Point, PointSummary, Sign } from '../../core/grammar/point.js' */
 /** @import { Database } from '../database.js' */
 import keyBy from 'lodash/keyBy.js';
+import { unpackAnswers } from '../../core/grammar/storedAnswers.js';
 import { selectIn } from '../database.js';
 import { courseExample } from './examples.js';
 
@@ -23,7 +24,7 @@ export async function getPoints(db, ids) {
     ...point,
     confused: confused.map((/** @type {any} */ link) => ({ ...summaries[link.id], ...link })),
     sentences: sentences.map((/** @type {any} */ { cue, fair, near, wrong, ...sentence }) => {
-      return { example: courseExample(sentence), cue, fair, near, wrong };
+      return { example: courseExample(sentence), cue, ...unpackAnswers({ fair, near }), wrong };
     }),
   }));
 }

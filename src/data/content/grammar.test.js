@@ -106,6 +106,9 @@ describe('search', () => {
     ['〜(よ)うとする', 'you-to-suru'],
     ['に対して／に対する', 'ni-taishite'],
     ['にたいして', 'ni-taishite'],
+    ['Vる + ことはない', 'koto-wa-nai'],
+    ['V-ます + っこない', 'kkonai'],
+    ['させる + てください', 'sasete-kudasai'],
   ])('%s finds %s first', (query, id) => {
     expect(firstThree(query)[0]).toBe(id);
   });

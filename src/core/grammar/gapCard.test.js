@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+import { typedAs } from '../text/typedAnswer.js';
+import { judgeGap } from './gapCard.js';
+import { segmentsOf } from './point.js';
+import { packAnswers, unpackAnswers } from './storedAnswers.js';
+
+function judge(markup, typed, listed) {
+  const segments = segmentsOf(markup);
+  const gap = { example: { segments }, cue: '', near: [], wrong: [], ...listed };
+  return judgeGap(gap, typedAs(typed, segments));
+}
+
+test.each([
+  ['学生[がくせい]{じゃありません}。', 'じゃありません', 'ではありませんよ', 'right'],
+  ['学生[がくせい]{じゃありません}。', 'じゃありません', 'de wa gozaimasen', 'near'],
+  ['何[なん]{というのです}か。', 'というのです', '何というんですか', 'right'],
+  ['雨[あめ]{でしょう}。', 'でしょう', 'だろうね', 'right'],
+  ['雨[あめ]が{ふっています}。', 'ふっています', 'ふってます', 'right'],
+  ['行[い]か{なければならない}。', 'なければならない', 'なきゃいけない', 'near'],
+  ['もう{いく}。', 'いく', 'いくな', 'wrong'],
+  ['学生[がくせい]{だ}から、', 'だ', 'だよ', 'wrong'],
+  ['私[わたし]{の}です。', 'の', 'ん', 'wrong'],
+  ['寒[さむ]い{ですから}、帰[かえ]る。', 'ですから', 'だから', 'wrong'],
+  ['話[はな]し方[かた]{から}、分[わ]かる。', 'から', 'ので', 'wrong'],
+  ['本[ほん]を{よんだ}。', 'よんだ', 'よのだ', 'wrong'],
+])('in %s, which takes %s, %s is %s', (markup, answer, typed, verdict) => {
+  expect(judge(markup, typed, { fair: [answer] })).toBe(verdict);
+});
+
+test('an explanation may be typed in any of its forms', () => {
+  const listed = { fair: ['いく'], near: ['いくのです'] };
+  const verdicts = ['いくんですか', 'いくの', 'いくのか', 'いくだの'].map((typed) =>
+    judge('明日[あした]{いく}？', typed, listed),
+  );
+  expect(verdicts).toEqual(['near', 'near', 'near', 'wrong']);
+});
+
+test('what the lesson lists keeps its verdict, and passes it on', () => {
+  const listed = { fair: ['たべてしまった'], near: ['たべちゃった'], wrong: ['たべてしまったよ'] };
+  const verdicts = ['たべちゃった', 'たべちゃったね', 'たべてしまったよ'].map((typed) =>
+    judge('{たべてしまった}。', typed, listed),
+  );
+  expect(verdicts).toEqual(['near', 'near', 'wrong']);
+});
+
+test("the cue's stem is not taken for an ending", () => {
+  const listed = { cue: '暗[くら]い', fair: ['くらいと'] };
+  expect(judge('{くらいと}、見[み]えない。', 'ぐらいと', listed)).toBe('wrong');
+});
+
+test('stored answers come back as they were', () => {
+  const answer = fc.string({
+    unit: fc.constantFrom('いく', 'だ', 'な', 'のです'),
+    minLength: 1,
+    maxLength: 3,
+  });
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(answer, { minLength: 1, maxLength: 30, size: 'max' }),
+      ([first, ...near]) => {
+        const back = unpackAnswers(packAnswers({ fair: [first], near }));
+        expect(back.fair).toEqual([first]);
+        expect(new Set(back.near)).toEqual(new Set(near));
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
+});
