@@ -30,8 +30,13 @@ const VERB_WITH_OBJECT = /^to \w+ \((?!(?:up|out|off|down|on|for|to|in|with|at|o
 /** What a gloss says of a thing of Japan, and a learner does not: "Shinto shrine". */
 const OF_JAPAN = /^(?:shinto|buddhist|japanese(?: style)?) (?=\w{3,}$)/;
 
+/** Kana that romaji spells in one way only. Most readings have no others, and need not be tried. */
+const PLAINLY_SAID =
+  /^(?:[きしちにひみりぎじびぴ][ゃゅょ]|[あいうえおか-ちつてとでどな-のば-ぷべ-もやゆよら-ろわ]|ん(?!ん))+$/;
+
 /** The kana that the shown romaji spells, if not the reading: こんにちわ. @param {SourceEntry} entry */
 function asSaid(entry) {
+  if (PLAINLY_SAID.test(entry.reading)) return [];
   const spelled = readRomaji(fold(romanize(entry.reading, entry))).whole.map(({ kana }) => kana);
   return spelled.includes(fold(entry.reading)) ? [] : spelled.slice(0, 1);
 }

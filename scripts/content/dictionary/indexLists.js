@@ -15,7 +15,7 @@ import {
 import { encodePostings, postingOf, RANK_LIMIT } from '../../../src/core/search/postings.js';
 import { BAND } from '../../../src/core/search/probes.js';
 import { MAX_RESULTS, placeOf } from '../../../src/core/search/rank.js';
-import { EDGE, lineAt, splitTerms } from '../../../src/core/search/terms.js';
+import { EDGE, LINE_BREAK, splitTerms } from '../../../src/core/search/terms.js';
 import { shortenVowels } from '../../../src/core/search/vowelLength.js';
 import { encodeWordList } from '../../../src/core/search/wordList.js';
 
@@ -37,7 +37,7 @@ function mostListed(gram, entryCount) {
 /** @typedef {[key: string, list: string]} List */
 
 /** @param {number[]} numbers */
-const listOf = (numbers) => encodePostings(_.sortedUniq(Uint32Array.from(numbers).sort()));
+const listOf = (numbers) => encodePostings(_.sortedUniq(new Uint32Array(numbers).sort()));
 
 /** @param {Indexed} entry */
 const soundKeysOf = ({ terms }) =>
@@ -63,27 +63,72 @@ function wordLists(entries) {
   return [...byKey].map(([key, listed]) => [key, encodeWordList(listed)]);
 }
 
-/** All terms as one text, with the entry at each position of it. @param {Indexed[]} entries */
+const AS_SUBSTRING = { band: BAND.substring, lesser: false, distance: 0, rivalsExact: false };
+
+/**
+ * All terms as one text. What is asked of each of its positions is worked out once, for each line.
+ * @param {Indexed[]} entries
+ */
 function asOneText(entries) {
   const text = entries.map(({ terms }) => `${terms}\n`).join('');
-  const owners = new Uint32Array(text.length);
-  const starts = [0];
-  entries.forEach(({ terms }, index) => {
-    starts.push(starts[index] + terms.length + 1);
-    owners.fill(index, starts[index], starts[index + 1]);
-  });
-  /** @param {number} position */
-  const entryAt = (position) => entries[owners[position]];
-  /** @param {number} position */
-  function placeAt(position) {
-    const line = lineAt(entryAt(position).terms, position - starts[owners[position]]);
-    return placeOf(
-      { band: BAND.substring, lesser: false, distance: 0, rivalsExact: false },
-      entryAt(position),
-      line,
-    );
+  const lineAt = new Uint32Array(text.length);
+  /** @type {number[]} */
+  const postings = [];
+  /** @type {number[]} */
+  const places = [];
+  let end = 0;
+  for (const entry of entries) {
+    entry.terms.split(LINE_BREAK).forEach(({ length }, line) => {
+      lineAt.fill(places.length, end, (end += length + 1));
+      postings.push(postingOf(entry));
+      places.push(placeOf(AS_SUBSTRING, entry, line));
+    });
   }
-  return { text, entryAt, placeAt };
+  return {
+    text,
+    /** An entry's first line is its most prominent. @param {Uint32Array} positions */
+    firstLinesAt(positions) {
+      const firsts = [];
+      let last = -1;
+      for (const position of positions) {
+        const line = lineAt[position];
+        if (postings[line] !== last) firsts.push(line);
+        last = postings[line];
+      }
+      return firsts;
+    },
+    postings,
+    places,
+  };
+}
+
+/** By code point, for `byCharacter`. */
+const tally = new Uint32Array(0x110000);
+
+/**
+ * Groups positions by the character that stands some way after each. They are millions, hence a counting sort.
+ * @param {string} text @param {Uint32Array} positions @param {number} offset
+ * @returns {[code: number, positions: Uint32Array][]}
+ */
+function byCharacter(text, positions, offset) {
+  const codes = new Uint32Array(positions.length);
+  const met = [];
+  for (let at = 0; at < positions.length; at++) {
+    codes[at] = text.codePointAt(positions[at] + offset) ?? 0;
+    if (!tally[codes[at]]++) met.push(codes[at]);
+  }
+  const sorted = new Uint32Array(positions.length);
+  let end = 0;
+  /** @type {[number, Uint32Array][]} */
+  const groups = met.map((code) => {
+    const start = end;
+    end += tally[code];
+    tally[code] = start;
+    return [code, sorted.subarray(start, end)];
+  });
+  for (let at = 0; at < positions.length; at++) sorted[tally[codes[at]]++] = positions[at];
+  for (const code of met) tally[code] = 0;
+  return groups;
 }
 
 /**
@@ -104,41 +149,36 @@ function tailOf(gram) {
  * @returns {Generator<List>}
  */
 function* gramLists(entries) {
-  const { text, entryAt, placeAt } = asOneText(entries);
-  /** @param {number[]} positions */
-  const postingsAt = (positions) => listOf(positions.map(entryAt).map(postingOf));
+  const { text, firstLinesAt, postings, places } = asOneText(entries);
+  /** @param {number[]} lines */
+  const postingsOf = (lines) => listOf(lines.map((line) => postings[line]));
 
   const frequent = new Set(['']);
-  /** @type {[gram: string, positions: Iterable<number>][]} */
-  const growing = [['', new Uint8Array(text.length).keys()]];
+  /** @type {[gram: string, positions: Uint32Array][]} */
+  const growing = [['', new Uint32Array(text.length).map((_, at) => at)]];
   while (growing.length) {
     for (const [start, startPositions] of growing.splice(0)) {
-      /** @type {Map<number, number[]>} */
-      const byNext = new Map();
-      for (const position of startPositions) {
-        const code = /** @type {number} */ (text.codePointAt(position + start.length));
-        if (!byNext.get(code)?.push(position)) byNext.set(code, [position]);
-      }
-      for (const [code, positions] of byNext) {
+      for (const [code, positions] of byCharacter(text, startPositions, start.length)) {
         const next = String.fromCodePoint(code);
         const gram = start + next;
         if (next === '\n' || !next.isWellFormed() || !mayExtend(start, next)) continue;
         if (!frequent.has(tailOf(gram))) continue;
-        // An entry's first position is on its most prominent line.
-        const firsts = _.sortedUniqBy(positions, entryAt);
+        const firsts = firstLinesAt(positions);
         if (
           firsts.length <= mostListed(gram, entries.length) ||
           isLongestGram(gram) ||
           (start && next === EDGE)
         ) {
-          yield [gram, postingsAt(firsts)];
+          yield [gram, postingsOf(firsts)];
           continue;
         }
         frequent.add(gram);
-        growing.push([gram, Uint32Array.from(positions)]);
-        const places = firsts.map(placeAt);
-        const lastPlace = Float64Array.from(places).sort()[MAX_RESULTS - 1];
-        yield [bestKey(gram), postingsAt(firsts.filter((_, index) => places[index] <= lastPlace))];
+        growing.push([gram, positions]);
+        const ranked = new Float64Array(firsts.map((line) => places[line])).sort();
+        yield [
+          bestKey(gram),
+          postingsOf(firsts.filter((line) => places[line] <= ranked[MAX_RESULTS - 1])),
+        ];
       }
     }
   }

@@ -37,17 +37,22 @@ const needsSecondOpinion = ({ text, settled }) =>
 
 /**
  * Takes the reading off each token that the app's own splitter does not read alike.
- * @param {Token[]} tokens
+ * @param {Token[]} shared
  * @param {TextWord[]} words Of the same sentence.
  */
-export function dropDisputed(tokens, words) {
+export function dropDisputed(shared, words) {
+  // A word that comes twice may be one object, and be disputed only once.
+  const tokens = shared.map((token) => ({ ...token }));
   const text = textOf(tokens);
+  let length = 0;
   const rubies = [
-    ...tokens.flatMap((token, at) =>
-      rubiesOf(textOf(tokens.slice(0, at)).length, token.text, token.reading).map((ruby) => ({
-        ...ruby,
-        token,
-      })),
+    ...tokens.flatMap((token) =>
+      rubiesOf((length += token.text.length) - token.text.length, token.text, token.reading).map(
+        (ruby) => ({
+          ...ruby,
+          token,
+        }),
+      ),
     ),
     ...words.flatMap(({ start, end, reading }) => rubiesOf(start, text.slice(start, end), reading)),
   ];

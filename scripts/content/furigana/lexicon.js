@@ -43,6 +43,7 @@ export function buildLexicon(entries) {
  * @returns {Option[]}
  */
 export function optionsFor(lexicon, { text, base }) {
+  if (text === base) return lexicon.get(base) ?? [];
   let stem = 0;
   while (stem < base.length && base[stem] === text[stem]) stem += 1;
   const [dropped, added] = [base.slice(stem), text.slice(stem)].map(toHiragana);
@@ -53,5 +54,5 @@ export function optionsFor(lexicon, { text, base }) {
       reading: option.reading.slice(0, option.reading.length - dropped.length) + added,
     }));
   // The tokenizer often takes a noun such as 受け取り for a form of its verb.
-  return text === base ? inflected : [...inflected, ...(lexicon.get(text) ?? [])];
+  return [...inflected, ...(lexicon.get(text) ?? [])];
 }

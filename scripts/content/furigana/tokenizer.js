@@ -31,5 +31,10 @@ export const textOf = (tokens) => tokens.map(({ text }) => text).join('');
 export const loadTokenizer = _.once(async () => {
   const builder = kuromoji.builder({ dicPath: 'node_modules/kuromoji/dict' });
   const tokenizer = await promisify(builder.build.bind(builder))();
-  return (/** @type {string} */ text) => tokenizer.tokenize(text).map(toToken);
+  // The build asks for most sentences several times. They share their tokens, which nothing may change.
+  const tokenOf = _.memoize(toToken, ({ word_id, word_type, surface_form }) =>
+    word_type === 'KNOWN' ? word_id : `${word_id} ${surface_form}`,
+  );
+  const tokensOf = _.memoize((/** @type {string} */ text) => tokenizer.tokenize(text).map(tokenOf));
+  return (/** @type {string} */ text) => [...tokensOf(text)];
 });

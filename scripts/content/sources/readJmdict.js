@@ -1,7 +1,8 @@
 /** @import { Reading, Sense, Spelling } from '../../../src/core/dictionary/entry.js' */
 /** @import { XmlElement } from './xmlRecords.js' */
+import _ from 'lodash';
 import { SaxesParser } from 'saxes';
-import { childrenOf, listenForRecords, parseGzipped, textsOf } from './xmlRecords.js';
+import { childrenOf, detached, listenForRecords, parseGzipped, textsOf } from './xmlRecords.js';
 
 /**
  * @typedef {{ priorities: string[] }} Prioritised JMdict's ke_pri or re_pri codes.
@@ -28,6 +29,9 @@ import { childrenOf, listenForRecords, parseGzipped, textsOf } from './xmlRecord
 
 const VERSION_STAMP_ID = 9999999;
 
+/** The same few lists of codes come again and again. */
+const shared = _.memoize((/** @type {string[]} */ codes) => codes, String);
+
 /** @param {XmlElement} element */
 function toReading(element) {
   const spellings = textsOf(element, 're_restr');
@@ -53,7 +57,9 @@ function toSentences(element, sense) {
     const tatoebaId = Number(textsOf(example, 'ex_srce')[0]);
     const [form = ''] = textsOf(example, 'ex_text');
     // Without its number a sentence could not be credited.
-    return text && translation && tatoebaId ? [{ tatoebaId, form, text, translation, sense }] : [];
+    return text && translation && tatoebaId
+      ? [{ tatoebaId, form, text: detached(text), translation: detached(translation), sense }]
+      : [];
   });
 }
 
@@ -66,11 +72,11 @@ function toEntry(element) {
   let pos = [];
   for (const child of childrenOf(element, 'sense')) {
     const ownPos = textsOf(child, 'pos');
-    if (ownPos.length) pos = ownPos;
+    if (ownPos.length) pos = shared(ownPos);
     const sense = {
       glosses: textsOf(child, 'gloss'),
       pos,
-      tags: textsOf(child, 'misc', 'field', 'dial'),
+      tags: shared(textsOf(child, 'misc', 'field', 'dial')),
       note: textsOf(child, 's_inf').join('; ') || null,
       onlyFor: textsOf(child, 'stagk', 'stagr'),
     };
@@ -86,8 +92,9 @@ function toEntry(element) {
       priorities: textsOf(child, 'ke_pri'),
     })),
     readings: childrenOf(element, 'r_ele').map(toReading),
-    senses,
-    sentences,
+    // A list that grew by `push` has room to spare, and a copy has none.
+    senses: senses.slice(),
+    sentences: sentences.slice(),
   };
 }
 

@@ -22,9 +22,12 @@ import { parseTar } from 'nanotar';
 export const OPEN_JTALK_FOLDER = 'open_jtalk-1.11/mecab-naist-jdic';
 const FILES = ['naist-jdic.csv', 'unidic-csj.csv', 'matrix.def'];
 
+/** For the whole archive, which then need not be pieced together. */
+const ROOM = 2 ** 27;
+
 /** The files that are read, in the order of `FILES`. @param {string} path */
 export function unpackOpenJtalk(path) {
-  const packed = parseTar(gunzipSync(readFileSync(path)));
+  const packed = parseTar(gunzipSync(readFileSync(path), { chunkSize: ROOM }));
   return FILES.map((file) => {
     const data = packed.find(({ name }) => name === `${OPEN_JTALK_FOLDER}/${file}`)?.data;
     if (!data) throw new Error(`it has no ${file}`);

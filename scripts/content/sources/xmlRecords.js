@@ -16,8 +16,21 @@ import { createGunzip } from 'node:zlib';
 export const childrenOf = (parent, ...names) =>
   parent.children.filter(({ name }) => names.includes(name));
 
+/** Most lists are empty, and a million of them would slow every collection of garbage. @type {string[]} */
+const NONE = [];
+
+/** V8 keeps a longer text as a slice of the chunk that it came in, and so keeps the whole file. */
+const LONGEST_COPIED = 12;
+
+/** @param {string} text */
+export const detached = (text) =>
+  text.length > LONGEST_COPIED ? Buffer.from(text).toString() : text;
+
 /** @param {XmlElement} parent @param {...string} names */
-export const textsOf = (parent, ...names) => childrenOf(parent, ...names).map(({ text }) => text);
+export function textsOf(parent, ...names) {
+  const children = childrenOf(parent, ...names);
+  return children.length ? children.map(({ text }) => detached(text)) : NONE;
+}
 
 /**
  * Hands over each child of the root as it closes, and holds no other markup.

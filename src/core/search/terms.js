@@ -4,7 +4,7 @@
  * neither character in a query.
  */
 export const EDGE = '\t';
-const LINE_BREAK = '\n';
+export const LINE_BREAK = '\n';
 
 /**
  * The lines. The first three hold main terms: the headword and the first gloss, the second gloss,

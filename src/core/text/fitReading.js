@@ -17,6 +17,13 @@ export const needsReading = (text) => NEEDS_READING.test(text);
  */
 export function fitReading(word, reading) {
   const runs = word.split(NEEDS_READING).filter(Boolean);
+  // Most words start with their only run of kanji, and need no pattern of their own.
+  if (runs.length && runs.length <= 2 && needsReading(runs[0])) {
+    const [text, ending = ''] = runs;
+    const sound = reading.slice(0, reading.length - ending.length);
+    if (reading.length <= ending.length || !reading.endsWith(toHiragana(ending))) return null;
+    return ending ? [{ text, reading: sound }, { text: ending }] : [{ text, reading }];
+  }
   /** @param {string} anyKana */
   function split(anyKana) {
     const groups = runs.map((run) => (needsReading(run) ? anyKana : escapeRegExp(toHiragana(run))));

@@ -1,8 +1,22 @@
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
+/** ァ to ヶ, ヽ and ヾ. @param {number} code */
+const isKatakanaCode = (code) =>
+  (code >= 0x30a1 && code <= 0x30f6) || code === 0x30fd || code === 0x30fe;
+
 /** @param {string} text */
-export const toHiragana = (text) =>
-  text.replace(/[ァ-ヶヽヾ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
+export function toHiragana(text) {
+  // A loop, as below. Most texts have no katakana, and come back as they are.
+  let hiragana = '';
+  let copied = 0;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (!isKatakanaCode(code)) continue;
+    hiragana += text.slice(copied, at) + String.fromCharCode(code - KATAKANA_OFFSET);
+    copied = at + 1;
+  }
+  return hiragana + text.slice(copied);
+}
 
 /** @param {string} text */
 export function toKatakana(text) {
