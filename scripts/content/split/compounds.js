@@ -26,6 +26,7 @@ export const compoundSources = (entries) =>
     .filter(({ headword, reading }) => COMPOUND.test(headword) && isHiragana(reading))
     .filter(({ common }, at) => common || at % ONE_IN === 0)
     .map(({ headword, reading }, at) => ({
+      text: headword,
       make() {
         const [before, after] = FRAMES[at % FRAMES.length];
         const passage = toPassage([{ text: before }, { text: headword, reading }, { text: after }]);

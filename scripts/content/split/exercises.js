@@ -7,20 +7,19 @@ import _ from 'lodash';
 import { isEverydayWord } from '../../../src/core/dictionary/entry.js';
 import { withWordHints } from '../../../src/core/reading/wordHints.js';
 import { readByFurigana, toPassage } from '../../../src/core/split/passage.js';
-import { hasKanji } from '../../../src/core/text/markup.js';
+import { hasKanji, plainText } from '../../../src/core/text/markup.js';
 import { toSegments } from '../furigana/annotate.js';
 import { correctWithJmdict } from '../furigana/correctWithJmdict.js';
 import { buildLexicon } from '../furigana/lexicon.js';
 import { readCounts } from '../furigana/readCounts.js';
 import { faultFinder } from './findFaults.js';
-import { splittingSentences } from './splittingSentences.js';
 
 /**
  * It is made when it is studied, since all of them at once would take much memory.
- * @typedef {{ make: () => Exercise, isEasy?: boolean, isWritten?: boolean }} Source
+ * @typedef {{ text: string, make: () => Exercise, isEasy?: boolean, isKey?: boolean }} Source
  */
 
-const EASY_LEVELS = ['N5', 'N4'];
+export const EASY_LEVELS = ['N5', 'N4'];
 
 /** No list has every name. */
 const UNKNOWN_NAMES_ONE_IN = 5;
@@ -29,7 +28,7 @@ const LONGEST_EXAMPLE = 25;
 const MOST_MISREAD = 0.1;
 
 /** @param {Segment[]} segments @param {Token[]} tokens @param {boolean} isOurs @returns {Exercise} */
-function exerciseOf(segments, tokens, isOurs) {
+export function exerciseOf(segments, tokens, isOurs) {
   const passage = toPassage(segments);
   return { passage, faultOf: faultFinder(passage, tokens, isOurs) };
 }
@@ -52,20 +51,22 @@ export function ourSentences({ course, grammar, tokenize }) {
 /** @param {ReturnType<typeof ourSentences>} sentences @returns {Source[]} */
 export const ourSources = (sentences) =>
   sentences.map(({ segments, tokens, isEasy }) => ({
+    text: plainText(segments),
     make: () => exerciseOf(segments, tokens, true),
     isEasy,
   }));
 
-/** @param {LoadedContent} content @param {import('../../../src/core/split/names.js').Name[]} names @returns {Source[]} */
-export const writtenSources = (content, names) =>
-  splittingSentences(content, names).map(({ segments, known }, at) => {
+/** @param {ReturnType<typeof import('./splittingSentences.js').splittingSentences>} sentences @returns {Source[]} */
+export const writtenSources = (sentences) =>
+  sentences.map(({ segments, known, isFilled, isKey }, at) => {
     const passage = toPassage(segments);
     // The tokenizer is no judge of such sentences.
     const exercise = { passage, faultOf: faultFinder(passage, [], true, known) };
-    const hidesNames = at % UNKNOWN_NAMES_ONE_IN === 0 && known.some(({ ids }) => ids[0] === null);
+    const hidesNames =
+      isFilled && at % UNKNOWN_NAMES_ONE_IN === 0 && known.some(({ ids }) => ids[0] === null);
     /** @type {Exercise['isHidden']} */
     const isHidden = ({ name }) => hidesNames && name !== null;
-    return { make: () => ({ ...exercise, isHidden }), isWritten: true };
+    return { text: passage.written, make: () => ({ ...exercise, isHidden }), isKey };
   });
 
 /** Each is a spelling and then the tokenizer's reading of it: 今こん, 日本にっぽん. @param {ReturnType<typeof ourSentences>} sentences */
@@ -88,6 +89,7 @@ export function misreadSpellings(sentences) {
 
 /**
  * JMdict's examples. Each names the entry of one word, and the tokenizer speaks for the rest.
+ * Those that were picked for a rare word would make rare words seem common.
  * @param {LoadedContent} content @param {Set<string>} misread
  * @returns {Source[]}
  */
@@ -98,10 +100,13 @@ export function exampleSources({ entries, tokenize }, misread) {
   );
   return [...Map.groupBy(links, ({ text }) => text)]
     .filter(
-      ([text]) =>
-        text.length <= LONGEST_EXAMPLE && toPassage([{ text }]).written.length === text.length,
+      ([text, linked]) =>
+        linked.some(({ entry }) => isEverydayWord(entry)) &&
+        text.length <= LONGEST_EXAMPLE &&
+        toPassage([{ text }]).written.length === text.length,
     )
     .map(([text, linked]) => ({
+      text,
       make() {
         const tokens = tokenize(text);
         const read = correctWithJmdict(readCounts(tokens), lexicon, linked).map((token) =>

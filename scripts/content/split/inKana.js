@@ -15,21 +15,34 @@ const labelOf = ({ start, end, word }) => `${start} ${end} ${word?.entry.id}`;
  */
 export function inKana(passage, path, isRespelt) {
   let text = '';
-  const right = new Set(
-    path.map((piece, at) => {
-      const { start, end, word } = piece;
-      const written = passage.written.slice(start, end);
-      const isCount = piece.isNumber || path[at - 1]?.isNumber;
-      const respelt = hasKanji(written) && !isCount && isRespelt(piece);
-      const from = text.length;
-      text += (respelt && readByFurigana(passage, start, end)) || written;
-      return labelOf({ start: from, end: text.length, word });
-    }),
-  );
+  const right = new Set();
+  /** @type {{ start: number, end: number, written: string }[]} */
+  const counts = [];
+  path.forEach((piece, at) => {
+    if (path[at - 1]?.isNumber && piece.word) return;
+    const { start, word } = piece;
+    const counter = piece.isNumber && path[at + 1]?.word ? path[at + 1] : null;
+    const { end } = counter ?? piece;
+    const written = passage.written.slice(start, end);
+    const respelt = hasKanji(written) && isRespelt(piece) && readByFurigana(passage, start, end);
+    const from = text.length;
+    text += respelt || written;
+    if (piece.isNumber) counts.push({ start: from, end: text.length, written });
+    else right.add(labelOf({ start: from, end: text.length, word }));
+  });
   if (text === passage.written) return null;
+
+  /** さんじ may be 三時, or 三 and 時. @param {Piece} piece */
+  const isInCount = ({ start, end, word, isNumber }) =>
+    counts.some(
+      (count) =>
+        count.start <= start &&
+        end <= count.end &&
+        (isNumber || word?.entry.spellings.some((form) => count.written.includes(form.text))),
+    );
   return {
     passage: toPassage([{ text }]),
-    faultOf: (piece) => Number(!right.has(labelOf(piece))),
+    faultOf: (piece) => Number(!right.has(labelOf(piece)) && !isInCount(piece)),
     mustBeWhole: true,
   };
 }

@@ -1,12 +1,13 @@
-// An averaged perceptron with a margin. Where the cheapest way through a sentence has more faults
-// than it must, the features of that way become dearer, and those of the best way cheaper.
+// A conditional random field with a margin, learnt by AdaGrad. Each feature grows dearer by how much
+// likelier it is among all the ways through a sentence than among the ways with the fewest faults.
 
 /** @import { Passage } from '../../../src/core/split/passage.js' */
 /** @import { Piece } from '../../../src/core/split/pieces.js' */
+/** @import { Contest } from './contest.js' */
 import _ from 'lodash';
-import { bestPath, byStart } from '../../../src/core/split/bestPath.js';
-import { costsIn, joinFeatures, pieceFeatures } from '../../../src/core/split/features.js';
+import { byStart } from '../../../src/core/split/bestPath.js';
 import { Weights } from '../../../src/core/split/weights.js';
+import { contestOf } from './contest.js';
 import { faultsOfAll } from './lookAlikes.js';
 
 /**
@@ -18,89 +19,141 @@ import { faultsOfAll } from './lookAlikes.js';
  * @property {boolean} [mustBeWhole] Whether it teaches nothing unless some way has no fault.
  */
 
-/** By how much a faulty piece must lose. */
-const MARGIN = 3;
-/** The first step of a feature. Later ones shrink, so that a frequent feature settles. */
-const FIRST_STEP = 0.4;
-/** More than any cost, so that the best way is first of all the least faulty. */
-const COST_OF_FAULT = 100;
+const RATE = 0.3;
+/** Keeps a feature's first steps in proportion to their cause. */
+const FIRST_SQUARES = 0.5;
+/** A part whose two chances differ by less teaches nothing worth the room. */
+const LEAST_PULL = 0.03;
+/** How strongly each round draws a cost back to where it started. */
+const SHRINKING = 0.4;
+/** What it takes to start a feature. After `keepOnly`, only an important sentence pulls so hard. */
+const PULL_TO_ADD = { atFirst: 0.3, later: 1.01 };
 const MOST_FEATURES = 500_000;
-const LEAST_KEPT = 0.2;
+const LEAST_KEPT = 0.13;
+
+/** The cost of taking either of two ways. @param {number} a @param {number} b */
+function either(a, b) {
+  const gap = Math.abs(a - b);
+  return gap < 12 ? Math.min(a, b) - Math.log1p(Math.exp(-gap)) : Math.min(a, b);
+}
+
+/** The chance that a way has each part, by the forward-backward method. @param {Contest} contest @param {number[]} costs */
+function chancesOf({ pieceCount, joins }, costs) {
+  const totals = Array(pieceCount).fill(Infinity).fill(0, 0, 1);
+  for (let at = 0, part = pieceCount; at < joins.length; at += 2, part++) {
+    const to = joins[at + 1];
+    totals[to] = either(totals[to], totals[joins[at]] + costs[part] + costs[to]);
+  }
+  const chances = costs.map(() => 0);
+  chances[pieceCount - 1] = 1;
+  for (let at = joins.length - 2, part = costs.length - 1; at >= 0; at -= 2, part--) {
+    const from = joins[at];
+    const to = joins[at + 1];
+    chances[part] = chances[to] * Math.exp(totals[to] - totals[from] - costs[part] - costs[to]);
+    chances[from] += chances[part];
+  }
+  return chances;
+}
 
 /** @param {Map<number, number>} starting @param {(passage: Passage) => Piece[]} piecesOf */
 export function costLearner(starting, piecesOf) {
   const weights = new Weights(MOST_FEATURES);
   starting.forEach((cost, feature) => weights.add(feature, cost));
-  /** For the size of the next step, and for the average. @type {Map<number, { squares: number, timed: number }>} */
-  const histories = new Map();
-  let time = 0;
+  /** These four are laid out as `weights.costs` is. */
+  const first = weights.costs.slice();
+  const [pulls, squares, sums] = _.times(3, () => new Float32Array(first.length));
+  const used = [...starting.keys()].map((feature) => weights.slotOf(feature) + 1);
+  let averaged = 0;
+  let isClosed = false;
 
-  /** @param {Parameters<typeof pieceFeatures>[0]} around @param {Piece[]} wrong @param {Piece[]} right */
-  function correct(around, wrong, right) {
-    /** @type {Map<number, number>} */
-    const changes = new Map();
-    for (const path of [wrong, right]) {
-      /** @param {number} feature */
-      const count = (feature) =>
-        changes.set(feature, (changes.get(feature) ?? 0) + (path === wrong ? 1 : -1));
-      path.forEach((piece) => pieceFeatures(around, piece, count));
-      [...path, null].forEach((piece, at) => joinFeatures(path[at - 1] ?? null, piece, count));
+  /** @param {number} slot */
+  const rateAt = (slot) => RATE / Math.sqrt(FIRST_SQUARES + squares[slot]);
+
+  /** @param {Contest} contest @param {number} [importance] */
+  function weigh(contest, importance = 1) {
+    const { facts, features } = contest;
+    const lured = [];
+    const fined = [];
+    for (let at = 0, fact = 0; at < features.length; fact += 3) {
+      let cost = facts[fact];
+      for (let left = features[at++]; left; left--) cost += weights.get(features[at++]);
+      lured.push(cost - facts[fact + 1]);
+      fined.push(cost + facts[fact + 2]);
     }
-    for (const [feature, change] of changes) {
-      if (!change || (histories.size >= MOST_FEATURES && !histories.has(feature))) continue;
-      const history = histories.get(feature) ?? { squares: 0, timed: 0 };
-      history.squares += change ** 2;
-      const step = (FIRST_STEP * change) / history.squares ** (1 / 3);
-      history.timed += time * step;
-      histories.set(feature, history);
-      weights.add(feature, step);
+    const [got, wanted] = [chancesOf(contest, lured), chancesOf(contest, fined)];
+
+    const pulled = [];
+    for (let at = 0, part = 0; at < features.length; at += features[at] + 1, part++) {
+      const pull = importance * (got[part] - wanted[part]);
+      if (Math.abs(pull) < LEAST_PULL) continue;
+      for (let next = at + features[at]; next > at; next--) {
+        const slot = weights.slotOf(features[next]) + 1;
+        // A forgotten feature has no step left, unless an important sentence needs it.
+        const isNeeded = Math.abs(pull) >= (isClosed ? PULL_TO_ADD.later : PULL_TO_ADD.atFirst);
+        if (isNeeded && squares[slot] === Infinity) squares[slot] = 0;
+        if (!weights.features[slot - 1]) {
+          if (!isNeeded || used.length >= MOST_FEATURES) continue;
+          weights.add(features[next], 0);
+          used.push(slot);
+        }
+        pulls[slot] += pull;
+        pulled.push(slot);
+      }
+    }
+    for (const slot of pulled) {
+      squares[slot] += pulls[slot] ** 2;
+      weights.costs[slot] += rateAt(slot) * pulls[slot];
+      pulls[slot] = 0;
     }
   }
 
   return {
-    /** @param {Exercise} exercise */
-    study({ passage, faultOf, isHidden, mustBeWhole }) {
-      time += 1;
-      const { around, ofPiece, ofJoin } = costsIn(passage, weights);
+    weigh,
+
+    /** The right way through a sentence, and what is to be learnt from it by the present costs. @param {Exercise} exercise */
+    read({ passage, faultOf, isHidden, mustBeWhole }) {
       const pieces = piecesOf(passage).filter((piece) => !isHidden?.(piece));
       const startingAt = byStart(pieces, passage.folded.length);
-      const costs = pieces.map(ofPiece);
       const faults = faultsOfAll(passage, startingAt, faultOf);
-      /** @param {(fault: number, piece: Piece) => number} extra */
-      function cheapest(extra) {
-        pieces.forEach(
-          (piece, at) => (piece.cost = costs[at] + extra(faults.get(piece) ?? 0, piece)),
-        );
-        return bestPath(startingAt, ofJoin).path;
+      const { way, contest } = contestOf(passage, startingAt, faults, weights);
+      const fault = _.sumBy(way, 'fault');
+      return {
+        path: _.map(way, 'piece'),
+        isWhole: !fault,
+        contest: mustBeWhole && fault >= 1 ? null : contest,
+      };
+    },
+
+    /** @param {boolean} counts Whether the present costs go into the average. */
+    endRound(counts) {
+      for (const slot of used) {
+        const learnt = weights.costs[slot] - first[slot];
+        weights.costs[slot] = first[slot] + learnt / (1 + SHRINKING * rateAt(slot));
+        if (counts) sums[slot] += weights.costs[slot];
       }
-      /** @param {Piece[]} path */
-      const faultsIn = (path) =>
-        _.sumBy(path, (piece) => (faults.get(piece) ?? 0) * (piece.end - piece.start));
-
-      const guess = cheapest((fault) => -MARGIN * fault);
-      if (!faultsIn(guess)) return { path: guess, wasRight: true, isWhole: true };
-      const path = cheapest((fault, { start, end }) => COST_OF_FAULT * fault * (end - start));
-      const wasRight = faultsIn(guess) <= faultsIn(path) || (mustBeWhole && faultsIn(path) >= 1);
-      if (!wasRight) correct(around, guess, path);
-      return { path, wasRight, isWhole: !faultsIn(path) };
+      averaged += Number(counts);
     },
 
-    /** The first costs are poor, and would only dilute the average. */
-    startAverage() {
-      time = 0;
-      histories.forEach((history) => (history.timed = 0));
-    },
-
-    /** The average of each cost since then. @param {number} most How many to keep. */
-    result(most) {
-      const averaged = [...new Set([...starting.keys(), ...histories.keys()])].map((feature) => {
-        const { timed = 0, squares = 0 } = histories.get(feature) ?? {};
-        const cost = weights.get(feature) - timed / (time + 1);
-        return { feature, cost, worth: Math.abs(cost) * (1 + squares) };
+    /** Forgets all but the features that matter most, so that later rounds make up for the rest. @param {number} most */
+    keepOnly(most) {
+      const worths = used.map(
+        (slot) => weights.costs[slot] ** 2 * Math.sqrt(FIRST_SQUARES + squares[slot]),
+      );
+      const least = new Float64Array(worths).sort().at(-most) ?? 0;
+      used.forEach((slot, at) => {
+        if (worths[at] >= least) return;
+        weights.costs[slot] = 0;
+        squares[slot] = Infinity;
       });
-      const weighty = averaged.filter(({ cost }) => Math.abs(cost) >= LEAST_KEPT);
-      const kept = _.sortBy(weighty, ({ worth }) => -worth).slice(0, most);
-      return new Map(kept.map(({ feature, cost }) => [feature, cost]));
+      isClosed = true;
     },
+
+    /** The average of each cost. */
+    result: () =>
+      new Map(
+        used
+          .filter((slot) => Math.abs(sums[slot]) > LEAST_KEPT * averaged)
+          .map((slot) => [weights.features[slot - 1] - 1, sums[slot] / averaged]),
+      ),
   };
 }

@@ -19,19 +19,20 @@ test('it learns which word a verb in kana is from its object', () => {
   const learner = costLearner(new Map(), piecesOf);
   function verbIn(text) {
     const passage = toPassage([{ text }]);
-    const weights = unpackWeights(packWeights(learner.result(1000)));
+    const weights = unpackWeights(packWeights(learner.result()));
     return splitWords(passage, piecesOf(passage), weights).at(-1).candidates[0].id;
   }
-  const study = (text, verb) =>
-    learner.study({
+  const contestOf = (text, verb) =>
+    learner.read({
       passage: toPassage([{ text }]),
       faultOf: ({ start, word }) => Number(start >= 2 && word?.entry.id !== verb.id),
-    });
+    }).contest;
 
   expect(verbIn('服をきました')).toBe(come.id);
+  const contests = [contestOf('服をきます', wear), contestOf('春がきます', come)];
   for (let round = 0; round < 10; round++) {
-    study('服をきます', wear);
-    study('春がきます', come);
+    contests.forEach((contest) => learner.weigh(contest));
+    learner.endRound(round >= 5);
   }
   expect([verbIn('服をきました'), verbIn('春がきました')]).toEqual([wear.id, come.id]);
 });

@@ -1,6 +1,7 @@
 /** @import { Passage } from '../../../src/core/split/passage.js' */
 /** @import { Piece } from '../../../src/core/split/pieces.js' */
 import { isEverydayWord } from '../../../src/core/dictionary/entry.js';
+import { VERDICT } from '../../../src/core/split/phrases.js';
 import { readingOf } from '../../../src/core/split/readings.js';
 import { isHiragana } from '../../../src/core/text/kana.js';
 import { hasKanji } from '../../../src/core/text/markup.js';
@@ -36,6 +37,14 @@ function outdoes(other, piece) {
   if (inflection && ['cop', 'adj-na'].includes(inflection.wordClass) && !other.inflection) {
     return isEverydayWord(other.word.entry);
   }
+  // うそをつく is also written 嘘を吐く, though 点く is the commoner つく.
+  const [isSpelt, isOtherSpelt] = [piece, other].map(({ inPhrase }) => inPhrase === VERDICT.spelt);
+  if (
+    isSpelt !== isOtherSpelt &&
+    word.entry.pos[0][0] === 'v' &&
+    other.word.entry.pos[0][0] === 'v'
+  )
+    return isOtherSpelt;
   const isInKana = isHiragana(word.term);
   const isRespelt = isInKana && hasKanji(word.entry.headword);
   const gap = isInKana && word.entry.pos[0][0] === 'v' ? GAP.kanaVerb : GAP.word;

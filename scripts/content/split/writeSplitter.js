@@ -1,12 +1,9 @@
-/** @import { Piece } from '../../../src/core/split/pieces.js' */
 /** @import { LoadedContent } from '../loadContent.js' */
+/** @import { BuildEntry } from '../mergeEntries.js' */
 /** @import { Morpheme } from '../sources/readOpenJtalk.js' */
-/** @import { Source } from './exercises.js' */
-import _ from 'lodash';
 import { encodeNameList, nameListKey } from '../../../src/core/split/names.js';
 import { packWeights, WEIGHTS_KEY, WEIGHTS_VERSION_KEY } from '../../../src/core/split/weights.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
-import { seededRandom } from '../../chance/seededRandom.js';
 import { fingerprint } from '../fingerprint.js';
 import { chooseNames, nameKindOf } from './chooseNames.js';
 import { compoundSources } from './compounds.js';
@@ -17,16 +14,16 @@ import {
   ourSources,
   writtenSources,
 } from './exercises.js';
-import { inKana } from './inKana.js';
 import { costLearner } from './learnCosts.js';
-import { pieceFinder } from './splitterOf.js';
+import { sharedPieceFinder } from './splitterOf.js';
+import { splittingSentences } from './splittingSentences.js';
 import { startingCosts } from './startingCosts.js';
+import { study } from './study.js';
+import { examSources, textSources } from './textSources.js';
 
 /** Each takes about 3 bytes to download. */
-const MOST_COSTS = { full: 100_000, starter: 22_000 };
-/** A share of the first round. */
-const AVERAGE_FROM = 0.85;
-const ROUNDS = 4;
+const MOST_COSTS = { full: 100_000, starter: 20_500 };
+const LONGEST_SPOKEN = 3;
 
 /** @param {LoadedContent} content */
 function readNamesAndCosts({ openJtalk, entries, wordCounts }) {
@@ -48,29 +45,18 @@ function readNamesAndCosts({ openJtalk, entries, wordCounts }) {
   };
 }
 
-/** @param {Piece} piece */
-const isVerb = ({ word }) => /^v[15k]/.test(word?.entry.pos[0] ?? '');
-
 /**
- * Studies each sentence as it is and in kana, and then again those that went wrong or were written for this.
- * @param {ReturnType<typeof costLearner>} learner @param {Source[]} sources
+ * Short words in kana that only speech uses have late ranks, at which the splitter would not look.
+ * @param {BuildEntry[]} entries @param {Set<number | null>} labelled The entries that our sentences name.
  */
-function study(learner, sources) {
-  const random = seededRandom(1);
-  let left = sources;
-  for (let round = 0; round < ROUNDS; round++) {
-    left = _.sortBy(left, () => random()).filter(({ make, isEasy, isWritten }, at) => {
-      if (!round && at === Math.floor(sources.length * AVERAGE_FROM)) learner.startAverage();
-      const exercise = make();
-      const { path, wasRight, isWhole } = learner.study(exercise);
-      const respelt =
-        isWhole &&
-        isEasy !== undefined &&
-        inKana(exercise.passage, path, (piece) => isEasy || (isVerb(piece) && random() < 0.7));
-      return (respelt && !learner.study(respelt).wasRight) || !wasRight || isWritten;
-    });
-  }
-}
+const spokenEntries = (entries, labelled) =>
+  entries.filter(
+    ({ id, reading, senses: [{ pos, tags }] }) =>
+      labelled.has(id) ||
+      (reading.length <= LONGEST_SPOKEN &&
+        (pos.includes('pn') || pos.includes('int')) &&
+        !tags.includes('arch')),
+  );
 
 /** The names, and the costs that the splitter learns. @type {import('../writers/writeTable.js').Writer} */
 export function writeSplitter(db, content) {
@@ -81,14 +67,22 @@ export function writeSplitter(db, content) {
   }
 
   const ours = ourSentences(content);
-  const learner = costLearner(starting, pieceFinder(db));
-  study(learner, [
+  const written = splittingSentences(content, names);
+  const labelled = new Set(written.flatMap(({ known }) => known.flatMap(({ ids }) => ids)));
+  const spoken = new Set(
+    spokenEntries(content.entries, labelled).map(({ id }) => Number(content.freqRanks.get(id))),
+  );
+  const learner = costLearner(starting, sharedPieceFinder(db, spoken));
+  const sources = [
     ...ourSources(ours),
-    ...writtenSources(content, names),
+    ...writtenSources(written),
+    ...textSources(content),
+    ...examSources(content),
     ...compoundSources(content.entries),
     ...exampleSources(content, misreadSpellings(ours)),
-  ]);
-  const packed = packWeights(learner.result(MOST_COSTS[content.kind]));
+  ];
+  study(learner, sources, MOST_COSTS[content.kind]);
+  const packed = packWeights(learner.result(), spoken);
   insert.run(WEIGHTS_KEY, packed);
   insert.run(WEIGHTS_VERSION_KEY, fingerprint([], [packed]));
 }

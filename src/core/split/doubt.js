@@ -8,7 +8,7 @@ import { SCRIPT } from './passage.js';
 import { readingOf } from './readings.js';
 
 /** How much dearer another way through the text may be, and still put a reading in doubt. */
-export const DOUBT_MARGIN = 1.75;
+export const DOUBT_MARGIN = 2;
 
 /** Each run of kanji in a piece, with its reading. @param {Passage} passage @param {Piece} piece */
 function runsOf(passage, piece) {
@@ -25,10 +25,15 @@ function runsOf(passage, piece) {
 
 /** @typedef {ReturnType<typeof runsOf>[number]} Run */
 
+/** 薬学 and 学科 read the kanji that they share alike. @param {Run} first @param {Run} second */
+const runsInto = (first, { reading }) =>
+  [...reading].some((_, at) => at > 0 && first.reading.endsWith(reading.slice(0, at)));
+
 /** Whether two runs that overlap can both be right. @param {Run} a @param {Run} b @returns {boolean} */
 function agree(a, b) {
   if (a.end - a.start < b.end - b.start) return agree(b, a);
-  if (b.start < a.start || b.end > a.end) return false;
+  if (b.start < a.start) return runsInto(b, a);
+  if (b.end > a.end) return runsInto(a, b);
   if (a.start === b.start)
     return a.end === b.end ? a.reading === b.reading : a.reading.startsWith(b.reading);
   return a.end === b.end ? a.reading.endsWith(b.reading) : a.reading.includes(b.reading);

@@ -25,20 +25,29 @@ export function hashOf(text) {
 /** How far to look for kanji. Where there are none, a word in kana may well be a kanji word. */
 const NEARBY = 6;
 
+/** Either end of a text, and any sign that may end a sentence, count as this. So そうなんだ is split as そうなんだ。 is. */
+export const STOP = '。';
+
 /** The text around each position, as the features see it. @param {Passage} passage */
 export function surroundingsOf({ folded, scripts }) {
+  const stopped = folded.replace(/[^\p{L}\d、「」『』()・%?]/gu, (sign) =>
+    STOP.repeat(sign.length),
+  );
   /** @param {string} text @param {number} at */
   const code = (text, at) => text.charCodeAt(at) || 0;
   /** @param {number} at */
-  const letter = (at) => (scripts[at] === '0' ? 1 : code(folded, at));
+  const letter = (at) => (scripts[at] === '0' ? 1 : code(stopped, at) || code(STOP, 0));
+  /** @param {number} at */
+  const script = (at) => code(scripts, at) || code(' ', 0);
   return Array.from({ length: folded.length + 1 }, (_, at) => ({
-    scriptBefore: code(scripts, at - 1),
+    scriptBefore: script(at - 1),
+    scriptFurtherBefore: script(at - 2),
     before: letter(at - 1),
     twoBefore: mix(letter(at - 2), letter(at - 1)),
     // The end of a verb's object, whatever its particle.
     nextButOneBefore: letter(at - 2),
     furtherBefore: mix(letter(at - 3), letter(at - 2)),
-    scriptAfter: code(scripts, at),
+    scriptAfter: script(at),
     after: letter(at),
     twoAfter: mix(letter(at), letter(at + 1)),
     furtherAfter: mix(letter(at + 1), letter(at + 2)),
@@ -49,7 +58,7 @@ export function surroundingsOf({ folded, scripts }) {
 /** @typedef {ReturnType<typeof surroundingsOf>} Surroundings */
 
 /** @param {Surroundings} around @param {Piece} piece @param {(feature: number) => void} visit */
-export function pieceFeatures(around, { start, end, traits, ending }, visit) {
+export function pieceFeatures(around, { start, end, traits, ending, word, inPhrase }, visit) {
   const { key, kind, role, shape, spelling, own } = traits;
   const left = around[start];
   const right = around[end];
@@ -63,6 +72,14 @@ export function pieceFeatures(around, { start, end, traits, ending }, visit) {
   visit(mix(6, key, left.twoBefore));
   visit(mix(7, key, left.furtherBefore));
   visit(mix(15, key, left.nextButOneBefore));
+  visit(mix(16, mix(key, left.before), left.scriptFurtherBefore));
+  if (inPhrase) visit(mix(19, inPhrase));
+  if (inPhrase) visit(mix(19, inPhrase, role));
+  if (!word && end - start > 1) {
+    // Names start and end in some characters much more than in others: 田, 子, 郎.
+    visit(mix(17, kind, left.after));
+    visit(mix(18, kind, right.before));
+  }
   visit(mix(8, ending?.key ?? key, right.after));
   visit(mix(9, ending?.key ?? key, right.twoAfter));
   visit(mix(10, ending?.kind ?? kind, right.after));
@@ -77,7 +94,7 @@ export function pieceFeatures(around, { start, end, traits, ending }, visit) {
 }
 
 /** Stands for either end of the text. */
-const EDGE = { key: 0, kind: 0, role: 0 };
+const EDGE = { key: hashOf(`${STOP} `), kind: hashOf(STOP), role: hashOf(STOP) };
 
 /** @param {Piece | null} before @param {Piece | null} piece @param {(feature: number) => void} visit */
 export function joinFeatures(before, piece, visit) {

@@ -46,6 +46,9 @@ const LIKE_CHINESE = /^.[ゃゅょ]?[んういつくち]?$/;
 /** The classes of further senses that say where a word may stand. */
 const PLACES = ['suf', 'n-suf', 'pref', 'n-pref', 'ctr', 'prt', 'int', 'adv'];
 
+/** The tags that say how likely a word is, where it has no count. */
+const STYLES = ['arch', 'obs', 'hist', 'rare', 'net-sl', 'sl', 'col', 'ksb', 'abbr'];
+
 /** @param {Entry} entry @param {string} term */
 const isRareForm = ({ spellings, readings }, term) =>
   [...spellings, ...readings].some((form) => !isUsualForm(form) && toHiragana(form.text) === term);
@@ -97,6 +100,7 @@ export function matchesOf(entry, term, isKatakana) {
     mix(36, mix(script, hashOf(use)), Math.round(rank)),
     mix(37, mix(script, hashOf(use)), hashOf(`${level} ${isEveryday}`)),
     mix(38, spelling, role),
+    mix(40, script, hashOf(STYLES.find((tag) => senses[0].tags.includes(tag)) ?? '')),
   ];
   const readings = readingsOf(entry, term);
   const mayBeVoiced = isEveryday && script > 1 && pos.includes('n') && VOICEABLE.test(readings[0]);

@@ -23,14 +23,24 @@ export const nameKeysAt = (text, at) => [
   ...new Set([1, WORD_START].map((length) => nameListKey(text.slice(at, at + length)))),
 ];
 
-/** @param {Map<string, string>} lists @param {string} text @param {number} at @returns {Name[]} */
-export const namesAt = (lists, text, at) =>
-  nameKeysAt(text, at).flatMap((key) =>
-    (lists.get(key)?.split('\t').slice(1) ?? []).flatMap((item) => {
-      const space = item.indexOf(' ');
-      const name = key.slice(1) + item.slice(0, space);
-      if (!text.startsWith(name, at)) return [];
-      const [kind, rarity, reading] = [item[space + 1], item[space + 2], item.slice(space + 3)];
-      return { text: name, kind, rarity: Number(rarity), reading: reading || null };
-    }),
-  );
+/** @param {Map<string, string>} lists @param {string} text @param {number} at */
+export function namesAt(lists, text, at) {
+  /** @type {Name[]} */
+  const names = [];
+  for (const key of nameKeysAt(text, at)) {
+    const list = lists.get(key);
+    if (!list) continue;
+    // A list may be long, so only the names that end here or go on as the text does are read.
+    for (const opening of new Set(['\t ', `\t${text[at + key.length - 1] ?? ' '}`])) {
+      for (let tab = list.indexOf(opening); tab >= 0; tab = list.indexOf(opening, tab + 1)) {
+        const space = list.indexOf(' ', tab);
+        const name = key.slice(1) + list.slice(tab + 1, space);
+        if (!text.startsWith(name, at)) continue;
+        const next = list.indexOf('\t', space);
+        const reading = list.slice(space + 3, next < 0 ? undefined : next) || null;
+        names.push({ text: name, kind: list[space + 1], rarity: Number(list[space + 2]), reading });
+      }
+    }
+  }
+  return names;
+}

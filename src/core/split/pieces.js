@@ -6,8 +6,10 @@
 /** @import { Ending, Traits } from './traits.js' */
 import { hasClass } from '../search/terms.js';
 import { counterReading } from '../text/counts.js';
+import { STOP } from './features.js';
 import { namesAt } from './names.js';
 import { crosses, SCRIPT } from './passage.js';
+import { markPhrases } from './phrases.js';
 import { plainTraits } from './traits.js';
 
 /**
@@ -24,6 +26,7 @@ import { plainTraits } from './traits.js';
  * @property {boolean} isUnknown Whether it is a letter that nothing explains.
  * @property {boolean} isNumber
  * @property {number} afterNumber What it costs more there: see AFTER_NUMBER.
+ * @property {number} inPhrase What a set phrase around it says of it, or 0: see `phrases.js`.
  *
  * @typedef {object} Lexicon
  * @property {Map<string, string>} lists Of words and of names.
@@ -73,6 +76,7 @@ export const barePiece = (start, end, rarity, traits) => ({
   isUnknown: false,
   isNumber: false,
   afterNumber: 0,
+  inPhrase: 0,
 });
 
 /** @param {Passage} passage @param {number} start @param {number} end */
@@ -152,7 +156,7 @@ function otherPieces({ written, scripts, spaces }, { lists }) {
     const character = written[at];
     if (scripts[at] === SCRIPT.other) {
       // Any sign may end a sentence, as an emoji does.
-      const sign = '。、「」『』()・%'.includes(character) ? character : '。';
+      const sign = '。、「」『』()・%'.includes(character) ? character : STOP;
       add(at, 1, 0, sign);
       continue;
     }
@@ -177,5 +181,6 @@ function otherPieces({ written, scripts, spaces }, { lists }) {
 export function findPieces(passage, spans, lexicon) {
   const pieces = otherPieces(passage, lexicon);
   for (const span of spans) addWords(passage, span, lexicon, pieces);
+  markPhrases(passage, pieces);
   return pieces;
 }

@@ -74,7 +74,9 @@ export function findEndings({ folded, scripts }, undoTail = undo) {
     for (const { length, dictionaryEnd, form } of undoTail(tail)) {
       const start = end - length;
       const here = endings[start];
-      here.set(dictionaryEnd, [...(here.get(dictionaryEnd) ?? []), { start, end, ...form }]);
+      const { wordClass, chain, ending, isAfterNoun } = form;
+      const inflection = { start, end, wordClass, chain, ending, isAfterNoun };
+      if (!here.get(dictionaryEnd)?.push(inflection)) here.set(dictionaryEnd, [inflection]);
     }
   }
   return endings;
@@ -139,18 +141,20 @@ const isAllEnding = ({ chain }) => !needsStem(chain[0]);
  * @param {Passage} passage
  * @param {Endings[]} endings
  * @param {Map<string, string>} lists
- * @param {number[]} [pinned] The freqRanks of entries that are wanted however unlikely they are.
+ * @param {(freqRank: number) => boolean} isWanted Whether an entry counts however late its rank is.
+ * @param {typeof ranksOfWord} [ranksOf] For the build, which meets each short term many times.
  * @returns {Span[]} By their start.
  */
-export function findSpans(passage, endings, lists, pinned = []) {
+export function findSpans(passage, endings, lists, isWanted, ranksOf = ranksOfWord) {
   const { folded, scripts } = passage;
   /** @type {Span[]} */
   const spans = [];
   /** @param {number} start @param {number} end @param {string} term @param {Inflection[] | null} inflections */
   function add(start, end, term, inflections) {
-    const all = ranksOfWord(lists, term);
+    const all = ranksOf(lists, term);
+    if (!all.length) return;
     const likely = likeliest(all, scripts[start], term.length);
-    const freqRanks = all.filter((rank) => likely.includes(rank) || pinned.includes(rank));
+    const freqRanks = all.filter((rank) => likely.includes(rank) || isWanted(rank));
     if (freqRanks.length) spans.push({ start, end, term, freqRanks, inflections });
   }
 

@@ -113,6 +113,17 @@ export function splitWords(passage, pieces, weights, doubtMargin = DOUBT_MARGIN)
       readAsCounter(passage, piece.start, piece.end) ||
       isReadTogether(number, piece));
 
+  /** In 500億円 it is 億 that a learner looks up, so such a number is a word apart. @param {Piece} piece @returns {TextWord | null} */
+  function largeNumber(piece) {
+    const { start, end, isNumber } = piece;
+    if (!isNumber || scripts[start] !== SCRIPT.digit || scripts[end - 1] !== SCRIPT.kanji)
+      return null;
+    const units = piecesOver(end - 1, end).filter(({ word }) => word?.entry.pos.includes('num'));
+    const reading = sureReading(passage, start, piece, false);
+    const candidates = toCandidates(units.sort((a, b) => a.rarity - b.rarity));
+    return { start: starts[start], end: ends[end - 1], reading, candidates };
+  }
+
   /** Set phrases that are made of several words of the path: 腕を組む. */
   const cuts = new Set(path.map(({ end }) => end));
   const idioms = path.flatMap(({ start, end }) =>
@@ -129,6 +140,8 @@ export function splitWords(passage, pieces, weights, doubtMargin = DOUBT_MARGIN)
       best.isNumber &&
       scripts[best.start] === SCRIPT.kanji &&
       (after?.word || scripts[best.end] !== SCRIPT.kanji);
+    const large = largeNumber(best);
+    if (large && !isCount(best, after)) return large;
     if (!(best.word || best.name || isNumeral) || isCount(best, after)) return [];
     const { end } = best;
     const start = before && isCount(before, best) ? before.start : best.start;
@@ -160,6 +173,9 @@ export function splitWords(passage, pieces, weights, doubtMargin = DOUBT_MARGIN)
     );
     const isPinned = pins.some((pin) => pin.start === best.start);
     const leading = isOwnWord && !isPinned ? [...whole, best] : [best, ...whole];
-    return { ...place, candidates: toCandidates(leading.concat(phrases, rivals)) };
+    const word = { ...place, candidates: toCandidates(leading.concat(phrases, rivals)) };
+    const number = before && start < best.start && largeNumber(before);
+    if (!number || !number.reading || !reading?.startsWith(number.reading)) return word;
+    return [number, { ...word, start: number.end, reading: reading.slice(number.reading.length) }];
   });
 }

@@ -1,6 +1,5 @@
 // The facts about a piece that are the same wherever it stands, as numbers for `features.js`.
 /** @import { ConjugationRule } from '../search/conjugations.js' */
-import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
 import { hashOf, mix } from './features.js';
 
@@ -29,18 +28,25 @@ function rarityOf({ name, base, becomes, isContracted }) {
   return isLookAlike ? RARITY.lookAlike : RARITY.step;
 }
 
-/** What is no entry: a name, a number, a sign. @type {(role: string, kind: string, key: string, shape: string) => Traits} */
-export const plainTraits = memoize(
-  (role, kind, key, shape) => ({
+/** @type {Map<string, Traits>} */
+const plain = new Map();
+
+/** What is no entry: a name, a number, a sign. @param {string} role @param {string} kind @param {string} key @param {string} shape */
+export function plainTraits(role, kind, key, shape) {
+  const facts = `${role} ${kind} ${key} ${shape}`;
+  let traits = plain.get(facts);
+  if (traits) return traits;
+  traits = {
     key: hashOf(`${kind} ${key}`),
     kind: hashOf(kind),
     role: hashOf(role),
     shape: hashOf(`${role} ${shape}`),
     spelling: hashOf(`${kind} ${shape}`),
     own: [mix(31, hashOf(`${kind} ${key}`)), mix(32, hashOf(kind))],
-  }),
-  (...facts) => facts.join(),
-);
+  };
+  plain.set(facts, traits);
+  return traits;
+}
 
 /** @type {WeakMap<ConjugationRule, { name: number, key: number, role: number }>} */
 const hashes = new WeakMap();

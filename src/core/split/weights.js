@@ -17,6 +17,8 @@ export class Weights {
     this.features = new Int32Array(2 * size);
     this.costs = new Float32Array(this.features.buffer);
     this.mask = 2 * size - 1;
+    /** The freqRanks of slang and the like, which speech uses far more than its rank says. @type {Set<number>} */
+    this.spoken = new Set();
   }
 
   /** @param {number} feature */
@@ -40,20 +42,25 @@ export class Weights {
   }
 }
 
-/** Two lists of whole numbers: the gaps between the sorted features, and their costs. @param {Map<number, number>} costs */
-export function packWeights(costs) {
+/**
+ * Three lists of whole numbers: the gaps between the sorted features, their costs, and `spoken`.
+ * @param {Map<number, number>} costs @param {Iterable<number>} [spoken]
+ */
+export function packWeights(costs, spoken = []) {
   const sorted = [...costs].sort((a, b) => a[0] - b[0]);
   return JSON.stringify([
     sorted.map(([feature], at) => feature - (sorted[at - 1]?.[0] ?? 0)),
     sorted.map(([, cost]) => Math.round(cost / STEP)),
+    [...spoken],
   ]);
 }
 
 /** @param {string} [packed] */
 export function unpackWeights(packed = '[[],[]]') {
   /** @type {number[][]} */
-  const [gaps, steps] = JSON.parse(packed);
+  const [gaps, steps, spoken] = JSON.parse(packed);
   const weights = new Weights(gaps.length);
+  weights.spoken = new Set(spoken);
   let feature = 0;
   gaps.forEach((gap, at) => weights.add((feature += gap), steps[at] * STEP));
   return weights;

@@ -37,11 +37,12 @@ export async function splitWithNames(db, segments) {
     db,
     passage.pins.flatMap(({ id }) => id ?? []),
   );
+  const weights = await readWeights(db, lists.get(WEIGHTS_VERSION_KEY));
   const spans = findSpans(
     passage,
     endings,
     lists,
-    pinned.map(({ freqRank }) => freqRank),
+    (rank) => weights.spoken.has(rank) || pinned.some(({ freqRank }) => freqRank === rank),
   );
   const rows = await readRows(
     db,
@@ -50,11 +51,7 @@ export async function splitWithNames(db, segments) {
   const entries = new Map(rows.map((row) => [row.freqRank, unpackIndexedEntry(row)]));
   const findMatches = matchFinder((freqRank) => entries.get(freqRank));
   const pieces = findPieces(passage, spans, { lists, findMatches });
-  return splitWords(
-    passage,
-    keepToPins(passage, pieces, pinned.map(unpackIndexedEntry)),
-    await readWeights(db, lists.get(WEIGHTS_VERSION_KEY)),
-  );
+  return splitWords(passage, keepToPins(passage, pieces, pinned.map(unpackIndexedEntry)), weights);
 }
 
 /** The dictionary's words alone. @param {Database} db @param {Segment[]} segments */

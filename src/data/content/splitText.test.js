@@ -54,6 +54,7 @@ test.each([
   ['9時半', 'くじ はん'],
   ['三時間半', 'さんじかん はん'],
   ['二人', 'ふたり'],
+  ['200万本', 'にひゃくまん ぼん'],
   ['1,500円', 'せんごひゃくえん'],
   ['何時に来ない', 'なんじ に こない'],
   ['持って来ます', 'もってきます'],
@@ -74,6 +75,15 @@ test.each([
 ])('in %j, %j is %s', async (sentence, text, headword) => {
   const word = (await split(sentence)).find((one) => one.text === text);
   expect(word.entries[0].headword).toBe(headword);
+});
+
+test('a large number opens its unit, and its counter opens its own entry', async () => {
+  const words = await split('3万円です');
+  expect(words.map(({ text, entries }) => `${text} ${entries[0].headword}`)).toEqual([
+    '3万 万',
+    '円 円',
+    'です です',
+  ]);
 });
 
 test('a reading in brackets is trusted, and gets no second one', async () => {
