@@ -3,6 +3,7 @@
 import { romanize } from '../../src/core/text/romanize.js';
 import { getContentInfo } from '../../src/data/content/contentInfo.js';
 import { searchDictionary } from '../../src/data/content/search.js';
+import { judgeLines } from './labelledLines.js';
 import { findMisses, readLabelledQueries } from './labelledQueries.js';
 import { allEntries, openDictionary } from './openDictionary.js';
 import { plainScan } from './plainScan.js';
@@ -24,6 +25,11 @@ const NEEDED_BY_FILE = {
   'particles.tsv': 0.92,
 };
 
+const NEEDED_OF_LINES = {
+  'faults.tsv': { taps: 1, notWrong: 1, given: 1 },
+  'fresh.tsv': { taps: 0.965, notWrong: 0.99, given: 0.97 },
+};
+
 const db = await openDictionary();
 if ((await getContentInfo(db)).kind !== 'full') {
   console.error('This check needs the full dictionary. Build it with: npm run content');
@@ -43,6 +49,21 @@ function report(label, total, misses, needed) {
 for (const [name, rows] of readLabelledQueries()) {
   const needed = NEEDED_BY_FILE[name] ?? NEEDED.queries;
   report(`Quality, ${name}`, rows.length, await findMisses(db, rows), needed);
+}
+
+for (const [name, needed] of Object.entries(NEEDED_OF_LINES)) {
+  const { taps, furigana } = await judgeLines(db, name);
+  /** @param {typeof taps} verdicts @param {string} bad */
+  const places = (verdicts, bad) =>
+    verdicts.flatMap(({ verdict, place }) => (verdict === bad ? place : []));
+  report(`Taps right, ${name}`, taps.length, places(taps, 'wrong'), needed.taps);
+  report(
+    `Furigana not wrong, ${name}`,
+    furigana.length,
+    places(furigana, 'wrong'),
+    needed.notWrong,
+  );
+  report(`Furigana given, ${name}`, furigana.length, places(furigana, 'missing'), needed.given);
 }
 
 const entries = await allEntries(db);

@@ -20,7 +20,7 @@ export const readLabelledQueries = () =>
  * Readings do not count, or 擦る would pass for する.
  * @param {Entry | undefined} entry @param {string} word
  */
-const isWritten = (entry, word) =>
+export const isWritten = (entry, word) =>
   entry?.headword === word || entry?.spellings.some(({ text }) => text === word);
 
 /**
