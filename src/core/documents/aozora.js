@@ -25,7 +25,7 @@ const SCRIPTS = [
   `${KANJI}仝${MISSING}\\p{M}`,
   'ぁ-ゖゝゞー',
   'ァ-ヺーヽヾ',
-  '\\p{sc=Latin}\\p{M}',
+  '\\p{Script=Latin}\\p{M}',
   '\\p{L}\\p{N}',
 ];
 const BASES = SCRIPTS.map((script) => new RegExp(`[${script}]+$`, 'u'));
