@@ -14,7 +14,7 @@ export const useSearch = defineQuery(
 );
 
 /** Read when the tab opens, so that finding phrases and grammar costs a search no statement. */
-const useCourseIndex = defineQuery('courseIndex', ({ content }) => readCourseIndex(content));
+export const useCourseIndex = defineQuery('courseIndex', ({ content }) => readCourseIndex(content));
 
 /** The answer, with all that the Dictionary lists for it. @param {string} text */
 export function useAnswer(text) {

@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { LessonRow } from '../../components/lessons/LessonRow.js';
 import { List } from '../../components/ui/List.js';
 import { Message } from '../../components/ui/Message.js';
-import { usePhraseIndex } from '../../context/dictionary/dictionaryQueries.js';
-import { useGrammarIndex } from '../../context/grammar/grammarQueries.js';
+import { useCourseIndex } from '../../context/dictionary/dictionaryQueries.js';
 import { useFoundLessons } from '../../context/lessons/lessonQueries.js';
 import { findPoints } from '../../core/grammar/findPoints.js';
 import { findPhrases } from '../../core/search/phrases.js';
@@ -12,8 +11,7 @@ const POINTS_AND_PHRASES = 2;
 
 /** @param {{ text: string, track: import('../../core/lessons/tracks.js').Track, onOpen: (lessonId: string) => void }} props */
 export function FoundLessons({ text, track, onOpen }) {
-  const points = useGrammarIndex(undefined);
-  const phrases = usePhraseIndex(undefined);
+  const { points, phrases } = useCourseIndex(undefined) ?? {};
   const found = useMemo(() => {
     /** @param {import('../../core/kinds.js').Kind} kind @param {{ id: string }[]} matches */
     const best = (kind, matches) =>
