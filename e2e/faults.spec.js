@@ -101,6 +101,9 @@ test.describe('with cards', () => {
     page,
     learner,
   }) => {
+    await learner.openTab('Learn');
+    await learner.press(/^Lesson 2:/);
+    await learner.sees(/^Lesson 2 · /);
     await learner.press('Start lesson');
     await learner.press('Next');
     await learner.sees(/^2 \/ /);

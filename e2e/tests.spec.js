@@ -200,7 +200,7 @@ test('JFT Basic has four sections with a voice', async ({ page, site, learner, c
   await learner.start(site.url);
   await candidate.begin({ level: 'JFT', count: 20 });
   for (let done = 0; done < 20; done += 1) await candidate.answer(0);
-  await learner.sees('This test is unofficial');
+  await learner.sees('This is quick practice');
   await expect(page.getByRole('progressbar')).toHaveCount(4);
   await expect(page.getByText(/^\d of 5$/)).toHaveCount(4);
   expect(await page.evaluate(() => window.spoken.length)).toBe(5);

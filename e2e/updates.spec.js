@@ -203,7 +203,7 @@ test.describe('the back/forward cache', () => {
     expect(await page.evaluate(() => sessionStorage.wasRestored)).toBe('true');
     await second.page.close();
     await learner.seesFigure('New cards', 10);
-    await learner.takeNextLesson();
+    await learner.takeLesson(2);
   });
 });
 

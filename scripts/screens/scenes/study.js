@@ -5,7 +5,7 @@ export default async function study({ page, learner, picture, url }) {
   await picture('lesson', 'Example');
   await learner.press('Back');
   await learner.openTab('Learn');
-  await picture('learn', 'Greetings');
+  await picture('learn', 'Numbers and verbs');
 
   await page.goto(`${url}?lesson/phrases-restaurants`);
   await picture('lesson-phrase', 'When');

@@ -1,6 +1,7 @@
 import { gapQuestion } from '../../core/grammar/gapQuestions.js';
 import { laddersOf, middleOf } from '../../core/placement/ladder.js';
 import { nextProbe } from '../../core/placement/placementTest.js';
+import { firstFoils } from '../../core/tests/foils.js';
 import { itemQuestion } from '../../core/tests/itemQuestions.js';
 import { anyOf, shuffled } from '../../core/tests/question.js';
 import { toKatakana } from '../../core/text/kana.js';
@@ -9,7 +10,6 @@ import { getCourse } from '../../data/content/lessons.js';
 import { getSubjects } from '../../data/content/subjects.js';
 import { getPools } from '../../data/content/testMaterial.js';
 import { wordQuestions } from '../tests/courseQuestions.js';
-import { peerFoilChooser } from '../tests/peerFoils.js';
 
 /**
  * @import { PlacementAnswer } from '../../core/placement/ability.js'
@@ -20,9 +20,9 @@ import { peerFoilChooser } from '../tests/peerFoils.js';
  * @typedef {Omit<PlacementAnswer, 'outcome'> & { question: Question }} PlacementQuestion
  */
 
-const KANJI_COMPARED = 6;
+const KANJI_COMPARED = 4;
 
-/** @type {Record<PlacedKind, (content: Database, rung: Rung, random: Random) => Promise<Question | null>>} */
+/** @type {Record<PlacedKind, (content: Database, rung: Rung, random: Random, rungs: Rung[]) => Promise<Question | null>>} */
 const ASK = {
   async word(content, { track, items }, random) {
     const askable = new Set((await getPools(content, track)).word);
@@ -35,10 +35,15 @@ const ASK = {
     }
     return null;
   },
-  async kanji(content, { items }, random) {
-    const [asked, ...peers] = await getFaces(content, shuffled(items, random, KANJI_COMPARED));
-    const chosen = await peerFoilChooser(content, peers, random)(asked);
-    return chosen && itemQuestion('meaning', asked, chosen.foils, random);
+  async kanji(content, rung, random, rungs) {
+    // A lesson's kanji share a theme, and 酸 "acid" beside "vinegar" would trip up one who knows it.
+    const others = rungs.filter((other) => other !== rung && other.track === rung.track);
+    const [asked, ...peers] = await getFaces(
+      content,
+      [rung, ...shuffled(others, random, KANJI_COMPARED)].map(({ items }) => anyOf(items, random)),
+    );
+    const foils = firstFoils(asked, peers);
+    return foils && itemQuestion('meaning', asked, foils, random);
   },
   async grammar(content, { items }, random) {
     const [subject] = await getSubjects(content, [anyOf(items, random)]);
@@ -58,7 +63,7 @@ export async function readPlacementQuestion(content, ladders, answers, random) {
   const probe = nextProbe(ladders, answers, random);
   if (!probe) return null;
   for (const rung of probe.rungs) {
-    const question = await ASK[probe.kind](content, rung, random);
+    const question = await ASK[probe.kind](content, rung, random, ladders[probe.kind]);
     if (question) return { kind: probe.kind, lessonId: rung.id, place: middleOf(rung), question };
   }
   return null;

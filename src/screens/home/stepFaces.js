@@ -35,7 +35,7 @@ function lessonFace({ state }, home, counts) {
   if (lesson && (state === 'todo' || lesson.isStarted)) {
     return {
       title: lesson.title,
-      detail: `${lesson.track} · Lesson ${lesson.number} · ${countOfItems(lesson.size, lesson.type)}`,
+      detail: `${lessonsDone > 0 ? 'One more: ' : ''}${lesson.track} · Lesson ${lesson.number} · ${countOfItems(lesson.size, lesson.type)}`,
       button: lesson.isStarted ? 'Continue lesson' : 'Start lesson',
     };
   }
