@@ -65,6 +65,29 @@ test('after a placement, Learn opens at its unit and skipped lessons stay open',
   await expect(page.getByText('1 / 14')).toBeVisible();
 });
 
+test('a paper’s weakest type is on Progress, and practising it ticks the day’s last step', async ({
+  site,
+  learner,
+  storedSql,
+}) => {
+  await learner.start(site.url);
+  await storedSql('learner', "INSERT INTO exam VALUES (1, 'N5', 1, 1, 1)");
+  await storedSql(
+    'learner',
+    `INSERT INTO exam_answer (exam_id, question_id, section, type, correct) VALUES
+      (1, 'a', 'reading', 'grammar', 1), (1, 'b', 'reading', 'search', 0)`,
+  );
+  await learner.sees(/your weakest in the last paper/);
+  await learner.press('Progress');
+  await learner.sees('1 of 2');
+  await learner.press(/^Work on:/);
+  const onward = learner.button(/^(I don’t know|Continue|Done)$/);
+  while ((await onward.innerText()) !== 'Done') await learner.tap(onward);
+  await learner.press('Done');
+  await learner.press('Back');
+  await expect(learner.page.getByRole('img', { name: 'Done' })).toBeVisible();
+});
+
 testAccess(
   'placement, the plan and a lesson’s list are',
   async ({ page, site, learner, check }) => {

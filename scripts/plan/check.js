@@ -6,7 +6,7 @@ import { checkPlacement } from './checkPlacement.js';
 import { followPlan } from './followPlan.js';
 
 const SIX_MONTHS = 182;
-const PLACED_LEARNERS = 400;
+const PLACED_LEARNERS = 600;
 const GOALS = { near: 0.85, unknown: 0.15, overrun: 1.5 };
 const CANDIDATES = /** @type {const} */ ([
   ['A beginner', 'N5'],
