@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildPaths } from '../../scripts/content/buildFolder.js';
 import { FIRST_VISIT_FOLDER } from '../../scripts/web/firstVisitDictionary.js';
-import { packStarter } from '../../scripts/web/packFile.js';
+import { packTightly } from '../../scripts/web/packFile.js';
 import { STARTER_APP } from './test.js';
 
-const firstVisitParts = await packStarter(buildPaths(FIRST_VISIT_FOLDER).database);
+const firstVisitParts = await packTightly(buildPaths(FIRST_VISIT_FOLDER).database);
 
 export const isPart = (file) => file.startsWith('parts/');
 export const isOfFullDictionary = (file) =>

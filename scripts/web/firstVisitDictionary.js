@@ -7,8 +7,8 @@ import { DatabaseSync } from '../sqlite/nodeDatabase.js';
 export const FIRST_VISIT_FOLDER = 'build/first-visit';
 
 /**
- * Copies the starter, with the full dictionary's choice of wrong options in place of its own. The course
- * alone cannot know that 模範 and 手本 are both "a model".
+ * Copies the starter, and adds the kana's strokes, which a beginner's first lesson shows. It also takes the
+ * full dictionary's wrong options: the course alone cannot know that 模範 and 手本 are both "a model".
  * @param {{ starterFolder: string, contentFolder: string, outFolder: string }} folders
  */
 export async function writeFirstVisitDictionary({ starterFolder, contentFolder, outFolder }) {
@@ -27,6 +27,8 @@ export async function writeFirstVisitDictionary({ starterFolder, contentFolder, 
           `DELETE FROM main.${table}; INSERT INTO main.${table} SELECT * FROM whole.${table}`,
         );
       }
+      db.exec(`INSERT INTO main.strokes SELECT * FROM whole.strokes
+        WHERE code BETWEEN unicode('ぁ') AND unicode('ヿ')`);
       // One set of options a word, and no exams, keep the first visit small.
       db.exec(`DETACH whole;
         DELETE FROM exam_paper; DELETE FROM exam_word;

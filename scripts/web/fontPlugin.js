@@ -52,6 +52,8 @@ export function fontPlugin() {
       for (const codes of chooseParts()) {
         const part = await subsetFont(whole, String.fromCodePoint(...codes), {
           targetFormat: 'woff2',
+          // The app asks for no vertical or other alternative glyphs, which are over half of the kana's part.
+          noLayoutClosure: true,
         });
         addFace('font-part.woff2', part, codes.map((code) => `U+${code.toString(16)}`).join());
       }

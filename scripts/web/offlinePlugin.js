@@ -4,7 +4,7 @@ import { join, sep } from 'node:path';
 import { build } from 'vite';
 import { buildPaths } from '../content/buildFolder.js';
 import { PACKED_APP_ENDING } from './packedAppPlugin.js';
-import { packFile, packStarter, PARTS_FOLDER, sha256 } from './packFile.js';
+import { packFile, packTightly, PARTS_FOLDER, sha256 } from './packFile.js';
 
 const ENGINE = 'node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm';
 
@@ -47,13 +47,13 @@ export async function offlinePlugin({ contentFolder, starterFolder }) {
   async function packDictionary(folder) {
     const { manifest, database } = buildPaths(folder);
     const facts = JSON.parse(await readFile(manifest, 'utf8'));
-    const pack = facts.kind === 'starter' ? packStarter : packFile;
+    const pack = facts.kind === 'starter' ? packTightly : packFile;
     return { ...facts, parts: await add(pack(database)) };
   }
 
   const content = await packDictionary(contentFolder);
   const starter = content.kind === 'starter' ? content : await packDictionary(starterFolder);
-  const PACKS = JSON.stringify({ engine: await add(packFile(ENGINE)), starter, content });
+  const PACKS = JSON.stringify({ engine: await add(packTightly(ENGINE)), starter, content });
 
   return {
     name: 'offline',

@@ -6,8 +6,8 @@ import { constants, gzip, zstdCompress } from 'node:zlib';
 
 /** About 1 MB once packed, which is the most that a cut download loses. */
 const PART_BYTES = 2 * 2 ** 20;
-/** Zstandard gains from longer parts, and these still pack to under 2 MB. */
-const STARTER_PART_BYTES = 6 * 2 ** 20;
+/** Zstandard finds repeats this far apart, so the starter is one part of about 2.5 MB. */
+const ZSTD_WINDOW_LOG = 24;
 
 export const PARTS_FOLDER = 'parts';
 
@@ -35,11 +35,16 @@ export async function packFile(path, partBytes = PART_BYTES, shrink = async (byt
 }
 
 /**
- * A first visit waits for the starter, which Zstandard makes a quarter smaller than gzip does. The gzip
+ * For what a first visit waits for. Zstandard makes the starter a quarter smaller than gzip does. The gzip
  * around it still finds a damaged part: the app's Zstandard reader checks no sum.
  * @param {string} path
  */
-export const packStarter = (path) =>
-  packFile(path, STARTER_PART_BYTES, (bytes) =>
-    promisify(zstdCompress)(bytes, { params: { [constants.ZSTD_c_compressionLevel]: 19 } }),
+export const packTightly = (path) =>
+  packFile(path, 2 ** ZSTD_WINDOW_LOG, (bytes) =>
+    promisify(zstdCompress)(bytes, {
+      params: {
+        [constants.ZSTD_c_compressionLevel]: 19,
+        [constants.ZSTD_c_windowLog]: ZSTD_WINDOW_LOG,
+      },
+    }),
   );

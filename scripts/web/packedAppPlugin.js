@@ -5,7 +5,7 @@ import { gzipSync } from 'node:zlib';
 /** No server takes this ending as a cue to unpack the file on the way. */
 export const PACKED_APP_ENDING = '.js.bin';
 
-/** @param {{ fileName: string }} app */
+/** @param {{ fileName: string }} script */
 const packedNameOf = ({ fileName }) => fileName.replace(/\.js$/, PACKED_APP_ENDING);
 
 /** @param {import('vite').Rolldown.OutputBundle} bundle */
@@ -16,12 +16,15 @@ function scriptsIn(bundle) {
   if (others.length > 0 || app.code.includes('import.meta')) {
     throw new Error('The app must be one script, with no import() and no import.meta.');
   }
-  return { main, app };
+  const worker = /** @type {import('vite').Rolldown.OutputAsset} */ (
+    Object.values(bundle).find(({ fileName }) => fileName.includes('sqliteWorker'))
+  );
+  return { main, app, worker };
 }
 
 /**
- * Adds the gzipped copy of the app's script that web/firstVisit.js runs. Later visits take the plain
- * script from the service worker, since the browser keeps that one compiled.
+ * Adds the gzipped copies of the app's script and of SQLite's worker that web/firstVisit.js runs. Later
+ * visits take the plain scripts from the service worker, since the browser keeps those compiled.
  * @returns {import('vite').Plugin}
  */
 export function packedAppPlugin() {
@@ -31,19 +34,24 @@ export function packedAppPlugin() {
       // Until then, Vite's own plugins may still edit the script.
       order: 'post',
       handler(_options, bundle) {
-        const { main, app } = scriptsIn(bundle);
+        const { main, app, worker } = scriptsIn(bundle);
+        /** @param {{ fileName: string }} script @param {string | Uint8Array} code */
+        const addCopy = (script, code) =>
+          this.emitFile({
+            type: 'asset',
+            fileName: packedNameOf(script),
+            source: gzipSync(code, { level: 9 }),
+          });
         // The copy runs inside the page, so its import starts from the page's address.
-        const code = app.code.replace(`"./${basename(main.fileName)}"`, `"./${main.fileName}"`);
-        const source = gzipSync(code, { level: 9 });
-        this.emitFile({ type: 'asset', fileName: packedNameOf(app), source });
+        addCopy(app, app.code.replace(`"./${basename(main.fileName)}"`, `"./${main.fileName}"`));
+        addCopy(worker, worker.source);
       },
     },
-    transformIndexHtml: (_html, { bundle = {} }) => [
-      {
+    transformIndexHtml: (_html, { bundle = {} }) =>
+      /** @type {const} */ (['app', 'worker']).map((name) => ({
         tag: 'meta',
-        attrs: { name: 'packed-app', content: packedNameOf(scriptsIn(bundle).app) },
+        attrs: { name: `packed-${name}`, content: packedNameOf(scriptsIn(bundle)[name]) },
         injectTo: 'head',
-      },
-    ],
+      })),
   };
 }

@@ -39,10 +39,18 @@ function onLoadFailure() {
   calls.clear();
 }
 
+/** @param {Worker} started */
+const listenTo = (started) =>
+  Object.assign(started, { onmessage: onMessage, onerror: onLoadFailure });
+
+/** If this copy of the worker's script fails, the next start fetches the plain one. @param {Blob} script */
+export function startWorkerFrom(script) {
+  worker = listenTo(new Worker(URL.createObjectURL(script), { type: 'module' }));
+}
+
 async function start() {
-  worker ??= Object.assign(
+  worker ??= listenTo(
     new Worker(new URL('./sqliteWorker.web.js', import.meta.url), { type: 'module' }),
-    { onmessage: onMessage, onerror: onLoadFailure },
   );
   await call('start', { parts: await fetchParts(PACKS.engine, { mustKeep: false }) });
 }

@@ -76,7 +76,7 @@ function connectionTo(file) {
   return connection;
 }
 
-/** Every part is gzipped, and the starter's hold Zstandard inside. @param {Blob} part */
+/** Every part is gzipped, and the engine's and the starter's hold Zstandard inside. @param {Blob} part */
 async function unpack(part) {
   const stream = part.stream().pipeThrough(new DecompressionStream('gzip'));
   const bytes = new Uint8Array(await new Response(stream).arrayBuffer());

@@ -16,7 +16,7 @@ export function StarterNotice({ lacks, style }) {
   if (kind !== 'starter') return null;
   const limit = lacks
     ? `${lacks} comes with the full dictionary.`
-    : `For now the app has only the ${countOf(entryCount, 'word')} of the course. Other words, rare kanji and stroke order come with the full dictionary.`;
+    : `For now the app has only the ${countOf(entryCount, 'word')} of the course. Other words, rare kanji and the stroke order of kanji come with the full dictionary.`;
   return (
     <Panel style={style}>
       <AppText variant="small" color="muted">
