@@ -34,7 +34,7 @@ const watchForFullDictionary = (page) =>
 
 test.beforeEach(({ site }) => void (site.folder = FULL_APP));
 
-test('the first lesson takes under 4 MB, with its strokes, from a server that compresses nothing', async ({
+test('the first lesson takes under 4 MB from a server that compresses nothing', async ({
   page,
   site,
   learner,
@@ -53,6 +53,20 @@ test('the first lesson takes under 4 MB, with its strokes, from a server that co
   );
   expect(fonts).toContain('loaded');
   expect(served).toBeLessThan(4e6);
+});
+
+test('a first kana lesson has its strokes before the full dictionary has come', async ({
+  page,
+  site,
+  learner,
+}) => {
+  holdDictionary(site);
+  await page.goto(site.url);
+  await learner.choose('Not yet');
+  await learner.press('Start learning');
+  await learner.press('Start lesson');
+  await expect(page.getByRole('img', { name: 'How あ is written' })).toBeVisible();
+  await expect(page.getByText(ON_ITS_WAY)).toBeHidden();
 });
 
 for (const mishap of ['cut', 'refused', 'fallbackPage']) {
