@@ -16,7 +16,7 @@ module.exports = {
       displayName: 'rules',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src/core,src/data,scripts}/**/*.test.js'],
-      transformIgnorePatterns: [`node_modules/(?!${HTML_PARSER})`],
+      transformIgnorePatterns: [`node_modules/(?!${HTML_PARSER}|quick-lru)`],
     },
     {
       ...shared,

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import flatten from 'lodash/flatten.js';
 
 /**
  * What the data layer asks of an open SQLite file. Its SQL must run on SQLite 3.9.2 (Android 7).
@@ -71,8 +72,10 @@ export const withProgress = (db, onProgress) => ({
  * @param {string} verb
  * @returns {Statement[]}
  */
-export const insertRows = (table, columns, rows, verb = 'INSERT') =>
-  chunk(rows, Math.floor(MAX_PARAMETERS / columns.length)).map((some) => [
-    `${verb} INTO ${table} (${columns}) VALUES ${some.map(() => `(${marksFor(columns)})`)}`,
-    some.flat(),
+export function insertRows(table, columns, rows, verb = 'INSERT') {
+  const marks = `(${marksFor(columns)})`;
+  return chunk(rows, Math.floor(MAX_PARAMETERS / columns.length)).map((some) => [
+    `${verb} INTO ${table} (${columns}) VALUES ${some.map(() => marks)}`,
+    flatten(some),
   ]);
+}

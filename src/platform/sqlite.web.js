@@ -17,9 +17,20 @@ export const contentVersions = DICTIONARIES.map(({ version }) => version);
 /** @param {PackedDictionary} dictionary */
 const fileOf = ({ version }) => `/content-${version}.db`;
 
+/** Lodash's `zipObject` takes several times as long. @param {string[]} names @param {unknown[]} values */
+function toRow(names, values) {
+  /** @type {Record<string, unknown>} */
+  const row = {};
+  for (let at = 0; at < names.length; at += 1) row[names[at]] = values[at];
+  return row;
+}
+
 /** @param {string} file @returns {Database} */
 const databaseFor = (file) => ({
-  query: (sql, params = []) => call('query', { file, sql, params }),
+  async query(sql, params = []) {
+    const { names, rows } = await call('query', { file, sql, params });
+    return rows.map((values) => toRow(names, values));
+  },
   batch: (statements, onProgress) => call('batch', { file, statements }, onProgress),
   close: () => call('close', { file }),
 });

@@ -1,9 +1,8 @@
 // Runs the worker's statements. Compiling one costs more than running it, so the latest are kept.
-import zipObject from 'lodash/zipObject.js';
 import QuickLRU from 'quick-lru';
 
 /**
- * @import { Database as Connection, PreparedStatement } from '@sqlite.org/sqlite-wasm'
+ * @import { Database as Connection, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
  * @import { SqlValue } from '../data/database.js'
  */
 
@@ -23,17 +22,67 @@ function statementFor(connection, sql) {
   return /** @type {PreparedStatement} */ (kept.get(sql));
 }
 
-/** @param {Connection} connection @param {string} sql @param {SqlValue[]} params */
-export function run(connection, sql, params = []) {
+// Values pass through SQLite's own functions. The library's checks around them take four times as
+// long, which a backup's ten million values make a wait of many seconds.
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+/** In UTF-8, for each unit of a string. */
+const MOST_BYTES = 3;
+
+/**
+ * @param {Sqlite3Static} sqlite @param {number} statement @param {number} place @param {SqlValue} value
+ * @returns {number} SQLite's result code.
+ */
+function bind({ wasm, capi }, statement, place, value) {
+  const { exports } = wasm;
+  if (value === null || value === undefined) return exports.sqlite3_bind_null(statement, place);
+  if (typeof value !== 'string') {
+    return Number.isSafeInteger(value)
+      ? exports.sqlite3_bind_int64(statement, place, BigInt(value))
+      : exports.sqlite3_bind_double(statement, place, value);
+  }
+  const room = MOST_BYTES * value.length + 1;
+  const start = wasm.alloc(room);
+  const { written } = encoder.encodeInto(value, wasm.heap8u().subarray(start, start + room));
+  return exports.sqlite3_bind_text(statement, place, start, written, capi.SQLITE_WASM_DEALLOC);
+}
+
+/** @param {Sqlite3Static} sqlite @param {number} statement @param {number} column */
+function valueAt({ wasm, capi }, statement, column) {
+  const { exports } = wasm;
+  const type = exports.sqlite3_column_type(statement, column);
+  if (type === capi.SQLITE_NULL) return null;
+  if (type === capi.SQLITE_INTEGER || type === capi.SQLITE_FLOAT) {
+    return exports.sqlite3_column_double(statement, column);
+  }
+  const isText = type === capi.SQLITE_TEXT;
+  const start = exports[isText ? 'sqlite3_column_text' : 'sqlite3_column_blob'](statement, column);
+  const end = start + exports.sqlite3_column_bytes(statement, column);
+  const bytes = wasm.heap8u().subarray(start, end);
+  return isText ? decoder.decode(bytes) : bytes.slice();
+}
+
+/**
+ * Rows are lists, which reach the page in half the time that objects take.
+ * @param {Sqlite3Static} sqlite @param {Connection} connection @param {string} sql @param {SqlValue[]} params
+ */
+export function run(sqlite, connection, sql, params = []) {
   const statement = statementFor(connection, sql);
+  const pointer = /** @type {number} */ (statement.pointer);
   try {
-    // The library refuses an empty list.
-    if (params.length) statement.bind(params);
+    params.forEach((value, at) => {
+      const code = bind(sqlite, pointer, at + 1, value);
+      if (code) connection.checkRc(code);
+    });
     const rows = [];
-    // Not `get({})`, which decodes a column's name again for each cell.
-    while (statement.step()) rows.push(statement.get([]));
-    const names = rows.length ? statement.getColumnNames() : [];
-    return rows.map((row) => zipObject(names, row));
+    /** @type {string[]} */
+    let names = [];
+    while (statement.step()) {
+      if (rows.length === 0) names = statement.getColumnNames();
+      rows.push(names.map((_, column) => valueAt(sqlite, pointer, column)));
+    }
+    return { names, rows };
   } finally {
     statement.resetNoThrow(true);
   }

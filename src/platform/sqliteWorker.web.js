@@ -210,7 +210,7 @@ const commands = {
   },
 
   /** @param {{ file: string, sql: string, params: SqlValue[] }} args */
-  query: ({ file, sql, params }) => run(connectionTo(file), sql, params),
+  query: ({ file, sql, params }) => run(sqlite, connectionTo(file), sql, params),
 
   /** @param {{ file: string, statements: Statement[] }} args @param {(fraction: number) => void} onProgress */
   batch({ file, statements }, onProgress) {
@@ -219,7 +219,7 @@ const commands = {
     try {
       for (const [done, [sql, params]] of statements.entries()) {
         if (done > 0 && done % STATEMENTS_A_REPORT === 0) onProgress(done / statements.length);
-        run(connection, sql, params);
+        run(sqlite, connection, sql, params);
       }
       connection.exec('COMMIT');
     } catch (error) {

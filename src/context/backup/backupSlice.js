@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual.js';
 
 /**
  * @import { Holdings } from '../../data/learner/backupTables.js'
@@ -29,6 +30,16 @@ const slice = createSlice({
 
 export const { backupMoved } = slice.actions;
 export const backupReducer = slice.reducer;
+
+/**
+ * The bar is drawn at each new percent, not for each of a million reviews' 500 pages.
+ * @param {'saving' | 'reading'} step @param {number} fraction
+ * @returns {import('../store/store.js').Thunk}
+ */
+export const showProgress = (step, fraction) => async (dispatch, getState) => {
+  const progress = Math.floor(100 * fraction) / 100;
+  if (!isEqual(getState().backup, { step, progress })) dispatch(backupMoved({ step, progress }));
+};
 
 /** @param {BackupState} state */
 export const isFree = ({ step }) => ['idle', 'refused', 'downloaded'].includes(step);

@@ -8,7 +8,7 @@ import { reportError } from '../host/errors.js';
 import { clearNextPlace, discardFileAt, openFileAt } from '../launch/learnerDatabase.js';
 import { readPlaces } from '../launch/learnerPlaces.js';
 import { inTurn } from '../store/inTurn.js';
-import { backupMoved, isFree } from './backupSlice.js';
+import { backupMoved, isFree, showProgress } from './backupSlice.js';
 
 /** @import { Thunk } from '../store/store.js' */
 
@@ -43,7 +43,7 @@ const readWhole = async ({ name, size, read }) => ({
 /** Has the learner choose a file, and checks all of it. @returns {Thunk} */
 export const openBackup = () => async (dispatch, getState) => {
   /** @param {number} progress */
-  const onProgress = (progress) => dispatch(backupMoved({ step: 'reading', progress }));
+  const onProgress = (progress) => dispatch(showProgress('reading', progress));
   const file = await withChosenFile(readWhole).catch((error) =>
     reportError('open the file', error),
   );

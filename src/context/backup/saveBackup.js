@@ -4,7 +4,7 @@ import { reportError } from '../host/errors.js';
 import { notify } from '../host/notices.js';
 import { changeSettings, loadSettings } from '../settings/settingsActions.js';
 import { inTurn } from '../store/inTurn.js';
-import { backupMoved, isFree } from './backupSlice.js';
+import { backupMoved, isFree, showProgress } from './backupSlice.js';
 
 /** @import { Thunk } from '../store/store.js' */
 
@@ -16,7 +16,7 @@ const makeFile = (savedAt) =>
     // Otherwise memory holds only the defaults, which a restore would put in place of real ones.
     const settings = source === 'stored' ? { ...values, lastBackupAt: savedAt } : null;
     return writeBackup(databases.learner, { savedAt, settings }, (progress) =>
-      dispatch(backupMoved({ step: 'saving', progress })),
+      dispatch(showProgress('saving', progress)),
     );
   });
 

@@ -45,49 +45,72 @@ const PAGE = v.pipe(
 const LAST_LINE = v.object({ checksum: count });
 
 /** @param {object} value */
-export const encodeLine = (value) => new TextEncoder().encode(`${JSON.stringify(value)}\n`);
+const encodeLine = (value) => new TextEncoder().encode(`${JSON.stringify(value)}\n`);
 
 /** @param {number} checksum Of the lines before. @param {Uint8Array} line */
 const addToChecksum = (checksum, line) => CRC32.buf(line, checksum) >>> 0;
 
-/** @param {Header} header @param {Uint8Array[]} pages From `encodeLine`. */
-export function backupFile(header, pages) {
-  const lines = [encodeLine({ app: APP, ...header, settings: header.settings ?? {} }), ...pages];
-  lines.push(encodeLine({ checksum: lines.reduce(addToChecksum, 0) }));
-  const bytes = new Uint8Array(sumBy(lines, 'length'));
-  let at = 0;
-  for (const line of lines) {
-    bytes.set(line, at);
-    at += line.length;
+/** Each line is encoded and summed as it is added, so that no long pause comes at the end. @param {Header} header */
+export function startBackupFile(header) {
+  /** @type {Uint8Array[]} */
+  const lines = [];
+  let checksum = 0;
+  /** @param {object} value */
+  function add(value) {
+    const line = encodeLine(value);
+    lines.push(line);
+    checksum = addToChecksum(checksum, line);
   }
-  const name = `kotoba-note-backup-${dayOf(header.savedAt)}.jsonl`;
-  // Android would add an ending of its own to the name of any more exact type.
-  return { name, type: 'application/octet-stream', bytes };
+  function finish() {
+    add({ checksum });
+    const bytes = new Uint8Array(sumBy(lines, 'length'));
+    let at = 0;
+    for (const line of lines) {
+      bytes.set(line, at);
+      at += line.length;
+    }
+    const name = `kotoba-note-backup-${dayOf(header.savedAt)}.jsonl`;
+    // Android would add an ending of its own to the name of any more exact type.
+    return { name, type: 'application/octet-stream', bytes };
+  }
+  add({ app: APP, ...header, settings: header.settings ?? {} });
+  return { add, finish };
 }
 
 /**
- * The checksum is that of the lines before, as the app would write them. So an editor that only
- * changes spaces and line ends does no harm.
  * @param {Uint8Array} bytes
- * @returns {Generator<{ value: any, end: number, checksum: number }>}
+ * @returns {Generator<{ value: any, start: number, end: number, checksum: number }>} With the sum of
+ *   the lines before, byte for byte.
  */
 function* parseLines(bytes) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let checksum = 0;
   for (let start = 0, end, number = 1; start < bytes.length; start = end, number += 1) {
     end = bytes.indexOf(LINE_FEED, start) + 1 || bytes.length;
+    const line = bytes.subarray(start, end);
     let value;
     try {
-      const text = decoder.decode(bytes.subarray(start, end));
+      const text = decoder.decode(line);
       if (!text.trim()) continue;
       value = JSON.parse(text);
     } catch {
       if (end === bytes.length) throw new BackupError('cut');
       throw new BackupError('damaged', `line ${number} cannot be read`);
     }
-    yield { value, end, checksum };
-    checksum = addToChecksum(checksum, encodeLine(value));
+    yield { value, start, end, checksum };
+    checksum = addToChecksum(checksum, line);
   }
+}
+
+/**
+ * The sum of the lines as the app would write them, for a file in which an editor has only changed
+ * spaces and line ends.
+ * @param {Uint8Array} bytes
+ */
+function checksumAsWritten(bytes) {
+  let checksum = 0;
+  for (const { value } of parseLines(bytes)) checksum = addToChecksum(checksum, encodeLine(value));
+  return checksum;
 }
 
 /** @param {any} header @param {number} appFormat @returns {Header} */
@@ -106,15 +129,18 @@ function checkHeader(header, appFormat) {
 }
 
 /**
- * @param {ReturnType<typeof parseLines>} lines @param {Header} header @param {number} size
+ * @param {ReturnType<typeof parseLines>} lines @param {Header} header @param {Uint8Array} bytes
  * @returns {Generator<{ page: Page, progress: number }>}
  */
-function* readPages(lines, { format, rowCount }, size) {
+function* readPages(lines, { format, rowCount }, bytes) {
   let rowsRead = 0;
   let isVouchedFor = format < FIRST_FORMAT_WITH_CHECKSUM;
-  for (const { value, end, checksum } of lines) {
+  for (const { value, start, end, checksum } of lines) {
     if (v.is(LAST_LINE, value)) {
-      if (value.checksum !== checksum) {
+      if (
+        value.checksum !== checksum &&
+        value.checksum !== checksumAsWritten(bytes.subarray(0, start))
+      ) {
         throw new BackupError('damaged', 'something in it has changed since it was saved');
       }
       isVouchedFor = true;
@@ -123,7 +149,7 @@ function* readPages(lines, { format, rowCount }, size) {
     if (!v.is(PAGE, value)) throw new BackupError('damaged', 'a line is not a table');
     rowsRead += value.rows.length;
     if (rowsRead > rowCount) throw new BackupError('damaged', 'it has more rows than it says');
-    yield { page: value, progress: end / size };
+    yield { page: value, progress: end / bytes.length };
   }
   if (rowsRead < rowCount || !isVouchedFor) throw new BackupError('cut');
 }
@@ -139,5 +165,5 @@ export function readBackup(bytes, appFormat) {
   }
   const lines = parseLines(bytes);
   const header = checkHeader(lines.next().value.value, appFormat);
-  return { header, pages: readPages(lines, header, bytes.length) };
+  return { header, pages: readPages(lines, header, bytes) };
 }

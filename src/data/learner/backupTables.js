@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import truncate from 'lodash/truncate.js';
 import { BackupError } from '../../core/backup/BackupError.js';
-import { backupFile, encodeLine } from '../../core/backup/backupFile.js';
+import { startBackupFile } from '../../core/backup/backupFile.js';
 import { ruleFor } from '../../core/backup/valueRules.js';
 import { messageOf } from '../../core/faults.js';
 import { insertRows } from '../database.js';
@@ -20,6 +20,8 @@ import { listTables } from './tables.js';
  */
 
 const PAGE_ROWS = 2000;
+/** Of a restore's time. The rest goes to its indexes. */
+const ROWS_SHARE = 0.85;
 
 /** @param {Database} db @param {string} name @returns {Promise<Table>} */
 async function describe(db, name) {
@@ -45,21 +47,25 @@ const describeAll = async (db) =>
 async function readTable(db, table, onPage) {
   const columns = table.columns.map(({ name }) => name);
   const [first] = table.key;
+  /** @param {SqlValue[]} from @param {number} skipped */
+  const readPage = (from, skipped) =>
+    db.query(
+      `SELECT * FROM ${table.name} ${from.length ? `WHERE ${first} >= ?` : ''}
+        ORDER BY ${table.key} LIMIT ${PAGE_ROWS} OFFSET ${skipped}`,
+      from,
+    );
   /** @type {SqlValue[]} */
   let from = [];
   let skipped = 0;
-  for (;;) {
-    const where = from.length ? `WHERE ${first} >= ?` : '';
-    const rows = await db.query(
-      `SELECT * FROM ${table.name} ${where} ORDER BY ${table.key} LIMIT ${PAGE_ROWS} OFFSET ${skipped}`,
-      from,
-    );
-    if (rows.length === 0) return;
-    onPage({ table: table.name, columns, rows: rows.map((row) => columns.map((c) => row[c])) });
+  for (let rows = await readPage(from, skipped); rows.length > 0;) {
     const last = rows[rows.length - 1][first];
     const sharing = takeRightWhile(rows, (row) => row[first] === last).length;
     skipped = last === from[0] ? skipped + sharing : sharing;
     from = [last];
+    // SQLite has a thread of its own, and reads the next page while this one is written out.
+    const next = readPage(from, skipped);
+    onPage({ table: table.name, columns, rows: rows.map((row) => columns.map((c) => row[c])) });
+    rows = await next;
   }
 }
 
@@ -73,18 +79,17 @@ export async function writeBackup(db, about, onProgress) {
   const tables = await describeAll(db);
   const counts = tables.map(({ name }) => `(SELECT count(*) FROM ${name})`);
   const [{ rowCount }] = await db.query(`SELECT ${counts.join(' + ')} AS rowCount`);
-  /** @type {Uint8Array[]} */
-  const pages = [];
+  const file = startBackupFile({ format: LEARNER_FORMAT, rowCount, ...about });
   let done = 0;
   for (const table of tables) {
     await readTable(db, table, (page) => {
-      pages.push(encodeLine(page));
+      file.add(page);
       done += page.rows.length;
       onProgress(done / rowCount);
     });
   }
   if (done !== rowCount) throw new Error(`Only ${done} of ${rowCount} rows could be read.`);
-  return backupFile({ format: LEARNER_FORMAT, rowCount, ...about }, pages);
+  return file.finish();
 }
 
 /** @param {unknown} value */
@@ -100,7 +105,10 @@ function insertsFor(tables, page) {
       throw new BackupError('damaged', `${table.name} has a stray column, ${quoted(given)}`);
     }
     const isAllowed = ruleFor(table.name, column);
-    const wrong = page.rows.find((row) => !isAllowed(row[index]));
+    // Many a value is that of the row above, which has passed.
+    const wrong = page.rows.find(
+      (row, at, rows) => (at === 0 || row[index] !== rows[at - 1][index]) && !isAllowed(row[index]),
+    );
     if (wrong) {
       const where = `${table.name}.${column.name}`;
       throw new BackupError('damaged', `${quoted(wrong[index])} is out of range for ${where}`);
@@ -127,14 +135,25 @@ async function fillTables(db, pages, onProgress) {
       WHERE type IN ('index', 'trigger') AND sql NOTNULL`,
   );
   await db.batch(upkeep.map(({ type, name }) => [`DROP ${type} ${name}`]));
-  for (const { page, progress } of pages) {
-    await db.batch(insertsFor(tables, page)).catch((error) => {
-      if (!/UNIQUE/i.test(messageOf(error))) throw error;
-      throw new BackupError('damaged', `${page.table} holds the same row twice`);
-    });
-    onProgress(progress);
+  let storing = Promise.resolve();
+  try {
+    for (const { page, progress } of pages) {
+      const inserts = insertsFor(tables, page);
+      // Each page is read and checked while SQLite stores the one before.
+      await storing;
+      storing = db.batch(inserts).catch((error) => {
+        if (!/UNIQUE/i.test(messageOf(error))) throw error;
+        throw new BackupError('damaged', `${page.table} holds the same row twice`);
+      });
+      onProgress(ROWS_SHARE * progress);
+    }
+  } finally {
+    await storing;
   }
-  await db.batch(upkeep.map(({ sql }) => [sql]));
+  for (const [done, { sql }] of upkeep.entries()) {
+    await db.batch([[sql]]);
+    onProgress(ROWS_SHARE + ((1 - ROWS_SHARE) * (done + 1)) / upkeep.length);
+  }
 }
 
 /**
