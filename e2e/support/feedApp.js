@@ -3,7 +3,7 @@ import { STARTER } from '../../scripts/web/buildStarterWeb.js';
 import { buildWeb } from '../../scripts/web/buildWeb.js';
 import { startFileServer } from '../../scripts/web/fileServer.js';
 import { startFeedServer } from '../../testing/feedServer.js';
-import { expect, test as base } from './test.js';
+import { isOfSite, expect, test as base } from './test.js';
 
 /** Tests of an app that was built with the address of a feed on another origin. */
 export const feedTest = base.extend({
@@ -29,6 +29,6 @@ export const feedTest = base.extend({
     context.on('weberror', (error) => seen.push(error.error().stack));
     await use(site);
     site.stop();
-    expect(seen.filter((url) => url !== feed.url && !url.startsWith(site.url))).toEqual([]);
+    expect(seen.filter((url) => url !== feed.url && !isOfSite(site, url))).toEqual([]);
   },
 });

@@ -12,6 +12,9 @@ export { expect };
 export const FULL_APP = 'build/web';
 export const STARTER_APP = STARTER.outFolder;
 
+/** A first visit starts SQLite's worker from a blob, which is in the page's own memory. */
+export const isOfSite = (site, url) => url.startsWith(site.url) || url.startsWith('blob:');
+
 export const test = base.extend({
   /** The starter starts sooner, so only the tests that need the whole dictionary ask for it. */
   appFolder: [STARTER_APP, { option: true }],
@@ -21,10 +24,7 @@ export const test = base.extend({
     // Tests of the first visit itself set `site.folder` instead.
     if (appFolder === FULL_APP) await preloadDictionary(context, site.url, appFolder);
     const strays = [];
-    context.on(
-      'request',
-      (request) => request.url().startsWith(site.url) || strays.push(request.url()),
-    );
+    context.on('request', (request) => isOfSite(site, request.url()) || strays.push(request.url()));
     context.on('weberror', (error) => strays.push(error.error().stack));
     await use(site);
     site.stop();
