@@ -2,6 +2,7 @@ import _ from 'lodash';
 import { startWithCards } from '../../../testing/phoneApp.js';
 import { WHOLE_DECK } from '../../core/deck/filter.js';
 import { wordItem } from '../../core/item.js';
+import { listCards } from '../../data/learner/deckList.js';
 import { getListCards, getLists } from '../../data/learner/lists.js';
 import { countQueue, getTodaysCards } from '../../data/learner/queue.js';
 import { readDeckCount, readDeckIds } from '../deck/deckReads.js';
@@ -37,6 +38,20 @@ test('a list takes cards and words once each, in order, and its cards outlive it
   await app.dispatch(deleteList(id));
   expect(await getLists(learner)).toEqual([]);
   expect(await sizeOf({})).toBe(before + 1);
+});
+
+test('a list is shown in the order in which it is played and exported', async () => {
+  const { learner } = app.databases;
+  const deckIds = _.map(await readDeckIds(app.databases, WHOLE_DECK), 'deckId').sort(
+    (a, b) => a - b,
+  );
+  await app.dispatch(addToList(NAME, { deckIds: deckIds.slice(2, 5) }));
+  await app.dispatch(addToList(NAME, { deckIds: deckIds.slice(0, 2) }));
+  const [{ id }] = await getLists(learner);
+  const selection = { ...WHOLE_DECK, listId: id, levelItems: null, foundWords: [], ...app.counts };
+  const shown = _.map(await listCards(learner, selection, 50), 'deckId');
+  expect(shown).toEqual([...deckIds.slice(2, 5), ...deckIds.slice(0, 2)]);
+  expect(shown).toEqual(_.map(await getListCards(learner, id), 'deckId'));
 });
 
 test('the cards to play for today keep to the limit of new ones', async () => {

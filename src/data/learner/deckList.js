@@ -30,9 +30,16 @@ const ORDERS = {
   missed: { from: CARDS_WITH_ITEM, by: 'lapses DESC, card.id DESC' },
 };
 
+/** The order in which a list is played and exported. @param {number} listId */
+const listOrder = (listId) => ({
+  from: ITEMS_WITH_CARD,
+  by: `(SELECT position FROM list_item WHERE list_id = ${Number(listId)} AND list_item.item_id = item.id), item.id`,
+});
+
 /** @param {Selection} selection */
-function orderOf({ order, status }) {
-  const { from, by } = ORDERS[order];
+function orderOf({ order, status, listId }) {
+  const { from, by } =
+    order === 'added' && listId !== undefined ? listOrder(listId) : ORDERS[order];
   return {
     // What is due may be any of an item's cards.
     from: status === 'due' ? from.replace(IS_FIRST_CARD, 'item.id = item_id') : from,

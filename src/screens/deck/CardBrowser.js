@@ -91,7 +91,7 @@ export function CardBrowser({ title, listId, action, footer: idleFooter }) {
         isFiltering={isFiltering}
         onFilter={toggleFilters}
       />
-      {isFiltering && <FilterPanel filter={asked.filter} onChange={narrow} />}
+      {isFiltering && <FilterPanel filter={{ ...asked.filter, listId }} onChange={narrow} />}
     </>
   );
   const nothingFits = page?.cards.length === 0 && (

@@ -50,7 +50,9 @@ export const FilterPanel = ({ filter, onChange }) => (
     <NamedChoice
       label="Sort by"
       options={keysOf(ORDERS)}
-      nameOf={(order) => ORDERS[order]}
+      nameOf={(order) =>
+        order === 'added' && filter.listId !== undefined ? 'As listed' : ORDERS[order]
+      }
       value={filter.order}
       onChange={(order) => onChange({ order })}
     />
