@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import random from 'lodash/random.js';
 import { addModelCharacters } from '../../scripts/screens/addModelCharacters.js';
 import { device } from '../../testing/native/device.js';
 import { drawStroke, touch } from '../../testing/pen.js';
@@ -103,6 +104,20 @@ test('a learner who cannot read kana sees, writes and drills them, and resumes a
   await restart();
   await press('Continue lesson');
   await sees('5 to go');
+
+  // A second press while the lesson is being saved must not use up the day's second lesson.
+  for (;;) {
+    const options = within(screen.getByLabelText('Options')).getAllByRole('button');
+    await fireEvent.press(options[random(options.length - 1)]);
+    if (screen.queryByText('0 to go')) break;
+    await fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  }
+  const goOn = screen.getByRole('button', { name: 'Continue' });
+  await fireEvent.press(goOn);
+  await fireEvent.press(goOn);
+  await press('Done');
+  await sees('Hiragana: k and s rows');
+  await screen.findByRole('button', { name: 'Start lesson' }, PATIENT);
 });
 
 test('a palm on the square drops no stroke, and is none itself', async () => {

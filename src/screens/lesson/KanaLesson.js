@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { KanaDrill } from '../../components/kana/KanaDrill.js';
 import { RoundSummary } from '../../components/tests/RoundSummary.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -27,6 +27,7 @@ function Steps({ lesson, subjects, storedStep }) {
   // Going back to the pages stores nothing, so leaving by way of them keeps the place.
   const [isLookingBack, setLookingBack] = useState(false);
   const [result, setResult] = useState(/** @type {RoundResult | null} */ (null));
+  const isFinishing = useRef(false);
   const { stage, at } = stageAt(step, keys.length);
   const progress = useKanaProgress(script);
   const exercise = useExercise(keys[stage === 'write' ? at : 0]);
@@ -39,7 +40,10 @@ function Steps({ lesson, subjects, storedStep }) {
   }
   /** @param {RoundResult} drilled */
   async function finish(drilled) {
+    if (isFinishing.current) return;
+    isFinishing.current = true;
     if (await dispatch(finishLesson(lesson, []))) setResult(drilled);
+    else isFinishing.current = false;
   }
   const lookBack = () => setLookingBack(true);
 
