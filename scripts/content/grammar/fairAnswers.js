@@ -16,7 +16,7 @@ const LAST_PARTICLE = new RegExp(`${PARTICLE}$`);
 const LAST_JOINT = new RegExp(`(?:${JOINT})$`);
 const EXPLAINS = /[うくぐすつぬぶむるただいな][のん](?:だ|だった|(?:では|じゃ)な(?:い|かった))$/;
 /** Without だ, these are other patterns. */
-const NEEDS_DA = /(?:[のん]|こと)だ$/;
+const NEEDS_DA = /(?:(?<!も)の|ん|こと)だ$/;
 
 /** An answer with the kanji of the cue, since よんだ could be 呼んだ too. @param {string} kana @param {string} cue */
 function spelledLike(kana, cue) {

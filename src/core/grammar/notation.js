@@ -18,6 +18,11 @@ const SLOT_IN_JAPANESE =
 /** Vる + and イAい + name a form, and させる + て is させて. */
 const FORM_BEFORE_PLUS = /[イナ]?[VA]-?(?:る|ます|い|な)(?= *\+)|る(?= *\+ *て)/g;
 
+/** い-adjectives and て-form name a class or a form, half in English. Folding makes the hyphen ー. */
+const HALF_ENGLISH = /^([ぁ-ゖ]{1,2})ー?(adjective|verb|form)s?$/;
+/** @type {Record<string, string>} */
+const TERMS = { adjective: '形容詞', verb: '動詞', form: '形' };
+
 /** Whether it is written as a pattern is, and so is hardly a word. @param {string} text */
 export const looksLikePattern = (text) => /[~〜～+＋]/.test(text);
 
@@ -44,6 +49,8 @@ function withoutSlots(text) {
       .replace(/ +/g, ' ')
       .trim();
   }
+  const [, kana, term] = folded.match(HALF_ENGLISH) ?? [];
+  if (term) return kana + TERMS[term];
   const japanese = folded.replace(/[ -~。「」]/g, '');
   return (looksLikePattern(text) && japanese.replace(SLOT_IN_JAPANESE, '')) || japanese;
 }
