@@ -42,6 +42,36 @@ for (const lesson of ['n5-greetings', 'phrases-hotels']) {
   });
 }
 
+for (const type of ['order', 'short']) {
+  test(`practice of the type ${type} shows its explanation without scrolling`, async ({
+    page,
+    site,
+    learner,
+  }) => {
+    await learner.start(site.url);
+    await page.goto(`${site.url}?exam-practice/N5/${type}`);
+    await learner.press('I don’t know');
+    await expect(page.getByTestId('explanation')).toBeInViewport({ ratio: 0.99 });
+    await learner.press('Continue');
+    await expect(page.getByTestId('prompt')).toBeInViewport();
+  });
+}
+
+test('the starred blank of a sentence order is never broken over two lines', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.start(site.url);
+  await page.goto(`${site.url}?exam-practice/N5/order`);
+  for (let asked = 0; asked < 5; asked += 1) {
+    const blank = page.getByTestId('prompt').getByText('★', { exact: true }).locator('..');
+    await expect(blank).toHaveText(/^＿★＿\s?$/);
+    await learner.press('I don’t know');
+    await learner.press('Continue');
+  }
+});
+
 test('a notice stands below the title and above the buttons, and outlasts its screen', async ({
   page,
   site,

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import clamp from 'lodash/clamp.js';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme/theme.js';
 import { useTheme } from '../../context/theme/ThemeProvider.js';
@@ -25,6 +26,7 @@ const PICTURE_SIZE = 112;
  * @property {number | null} chosen
  * @property {(place: number) => void} [onChoose] Without it, the answer and its explanation show.
  * @property {boolean} [isTextOpen] Whether the script and the translation may be seen.
+ * @property {boolean} [showsWhyAtOnce] Scrolls to the explanation, which a small phone hides below the options.
  * @property {React.ReactNode} [recording] Stands above a listening question while its text is not open.
  *
  * @typedef {import('../../core/exams/paper.js').PlacedQuestion & ViewProps} Props
@@ -74,13 +76,38 @@ function Prompt({
 }
 
 /** @param {Props} props */
-const Question = (props) => (
-  <Page key={sharesScreen(props) ? props.question.id : null} contentContainerStyle={styles.page}>
-    <Prompt {...props} />
-    <Options {...props} />
-    {!props.onChoose && <Explanation question={props.question} />}
-  </Page>
-);
+function Question(props) {
+  const { question, onChoose, showsWhyAtOnce } = props;
+  const page = useRef(
+    /** @type {React.ComponentRef<typeof import('react-native').ScrollView> | null} */ (null),
+  );
+  const [pageHeight, setPageHeight] = useState(0);
+  const [why, setWhy] = useState(
+    /** @type {{ id: string, y: number, height: number } | null} */ (null),
+  );
+  useEffect(() => {
+    if (!showsWhyAtOnce || why?.id !== question.id || !pageHeight) return;
+    const toItsEnd = why.y + why.height + SPACE.md - pageHeight;
+    page.current?.scrollTo({ y: clamp(toItsEnd, 0, why.y), animated: false });
+  }, [pageHeight, question.id, showsWhyAtOnce, why]);
+  return (
+    <Page
+      ref={page}
+      key={sharesScreen(props) ? question.id : null}
+      contentContainerStyle={styles.page}
+      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+    >
+      <Prompt {...props} />
+      <Options {...props} />
+      {!onChoose && (
+        <Explanation
+          question={question}
+          onLayout={({ nativeEvent }) => setWhy({ id: question.id, ...nativeEvent.layout })}
+        />
+      )}
+    </Page>
+  );
+}
 
 /** The text and its question share the screen, and each scrolls. The question can be folded away. @param {Props} props */
 function TextAndQuestion(props) {

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useLinked } from '../../context/exams/examQueries.js';
-import { SPACE } from '../../context/theme/theme.js';
 import { itemId } from '../../core/item.js';
 import { LinkRow } from '../kanji/LinkRow.js';
 import { WordLine } from '../reading/WordLine.js';
@@ -19,12 +18,18 @@ export const LinkedItems = ({ items }) =>
     </LinkRow>
   ));
 
-/** @param {{ question: import('../../core/exams/paper.js').ExamQuestion }} props */
-export const Explanation = ({ question: { why, links } }) => (
-  <View testID="explanation" style={styles.explanation}>
-    <AppText>{why}</AppText>
-    <LinkedItems items={links} />
-  </View>
+/** @param {{ question: import('../../core/exams/paper.js').ExamQuestion } & Pick<import('react-native').ViewProps, 'onLayout'>} props */
+export const Explanation = ({ question: { why, links }, onLayout }) => (
+  <>
+    <View testID="explanation" onLayout={onLayout}>
+      <AppText>{why}</AppText>
+    </View>
+    {links.length > 0 && (
+      <View>
+        <LinkedItems items={links} />
+      </View>
+    )}
+  </>
 );
 
-const styles = StyleSheet.create({ explanation: { gap: SPACE.xs }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -47,7 +47,8 @@ export function Sentence({
   const { colors, textZoom } = useTheme();
   const sentence = plainText(segments);
   const hasLayers = segments.some(({ reading, marked }) => reading || marked);
-  if (!hasLayers && !onPressAt) return <AppText variant={variant}>{sentence}</AppText>;
+  if (!hasLayers && !onPressAt && !words?.length)
+    return <AppText variant={variant}>{sentence}</AppText>;
 
   const spacedLine = (TYPE[variant].lineHeight + TYPE.furigana.lineHeight) * textZoom + UNDERLINE;
   /** @param {Range} piece */

@@ -77,7 +77,7 @@ export function Screen({ title, onBack, action, footer, children }) {
 
 /**
  * A screen's scrolling body. It takes focus so that a keyboard can scroll it.
- * @param {import('react-native').ScrollViewProps} props
+ * @param {import('react-native').ScrollViewProps & React.RefAttributes<React.ComponentRef<typeof ScrollView>>} props
  */
 export const Page = (props) => (
   <ScrollView

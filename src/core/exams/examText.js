@@ -64,11 +64,15 @@ export const withoutMarkup = (markup) => plainText(parseExamText(markup));
 export const underlinedText = (markup) =>
   withoutMarkup(markup.replaceAll('{', '【').replaceAll('}', '】'));
 
-/** A beginner's text parts its phrases by spaces, and a line should break at those. @param {ExamSegment[]} segments */
+/**
+ * A beginner's text parts its phrases by spaces, and a line should break at those. A blank that
+ * broke would look like two.
+ * @param {ExamSegment[]} segments
+ */
 export function phrasesIn(segments) {
   const text = plainText(segments);
   const phrases = text.includes(' ') ? [...text.matchAll(/[^ 、。]+/g)] : [];
-  return phrases
+  return [...phrases, ...text.matchAll(/[＿★]+/g)]
     .map(({ 0: phrase, index }) => ({ start: index, end: index + phrase.length }))
     .filter(({ start, end }) => end - start <= LONGEST_UNBROKEN);
 }

@@ -62,6 +62,7 @@ test('a line breaks between a beginner’s phrases, and anywhere in a text with 
     { start: 3, end: 8 },
   ]);
   expect(phrasesIn(parseExamText('駅の隣です。'))).toEqual([]);
+  expect(phrasesIn(parseExamText('＿★＿ ＿＿知られている。'))).toContainEqual({ start: 4, end: 6 });
 });
 
 test('a JLPT section keeps its minutes, and those of JFT Basic share an hour', () => {

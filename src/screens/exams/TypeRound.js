@@ -89,6 +89,7 @@ export function TypeRound({ track, sets, onAgain, ...frame }) {
           track={track}
           chosen={choices[position] ?? null}
           onChoose={isAnswered ? undefined : choose}
+          showsWhyAtOnce
           isTextOpen={isAnswered && question === set.questions.at(-1)}
           recording={
             isHeard(set.type) && (
