@@ -1,6 +1,8 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice } from '../../components/ui/Choice.js';
+import { DoorRow } from '../../components/ui/DoorRow.js';
 import { DaySquare, MonthCalendar } from '../../components/ui/MonthCalendar.js';
 import { SettingRow } from '../../components/ui/SettingRow.js';
 import { Tappable } from '../../components/ui/Tappable.js';
@@ -21,6 +23,8 @@ export function ExamDayField({ track, today, value, onChange }) {
   const [isOther, setOther] = useState(
     track === 'JFT' || (value !== null && !usual.includes(value)),
   );
+  // Left open, the calendar would push what the day costs off a small screen.
+  const [isPicking, setPicking] = useState(value === null);
   const [month, setMonth] = useState(startOfMonth(value ?? today));
   const [from, to] = [shiftDay(today, 1), shiftDay(today, MOST_DAYS_AHEAD)];
   const label = `When is your ${trackName(track)} exam?`;
@@ -28,6 +32,7 @@ export function ExamDayField({ track, today, value, onChange }) {
   /** @param {string} choice */
   function choose(choice) {
     setOther(choice === OTHER);
+    setPicking(true);
     if (choice !== OTHER) onChange(choice);
     else setMonth(startOfMonth(value ?? today));
   }
@@ -48,7 +53,15 @@ export function ExamDayField({ track, today, value, onChange }) {
           />
         )}
       </SettingRow>
-      {isOther && (
+      {isOther && !isPicking && value && (
+        <DoorRow
+          icon={Calendar}
+          label={fullDate(value)}
+          hint="Change the day."
+          onPress={() => setPicking(true)}
+        />
+      )}
+      {isOther && isPicking && (
         <MonthCalendar
           {...{ month, from, to }}
           onTurn={setMonth}
@@ -58,7 +71,10 @@ export function ExamDayField({ track, today, value, onChange }) {
               aria-label={fullDate(day)}
               aria-checked={day === value}
               disabled={day < from || day > to}
-              onPress={() => onChange(day)}
+              onPress={() => {
+                onChange(day);
+                setPicking(false);
+              }}
             >
               <DaySquare day={day} isFilled={day === value} isToday={day === today} />
             </Tappable>

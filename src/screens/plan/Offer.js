@@ -22,7 +22,7 @@ function verdictOn({ offer: { share, pace, isPaceAllowed }, work, newPerDay }) {
   if (share === 1) return `${newPerDay} a day gets through ${left}.`;
   const all = isPaceAllowed
     ? `All of them would take ${pace} a day.`
-    : `All of them cannot fit, even at the highest limit of ${NEW_PER_DAY.max}.`;
+    : `Some of them cannot fit, even at the highest limit of ${NEW_PER_DAY.max}.`;
   return `${newPerDay} a day covers ${shareThatFits(share)} of ${left}. ${all} The most useful comes first: grammar, and the level’s first words and kanji.`;
 }
 

@@ -37,6 +37,18 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await sees(/^On track/);
   });
 
+  test('the calendar makes way for the minutes once a day is chosen, and opens again', async () => {
+    await press('Set an exam date');
+    await press('Another day', 'radio');
+    await press('Next month');
+    await press(/^15 /, 'radio');
+    await sees('Minutes a day');
+    expect(screen.queryByRole('button', { name: 'Next month' })).toBeNull();
+    await press(/^15 /);
+    await press(/^16 /, 'radio');
+    await sees(/^16 [A-Z][a-z]+ 2/);
+  });
+
   test('a lesson is found by a word, and opens at that word from its list', async () => {
     await press('Learn', 'tab');
     await fireEvent.changeText(await screen.findByLabelText('Find a lesson', {}, PATIENT), 'nomu');
