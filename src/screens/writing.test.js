@@ -118,6 +118,9 @@ test('a learner who cannot read kana sees, writes and drills them, and resumes a
   await press('Done');
   await sees('Hiragana: k and s rows');
   await screen.findByRole('button', { name: 'Start lesson' }, PATIENT);
+  await press('Progress');
+  await sees('Kana');
+  await sees('5 started');
 });
 
 test('a palm on the square drops no stroke, and is none itself', async () => {

@@ -6,7 +6,7 @@ import { readTrackProgress } from './progressReads.js';
 export const useTrackProgress = defineQuery(
   'trackProgress',
   readTrackProgress,
-  ['cards', 'lessons'],
+  ['cards', 'lessons', 'answers'],
   { showsLast: true },
 );
 

@@ -1,12 +1,35 @@
 import partition from 'lodash/partition.js';
+import { itemId } from '../../core/item.js';
+import { KNOWN_AFTER } from '../../core/kana/kanaDrill.js';
+import { KANA_LESSONS } from '../../core/kana/kanaLessons.js';
 import { CARD_KINDS, KINDS } from '../../core/kinds.js';
 import { getLessons } from '../../data/content/lessons.js';
+import { getTallies } from '../../data/learner/answerTally.js';
 import { countItems } from '../../data/learner/known.js';
 import { readCourseProgress } from '../lessons/lessonStatus.js';
 import { readSkippedLessons } from '../placement/skipped.js';
 
 /** @param {import('../../core/lessons/lesson.js').Lesson[]} lessons */
 const itemsOf = (lessons) => lessons.flatMap(({ items }) => items);
+
+/**
+ * Kana have no cards, so their drills say what is learnt. They stand under N5, and under every level
+ * while the learner is in the middle of them.
+ * @param {import('../store/store.js').Databases} databases @param {import('../../core/lessons/tracks.js').Track} track
+ * @param {import('../lessons/lessonStatus.js').CourseProgress} progress
+ */
+async function readKanaCounts({ learner }, track, progress) {
+  const met = itemsOf(KANA_LESSONS.filter(({ id }) => progress.get(id)?.isFinished));
+  const { length: size } = itemsOf(KANA_LESSONS);
+  if (met.length === 0 || (met.length === size && track !== 'N5')) return [];
+  const tallies = await getTallies(learner, met);
+  const learnt = met.filter(
+    (item) => (tallies[itemId(item)]?.rightInARow ?? 0) >= KNOWN_AFTER,
+  ).length;
+  return [
+    { kind: /** @type {const} */ ('kana'), size, learnt, started: met.length - learnt, skipped: 0 },
+  ];
+}
 
 /**
  * How far the learner is with each kind of item in a track. An item is in one count only.
@@ -30,5 +53,6 @@ export async function readTrackProgress(databases, track) {
     const started = size - passed.unseen - taken.unseen - learnt;
     return { kind, size, learnt, started, skipped: passed.unseen };
   });
-  return { track, kinds: (await Promise.all(kinds)).filter(({ size }) => size > 0) };
+  const ofCards = (await Promise.all(kinds)).filter(({ size }) => size > 0);
+  return { track, kinds: [...(await readKanaCounts(databases, track, progress)), ...ofCards] };
 }
