@@ -14,11 +14,25 @@ test('Home’s button leads through a first day to its end, and Progress has mov
   await expect(learner.button('Review 10 cards')).toBeVisible();
   await expect(learner.button('Start lesson')).toBeHidden();
   await learner.reviewAll();
-  await learner.openTab('Home');
+  await expect(learner.button(/next lesson|Study new cards/)).toBeHidden();
+  await learner.press('Back to Today');
   await learner.sees('Done for today');
   await learner.press('Progress');
   await learner.sees('10 started');
   await expect(page.getByRole('img', { name: '1 Mar, studied' })).toBeVisible();
+});
+
+test('the day’s text leads back to Today once its questions are answered', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.start(site.url);
+  await page.goto(`${site.url}?read/practice?id=n5-the-white-cat`);
+  await learner.press(/^Answer \d questions/);
+  await new Candidate(learner).learnRound(2);
+  await learner.press('Done');
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
 test('a candidate ten weeks before N3 is told what fits, and keeps their limit', async ({

@@ -20,7 +20,9 @@ export function QuestionsScreen({ navigation, route: { params } }) {
     );
   return (
     <RoundSummary {...frame} result={result}>
+      <Button label="Done" onPress={() => navigation.popTo('Tabs')} />
       <Button
+        kind="plain"
         label="Choose another text"
         onPress={() => navigation.popTo('Tabs', { screen: 'News', params: { shelf: 'practice' } })}
       />

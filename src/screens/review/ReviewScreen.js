@@ -69,6 +69,7 @@ export function ReviewScreen({ navigation }) {
           <Summary
             onOpenLesson={(id) => navigation.navigate('Lesson', { id })}
             onListen={() => navigation.navigate('Listen')}
+            onOpenToday={() => navigation.navigate('Home')}
           />
         )}
       </Screen>

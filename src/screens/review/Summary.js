@@ -17,16 +17,16 @@ import { isDeckEmpty } from '../../core/review/queue.js';
 
 /**
  * What Review shows when there is no card to show.
- * @param {{ onOpenLesson: (lessonId: string) => void, onListen: () => void }} props
+ * @param {{ onOpenLesson: (lessonId: string) => void, onListen: () => void, onOpenToday: () => void }} props
  */
-export function Summary({ onOpenLesson, onListen }) {
+export function Summary({ onOpenLesson, onListen, onOpenToday }) {
   const dispatch = useAppDispatch();
   const counts = useQueueCounts();
   const tally = useAppSelector((state) => state.review.tally);
   const lesson = useNextLesson();
   const days = useAccuracy(dayOf(counts.now));
   const isEmpty = isDeckEmpty(counts);
-  const givesCards = !counts.newWaiting && lesson?.type !== 'kana';
+  const leadsToToday = tally.reviews > 0 || counts.newWaiting;
   return (
     <Page>
       {counts.day < dayOf(counts.now) ? (
@@ -41,10 +41,11 @@ export function Summary({ onOpenLesson, onListen }) {
           title={isEmpty ? 'No cards yet' : 'All caught up'}
           text={whatComesNext(counts, lesson?.type)}
         >
-          {lesson && (
+          {leadsToToday && <Button label="Back to Today" onPress={onOpenToday} />}
+          {lesson && !counts.newWaiting && (
             <Button
-              kind={counts.newWaiting ? 'secondary' : 'primary'}
-              label={givesCards ? 'Study new cards' : 'Open the next lesson'}
+              kind={leadsToToday ? 'plain' : 'primary'}
+              label={lesson.type === 'kana' ? 'Open the next lesson' : 'Study new cards'}
               accessibilityHint={`Opens the lesson ${lesson.title}`}
               onPress={() => onOpenLesson(lesson.id)}
             />
