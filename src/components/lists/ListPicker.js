@@ -27,9 +27,9 @@ const Choices = ({ suggestion, onChoose }) => (
 
 /**
  * Asks which list some items go into, or for the name of a new one.
- * @param {{ listed: Listed | null, suggestion?: string, onClose: () => void }} props It is open while `listed` is given.
+ * @param {{ listed: Listed | null, suggestion?: string, onAdded?: () => void, onClose: () => void }} props It is open while `listed` is given.
  */
-export function ListPicker({ listed, suggestion = '', onClose }) {
+export function ListPicker({ listed, suggestion = '', onAdded, onClose }) {
   const dispatch = useAppDispatch();
   const count = Object.values(listed ?? {})[0]?.length ?? 0;
   /** @param {string} name */
@@ -37,6 +37,7 @@ export function ListPicker({ listed, suggestion = '', onClose }) {
     onClose();
     if (listed && (await dispatch(addToList(name, listed)))) {
       notify(`${countOf(count, 'card')} added to “${name}”.`);
+      onAdded?.();
     }
   }
   return (

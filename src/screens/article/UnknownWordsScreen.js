@@ -12,6 +12,7 @@ import { Page, Screen } from '../../components/ui/Screen.js';
 import { markKnown, unmarkKnown } from '../../context/deck/knownActions.js';
 import { notify } from '../../context/host/notices.js';
 import { useUnknownWords } from '../../context/news/unknownWords.js';
+import { useStarts } from '../../context/placement/placementQueries.js';
 import { useAppDispatch } from '../../context/store/storeHooks.js';
 import { SPACE } from '../../context/theme/theme.js';
 import { whenKnownReturn } from '../../core/deck/known.js';
@@ -19,6 +20,9 @@ import { countOf } from '../../core/text/wording.js';
 import { UnknownWordRow } from './UnknownWordRow.js';
 
 /** @import { NewCard } from '../../core/review/card.js' */
+
+/** Below this share, the app has more likely not been told what the learner knows. */
+const DOUBTFUL_SHARE = 50;
 
 /** @param {number} marked @param {number} chosen */
 const reportOf = (marked, chosen) =>
@@ -34,6 +38,7 @@ const reportOf = (marked, chosen) =>
 export function UnknownWordsScreen({ navigation, route: { params } }) {
   const dispatch = useAppDispatch();
   const { percent, words, share } = useUnknownWords({ ...params, id: params.id ?? '' });
+  const isUnplaced = useStarts(undefined)?.length === 0;
   const [ticked, setTicked] = useState(/** @type {number[]} */ ([]));
   const [marked, setMarked] = useState(/** @type {NewCard[]} */ ([]));
   const [listed, setListed] = useState(/** @type {{ cards: NewCard[] } | null} */ (null));
@@ -112,12 +117,21 @@ export function UnknownWordsScreen({ navigation, route: { params } }) {
               label={chosen.length ? 'Select none' : 'Select all'}
               onPress={() => setTicked(chosen.length ? [] : words.map(({ id }) => id))}
             />
+            {isUnplaced && Number(share) < DOUBTFUL_SHARE && (
+              <Button
+                kind="plain"
+                label="Know more than this? Find my level"
+                style={styles.placement}
+                onPress={() => navigation.navigate('Placement')}
+              />
+            )}
           </View>
         }
       />
       <ListPicker
         listed={listed}
         suggestion="New words of a text"
+        onAdded={() => setTicked([])}
         onClose={() => setListed(null)}
       />
     </Screen>
@@ -126,5 +140,6 @@ export function UnknownWordsScreen({ navigation, route: { params } }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: SPACE.lg },
+  placement: { paddingHorizontal: 0 },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

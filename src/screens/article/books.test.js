@@ -23,6 +23,13 @@ test.each(['android', 'ios'])(
     await press('I know these');
     await sees('1 word known · Undo');
     expect(screen.queryByRole('checkbox', { name: /^電車/ })).toBeNull();
+    await press(/^友達/, 'checkbox');
+    await press('Add 1 to a list');
+    await press('Make the list');
+    await sees('Add all to a list');
+    await press('Know more than this? Find my level');
+    await sees('Start where it gets new');
+    await press('Back');
     await press('Back');
 
     await press('Chapters');
