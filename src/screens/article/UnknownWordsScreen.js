@@ -140,6 +140,6 @@ export function UnknownWordsScreen({ navigation, route: { params } }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: SPACE.lg },
-  placement: { paddingHorizontal: 0 },
+  placement: { flexShrink: 1, paddingLeft: 0 },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });
