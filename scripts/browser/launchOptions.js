@@ -1,4 +1,10 @@
-import { chromiumPath } from './chromiumPath.js';
+import { programPath } from './programPath.js';
 
-/** @type {import('@playwright/test').LaunchOptions} */
-export const launchOptions = { executablePath: chromiumPath, args: ['--disable-quic'] };
+/**
+ * With no `CHROMIUM` and none on PATH, Playwright uses the browser that it installs.
+ * @type {import('@playwright/test').LaunchOptions}
+ */
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM ?? programPath('chromium'),
+  args: ['--disable-quic'],
+};

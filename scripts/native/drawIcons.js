@@ -1,6 +1,6 @@
 // Writes every icon and launch picture, for both phones and the browser.
 import { chromium } from '@playwright/test';
-import { chromiumPath } from '../browser/chromiumPath.js';
+import { launchOptions } from '../browser/launchOptions.js';
 import { ICON_ART } from './iconArt.js';
 
 const ANDROID = 'android/app/src/main/res';
@@ -24,7 +24,7 @@ const PICTURES = [
   ['web/public/icon-512.png', 'maskable', 512],
 ];
 
-const browser = await chromium.launch({ executablePath: chromiumPath });
+const browser = await chromium.launch(launchOptions);
 try {
   const page = await browser.newPage();
   for (const [path, art, pixels] of PICTURES) {
