@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions } from './scripts/browser/launchOptions.js';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/buildApps.js',
   fullyParallel: true,
+  // The tests spend much of their time waiting, so even two cores have room for two.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,
