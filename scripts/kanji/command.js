@@ -1,4 +1,4 @@
-// Usage: npm run -s kanji < characters.txt. Prints one line of JSON for each line read. See docs/writing.md.
+// Usage: npm run -s kanji < characters.txt. Prints one line of JSON for each line read. See docs/commands.md.
 import { plainAid } from '../../src/core/kanji/kanji.js';
 import { getKanji } from '../../src/data/content/kanji.js';
 import { answerLines } from '../search/answerLines.js';

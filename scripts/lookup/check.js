@@ -1,4 +1,4 @@
-// Holds the recogniser and the parts to their promises, on the full dictionary. See docs/lookup.md.
+// Holds the recogniser and the parts to their promises, on the full dictionary. See docs/commands.md.
 import _ from 'lodash';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';

@@ -1,4 +1,4 @@
-// Usage: npm run -s draw < drawings.jsonl. Prints one line of JSON for each line read. See docs/lookup.md.
+// Usage: npm run -s draw < drawings.jsonl. Prints one line of JSON for each line read. See docs/commands.md.
 import { MOST_STROKES } from '../../src/core/lookup/recognise.js';
 import { openRecogniser } from '../../src/data/content/drawingIndex.js';
 import { openDictionary } from '../search/openDictionary.js';

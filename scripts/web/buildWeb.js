@@ -45,6 +45,8 @@ export async function buildWeb({ contentFolder, outFolder, newsUrl }) {
     build: {
       outDir: resolve(outFolder),
       emptyOutDir: true,
+      // docs/browser.md promises these, so they must not move with Vite's default.
+      target: ['chrome111', 'edge111', 'firefox114', 'safari16.4', 'ios16.4'],
       // The app is one script, all of it needed offline.
       chunkSizeWarningLimit: Infinity,
       // React Native code, ours and the libraries', has JSX in .js files.

@@ -1,4 +1,4 @@
-// Holds the kanji and the grader to their promises, on the full dictionary. See docs/writing.md.
+// Holds the kanji and the grader to their promises, on the full dictionary. See docs/commands.md.
 import _ from 'lodash';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';

@@ -1,4 +1,4 @@
-// Usage: npm run -s write < strokes.jsonl. Prints one line of JSON for each line read. See docs/writing.md.
+// Usage: npm run -s write < strokes.jsonl. Prints one line of JSON for each line read. See docs/commands.md.
 import _ from 'lodash';
 import { gradeStroke } from '../../src/core/writing/gradeStroke.js';
 import { getModel } from '../../src/data/content/strokes.js';

@@ -27,7 +27,7 @@ function readNotices(path) {
 }
 
 /**
- * Reads what the course holds for tests alone. docs/tests.md describes the files.
+ * Reads what the course holds for tests alone. content/README.md describes the files.
  * @param {string} contentDir
  */
 export function readTestContent(contentDir) {

@@ -1,4 +1,4 @@
-// A backup is lines of JSON: a header, pages of rows, and a checksum. docs/backup.md has the format.
+// A backup is lines of JSON: a header, pages of rows, and a checksum. docs/architecture.md has the format.
 import CRC32 from 'crc-32';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';

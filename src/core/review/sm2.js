@@ -19,7 +19,7 @@ function goodInterval(intervalDays, ease) {
   return Math.round((intervalDays * ease) / 100);
 }
 
-/** The modified SM-2 of docs/scheduling.md. @type {import('./schedule.js').Scheduler} */
+/** The modified SM-2 of docs/rules.md. @type {import('./schedule.js').Scheduler} */
 export const SM2 = {
   name: 'sm2',
   needsHistory: () => false,

@@ -1,4 +1,4 @@
-// The order of the matches. docs/search.md gives the reasons for it.
+// The order of the matches. docs/rules.md gives the reasons for it.
 /** @import { Probe } from './probes.js' */
 /** @import { Searchable } from './terms.js' */
 import minBy from 'lodash/minBy.js';

@@ -87,7 +87,7 @@ const toCandidates = (pieces) =>
     }));
 
 /**
- * Chooses the likeliest words and names of a whole passage. docs/splitting.md says how.
+ * Chooses the likeliest words and names of a whole passage. docs/search.md says how.
  * @param {Passage} passage @param {Piece[]} pieces @param {Weights} weights @param {number} [doubtMargin]
  * @returns {TextWord[]}
  */

@@ -22,7 +22,7 @@ import { mistakenFor } from './lookAlikes.js';
  *   | { accepted: false, reason: 'other', other: string }} Verdict
  */
 
-// Lengths are shares of the canvas. docs/writing.md gives the reason for each rule.
+// Lengths are shares of the canvas. docs/rules.md gives the reason for each rule.
 /** The hair over 15% keeps an end at exactly that distance from being lost to rounding. */
 export const END_REACH = 0.15 + 1e-9;
 const TREMBLE = 0.006;

@@ -15,7 +15,7 @@ export function ExportButton({ list }) {
   return (
     <Button
       kind="secondary"
-      label="Export"
+      label={isBusy ? 'Exporting…' : 'Export'}
       aria-label={list ? 'Export list' : 'Export deck'}
       disabled={isBusy}
       onPress={save}

@@ -41,7 +41,8 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     await press('Back');
     await sees(/All your cards are suspended/);
     await press('Home', 'tab');
-    await sees('All caught up');
+    await sees('Start lesson');
+    expect(screen.getByLabelText('New cards: 0')).toBeOnTheScreen();
   });
 });
 
