@@ -1,4 +1,4 @@
-// Released in 0.2.0, and so frozen. docs/architecture.md says what each column holds.
+// Released in 0.2.0, and so frozen. docs/architecture.md says how to change a format.
 export const FORMAT_2 = [
   'ALTER TABLE card RENAME TO card_1',
   `CREATE TABLE card (

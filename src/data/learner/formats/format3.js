@@ -1,4 +1,4 @@
-// Released in 0.3.0, and so frozen. docs/architecture.md says what each column holds.
+// Released in 0.3.0, and so frozen. docs/architecture.md says how to change a format.
 const ITEMS_AND_CARDS = [
   'ALTER TABLE card RENAME TO card_2',
   `CREATE TABLE item (
