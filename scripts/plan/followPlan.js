@@ -47,7 +47,7 @@ export async function followPlan(content, { target, days, seed }) {
   await migrate(learner);
   const databases = { content, learner };
   const student = modelStudent(seededRandom(seed));
-  /** @type {import('../../src/context/plan/planReads.js').Student} */
+  /** @type {Omit<import('../../src/context/plan/planReads.js').Student, 'today'>} */
   const who = { targetLevel: target, readsKana: true, ways: [FIRST_WAY] };
 
   const dates = { madeDay: FIRST_DAY, examDay: shiftDay(FIRST_DAY, days) };
