@@ -214,6 +214,8 @@ describe('EPUB', () => {
     [/damaged/, () => book({ pages }, { 'item/book.opf': '<package>' })],
     [/damaged/, () => read(SMALL_BOOK.slice(0, -40), 'a.epub')],
     [/damaged/, () => read('<html>Not found</html>', 'a.epub')],
+    [/10,000 tags open/, () => book({ pages: { 'a.xhtml': `${'<div>'.repeat(200_000)}あ` } })],
+    [/10,000 tags open/, () => book({ pages }, { 'item/book.opf': '<a>'.repeat(200_000) })],
     [/pictures/, () => book({ pages: { 'a.xhtml': '<img src="1.jpg"/>' } })],
     [/too large/, () => read(SMALL_BOOK, 'a.epub', 151e6)],
     [/too large/, () => read('あ'.repeat(MOST_CHARACTERS + 1))],

@@ -1,6 +1,7 @@
 /** @import { Chapter, Work } from './chapters.js' */
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomHandler, DomUtils } from 'htmlparser2';
 import { decodeText } from '../files/decodeText.js';
+import { BookParser } from './BookParser.js';
 import { chaptersByHeadings, titleOf } from './chapters.js';
 import { readPage } from './htmlPage.js';
 import { isHeading } from './markedText.js';
@@ -62,7 +63,11 @@ function openBook(files, root) {
     throw refusal(files.some((one) => LICENCES.test(one.path)) ? 'drm' : 'damaged');
   }
   /** A file that is not there has no elements. @param {string} path */
-  const xml = (path) => parseDocument(find(path) ? markup(path) : '', { xmlMode: true });
+  function xml(path) {
+    const handler = new DomHandler();
+    new BookParser(handler, { xmlMode: true }).end(find(path) ? markup(path) : '');
+    return handler.root;
+  }
   return { markup, xml };
 }
 

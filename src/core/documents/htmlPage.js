@@ -1,6 +1,6 @@
-import { Parser } from 'htmlparser2';
 import { rubyCollector } from '../text/ruby.js';
 import { describedCharacter, MISSING } from './aozora.js';
+import { BookParser } from './BookParser.js';
 import { HEADING, linesOf, markRuby } from './markedText.js';
 
 /** Stands for a line break in the markup until its neighbours are known. */
@@ -30,7 +30,7 @@ export function readPage(html, anchors) {
     // A break in the markup is a space between Latin words, and nothing in Japanese.
     pieces.push({ anchor, lines: linesOf(marked.join('').replace(BETWEEN_WORDS, '$1 ')) });
   }
-  const parser = new Parser(
+  const parser = new BookParser(
     {
       onopentag(name, attributes) {
         const id = attributes.id ?? attributes.name;

@@ -7,11 +7,14 @@ export class DocumentError extends Error {}
 export const MOST_CHARACTERS = 3_000_000;
 /** Of a book with its pictures, and of the text and markup in it. */
 export const MOST_MEGABYTES = { zip: 150, text: 40 };
+/** How many tags may be open at once. */
+export const DEEPEST_MARKUP = 10_000;
 
 export const LIMITS = `${countOf(MOST_CHARACTERS, 'character')} and ${MOST_MEGABYTES.zip} MB`;
 
 const REASONS = {
   tooLarge: `This file is too large: the limit is ${LIMITS}. Split it, and open each part.`,
+  tooDeep: `This file is damaged: it leaves over ${countOf(DEEPEST_MARKUP, 'tag')} open. Find another copy.`,
   drm: 'This book is locked with DRM, so only its shop’s app can open it. Choose a DRM-free EPUB.',
   damaged: 'This file is damaged, cut short or locked with a password. Download it again.',
   format:
