@@ -2,8 +2,10 @@
 /** @import { CourseSentence } from './readGrammar.js' */
 import _ from 'lodash';
 import { around, gapOf, segmentsOf } from '../../../src/core/grammar/point.js';
+import { isPolite, registerOf } from '../../../src/core/grammar/register.js';
 import { toHiragana } from '../../../src/core/text/kana.js';
 import { kanaText, plainText } from '../../../src/core/text/markup.js';
+import { defers, isRequest } from './deference.js';
 
 /** @typedef {{ written: string, kana: string }} Answer */
 
@@ -15,6 +17,12 @@ const ENDS_THE_SENTENCE = /^(?:よね|よ|ね|か)?(?:[。？！」]|$)/;
 const LAST_PARTICLE = new RegExp(`${PARTICLE}$`);
 const LAST_JOINT = new RegExp(`(?:${JOINT})$`);
 const EXPLAINS = /[うくぐすつぬぶむるただいな][のん](?:だ|だった|(?:では|じゃ)な(?:い|かった))$/;
+/** のだから means "as you know", so のです is no mere variant before a reason. */
+const REASON = /^(?:から|ので|し)/;
+/** What is passed on or only guessed is not the speaker's own explanation. */
+const REPORTED = /(?:とか|かも|って|[のん]だそう)だ$/;
+/** After a whole predicate, じゃない seeks assent and denies nothing. It is polite only with か. */
+const TAG = /(?:[うくぐすつぶむるただいな]ん|いい|ない|[っし]た|る)じゃない$/;
 /** Without だ, these are other patterns. */
 const NEEDS_DA = /(?:(?<!も)の|ん|こと)だ$/;
 
@@ -39,7 +47,10 @@ function spellingsBefore({ wordClass, row, spellings }, next) {
 /** The clause with のです. The app makes んだ and the rest from that. @param {Styles} styles @param {string} next */
 function explained({ wordClass, row, spellings: [plain] }, next) {
   // A だ that opens its sentence is part of a word such as だから.
-  if (row === 'Volitional' || next.startsWith('ので') || /(?:^|[。「])だ$/.test(plain)) return [];
+  if (row === 'Volitional' || REASON.test(next) || /(?:^|[。「])だ$/.test(plain)) return [];
+  if (REPORTED.test(plain)) return [];
+  // ものか is one particle, which scoffs.
+  if (/も[のん]だ$/.test(plain) && next.startsWith('か')) return [];
   if (EXPLAINS.test(plain) && !(wordClass.startsWith('v') && row === 'Past')) return [];
   return [`${wordClass === 'cop' ? plain.replace(/だ$/, 'な') : plain}のです`];
 }
@@ -60,24 +71,42 @@ function restyled({ written, kana }, { words, cue }, findStyles) {
 
   const lead = toHiragana(kanaText(before));
   const gap = plainText(gapOf(words));
+  const clause = plainText(before) + bare(spelledLike(written, cue));
   const styles = findStyles({
     kana: lead + bare(kana),
     gapAt: lead.length,
-    written: plainText(before) + bare(spelledLike(written, cue)),
+    opensWord: words.some(([first]) => first === gapOf(words)[0]),
+    written: clause,
     nearby: _.compact([
       plainText(before) + gap.replace(LAST_PARTICLE, '') + desu,
       plainText(segmentsOf(cue)),
     ]),
   });
+  const next = particle + rest;
+  const isQuestion = /^(?:か(?!ら)|？)/.test(next);
+  if (!styles || (TAG.test(clause) && !isQuestion)) return { twins: [], explaining: [] };
+
+  const isHumble = registerOf(words.flat()) === 'humble';
+  const isPlain = styles.spellings[0] === lead + bare(kana);
+  const staysPolite =
+    !isPlain && defers(styles, { clause, kana: bare(kana), isQuestion, isHumble });
+  // A clause is not politer than the one that ends its sentence.
+  const staysPlain = isPlain && /^[^。？！]*、./.test(next) && !isPolite(next);
+  const fits = (/** @type {string} */ twin) =>
+    isPolite(`${twin.slice(-6)}。`) ? !staysPlain : !staysPolite;
+  // Only here is it known that a final う is a volitional's.
+  const isUrging = isPlain && styles.row === 'Volitional' && /^[。！」]/.test(next);
+  const urging = isUrging ? [`${kana}ぜ`, `${kana}か`] : [];
+  const explains = !staysPolite && !(isQuestion && isRequest(styles));
   /** @param {string[]} clauses */
   const inGap = (clauses) =>
     clauses
-      .filter((clause) => clause.startsWith(lead) && clause.endsWith(desu))
-      .map((clause) => clause.slice(lead.length, clause.length - desu.length))
+      .filter((one) => one.startsWith(lead) && one.endsWith(desu))
+      .map((one) => one.slice(lead.length, one.length - desu.length))
       .flatMap((ending) => (ending ? ending + particle : []));
   return {
-    twins: styles ? inGap(spellingsBefore(styles, particle + rest)) : [],
-    explaining: styles ? inGap(explained(styles, particle + rest)) : [],
+    twins: [...inGap(spellingsBefore(styles, next).filter(fits)), ...urging],
+    explaining: explains ? inGap(explained(styles, next)) : [],
   };
 }
 

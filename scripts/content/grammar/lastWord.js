@@ -1,20 +1,23 @@
 // Answers are listed in kana, which the tokenizer often misreads. So a word is conjugated only if
 // the course or the sentence has it, and the app's own rules lead from it back to the answer.
 /** @import { Conjugable } from '../../../src/core/conjugation/conjugate.js' */
-/** @import { Token, Tokenize } from '../furigana/tokenizer.js' */
+/** @import { Tokenize } from '../furigana/tokenizer.js' */
 import _ from 'lodash';
 import { conjugate } from '../../../src/core/conjugation/conjugate.js';
 import { formsOf, spellingsOf } from '../../../src/core/conjugation/forms.js';
 import { VERB_CLASSES } from '../../../src/core/search/conjugations.js';
 import { chainsOf } from '../../../src/core/search/deinflect.js';
-import { hepburnOf, toHiragana } from '../../../src/core/text/kana.js';
+import { toHiragana } from '../../../src/core/text/kana.js';
 import { hasKanji } from '../../../src/core/text/markup.js';
+import { textOf } from '../furigana/tokenizer.js';
+import { lastConjugable } from './lastConjugable.js';
 
 /**
  * A clause up to the end of its last word.
  * @typedef {object} Clause
  * @property {string} kana
  * @property {number} gapAt Where the gap begins in the kana.
+ * @property {boolean} opensWord Whether a word begins with the gap.
  * @property {string} written With as many kanji as are known.
  * @property {string[]} nearby Texts in kanji whose last verb it may share: the gap and the cue.
  *
@@ -29,11 +32,22 @@ const CLASSES = [...VERB_CLASSES, 'adj-i', 'adj-ix'];
 /** What answers end in, but no word lesson lists. Before ない, the nouns look like verbs. */
 const UNLISTED = {
   v5u: ['てしまう', 'でしまう', 'ちゃう', 'じゃう', 'ちまう', 'めにあう'],
-  'v5k-s': ['ていく', 'でいく', 'てゆく'],
+  'v5k-s': ['ていく', 'でいく', 'ゆく'],
   v5k: ['ておく', 'でおく'],
-  v5r: ['ておる', 'がおる'],
+  v5r: ['ておる', 'がおる', 'たまる'],
   v5t: ['はなつ'],
-  v1: ['ている', 'んでいる', 'てる', 'かねる', 'しかいる'],
+  v1: [
+    'ている',
+    'でいる',
+    'てる',
+    'かねる',
+    'しかいる',
+    'ずにはいる',
+    'ないではいる',
+    'できる',
+    'しいる',
+    'をえる',
+  ],
   'adj-ix': ['いい', 'よい'],
   n: [
     'わけ',
@@ -46,6 +60,11 @@ const UNLISTED = {
     'さしつかえ',
     'ことさえ',
     'ことが',
+    'いがい',
+    'いみ',
+    'きわまり',
+    'ためし',
+    'もんだい',
   ],
 };
 const UNLISTED_KEYS = _.flatMap(UNLISTED, (texts, code) => texts.map((text) => `${code} ${text}`));
@@ -58,40 +77,17 @@ const BEFORE_ARU = /(?:[がはもにでく]|じゃ|しか|ほか|など|なん�
 const COPULA = /(?:だ|です|だった|(?<!ません)でした)$/;
 /** A guess has its own pair of styles, and ござる has no plain one. */
 const ONE_STYLE = /(?:でしょう|だろう|であろう|ござ(?:る|いま.+))$/;
+/** Slurred speech takes です, but has no form with ません. */
+const SLURRED = /(?:っきゃ|[かまな]ん)な(?:い|かった)(?:です)?$/;
+/** Dictionaries list these as adjectives, but their ない still turns into ません. */
+const SET_NEGATIVE = /(?:[がもは]|たまら|をえ)ない$/;
+const MITAI = /みたい(?:です)?$/;
 /** Only an ichidan verb has such a stem before ます or ない. */
 const ICHIDAN = /[えけげせてねべめれ]る$/;
 /** A shorter word ends many kana by chance: しまつ is no form of 待つ. */
 const SURE_LENGTH = 3;
 /** A word that begins like a particle may be one and a shorter word: になった is seldom 担った. */
 const PARTICLE_FIRST = /^[はがもにでとをか]/;
-
-/** JMdict's class for a word that the tokenizer found. @param {Token} token */
-function classOf({ base, pos, inflection = '' }) {
-  // The tokenizer takes による for a particle.
-  if (pos.endsWith('連語') && base.endsWith('る')) return 'v5r';
-  if (/^(?:いい|良い|よい|ない|無い)$/.test(base)) return null;
-  if (/^形容詞|・タイ/.test(inflection)) return 'adj-i';
-  if (/^[ある有在]+$/.test(base)) return 'v5r-i';
-  if (inflection.startsWith('一段')) return 'v1';
-  if (inflection.startsWith('カ変')) return 'vk';
-  if (inflection.startsWith('サ変')) return 'vs-i';
-  if (inflection.includes('ラ行特殊')) return 'v5aru';
-  if (inflection.includes('カ行促音便')) return 'v5k-s';
-  return inflection.startsWith('五段') ? `v5${hepburnOf(base.slice(-1))?.[0]}` : null;
-}
-
-/** The last verb or adjective of a text, as its dictionary form in kana. @param {Token[]} tokens @returns {Conjugable | undefined} */
-function lastConjugable(tokens) {
-  const token = _.findLast(tokens, (one) => classOf(one) !== null);
-  if (!token) return undefined;
-  const { text, base, reading } = token;
-  const wordClass = /** @type {string} */ (classOf(token));
-  if (wordClass === 'vk') return { text: 'くる', wordClass };
-  if (!hasKanji(base)) return { text: base, wordClass };
-  const [ending, baseEnding] = [text, base].map((one) => one.match(/[ぁ-ゖ]*$/)?.[0] ?? '');
-  const stem = (reading ?? '').slice(0, (reading ?? '').length - ending.length);
-  return { text: stem + baseEnding, wordClass };
-}
 
 /** The row of a word's table that has these kana, if one does. @param {Conjugable} word @param {string} kana @returns {Styles | undefined} */
 function rowWith(word, kana) {
@@ -117,6 +113,17 @@ const aruStyles = (kana) =>
     { text: kana.replace(NEGATIVE_OF_ARU, 'ない').replace(NEGATIVE, 'ある'), wordClass: 'v5r-i' },
     kana,
   );
+
+/** Whether a word would begin within a particle, as ていく in っていった and する in すらない. @param {Clause} clause @param {number} start */
+const beginsInParticle = ({ kana, gapAt, opensWord }, start) =>
+  kana.startsWith('すらな', start) ||
+  (opensWord && start === gapAt + 1 && kana.startsWith('って', gapAt));
+
+/** Whatever a ない belongs to, です may follow it. @param {string} kana */
+function naiStyles(kana) {
+  const styles = rowWith({ text: kana.replace(NEGATIVE, 'ない'), wordClass: 'adj-i' }, kana);
+  return styles && { ...styles, spellings: styles.spellings.filter((one) => NEGATIVE.test(one)) };
+}
 
 /**
  * Makes a function that gives a clause with its last word in every style. It gives nothing where
@@ -163,7 +170,7 @@ export function styleFinder(words, tokenize) {
     const start = text.length - end.length;
     if (start < gapAt && !isGiven) return [];
     const place = start + (!isSeen && PARTICLE_FIRST.test(end) ? 1.5 : 0);
-    return { text, wordClass, start, place, rank: own ? -1 : rank, isOwn: own !== '' };
+    return { text, wordClass, start, place, rank: own ? -1 : rank, isOwn: own !== '', isSeen };
   }
 
   /** Whether a noun covers what looks like a verb, as in もんだいない and しまつ. @param {string} kana @param {{ wordClass: string, start: number, isOwn: boolean }} verb */
@@ -181,6 +188,13 @@ export function styleFinder(words, tokenize) {
     );
   }
 
+  /** The tokens of a clause before its last few kana, if a word ends there. @param {Clause} clause @param {number} length */
+  function tokensBefore({ written }, length) {
+    const tokens = tokenize(written);
+    const count = _.range(tokens.length).find((at) => textOf(tokens.slice(at)).length === length);
+    return tokens.slice(0, count ?? 0);
+  }
+
   /** @param {Clause} clause */
   function wordStyles(clause) {
     const { kana } = clause;
@@ -188,31 +202,67 @@ export function styleFinder(words, tokenize) {
     const guesses = [...CLASSES.map((wordClass) => ({ word: kana, wordClass })), ...chainsOf(kana)]
       .filter(({ word, wordClass }) => CLASSES.includes(wordClass) && !hasKanji(word))
       .flatMap(({ word, wordClass }) => weigh({ text: word, wordClass }, clause));
-    for (const guess of _.sortBy(guesses, 'place', 'rank')) {
+    const readings = _.sortBy(guesses, 'place', 'rank').flatMap((guess) => {
       const styles = !endsInNoun(kana, guess) && rowWith(guess, kana);
-      if (!styles || (isPolite && styles.spellings[0] === kana)) continue;
+      if (!styles || (isPolite && styles.spellings[0] === kana)) return [];
+      if (guess.wordClass === 'adj-i' && SET_NEGATIVE.test(guess.text)) return [];
+      if (!guess.isOwn && beginsInParticle(clause, guess.start)) return [];
       // These are mostly something else: the explaining んだ, and words such as さいこう.
       const isAmbiguous = kana.endsWith('んだ') || (styles.row === 'Volitional' && !isPolite);
-      if (!isAmbiguous || (guess.isOwn && guess.wordClass !== 'adj-i')) return styles;
-    }
-    return undefined;
+      return !isAmbiguous || (guess.isOwn && guess.wordClass !== 'adj-i')
+        ? { ...guess, styles }
+        : [];
+    });
+    const [best] = readings;
+    if (!best || best.rank < UNLISTED_KEYS.length) return best?.styles;
+    // いった is as much 言った as 行った, so only the forms that the two share are sure.
+    const rivals = readings.filter(({ start, rank }) => start === best.start && rank < Infinity);
+    if (best.isSeen && best === _.minBy(rivals, 'rank')) return best.styles;
+    const spellings = _.intersection(
+      best.styles.spellings,
+      ...rivals.map((one) => one.styles.spellings),
+    );
+    return spellings[0] === best.styles.spellings[0] ? { ...best.styles, spellings } : undefined;
   }
 
-  /** A clause that ends in no known verb or adjective. @param {string} kana */
-  function endingStyles(kana) {
+  /** A clause that ends in no known verb or adjective. @param {Clause} clause */
+  function endingStyles(clause) {
+    const { kana } = clause;
     const stem = kana.replace(NEGATIVE, '');
-    if (stem === kana) {
-      return COPULA.test(kana) && !knownEnd(kana, 'adj-na') ? copulaStyles(kana) : undefined;
-    }
-    return BEFORE_ARU.test(stem) || (knownEnd(stem, 'n') && !stem.endsWith('ん'))
-      ? aruStyles(kana)
-      : rowWith({ text: `${stem}ない`, wordClass: 'adj-i' }, kana);
+    if (stem === kana) return isCopula(clause) ? copulaStyles(kana) : undefined;
+    const last = tokensBefore(clause, kana.length - stem.length).at(-1);
+    const noun = knownEnd(stem, 'n');
+    const isNoun = UNLISTED.n.includes(noun) || (noun !== '' && !last?.pos.startsWith('動詞'));
+    if (BEFORE_ARU.test(stem) || (isNoun && !stem.endsWith('ん'))) return aruStyles(kana);
+    return naiStyles(kana);
+  }
+
+  /** After an adjective, たい or た, です only makes it polite. @param {Clause} clause */
+  function isCopula(clause) {
+    const { kana } = clause;
+    if (!COPULA.test(kana) || knownEnd(kana, 'adj-na')) return false;
+    if (!kana.endsWith('です')) return true;
+    const inflection = tokensBefore(clause, 'です'.length).at(-1)?.inflection ?? '';
+    return !/^(?:形容詞.*|特殊・タイ?),基本形/.test(inflection);
+  }
+
+  /** The tokenizer confuses 飲みたい, "want to drink", with 夢みたい, "like a dream". @param {Clause} clause */
+  function mitaiStyles({ kana, gapAt, written }) {
+    const stem = kana.slice(gapAt).replace(MITAI, '');
+    const isWish =
+      !MITAI.test(written) ||
+      /[てでがを]$/.test(kana.replace(MITAI, '')) ||
+      ranks.has(`v5m ${stem.replace(/^[がを]/, '')}む`);
+    if (isWish) return rowWith({ text: kana.replace(/です$/, ''), wordClass: 'adj-i' }, kana);
+    return COPULA.test(kana) ? copulaStyles(kana) : undefined;
   }
 
   /** @param {Clause} clause @returns {Styles | undefined} */
   return function findStyles(clause) {
     if (ONE_STYLE.test(clause.kana)) return undefined;
+    if (SLURRED.test(clause.kana)) return naiStyles(clause.kana);
     if (NEGATIVE_OF_ARU.test(clause.kana)) return aruStyles(clause.kana);
-    return wordStyles(clause) ?? endingStyles(clause.kana);
+    if (MITAI.test(clause.kana.slice(clause.gapAt))) return mitaiStyles(clause);
+    return wordStyles(clause) ?? endingStyles(clause);
   };
 }

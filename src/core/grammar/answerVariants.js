@@ -6,7 +6,8 @@ import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
 import { toHiragana } from '../text/kana.js';
 import { kanaText } from '../text/markup.js';
-import { kanaAround, segmentsOf } from './point.js';
+import { gapOf, kanaAround, segmentsOf } from './point.js';
+import { registerOf } from './register.js';
 import { variantRules } from './variantRules.js';
 
 /**
@@ -22,12 +23,12 @@ const rules = once(variantRules);
 
 /**
  * @param {string} kana @param {VariantRule} rule
- * @param {{ before: string, after: string, stem: string }} context The cue's stem is no ending.
+ * @param {{ before: string, after: string, stems: string[] }} context A kanji's reading is no ending.
  */
-function varied(kana, { pattern, others }, { before, after, stem }) {
+function varied(kana, { pattern, others }, { before, after, stems }) {
   const text = before + kana + after;
   if (text.search(pattern) < 0) return [];
-  const fixed = kana.startsWith(stem) ? stem.length : 0;
+  const fixed = stems.find((stem) => kana.startsWith(stem))?.length ?? 0;
   return [...text.matchAll(pattern)].flatMap(({ 0: match, index }) => {
     const from = index - before.length;
     const to = from + match.length;
@@ -47,8 +48,9 @@ export function answersOf({ example, cue, fair, near, wrong }) {
   const context = {
     before: before.slice(-CONTEXT),
     after: after.slice(0, CONTEXT),
-    stem: (cue && segmentsOf(cue)[0].reading) || '',
+    stems: [segmentsOf(cue)[0], gapOf([example.segments])[0]].flatMap((one) => one?.reading ?? []),
   };
+  const register = registerOf(example.segments);
   /** @type {Map<string, Answer>} */
   const answers = new Map();
   /** @param {string} kana @param {Verdict} verdict @param {number} steps */
@@ -59,7 +61,7 @@ export function answersOf({ example, cue, fair, near, wrong }) {
   wrong.forEach((option) => add(toHiragana(kanaText(segmentsOf(option))), 'wrong', 0));
   near.forEach((kana) => add(kana, 'near', 0));
 
-  for (const rule of rules()) {
+  for (const rule of rules().filter(({ registers }) => registers?.includes(register) ?? true)) {
     for (const { kana, verdict, steps } of [...answers.values()]) {
       if (verdict === 'wrong') continue;
       for (const other of varied(kana, rule, context)) {
