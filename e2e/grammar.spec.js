@@ -44,6 +44,7 @@ test('a gap takes spaces and digits as text, and has another sentence next time'
   await expect(gapField(page)).toHaveValue('mo 1 desu');
   await page.keyboard.press('Enter');
   await learner.sees('You typed mo 1 desu');
+  await learner.sees(/another way to say it that this card does not know/);
   // The grade is the learner's, whatever was typed.
   await page.keyboard.press('3');
   await learner.sees('All caught up');

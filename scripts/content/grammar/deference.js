@@ -9,7 +9,7 @@ const COURTEOUS = new RegExp(`(?:${COURTEOUS_STEMS.replaceAll(' ', '|')})(?:${PL
 /** These may be plain when they tell of a third person, but a question is put to the listener. */
 const RESPECTFUL =
   /いらっしゃ|おっしゃ|めしあが|なさ[るらっ]|くださ|いただ|ごらん|ごぞんじ|おいで|ちょうだい/;
-const FAVOUR = /(?:くれ|くださ|もら|いただ|ねが).{1,4}$/;
+const FAVOUR = /(?:くれ|くださ|もらえ|いただけ|ねが).{1,4}$/;
 
 /** お or ご, and a word that is made humble or respectful by what follows. */
 const PREFIXED =

@@ -48,7 +48,7 @@ function spellingsBefore({ wordClass, row, spellings }, next) {
 function explained({ wordClass, row, spellings: [plain] }, next) {
   // A だ that opens its sentence is part of a word such as だから.
   if (row === 'Volitional' || REASON.test(next) || /(?:^|[。「])だ$/.test(plain)) return [];
-  if (REPORTED.test(plain)) return [];
+  if (REPORTED.test(plain) || plain.endsWith('である')) return [];
   // ものか is one particle, which scoffs.
   if (/も[のん]だ$/.test(plain) && next.startsWith('か')) return [];
   if (EXPLAINS.test(plain) && !(wordClass.startsWith('v') && row === 'Past')) return [];

@@ -4,8 +4,9 @@ import { answersOf } from './answerVariants.js';
 import { kanaAround, segmentsOf } from './point.js';
 
 /**
- * How a typed answer fares. `near` is good Japanese, but with another pattern.
- * @typedef {'right' | 'near' | 'wrong'} Verdict
+ * How a typed answer fares. `near` is good Japanese, but with another pattern. No list holds every
+ * paraphrase, so only an answer that was written as a mistake is called `wrong`.
+ * @typedef {'right' | 'near' | 'wrong' | 'unknown'} Verdict
  */
 
 /** A letter or two are in the sentence with any answer, and trying them all would take seconds. */
@@ -40,5 +41,5 @@ export function judgeGap(sentence, isTyped) {
       .filter(({ verdict }) => verdict !== 'wrong')
       .slice(0, MOST_IN_CONTEXT)
       .find(isTypedInContext);
-  return (answers.find(({ kana }) => isTyped(kana)) ?? inContext())?.verdict ?? 'wrong';
+  return (answers.find(({ kana }) => isTyped(kana)) ?? inContext())?.verdict ?? 'unknown';
 }

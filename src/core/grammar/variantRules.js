@@ -18,11 +18,11 @@ const STOP = '[。！？」]';
 const END = `(?:よね|[よね])?${STOP}`;
 const OR_JOINT = `(?:${END}|(?:から|が|けど|けれど|けれども|し)[、。])`;
 const TE = '(?:(?<!なん|さ)て|んで)';
-const VOLITIONAL = '(?<!だ)[おこごそとのぼもろよ]う';
+const VOLITIONAL = '(?<!だ|ます)[おこごそとのぼもろよ]う';
 /** The stem before ない, but for する's, which ず changes. */
 const NAI_STEM = '[かがさたばまらわえけべめれみ]';
 /** な and ん are one word, 何, where a phrase begins. */
-const NA = '(?<!^|[はがをにもでら、。「])な';
+const NA = '(?<!^|[はがをにもてでら、。「])な';
 /** A respectful verb does not go with くれる, もらう or a bare ね. */
 const ASKED = `(?:${TE}|いで)(?<!しゃって|なさって|めしあがって)`;
 /** What is said with deference takes no plain ending and no chatty particle. */
@@ -184,7 +184,7 @@ export const variantRules = () => [
       same('(?<!さ)', 'てお', 'く|き[まな]|い[たて]|けば|こう', 'と'),
     ],
   ),
-  same(TE, 'い', 'る|た(?![いしだ])|ま(?:す|せん|した)|な(?:い|かっ)|て', ''),
+  same(TE, 'い', 'る|た(?![いしだ])|ま(?:す|せん|した)|な(?:い|かっ|ければ)|て', ''),
   same('(?:こと|わけ|はず|ひつよう)', 'が は', 'ない|なかっ|ある|ありま', ''),
   same(
     '(?:[てでもはらばと、]|より|ほか|^)',
@@ -215,12 +215,13 @@ export const variantRules = () => [
   // The particles that end a sentence. After a verb, な would forbid.
   same(`(?:${POLITE}|だ)`, 'よね よ ね', STOP, ''),
   same(
-    `${PREDICATE}(?<!である|であった|${VOLITIONAL}|[ょろ]う|さい|${DEFERENTIAL})`,
+    `${PREDICATE}(?<!である|であった|${VOLITIONAL}|[ょろよ]う|さい|${DEFERENTIAL})`,
     '',
     '[。！」]',
     'よ ね よね',
   ),
   same(`(?:ましょう|だろう|さい|${VOLITIONAL})(?<!であろう)`, '', '[。！」]', 'よ ね'),
+  same(POLITE, '', `ね${STOP}`, 'よ'),
   same('でしょう', '', '[。！」]', 'ね'),
   same('かも', '', '[。！」]', 'ね よ な'),
   same('っけ', '', STOP, 'ね か な'),

@@ -68,7 +68,7 @@ describe('a gap', () => {
     const verdicts = ['食べながら', 'tabenagara hanasu', 'たべつつ', 'のみながら'].map((typed) =>
       judge({ pattern: '' }, sentence, typed),
     );
-    expect(verdicts).toEqual(['right', 'right', 'near', 'wrong']);
+    expect(verdicts).toEqual(['right', 'right', 'near', 'unknown']);
   });
 
   test('is in another sentence at each review', () => {

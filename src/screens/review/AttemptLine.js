@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
 import { differenceOf } from '../../core/text/difference.js';
 
-/** @param {{ label: string, parts: string[], color: 'green' | 'vermilion' }} props */
+/** @param {{ label: string, parts: string[], color: 'green' | 'amber' | 'vermilion' }} props */
 const Compared = ({ label, parts: [before, different, after], color }) => (
   <AppText variant="sentence" centered>
     <AppText color="muted">{label} </AppText>
@@ -19,7 +19,7 @@ const Compared = ({ label, parts: [before, different, after], color }) => (
  * @param {import('./useTypedAttempt.js').Attempt & { thing: string }} props
  */
 export function AttemptLine({ text, wanted, verdict, thing }) {
-  if (verdict !== 'wrong') {
+  if (verdict === 'right' || verdict === 'near') {
     const opening = verdict === 'right' ? 'Correct' : `Good Japanese, but another ${thing}`;
     return (
       <AppText
@@ -34,10 +34,16 @@ export function AttemptLine({ text, wanted, verdict, thing }) {
     );
   }
   const difference = differenceOf(text, wanted);
+  const isSure = verdict === 'wrong';
   return (
     <View role="alert">
-      <Compared label="You typed" parts={difference.typed} color="vermilion" />
+      <Compared label="You typed" parts={difference.typed} color={isSure ? 'vermilion' : 'amber'} />
       <Compared label="The answer is" parts={difference.wanted} color="green" />
+      {!isSure && (
+        <AppText variant="small" color="muted" centered>
+          Yours may be a slip, or another way to say it that this card does not know.
+        </AppText>
+      )}
     </View>
   );
 }
