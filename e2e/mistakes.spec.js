@@ -134,14 +134,17 @@ test.describe('among the lessons', () => {
     for (const unit of [6, 5, 4, 3, 2]) {
       await learner.button(new RegExp(`^Unit ${unit} `)).dispatchEvent('click');
     }
-    const rowInView = () => document.elementFromPoint(180, 320)?.closest('button')?.ariaLabel;
+    // A unit's heading may stand at one of the two heights, but not at both.
+    const rowInView = () =>
+      [320, 390]
+        .map((y) => document.elementFromPoint(180, y)?.closest('button')?.ariaLabel)
+        .find((label) => label?.startsWith('Lesson'));
     await page.mouse.move(180, 320);
     await expect(async () => {
       await page.mouse.wheel(0, 300);
       expect(await page.evaluate(rowInView)).toMatch(/^Lesson [6-9]\d:/);
     }).toPass({ intervals: [100] });
-    await page.evaluate(async () => {
-      const row = document.elementFromPoint(180, 320).closest('button');
+    await learner.button(await page.evaluate(rowInView)).evaluate(async (row) => {
       row.scrollIntoView({ block: 'center' });
       await new Promise(requestAnimationFrame);
       row.click();

@@ -144,13 +144,20 @@ test.describe('with storage full', () => {
     await page.goto(site.url);
     await learner.seesFigure('New cards', 10);
     await findsTaberu(learner);
-    await learner.openTab('Review');
-    await learner.press('Show');
-    await learner.press(/^Good,/);
-    await expect(page.getByRole('alert')).toContainText('free space');
+    await learner.openTab('Learn');
+    // A grade may fit in the pages that the file already has, but a whole level cannot.
+    async function markLevel() {
+      await learner.press('I know this level');
+      await learner.press('Mark as known');
+    }
+    await markLevel();
+    await learner.sees(/free space/);
     await setQuota();
-    await learner.press(/^Good,/);
-    await expect(learner.cardsLeft).toHaveText('9 left');
+    await markLevel();
+    await learner.sees(/cards marked as known/);
+    await page.reload();
+    await learner.openTab('Learn');
+    await expect(learner.button(/cards known · Undo/)).toBeVisible();
   });
 
   test('on a first visit, it searches, and saves nothing until there is room', async ({
