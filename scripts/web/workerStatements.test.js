@@ -23,21 +23,21 @@ test.each([
 ])('the browser’s SQLite gives %j back as %s', (value, type) => {
   expect(query('SELECT ?1 AS value, typeof(?1) AS type', [value])).toEqual({
     names: ['value', 'type'],
-    rows: [[value, type]],
+    cells: [value, type],
   });
 });
 
 test('a text that makes SQLite’s memory grow comes back whole', () => {
   const text = '語'.repeat(10_000_000);
-  expect(query('SELECT ?', [text]).rows[0][0] === text).toBe(true);
+  expect(query('SELECT ?', [text]).cells[0] === text).toBe(true);
 });
 
 test('a blob is a copy, which the next row does not overwrite', () => {
-  const { rows } = query("VALUES (x'0100ff'), (x''), (x'020304')");
-  expect(rows.map(([blob]) => [...blob])).toEqual([[1, 0, 255], [], [2, 3, 4]]);
+  const { cells } = query("VALUES (x'0100ff'), (x''), (x'020304')");
+  expect(cells.map((blob) => [...blob])).toEqual([[1, 0, 255], [], [2, 3, 4]]);
 });
 
 test('a value too many is refused, and is not left for the next run', () => {
   expect(() => query('SELECT ?', [1, 2])).toThrow('SQLITE_RANGE');
-  expect(query('SELECT ?').rows).toEqual([[null]]);
+  expect(query('SELECT ?').cells).toEqual([null]);
 });

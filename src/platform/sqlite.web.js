@@ -17,21 +17,24 @@ export const contentVersions = DICTIONARIES.map(({ version }) => version);
 /** @param {PackedDictionary} dictionary */
 const fileOf = ({ version }) => `/content-${version}.db`;
 
-/** Lodash's `zipObject` takes several times as long. @param {string[]} names @param {unknown[]} values */
-function toRow(names, values) {
-  /** @type {Record<string, unknown>} */
-  const row = {};
-  for (let at = 0; at < names.length; at += 1) row[names[at]] = values[at];
-  return row;
+/** Lodash's `zipObject` takes several times as long. @param {{ names: string[], cells: unknown[] }} result */
+function toRows({ names, cells }) {
+  const rows = [];
+  for (let start = 0; start < cells.length; start += names.length) {
+    /** @type {Record<string, unknown>} */
+    const row = {};
+    for (let at = 0; at < names.length; at += 1) row[names[at]] = cells[start + at];
+    rows.push(row);
+  }
+  return rows;
 }
 
 /** @param {string} file @returns {Database} */
 const databaseFor = (file) => ({
-  async query(sql, params = []) {
-    const { names, rows } = await call('query', { file, sql, params });
-    return rows.map((values) => toRow(names, values));
-  },
-  batch: (statements, onProgress) => call('batch', { file, statements }, onProgress),
+  query: async (sql, params = []) => toRows(await call('query', { file, sql, params })),
+  // As one text, the millions of values of a restore reach the worker in a fraction of the time.
+  batch: (statements, onProgress) =>
+    call('batch', { file, json: JSON.stringify(statements) }, onProgress),
   close: () => call('close', { file }),
 });
 

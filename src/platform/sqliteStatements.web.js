@@ -64,7 +64,7 @@ function valueAt({ wasm, capi }, statement, column) {
 }
 
 /**
- * Rows are lists, which reach the page in half the time that objects take.
+ * The cells of all rows are one list, which reaches the page much sooner than a list or object a row.
  * @param {Sqlite3Static} sqlite @param {Connection} connection @param {string} sql @param {SqlValue[]} params
  */
 export function run(sqlite, connection, sql, params = []) {
@@ -75,14 +75,14 @@ export function run(sqlite, connection, sql, params = []) {
       const code = bind(sqlite, pointer, at + 1, value);
       if (code) connection.checkRc(code);
     });
-    const rows = [];
+    const cells = [];
     /** @type {string[]} */
     let names = [];
     while (statement.step()) {
-      if (rows.length === 0) names = statement.getColumnNames();
-      rows.push(names.map((_, column) => valueAt(sqlite, pointer, column)));
+      if (cells.length === 0) names = statement.getColumnNames();
+      for (let at = 0; at < names.length; at += 1) cells.push(valueAt(sqlite, pointer, at));
     }
-    return { names, rows };
+    return { names, cells };
   } finally {
     statement.resetNoThrow(true);
   }
