@@ -3,8 +3,8 @@ import { PARTS_FOLDER } from '../../web/packFile.js';
 
 export const isFreshInstall = true;
 
-/** SQLite and half of the course. */
-const PARTS_THAT_ARRIVE = 2;
+/** One of SQLite and the course. */
+const PARTS_THAT_ARRIVE = 1;
 
 /** @type {import('../capture.js').Scene} */
 export default async function firstVisit({ page, url, picture }) {
