@@ -70,15 +70,16 @@ function restyled({ written, kana }, { words, cue }, findStyles) {
   if (!endsClause || !bare(kana)) return { twins: [], explaining: [] };
 
   const lead = toHiragana(kanaText(before));
-  const gap = plainText(gapOf(words));
+  const gap = gapOf(words);
+  const bareKana = bare(kana);
   const clause = plainText(before) + bare(spelledLike(written, cue));
   const styles = findStyles({
-    kana: lead + bare(kana),
+    kana: lead + bareKana,
     gapAt: lead.length,
-    opensWord: words.some(([first]) => first === gapOf(words)[0]),
+    opensWord: words.some(([first]) => first === gap[0]),
     written: clause,
     nearby: _.compact([
-      plainText(before) + gap.replace(LAST_PARTICLE, '') + desu,
+      plainText(before) + plainText(gap).replace(LAST_PARTICLE, '') + desu,
       plainText(segmentsOf(cue)),
     ]),
   });
@@ -87,9 +88,8 @@ function restyled({ written, kana }, { words, cue }, findStyles) {
   if (!styles || (TAG.test(clause) && !isQuestion)) return { twins: [], explaining: [] };
 
   const isHumble = registerOf(words.flat()) === 'humble';
-  const isPlain = styles.spellings[0] === lead + bare(kana);
-  const staysPolite =
-    !isPlain && defers(styles, { clause, kana: bare(kana), isQuestion, isHumble });
+  const isPlain = styles.spellings[0] === lead + bareKana;
+  const staysPolite = !isPlain && defers(styles, { clause, kana: bareKana, isQuestion, isHumble });
   // A clause is not politer than the one that ends its sentence.
   const staysPlain = isPlain && /^[^。？！]*、./.test(next) && !isPolite(next);
   const fits = (/** @type {string} */ twin) =>

@@ -230,11 +230,11 @@ export function styleFinder(words, tokenize) {
     const { kana } = clause;
     const stem = kana.replace(NEGATIVE, '');
     if (stem === kana) return isCopula(clause) ? copulaStyles(kana) : undefined;
+    if (BEFORE_ARU.test(stem)) return aruStyles(kana);
     const last = tokensBefore(clause, kana.length - stem.length).at(-1);
     const noun = knownEnd(stem, 'n');
     const isNoun = UNLISTED.n.includes(noun) || (noun !== '' && !last?.pos.startsWith('動詞'));
-    if (BEFORE_ARU.test(stem) || (isNoun && !stem.endsWith('ん'))) return aruStyles(kana);
-    return naiStyles(kana);
+    return isNoun && !stem.endsWith('ん') ? aruStyles(kana) : naiStyles(kana);
   }
 
   /** After an adjective, たい or た, です only makes it polite. @param {Clause} clause */

@@ -3,7 +3,7 @@ import { PARTS_FOLDER } from '../../web/packFile.js';
 
 export const isFreshInstall = true;
 
-/** One of SQLite and the course. */
+/** A first visit needs two parts, SQLite and the course. */
 const PARTS_THAT_ARRIVE = 1;
 
 /** @type {import('../capture.js').Scene} */

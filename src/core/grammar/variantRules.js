@@ -54,8 +54,15 @@ const rule =
 const same = rule(false);
 const near = rule(true);
 
-/** @param {Register[]} registers @param {VariantRule[]} rules */
-const onlyIn = (registers, rules) => rules.map((one) => ({ ...one, registers }));
+/** @param {Register[]} registers @returns {(...rules: VariantRule[]) => VariantRule[]} */
+const onlyIn =
+  (...registers) =>
+  (...rules) =>
+    rules.map((one) => ({ ...one, registers }));
+const inSpeech = onlyIn('polite', 'casual');
+const inPoliteSpeech = onlyIn('humble', 'polite');
+const inPlainStyle = onlyIn('casual', 'written');
+const unlessHumble = onlyIn('polite', 'casual', 'written');
 
 /** In the order in which they are tried, each on what the earlier ones made. */
 export const variantRules = () => [
@@ -68,28 +75,22 @@ export const variantRules = () => [
   near(`(?:${SURELY_PLAIN}|${POLITE})(?<![のん]です)`, 'から ので', '、'),
   near('[るたい]', 'ので', '、', 'から'),
   near(`${SURELY_PLAIN}(?<![でま]した|ゃった)`, 'から ので', '、', 'ため ために'),
-  ...onlyIn(['polite', 'casual'], [near(`${SURELY_PLAIN}(?<!である)`, 'から ので', '、', 'んで')]),
+  ...inSpeech(near(`${SURELY_PLAIN}(?<!である)`, 'から ので', '、', 'んで')),
   near('(?<![のんいた])', 'だから なので ですから ですので', '、', 'だから なので'),
-  ...onlyIn(
-    ['humble', 'polite'],
-    [near('(?<![のんいた])', 'だから なので', '、', 'ですから ですので')],
-  ),
+  ...inPoliteSpeech(near('(?<![のんいた])', 'だから なので', '、', 'ですから ですので')),
   near(`(?:[るただ]|ない|${POLITE})`, 'けれども けれど けども けど が', '、'),
-  ...onlyIn(
-    ['polite', 'casual'],
-    [
-      near(
-        '(?<![こっ]|なん|もの|はず)',
-        'と',
-        'いう(?!.*であ[るり])|いいま|いって|いえば|おも[うい](?!きや)|おもっ',
-        'って',
-      ),
-    ],
+  ...inSpeech(
+    near(
+      '(?<![こっ]|なん|もの|はず)',
+      'と',
+      'いう(?!.*であ[るり])|いいま|いって|いえば|おも[うい](?!きや)|おもっ',
+      'って',
+    ),
   ),
   near('(?<!とか)', 'っていう', '', 'という'),
-  ...onlyIn(
-    ['polite', 'casual'],
-    [near(ASKED, 'ください', '。', 'ね よ'), near('(?<!ように?)おねがい', 'します', '。', '')],
+  ...inSpeech(
+    near(ASKED, 'ください', '。', 'ね よ'),
+    near('(?<!ように?)おねがい', 'します', '。', ''),
   ),
   near('(?:[っしいきみべね]た|[んい]だ)り', '', 'し[たてまな]|する', 'とか'),
   near(`${VOLITIONAL}と`, 'おもいます おもっています', ''),
@@ -105,25 +106,16 @@ export const variantRules = () => [
 
   // More formal, and less.
   near('', 'ござい', 'ま(?:す|せん|した)', 'あり'),
-  ...onlyIn(['humble'], [near('(?<![いたんのう])', 'です', `か?${END}`, 'でございます')]),
-  ...onlyIn(
-    ['humble', 'polite'],
-    [
-      near('', 'あり', 'ま(?:す|せん|した)', 'ござい'),
-      near(TE, 'い', 'ま(?:す|せん|した)(?!か[。？])', 'おり'),
-      near('(?:に|おねがい)', 'し', 'ま(?:す|した|しょう)(?!か[。？])', 'いたし'),
-    ],
+  ...onlyIn('humble')(near('(?<![いたんのう])', 'です', `か?${END}`, 'でございます')),
+  ...inPoliteSpeech(
+    near('', 'あり', 'ま(?:す|せん|した)', 'ござい'),
+    near(TE, 'い', 'ま(?:す|せん|した)(?!か[。？])', 'おり'),
+    near('(?:に|おねがい)', 'し', 'ま(?:す|した|しょう)(?!か[。？])', 'いたし'),
   ),
   same('(?:こと)', 'に', 'な(?:る(?!と|なんて)|りま|った(?!ら)|って)', 'と'),
   same('', 'だろう', `[かね]?${STOP}`, 'でしょう'),
-  ...onlyIn(
-    ['polite', 'casual', 'written'],
-    [same(`(?<!${POLITE}|${DEFERENTIAL})`, 'でしょう', `ね?${STOP}`, 'だろう')],
-  ),
-  ...onlyIn(
-    ['casual', 'written'],
-    [same(`(?<!${POLITE}|${DEFERENTIAL})`, 'でしょう', `か${STOP}`, 'だろう')],
-  ),
+  ...unlessHumble(same(`(?<!${POLITE}|${DEFERENTIAL})`, 'でしょう', `ね?${STOP}`, 'だろう')),
+  ...inPlainStyle(same(`(?<!${POLITE}|${DEFERENTIAL})`, 'でしょう', `か${STOP}`, 'だろう')),
   // An invitation, as in 行かないですか, does not turn into a guess.
   near(
     '(?<!ま|も[のん]|(?<!くれ|もらえ|いただけ|くださら|じゃ|では)ない)',
@@ -131,14 +123,11 @@ export const variantRules = () => [
     `か${STOP}`,
     'でしょう',
   ),
-  ...onlyIn(
-    ['written'],
-    [
-      same('(?<!ん)', 'だろう', 'か?。', 'であろう'),
-      same('(?<![んい]|そう)', 'だ', '。', 'である'),
-      same('(?<![んい])', 'だった', '。', 'であった'),
-      same(`(?:${PLAIN}|[すな]|んだ)`, 'のです', '。', 'のである'),
-    ],
+  ...onlyIn('written')(
+    same('(?<!ん)', 'だろう', 'か?。', 'であろう'),
+    same('(?<![んい]|そう)', 'だ', '。', 'である'),
+    same('(?<![んい])', 'だった', '。', 'であった'),
+    same(`(?:${PLAIN}|[すな]|んだ)`, 'のです', '。', 'のである'),
   ),
   same('を[^、]{2,7}(?<!こと)[にと]', 'して', '、', 'し'),
   same('[にと]', 'なって', '、', 'なり'),
@@ -176,13 +165,10 @@ export const variantRules = () => [
   same('(?<![ま。]|^)', 'では', '、', 'じゃ'),
   same('(?<!なん)', 'ては', 'なら|なり|いけ|だめ|いられ', 'ちゃ'),
   same('', 'ちゃ', 'なら|なり|いけ|だめ|いられ', 'ては'),
-  ...onlyIn(
-    ['polite', 'casual'],
-    [
-      same('', 'てしま', 'う|っ[たて]|いま|おう', 'ちゃ'),
-      same('(?:ん|い)', 'でしま', 'う|っ[たて]|いま|おう', 'じゃ'),
-      same('(?<!さ)', 'てお', 'く|き[まな]|い[たて]|けば|こう', 'と'),
-    ],
+  ...inSpeech(
+    same('', 'てしま', 'う|っ[たて]|いま|おう', 'ちゃ'),
+    same('(?:ん|い)', 'でしま', 'う|っ[たて]|いま|おう', 'じゃ'),
+    same('(?<!さ)', 'てお', 'く|き[まな]|い[たて]|けば|こう', 'と'),
   ),
   same(TE, 'い', 'る|た(?![いしだ])|ま(?:す|せん|した)|な(?:い|かっ|ければ)|て', ''),
   same('(?:こと|わけ|はず|ひつよう)', 'が は', 'ない|なかっ|ある|ありま', ''),
@@ -202,13 +188,10 @@ export const variantRules = () => [
   same('(?:[てで]い?る|ない)', 'うちに', '、', 'うち'),
   same('(?<!もと|[にかた])', 'より', '、', 'よりも よりは'),
   same('ように', 'と', '、|い[わういっの]|たの|つた|おも|ねが', 'って'),
-  ...onlyIn(
-    ['polite', 'casual'],
-    [
-      same('', 'ところ', 'です|だ(?![っ])|でした|だった', 'とこ'),
-      same('', 'かもしれない かもしれません', END, 'かも'),
-      same(`(?<!こと|${DEFERENTIAL})(?:でしょ|だろ)`, 'う', STOP, ''),
-    ],
+  ...inSpeech(
+    same('', 'ところ', 'です|だ(?![っ])|でした|だった', 'とこ'),
+    same('', 'かもしれない かもしれません', END, 'かも'),
+    same(`(?<!こと|${DEFERENTIAL})(?:でしょ|だろ)`, 'う', STOP, ''),
   ),
   same(`(?:${PLAIN}|の)`, 'かなあ かな かしら', STOP),
 
@@ -225,9 +208,8 @@ export const variantRules = () => [
   same('でしょう', '', '[。！」]', 'ね'),
   same('かも', '', '[。！」]', 'ね よ な'),
   same('っけ', '', STOP, 'ね か な'),
-  ...onlyIn(
-    ['casual'],
-    [same('(?:[だた]|[なたしい]い)(?<!であった|[でま]した)', '', '[。！」]', 'な')],
+  ...onlyIn('casual')(
+    same('(?:[だた]|[なたしい]い)(?<!であった|[でま]した)', '', '[。！」]', 'な'),
   ),
   same(`(?:${PLAIN}|[でま]す|ません|の)(?<![のん][だか]い)`, '', '？', 'か'),
 
