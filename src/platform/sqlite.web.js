@@ -32,9 +32,7 @@ function toRows({ names, cells }) {
 /** @param {string} file @returns {Database} */
 const databaseFor = (file) => ({
   query: async (sql, params = []) => toRows(await call('query', { file, sql, params })),
-  // As one text, the millions of values of a restore reach the worker in a fraction of the time.
-  batch: (statements, onProgress) =>
-    call('batch', { file, json: JSON.stringify(statements) }, onProgress),
+  batch: (statements, onProgress) => call('batch', { file, statements }, onProgress),
   close: () => call('close', { file }),
 });
 

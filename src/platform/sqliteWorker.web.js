@@ -212,16 +212,14 @@ const commands = {
   /** @param {{ file: string, sql: string, params: SqlValue[] }} args */
   query: ({ file, sql, params }) => run(sqlite, connectionTo(file), sql, params),
 
-  /** @param {{ file: string, json: string }} args @param {(fraction: number) => void} onProgress */
-  batch({ file, json }, onProgress) {
-    /** @type {Statement[]} */
-    const statements = JSON.parse(json);
+  /** @param {{ file: string, statements: Statement[] }} args @param {(fraction: number) => void} onProgress */
+  batch({ file, statements }, onProgress) {
     const connection = connectionTo(file);
     connection.exec('BEGIN');
     try {
       for (const [done, [sql, params]] of statements.entries()) {
         if (done > 0 && done % STATEMENTS_A_REPORT === 0) onProgress(done / statements.length);
-        run(sqlite, connection, sql, params ?? []);
+        run(sqlite, connection, sql, params);
       }
       connection.exec('COMMIT');
     } catch (error) {
