@@ -151,7 +151,7 @@ test.describe('with storage full', () => {
       await learner.press('Mark as known');
     }
     await markLevel();
-    await learner.sees(/free space/);
+    await expect(page.getByRole('alert')).toContainText('free space');
     await setQuota();
     await markLevel();
     await learner.sees(/cards marked as known/);
